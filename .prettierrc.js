@@ -1,0 +1,7 @@
+module.exports = {
+  singleQuote: true,
+  trailingComma: 'all',
+  arrowParens: 'avoid',
+  bracketSameLine: true,
+  bracketSpacing: false,
+};

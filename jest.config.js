@@ -1,0 +1,44 @@
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify',
+  '@reduxjs',
+  '@date-fns',
+  'react-redux',
+  'immer',
+  'uuid',
+  'victory-native',
+  'd3-',
+  'internmap',
+  'standard-navigation',
+  'qr/',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'core',
+      roots: ['<rootDir>/packages/core'],
+    },
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+      testMatch: ['**/*.test.ts?(x)'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/react-native-skia/jestSetup.js',
+      ],
+      testEnvironment: '<rootDir>/test/jestEnvironment.js',
+      transform: {'\\.mjs$': 'babel-jest'},
+      transformIgnorePatterns: [
+        `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+      ],
+    },
+  ],
+};
