@@ -1,0 +1,34 @@
+/** U+0000 and unpaired surrogates, which PostgreSQL rejects and SQLite drivers truncate or replace. */
+const UNSTORABLE_CHARACTERS = /[\0\p{Surrogate}]/gu;
+
+/** Counts Unicode code points, as PostgreSQL's `char_length` does. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+export function exceedsLength(text: string, maxLength: number): boolean {
+  return text.length > maxLength && countCharacters(text) > maxLength;
+}
+
+export function truncateText(text: string, maxLength: number): string {
+  return text.length > maxLength
+    ? Array.from(text).slice(0, maxLength).join('')
+    : text;
+}
+
+export function isStorableText(text: string): boolean {
+  return text.search(UNSTORABLE_CHARACTERS) < 0;
+}
+
+/** Prepares typed, pasted or recognized text for storage. */
+export function sanitizeText(text: string): string {
+  return text.replace(UNSTORABLE_CHARACTERS, '').trim();
+}
+
+/** Maps Arabic-Indic and Persian digits and separators to ASCII, one character for one. */
+export function normalizeArabicDigits(text: string): string {
+  return text
+    .replace(/[٠-٩۰-۹]/g, digit => String(digit.charCodeAt(0) % 16))
+    .replace(/٫/g, '.')
+    .replace(/٬/g, ',');
+}
