@@ -1,0 +1,10 @@
+/** `unavailable`: the device has no passcode, so nothing can authenticate its owner. */
+export type AuthenticationOutcome =
+  'authenticated' | 'cancelled' | 'unavailable' | 'failed';
+
+/** Biometrics, with the device passcode as the fallback. */
+export interface DeviceAuthentication {
+  isAvailable(): Promise<boolean>;
+  /** Shows the system prompt with the localized `promptMessage`. The app is `inactive` on iOS meanwhile. */
+  authenticateOwner(promptMessage: string): Promise<AuthenticationOutcome>;
+}
