@@ -1,0 +1,49 @@
+/** Paths of an attachment's files in `FileStorage`. */
+import type {Attachment} from '@tallygoose/core';
+
+export interface AttachmentLocation {
+  storageId: string;
+  ledgerId: string;
+  attachmentId: string;
+}
+
+export type AttachmentMimeType = Attachment['mimeType'];
+
+export function getLedgerDirectory({
+  storageId,
+  ledgerId,
+}: Omit<AttachmentLocation, 'attachmentId'>): string {
+  return `${storageId}/${ledgerId}`;
+}
+
+export function getAttachmentDirectory(location: AttachmentLocation): string {
+  return `${getLedgerDirectory(location)}/${location.attachmentId}`;
+}
+
+/** The file that is uploaded and downloaded. All other files are derived from it. */
+export function getOriginalPath(
+  location: AttachmentLocation,
+  mimeType: AttachmentMimeType,
+): string {
+  const extension = mimeType === 'application/pdf' ? 'pdf' : 'jpg';
+  return `${getAttachmentDirectory(location)}/original.${extension}`;
+}
+
+/** Returns the path of one full-size JPEG per page. The only page of an image is its original. */
+export function getPageImagePaths(
+  location: AttachmentLocation,
+  {mimeType, pageCount}: Pick<Attachment, 'mimeType' | 'pageCount'>,
+): string[] {
+  if (mimeType === 'image/jpeg') {
+    return [getOriginalPath(location, mimeType)];
+  }
+  return Array.from(
+    {length: pageCount},
+    (_, index) => `${getAttachmentDirectory(location)}/page-${index + 1}.jpg`,
+  );
+}
+
+/** The thumbnail is written last, so its presence means that all files of the attachment exist. */
+export function getThumbnailPath(location: AttachmentLocation): string {
+  return `${getAttachmentDirectory(location)}/thumbnail.jpg`;
+}
