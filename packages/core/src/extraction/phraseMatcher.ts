@@ -1,0 +1,109 @@
+/** Finds vocabulary phrases in folded text. The longest phrase wins, and none starts or ends inside a word or number. */
+import {createLazyGetter} from './lazy';
+import {foldText, isDigitAt, isLetterAt} from './normalize';
+import type {TextMatch} from './textMatch';
+
+/** Phrases separated by `|` or a line break, and their value. A later entry overrides an earlier one. */
+export type PhraseEntry<T> = readonly [phrases: string, value: T];
+
+export interface PhraseMatcher<T> {
+  /** `index` is the start of a segment. */
+  matchAt(foldedText: string, index: number): TextMatch<T> | null;
+  findFirst(foldedText: string): TextMatch<T> | null;
+  findAll(foldedText: string): TextMatch<T>[];
+}
+
+interface TrieNode<T> {
+  children?: Map<string, TrieNode<T>>;
+  terminal?: {value: T};
+}
+
+export function splitPhrases(phrases: string): string[] {
+  return phrases
+    .split(/[|\n]/)
+    .map(phrase => phrase.trim())
+    .filter(Boolean);
+}
+
+/** A segment is a run of letters, a run of digits, or any other single character. */
+export function findSegmentEnd(foldedText: string, start: number): number {
+  let end = start + 1;
+  const isSameClassAt = isLetterAt(foldedText, start)
+    ? isLetterAt
+    : isDigitAt(foldedText, start)
+      ? isDigitAt
+      : null;
+  while (end < foldedText.length && isSameClassAt?.(foldedText, end)) {
+    end++;
+  }
+  return end;
+}
+
+function buildTrie<T>(entries: Iterable<PhraseEntry<T>>): TrieNode<T> {
+  const root: TrieNode<T> = {};
+  for (const [phrases, value] of entries) {
+    const terminal = {value};
+    for (const phrase of splitPhrases(foldText(phrases))) {
+      let node = root;
+      for (let start = 0; start < phrase.length;) {
+        const segment = phrase.slice(start, findSegmentEnd(phrase, start));
+        node.children ??= new Map();
+        const child = node.children.get(segment) ?? {};
+        node.children.set(segment, child);
+        node = child;
+        start += segment.length;
+      }
+      node.terminal = terminal;
+    }
+  }
+  return root;
+}
+
+/** `getEntries` runs once, at the first search. */
+export function createPhraseMatcher<T>(
+  getEntries: () => Iterable<PhraseEntry<T>>,
+): PhraseMatcher<T> {
+  const getRoot = createLazyGetter(() => buildTrie(getEntries()));
+
+  function matchAt(foldedText: string, start: number): TextMatch<T> | null {
+    let longestMatch: TextMatch<T> | null = null;
+    let node: TrieNode<T> | undefined = getRoot();
+    for (let index = start; node?.children && index < foldedText.length;) {
+      const end = findSegmentEnd(foldedText, index);
+      node = node.children.get(foldedText.slice(index, end));
+      if (node?.terminal) {
+        longestMatch = {start, end, value: node.terminal.value};
+      }
+      index = end;
+    }
+    return longestMatch;
+  }
+
+  function findNext(foldedText: string, start: number): TextMatch<T> | null {
+    for (
+      let index = start;
+      index < foldedText.length;
+      index = findSegmentEnd(foldedText, index)
+    ) {
+      const match = matchAt(foldedText, index);
+      if (match) {
+        return match;
+      }
+    }
+    return null;
+  }
+
+  function findAll(foldedText: string): TextMatch<T>[] {
+    const matches: TextMatch<T>[] = [];
+    for (
+      let match = findNext(foldedText, 0);
+      match;
+      match = findNext(foldedText, match.end)
+    ) {
+      matches.push(match);
+    }
+    return matches;
+  }
+
+  return {matchAt, findFirst: foldedText => findNext(foldedText, 0), findAll};
+}
