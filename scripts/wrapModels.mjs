@@ -47,14 +47,12 @@ function createScalar(name, value) {
 }
 
 /** Prepends the conversion from interleaved RGBA bytes to the planar BGR values in [-1, 1] that PP-OCR expects. */
-function prependPixelConversion(graph, resizeNodes = []) {
-  const resizedName = resizeNodes.at(-1)?.output[0] ?? 'float_bgr';
+function prependPixelConversion(graph) {
   graph.node.unshift(
     createNode('Transpose', ['pixels'], 'planar_rgba', {perm: [0, 3, 1, 2]}),
     createNode('Gather', ['planar_rgba', 'bgr_indices'], 'bgr', {axis: 1}),
     createNode('Cast', ['bgr'], 'float_bgr', {to: FLOAT}),
-    ...resizeNodes,
-    createNode('Mul', [resizedName, 'pixel_scale'], 'scaled_bgr'),
+    createNode('Mul', ['float_bgr', 'pixel_scale'], 'scaled_bgr'),
     createNode('Sub', ['scaled_bgr', 'pixel_offset'], graph.input[0].name),
   );
   graph.initializer.push(
@@ -66,29 +64,17 @@ function prependPixelConversion(graph, resizeNodes = []) {
 
 function wrapDetectionGraph(graph) {
   const outputName = graph.output[0].name;
-  prependPixelConversion(graph, [
-    createNode('Cast', ['sizes'], 'sizes_int64', {to: INT64}),
-    createNode(
-      'Resize',
-      ['float_bgr', 'empty_tensor', 'empty_tensor', 'sizes_int64'],
-      'resized_bgr',
-      {mode: 'linear'},
-    ),
-  ]);
+  prependPixelConversion(graph);
   graph.node.push(
     createNode('Identity', [outputName], 'probabilities'),
     createNode('Greater', [outputName, 'mask_threshold'], 'boolean_mask'),
     createNode('Cast', ['boolean_mask'], 'mask', {to: UINT8}),
   );
   graph.initializer.push(
-    {name: 'empty_tensor', dataType: FLOAT, dims: [0]},
     createScalar('mask_threshold', TEXT_PROBABILITY_THRESHOLD),
   );
-  const mapDimensions = [1, 1, 'map_height', 'map_width'];
-  graph.input = [
-    createValueInfo('pixels', UINT8, [1, 'height', 'width', 4]),
-    createValueInfo('sizes', INT32, [4]),
-  ];
+  const mapDimensions = [1, 1, 'height', 'width'];
+  graph.input = [createValueInfo('pixels', UINT8, [1, 'height', 'width', 4])];
   graph.output = [
     createValueInfo('probabilities', FLOAT, mapDimensions),
     createValueInfo('mask', UINT8, mapDimensions),
