@@ -1,0 +1,199 @@
+/** Decides the outcome of a push to one ledger. The server and the in-memory fake only load and store the records. */
+import {LIMITS} from '../limits';
+import {createRecord, mergeRecords} from '../merge';
+import {
+  isTombstone,
+  type LiveRecord,
+  RECORD_TYPES,
+  type SyncRecord,
+} from '../records';
+import type {Account} from './accounts';
+import {
+  isChangeAuthorized,
+  isRestoringOwner,
+  type PushContext,
+} from './authorizeChange';
+import type {ParsedChange} from './parseChanges';
+import {RecordIndex} from './recordIndex';
+import type {Rejection} from './sync';
+
+type RejectionReason = Pick<Rejection, 'code' | 'message'>;
+
+export interface PushOutcome {
+  /** What to store, each record once. Storing a tombstone also erases the children of its ledger or expense. */
+  changedRecords: SyncRecord[];
+  rejections: Rejection[];
+}
+
+/**
+ * Returns the records that create an unknown ledger: its tombstone, or the ledger and its owner. Returns none when
+ * `changes` holds no ledger of `account`.
+ */
+export function getInitialRecords(
+  account: Pick<Account, 'id' | 'displayName'>,
+  changes: readonly ParsedChange[],
+): SyncRecord[] {
+  const ledger = changes.find(({record}) => record?.type === 'ledger')?.record;
+  if (ledger && isTombstone(ledger)) {
+    return [ledger];
+  }
+  if (ledger?.type !== 'ledger' || ledger.ownerId !== account.id) {
+    return [];
+  }
+  const ownerFields = {
+    ledgerId: ledger.id,
+    id: account.id,
+    displayName: account.displayName,
+    role: 'owner',
+    isActive: true,
+    joinedAt: ledger.createdAt,
+  } as const;
+  // Timestamp 0 yields to the version that devices hold when a ledger is re-created after a restore.
+  return [ledger, createRecord('participant', ownerFields, 0)];
+}
+
+/**
+ * Authorizes and merges `changes`. A change that alters nothing is accepted from any participant, so a retry is harmless
+ * even after a demotion.
+ *
+ * `storedRecords` may be the whole ledger. It must hold the stored version of each change, the tombstones of their
+ * expenses, the other attachments of those expenses, and the participants when one is pushed or the owner is restoring.
+ */
+export function applyChanges(
+  context: PushContext,
+  storedRecords: Iterable<SyncRecord>,
+  changes: readonly ParsedChange[],
+): PushOutcome {
+  const records = new RecordIndex(storedRecords);
+  const changedRecords = new RecordIndex([]);
+  const reasons = new Map<ParsedChange, RejectionReason>();
+
+  for (const change of [...changes].sort(compareChanges)) {
+    const result: SyncRecord | RejectionReason = change.record
+      ? resolveChange(context, records, change.record)
+      : {code: 'invalid', message: change.error};
+    if ('code' in result) {
+      reasons.set(change, result);
+    } else if (result !== records.get(result)) {
+      records.set(result);
+      changedRecords.set(result);
+    }
+  }
+
+  const rejections = Array.from(reasons, ([{index, reference}, reason]) => ({
+    index,
+    ...reason,
+    record: (reference && records.get(reference)) ?? null,
+  })).sort((left, right) => left.index - right.index);
+  return {changedRecords: changedRecords.listRecords(), rejections};
+}
+
+/** Parents come first, and deletions precede additions so that they free capacity under a limit. */
+function compareChanges(left: ParsedChange, right: ParsedChange): number {
+  const getRank = ({record}: ParsedChange) =>
+    record
+      ? 2 * RECORD_TYPES.indexOf(record.type) + (isTombstone(record) ? 0 : 1)
+      : 0;
+  return getRank(left) - getRank(right);
+}
+
+function resolveChange(
+  context: PushContext,
+  records: RecordIndex,
+  incoming: SyncRecord,
+): SyncRecord | RejectionReason {
+  const current = records.get(incoming);
+  if (current && isTombstone(current)) {
+    return isTombstone(incoming)
+      ? current
+      : {code: 'record_deleted', message: `${current.type} was deleted`};
+  }
+  if ('expenseId' in incoming) {
+    const expense = records.get({type: 'expense', id: incoming.expenseId});
+    if (expense && isTombstone(expense)) {
+      return {code: 'record_deleted', message: 'expense was deleted'};
+    }
+  }
+  const merged = mergeRecords(
+    current,
+    assignAuthor(context, records, incoming),
+  );
+  if (merged === current) {
+    return merged;
+  }
+  if (!isChangeAuthorized(context, current, merged)) {
+    return {
+      code: 'forbidden',
+      message: `role ${context.role} may not make this ${merged.type} change`,
+    };
+  }
+  if (!current && !hasPermittedAuthor(context, records, merged)) {
+    return {code: 'forbidden', message: 'createdBy must be a participant'};
+  }
+  return findExceededLimit(records, current, merged) ?? merged;
+}
+
+function hasPermittedAuthor(
+  context: PushContext,
+  records: RecordIndex,
+  record: SyncRecord,
+): boolean {
+  return (
+    !('createdBy' in record) ||
+    record.createdBy === context.userId ||
+    (isRestoringOwner(context) &&
+      records.get({type: 'participant', id: record.createdBy}) !== undefined)
+  );
+}
+
+/** An expense or attachment takes its author from the session. A comment or like is never attributed to someone else. */
+function assignAuthor(
+  context: PushContext,
+  records: RecordIndex,
+  record: SyncRecord,
+): SyncRecord {
+  return !isTombstone(record) &&
+    (record.type === 'expense' || record.type === 'attachment') &&
+    !hasPermittedAuthor(context, records, record)
+    ? {...record, createdBy: context.userId}
+    : record;
+}
+
+function findExceededLimit(
+  records: RecordIndex,
+  current: LiveRecord | undefined,
+  merged: SyncRecord,
+): RejectionReason | undefined {
+  if (isTombstone(merged)) {
+    return undefined;
+  }
+  if (
+    merged.type === 'attachment' &&
+    !current &&
+    records.countLiveRecords(
+      record =>
+        record.type === 'attachment' && record.expenseId === merged.expenseId,
+    ) >= LIMITS.attachmentsPerExpense
+  ) {
+    return {
+      code: 'attachment_limit',
+      message: `an expense has at most ${LIMITS.attachmentsPerExpense} attachments`,
+    };
+  }
+  if (
+    merged.type === 'participant' &&
+    merged.isActive &&
+    records.countLiveRecords(
+      record =>
+        record.type === 'participant' &&
+        record.isActive &&
+        record.id !== merged.id,
+    ) >= LIMITS.participantsPerLedger
+  ) {
+    return {
+      code: 'participant_limit',
+      message: `a ledger has at most ${LIMITS.participantsPerLedger} participants`,
+    };
+  }
+  return undefined;
+}

@@ -1,0 +1,9 @@
+/** The HTTP contract between the app and the server, and its pure rules. See docs/sync-protocol.md. */
+export * from './accounts';
+export * from './applyChanges';
+export * from './attachments';
+export * from './errors';
+export * from './ledgerAccess';
+export * from './parseChanges';
+export * from './sharing';
+export * from './sync';
