@@ -1,5 +1,6 @@
 export * from './categories';
 export * from './classification';
+export * from './conversion';
 export * from './currencies';
 export * from './dates';
 export * from './fieldSchemas';

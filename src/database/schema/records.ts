@@ -1,0 +1,122 @@
+/** The synced records. There are no foreign keys, because a child can arrive before its parent. */
+export const RECORDS_SCHEMA = `
+CREATE TABLE ledgers (
+  ledger_id TEXT NOT NULL,
+  id TEXT NOT NULL CHECK (id = ledger_id),
+  name TEXT NOT NULL,
+  owner_id TEXT NOT NULL,
+  created_at TEXT NOT NULL,
+  timestamps TEXT NOT NULL,
+  PRIMARY KEY (ledger_id, id)
+) STRICT;
+
+CREATE TABLE participants (
+  ledger_id TEXT NOT NULL,
+  id TEXT NOT NULL,
+  display_name TEXT NOT NULL,
+  role TEXT NOT NULL,
+  is_active INTEGER NOT NULL,
+  joined_at TEXT NOT NULL,
+  timestamps TEXT NOT NULL,
+  PRIMARY KEY (ledger_id, id)
+) STRICT;
+
+CREATE TABLE expenses (
+  ledger_id TEXT NOT NULL,
+  id TEXT NOT NULL,
+  amount INTEGER NOT NULL,
+  currency TEXT NOT NULL,
+  rate_to_cny TEXT NOT NULL,
+  rate_date TEXT NOT NULL,
+  cny_amount INTEGER NOT NULL,
+  settled_cny_amount INTEGER,
+  kind TEXT NOT NULL,
+  status TEXT,
+  occurred_at TEXT NOT NULL,
+  utc_offset_minutes INTEGER NOT NULL,
+  local_date TEXT NOT NULL,
+  merchant TEXT NOT NULL,
+  category TEXT NOT NULL,
+  note TEXT NOT NULL,
+  tags TEXT NOT NULL,
+  created_by TEXT NOT NULL,
+  created_at TEXT NOT NULL,
+  timestamps TEXT NOT NULL,
+  PRIMARY KEY (ledger_id, id)
+) STRICT;
+-- Orders the timeline, and covers every total.
+CREATE INDEX expenses_by_date ON expenses (ledger_id, local_date, occurred_at, id, kind, status, category, cny_amount);
+CREATE INDEX expenses_by_creation ON expenses (ledger_id, created_at, id);
+CREATE INDEX expenses_by_merchant ON expenses (merchant COLLATE NOCASE, created_at);
+
+-- An index of expenses.tags, maintained by triggers.
+CREATE TABLE expense_tags (
+  ledger_id TEXT NOT NULL,
+  tag TEXT NOT NULL,
+  local_date TEXT NOT NULL,
+  occurred_at TEXT NOT NULL,
+  expense_id TEXT NOT NULL,
+  PRIMARY KEY (ledger_id, tag, local_date, occurred_at, expense_id)
+) STRICT, WITHOUT ROWID;
+
+CREATE TRIGGER insert_expense_tags AFTER INSERT ON expenses BEGIN
+  INSERT INTO expense_tags
+  SELECT DISTINCT new.ledger_id, value, new.local_date, new.occurred_at, new.id FROM json_each(new.tags);
+END;
+
+CREATE TRIGGER update_expense_tags AFTER UPDATE ON expenses
+WHEN (old.tags, old.local_date, old.occurred_at) != (new.tags, new.local_date, new.occurred_at) BEGIN
+  DELETE FROM expense_tags
+  WHERE ledger_id = old.ledger_id AND tag IN (SELECT value FROM json_each(old.tags))
+    AND local_date = old.local_date AND occurred_at = old.occurred_at AND expense_id = old.id;
+  INSERT INTO expense_tags
+  SELECT DISTINCT new.ledger_id, value, new.local_date, new.occurred_at, new.id FROM json_each(new.tags);
+END;
+
+CREATE TRIGGER delete_expense_tags AFTER DELETE ON expenses BEGIN
+  DELETE FROM expense_tags
+  WHERE ledger_id = old.ledger_id AND tag IN (SELECT value FROM json_each(old.tags))
+    AND local_date = old.local_date AND occurred_at = old.occurred_at AND expense_id = old.id;
+END;
+
+CREATE TABLE attachments (
+  ledger_id TEXT NOT NULL,
+  id TEXT NOT NULL,
+  expense_id TEXT NOT NULL,
+  kind TEXT NOT NULL,
+  mime_type TEXT NOT NULL,
+  byte_size INTEGER NOT NULL,
+  page_count INTEGER NOT NULL,
+  created_by TEXT NOT NULL,
+  created_at TEXT NOT NULL,
+  timestamps TEXT NOT NULL,
+  ocr_text TEXT NOT NULL,
+  PRIMARY KEY (ledger_id, id)
+) STRICT;
+CREATE INDEX attachments_by_expense ON attachments (ledger_id, expense_id, kind);
+
+CREATE TABLE comments (
+  ledger_id TEXT NOT NULL,
+  id TEXT NOT NULL,
+  expense_id TEXT NOT NULL,
+  parent_id TEXT,
+  body TEXT NOT NULL,
+  created_by TEXT NOT NULL,
+  created_at TEXT NOT NULL,
+  timestamps TEXT NOT NULL,
+  PRIMARY KEY (ledger_id, id)
+) STRICT;
+CREATE INDEX comments_by_expense ON comments (ledger_id, expense_id, created_at);
+
+CREATE TABLE likes (
+  ledger_id TEXT NOT NULL,
+  id TEXT NOT NULL,
+  expense_id TEXT NOT NULL,
+  is_liked INTEGER NOT NULL,
+  created_by TEXT NOT NULL,
+  created_at TEXT NOT NULL,
+  timestamps TEXT NOT NULL,
+  PRIMARY KEY (ledger_id, id)
+) STRICT;
+CREATE INDEX likes_by_expense ON likes (ledger_id, expense_id);
+`;

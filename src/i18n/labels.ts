@@ -1,0 +1,32 @@
+import {type Category, isBuiltInTag} from '@tallygoose/core';
+import type {TFunction} from 'i18next';
+import type {LedgerSummary} from '../types/ledger';
+import type {LocalizedMessage} from '../utils/userError';
+
+export function translateMessage(t: TFunction, {key, values}: LocalizedMessage): string {
+  return t(key, {...values});
+}
+
+export function getTagLabel(t: TFunction, tag: string): string {
+  return isBuiltInTag(tag) ? t(`tags.builtIn.${tag}`) : tag;
+}
+
+/** The merchant, or the category when there is none. */
+export function getExpenseTitle(
+  t: TFunction,
+  {merchant, category}: {merchant: string; category: Category},
+): string {
+  return merchant || t(`categories.${category}`);
+}
+
+/** A participant who has deleted their account has no name. */
+export function getMemberName(t: TFunction, ledger: LedgerSummary, userId: string): string {
+  if (userId === ledger.userId) {
+    return t('common.you');
+  }
+  const participant = ledger.participants.find(({id}) => id === userId);
+  return (
+    participant?.displayName ||
+    t(participant?.isActive ? 'common.unnamedMember' : 'common.formerMember')
+  );
+}

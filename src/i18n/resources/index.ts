@@ -1,0 +1,12 @@
+export * as categories from './categories';
+export * as chat from './chat';
+export * as common from './common';
+export * as currencies from './currencies';
+export * as dates from './dates';
+export * as errors from './errors';
+export * as expense from './expense';
+export * as expenseForm from './expenseForm';
+export * as ledgers from './ledgers';
+export * as rates from './rates';
+export * as settings from './settings';
+export * as tags from './tags';

@@ -1,0 +1,6 @@
+import type {RateSet} from '@tallygoose/core';
+
+/** The Tallygoose server, as the app calls it. */
+export interface Api {
+  getRates(): Promise<RateSet>;
+}

@@ -1,0 +1,81 @@
+import {
+  createRecord,
+  expenseSchema,
+  getInitialStatus,
+  type RecordKey,
+} from '@tallygoose/core';
+import {draftTable} from '../database/chatTables';
+import {saveLocalChanges} from '../database/recordRepository';
+import {deleteMessageWithoutDrafts} from '../database/threadRepository';
+import type {ExpenseEdit, ExpenseFields} from '../types/draft';
+import {completeExpenseFields, validateTextFields} from './expenseFields';
+import type {ServiceContext} from './serviceContext';
+import {assertExists, assertPermission} from './validation';
+
+/** Setting a flagged field answers its flag, even when the value stays the same. */
+export function updateDraft(
+  {database}: ServiceContext,
+  {ledgerId, id, changes}: RecordKey & ExpenseEdit,
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    const draft = await draftTable.findRow(transaction, {ledgerId, id});
+    assertExists(draft);
+    const changedFields = Object.keys(changes) as (keyof ExpenseFields)[];
+    const changedDraft = {...draft, ...changes};
+    await draftTable.upsertRows(transaction, [
+      {
+        ...changedDraft,
+        ...validateTextFields(changedDraft),
+        flaggedFields: draft.flaggedFields.filter(field => !(field in changes)),
+        editedFields: [...new Set([...draft.editedFields, ...changedFields])],
+      },
+    ]);
+  });
+}
+
+/** Replaces the draft with an expense that has its id and its position in the thread. A repeated call does nothing. */
+export function confirmDraft(
+  context: ServiceContext,
+  {ledgerId, id, changes, manualRate}: RecordKey & ExpenseEdit,
+): Promise<void> {
+  const {database, userId, getTimestamp} = context;
+  return database.runTransaction(async transaction => {
+    await assertPermission(transaction, {ledgerId, userId}, 'editExpenses');
+    const draft = await draftTable.findRow(transaction, {ledgerId, id});
+    if (!draft) {
+      return;
+    }
+    const fields = completeExpenseFields(context, {...draft, ...changes, manualRate});
+    const expense = createRecord(
+      'expense',
+      {
+        ...fields,
+        ledgerId,
+        id,
+        status: getInitialStatus(fields.kind),
+        createdBy: userId,
+        createdAt: draft.createdAt,
+      },
+      getTimestamp(),
+    );
+    await saveLocalChanges(transaction, [expenseSchema.parse(expense)]);
+    await draftTable.deleteRows(transaction, [draft]);
+  });
+}
+
+/** The message goes with its last draft, so that a pasted bank notice can be removed from the device. */
+export function discardDraft(
+  {database}: ServiceContext,
+  key: RecordKey,
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    const draft = await draftTable.findRow(transaction, key);
+    if (draft) {
+      await draftTable.deleteRows(transaction, [draft]);
+      await deleteMessageWithoutDrafts(transaction, {
+        ledgerId: draft.ledgerId,
+        id: draft.sourceMessageId,
+      });
+    }
+  });
+}

@@ -1,0 +1,102 @@
+import {
+  createRecord,
+  createTombstone,
+  type ExpenseKind,
+  getPeriodRange,
+  LIMITS,
+  type LocalDate,
+  sumAmounts,
+  toInstant,
+  updateRecord,
+} from '@tallygoose/core';
+import {v4 as createUuid} from 'uuid';
+import {listLedgers, listLedgerTotals} from '../database/ledgerRepository';
+import {saveLocalChanges} from '../database/recordRepository';
+import {ledgerTable} from '../database/recordTables';
+import type {MonthTotals} from '../types/ledger';
+import {UserError} from '../utils/userError';
+import type {ServiceContext} from './serviceContext';
+import {assertExists, assertPermission, validateText} from './validation';
+
+function validateLedgerName(name: string): string {
+  const validName = validateText(name, LIMITS.ledgerNameLength);
+  if (validName === '') {
+    throw new UserError('ledgers.nameMissing');
+  }
+  return validName;
+}
+
+/** Returns the id of the new ledger. */
+export function createLedger(
+  {database, userId, getTimestamp}: ServiceContext,
+  name: string,
+): Promise<string> {
+  return database.runTransaction(async transaction => {
+    const ledgers = await listLedgers(transaction, userId);
+    if (ledgers.length >= LIMITS.ledgersPerAccount) {
+      throw new UserError('ledgers.tooMany', {limit: LIMITS.ledgersPerAccount});
+    }
+    const ledgerId = createUuid();
+    const timestamp = getTimestamp();
+    const createdAt = toInstant(timestamp);
+    await saveLocalChanges(transaction, [
+      createRecord(
+        'ledger',
+        {ledgerId, id: ledgerId, name: validateLedgerName(name), ownerId: userId, createdAt},
+        timestamp,
+      ),
+      createRecord(
+        'participant',
+        {ledgerId, id: userId, displayName: '', role: 'owner', isActive: true, joinedAt: createdAt},
+        timestamp,
+      ),
+    ]);
+    return ledgerId;
+  });
+}
+
+export function renameLedger(
+  {database, userId, getTimestamp}: ServiceContext,
+  {ledgerId, name}: {ledgerId: string; name: string},
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    await assertPermission(transaction, {ledgerId, userId}, 'manageLedger');
+    const ledger = await ledgerTable.findRow(transaction, {ledgerId, id: ledgerId});
+    assertExists(ledger);
+    await saveLocalChanges(transaction, [
+      updateRecord(ledger, {name: validateLedgerName(name)}, getTimestamp()),
+    ]);
+  });
+}
+
+export function deleteLedger(
+  {database, userId}: ServiceContext,
+  ledgerId: string,
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    await assertPermission(transaction, {ledgerId, userId}, 'manageLedger');
+    await saveLocalChanges(transaction, [
+      createTombstone('ledger', {ledgerId, id: ledgerId}),
+    ]);
+  });
+}
+
+export async function getMonthTotals(
+  {database, userId}: ServiceContext,
+  today: LocalDate,
+): Promise<MonthTotals> {
+  const rows = await listLedgerTotals(database, getPeriodRange(today, 'month'));
+  const sumRows = (predicate: (row: (typeof rows)[number]) => boolean) =>
+    sumAmounts(rows.filter(predicate).map(row => row.total));
+  const sumOwnedRows = (kind: ExpenseKind) =>
+    sumRows(row => row.ownerId === userId && row.kind === kind);
+  return {
+    byLedgerId: Object.fromEntries(
+      rows.map(({ledgerId}) => [ledgerId, sumRows(row => row.ledgerId === ledgerId)]),
+    ),
+    owned: {
+      personal: sumOwnedRows('personal'),
+      business: sumOwnedRows('business'),
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import type {RateSet} from '@tallygoose/core';
+import type {PlatformServices} from '../platform';
+import type {Settings} from '../types/settings';
+import type {Api} from './api/api';
+import type {Profile} from './profile';
+
+/** The first argument of every use case. `settings` and `rateSet` are the values at the time of the call. */
+export interface ServiceContext extends Profile {
+  platform: PlatformServices;
+  api: Api;
+  settings: Settings;
+  rateSet: RateSet | null;
+}

@@ -1,0 +1,54 @@
+/** RTK Query over local data: each endpoint calls a service or a repository, and tags name the data that it reads. */
+import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
+import {RECORD_TYPES} from '@tallygoose/core';
+import type {ServiceContext} from '../services/serviceContext';
+import {type LocalizedMessage, UserError} from '../utils/userError';
+import {showNotice} from './notices';
+import {getServiceContext, type ThunkApi} from './serviceContext';
+
+export const baseApi = createApi({
+  baseQuery: fakeBaseQuery<LocalizedMessage>(),
+  tagTypes: [...RECORD_TYPES, 'draft', 'pinnedTag'],
+  endpoints: () => ({}),
+});
+
+interface EndpointApi extends ThunkApi {
+  type: 'query' | 'mutation';
+  endpoint: string;
+  dispatch(action: ReturnType<typeof showNotice>): unknown;
+}
+
+/** RTK Query rejects undefined data, so it becomes null. */
+type QueryData<Result> = Result extends void ? null : Result;
+
+/** Adapts a use case to an endpoint. A failed mutation is reported to the user here, so no caller can forget to. */
+export function createQueryFn<Argument = void, Result = void>(
+  runUseCase: (context: ServiceContext, argument: Argument) => Promise<Result>,
+) {
+  return async (
+    argument: Argument,
+    endpointApi: EndpointApi,
+  ): Promise<{data: QueryData<Result>} | {error: LocalizedMessage}> => {
+    try {
+      const result = await runUseCase(getServiceContext(endpointApi), argument);
+      return {data: (result ?? null) as QueryData<Result>};
+    } catch (error) {
+      const message = describeFailure(error, endpointApi);
+      if (endpointApi.type === 'mutation') {
+        endpointApi.dispatch(showNotice(message));
+      }
+      return {error: message};
+    }
+  };
+}
+
+function describeFailure(
+  error: unknown,
+  {type, endpoint}: EndpointApi,
+): LocalizedMessage {
+  if (error instanceof UserError) {
+    return error.localizedMessage;
+  }
+  console.error(`Endpoint ${endpoint} failed`, error);
+  return {key: type === 'mutation' ? 'errors.saveFailed' : 'errors.loadFailed'};
+}

@@ -1,0 +1,24 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {Rate} from '@tallygoose/core';
+import {type Settings, settingsSchema} from '../types/settings';
+import {refreshRates} from './ratesSlice';
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: () => settingsSchema.parse({}),
+  reducers: {
+    updateSettings(settings, {payload}: PayloadAction<Partial<Settings>>) {
+      Object.assign(settings, payload);
+    },
+    saveManualRate(settings, {payload}: PayloadAction<{currency: string; rate: Rate}>) {
+      settings.manualRates[payload.currency] = payload.rate;
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(refreshRates.fulfilled, (settings, {payload}) => {
+      settings.lastRateFetchDay = payload.fetchDay;
+    });
+  },
+});
+
+export const {updateSettings, saveManualRate} = settingsSlice.actions;

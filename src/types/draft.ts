@@ -1,0 +1,40 @@
+import type {
+  Amount,
+  Expense,
+  ExpenseKind,
+  Instant,
+  Rate,
+  RecordKey,
+} from '@tallygoose/core';
+import type {FlaggedField} from '@tallygoose/core/extraction';
+
+/** The fields that the user edits, in a draft and in a saved expense. Only a draft can leave some of them null. */
+export interface ExpenseFields extends Pick<
+  Expense,
+  'merchant' | 'occurredAt' | 'utcOffsetMinutes' | 'category' | 'note' | 'tags'
+> {
+  amount: Amount | null;
+  currency: string | null;
+  kind: ExpenseKind | null;
+}
+
+export interface ExpenseEdit {
+  /** Only the fields that the user changed, so that a concurrent edit of another field survives. */
+  changes: Partial<ExpenseFields>;
+  /** The typed rate of a currency that the RateSet lacks. */
+  manualRate?: Rate | null;
+}
+
+/** Messages and drafts never leave the device. */
+export interface Message extends RecordKey {
+  text: string;
+  createdAt: Instant;
+}
+
+export interface Draft extends RecordKey, ExpenseFields {
+  sourceMessageId: string;
+  flaggedFields: FlaggedField[];
+  /** Fields that the user has set. Recognition and AI Boost leave them alone. */
+  editedFields: (keyof ExpenseFields)[];
+  createdAt: Instant;
+}

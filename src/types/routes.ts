@@ -1,0 +1,21 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+
+export type LedgerTabParamList = {
+  Chat: undefined;
+};
+
+export type LedgerTabName = keyof LedgerTabParamList;
+
+export type RootStackParamList = {
+  LedgerList: undefined;
+  Ledger: {ledgerId: string} & Partial<
+    NavigatorScreenParams<LedgerTabParamList>
+  >;
+  Settings: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,22 @@
+import {
+  CATEGORIES,
+  currencySchema,
+  localDateSchema,
+  LOCALES,
+  rateSchema,
+} from '@tallygoose/core';
+import {z} from 'zod';
+
+/** Each field falls back to its default on its own, so settings stored by an earlier version keep their other values. */
+export const settingsSchema = z.object({
+  /** Null follows the device's language. */
+  locale: z.enum(LOCALES).nullable().catch(null),
+  defaultCategory: z.enum(CATEGORIES).catch('other'),
+  lastLedgerId: z.string().nullable().catch(null),
+  lastRateFetchDay: localDateSchema.nullable().catch(null),
+  manualRates: z.record(currencySchema, rateSchema).catch({}),
+  /** Names the open database and attachment directory. */
+  storageId: z.string().catch('primary'),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;

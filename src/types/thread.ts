@@ -1,0 +1,20 @@
+import type {Expense, Instant} from '@tallygoose/core';
+import type {Draft, Message} from './draft';
+
+/** The position of an item in the thread. */
+export interface ThreadCursor {
+  createdAt: Instant;
+  id: string;
+}
+
+export interface MessageItem extends Message {
+  type: 'message';
+}
+
+export interface DraftItem extends Draft {
+  type: 'draft';
+  /** An expense of the same ledger with the same amount, currency and day. */
+  duplicateExpenseId: string | null;
+}
+
+export type ThreadItem = MessageItem | DraftItem | Expense;
