@@ -15,6 +15,7 @@ const UNTRANSPILED_PACKAGES = [
   'internmap',
   'standard-navigation',
   'qr/',
+  'sql-template-tag',
 ];
 
 module.exports = {
@@ -29,6 +30,8 @@ module.exports = {
       preset: 'jest-expo',
       roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
       testMatch: ['**/*.test.ts?(x)'],
+      // The server's Vitest runs these.
+      testPathIgnorePatterns: ['/test/integration/'],
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: [
         'react-native-gesture-handler/jestSetup',

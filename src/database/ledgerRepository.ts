@@ -30,12 +30,22 @@ export async function listLedgers(
     sql`ORDER BY joined_at, id`,
   );
   return ledgers.flatMap(({id, name}) => {
-    const participants = allParticipants.filter(({ledgerId}) => ledgerId === id);
+    const participants = allParticipants.filter(
+      ({ledgerId}) => ledgerId === id,
+    );
     const members = participants.filter(({isActive}) => isActive);
     const role = members.find(member => member.id === userId)?.role;
     const memberCount = members.length;
     return role
-      ? {id, name, userId, role, participants, memberCount, isShared: memberCount > 1}
+      ? {
+          id,
+          name,
+          userId,
+          role,
+          participants,
+          memberCount,
+          isShared: memberCount > 1,
+        }
       : [];
   });
 }

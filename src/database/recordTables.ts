@@ -39,7 +39,12 @@ export const LOCAL_DATE_COLUMN = {
 export const ledgerTable = defineTable<Ledger>({
   name: 'ledgers',
   type: 'ledger',
-  fields: {name: 'plain', ownerId: 'plain', createdAt: 'plain', timestamps: 'json'},
+  fields: {
+    name: 'plain',
+    ownerId: 'plain',
+    createdAt: 'plain',
+    timestamps: 'json',
+  },
 });
 
 export const participantTable = defineTable<Participant>({

@@ -41,7 +41,10 @@ export interface Table<Value> {
   /** In no particular order. Keys without a row are left out. */
   findRows(queryable: Queryable, keys: readonly RecordKey[]): Promise<Value[]>;
   upsertRows(transaction: Transaction, values: readonly Value[]): Promise<void>;
-  deleteRows(transaction: Transaction, keys: readonly RecordKey[]): Promise<void>;
+  deleteRows(
+    transaction: Transaction,
+    keys: readonly RecordKey[],
+  ): Promise<void>;
 }
 
 const toSnakeCase = (field: string) =>

@@ -54,7 +54,9 @@ export async function readThreadPage(
   const lastItem = items[PAGE_SIZE - 1];
   return {
     items: items.slice(0, PAGE_SIZE),
-    nextCursor: lastItem ? {createdAt: lastItem.createdAt, id: lastItem.id} : null,
+    nextCursor: lastItem
+      ? {createdAt: lastItem.createdAt, id: lastItem.id}
+      : null,
   };
 }
 

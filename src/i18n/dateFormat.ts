@@ -15,7 +15,8 @@ import {i18n} from '.';
 
 const DATE_LOCALES = {en: enUS, zh: zhCN};
 
-type PatternName = 'day' | 'dayWithYear' | 'weekday' | 'month' | 'monthWithYear' | 'year';
+type PatternName =
+  'day' | 'dayWithYear' | 'weekday' | 'month' | 'monthWithYear' | 'year';
 
 export type DateFormat = ReturnType<typeof createDateFormat>;
 
@@ -37,8 +38,9 @@ export function createDateFormat(locale: Locale, today: LocalDate) {
 
   /** `Today`, `Yesterday`, or the date. */
   const formatRelativeDate = (localDate: LocalDate) =>
-    [t('dates.today'), t('dates.yesterday')][countDaysBetween(localDate, today)] ??
-    formatDate(localDate);
+    [t('dates.today'), t('dates.yesterday')][
+      countDaysBetween(localDate, today)
+    ] ?? formatDate(localDate);
 
   /** `Yesterday 21:00`, on the clock of `utcOffsetMinutes`. */
   const formatDateTime = (instant: Instant, utcOffsetMinutes: number) =>
@@ -49,5 +51,11 @@ export function createDateFormat(locale: Locale, today: LocalDate) {
       ? formatDate(startDate)
       : `${formatDate(startDate)} – ${formatDate(endDate)}`;
 
-  return {formatPattern, formatDate, formatRelativeDate, formatDateTime, formatDateRange};
+  return {
+    formatPattern,
+    formatDate,
+    formatRelativeDate,
+    formatDateTime,
+    formatDateRange,
+  };
 }

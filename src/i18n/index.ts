@@ -8,14 +8,19 @@ type ResourceModules = typeof resourceModules;
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: {
-      translation: {[Name in keyof ResourceModules]: ResourceModules[Name]['en']};
+      translation: {
+        [Name in keyof ResourceModules]: ResourceModules[Name]['en'];
+      };
     };
   }
 }
 
 const collectResources = (locale: Locale) => ({
   translation: Object.fromEntries(
-    Object.entries(resourceModules).map(([name, module]) => [name, module[locale]]),
+    Object.entries(resourceModules).map(([name, module]) => [
+      name,
+      module[locale],
+    ]),
   ),
 });
 

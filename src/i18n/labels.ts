@@ -3,7 +3,10 @@ import type {TFunction} from 'i18next';
 import type {LedgerSummary} from '../types/ledger';
 import type {LocalizedMessage} from '../utils/userError';
 
-export function translateMessage(t: TFunction, {key, values}: LocalizedMessage): string {
+export function translateMessage(
+  t: TFunction,
+  {key, values}: LocalizedMessage,
+): string {
   return t(key, {...values});
 }
 
@@ -20,7 +23,11 @@ export function getExpenseTitle(
 }
 
 /** A participant who has deleted their account has no name. */
-export function getMemberName(t: TFunction, ledger: LedgerSummary, userId: string): string {
+export function getMemberName(
+  t: TFunction,
+  ledger: LedgerSummary,
+  userId: string,
+): string {
   if (userId === ledger.userId) {
     return t('common.you');
   }

@@ -1,9 +1,18 @@
 import type {ComponentType} from 'react';
+import type {Billing} from './billing';
 import type {Clock} from './clock';
 import type {DateTimeInputProps} from './dateTimeInput';
+import type {DeviceAuthentication} from './deviceAuthentication';
+import type {FilePicker} from './filePicker';
 import type {FileStorage} from './fileStorage';
+import type {IdentityProvider} from './identity';
+import type {IncomingShares} from './incomingShares';
 import type {KeyValueStorage} from './keyValueStorage';
 import type {NetworkMonitor} from './network';
+import type {DevicePermissions} from './permissions';
+import type {SecureStorage} from './secureStorage';
+import type {ShareSheet} from './shareSheet';
+import type {SpeechRecognizer} from './speech';
 import type {SqliteProvider} from './sqlite';
 
 /** Everything that the app needs from its host. Each entry point passes its own implementations to `App`. */
@@ -12,10 +21,19 @@ export interface PlatformServices {
   apiUrl: string;
   /** BCP 47 tag of the device's preferred language. */
   languageTag: string;
+  billing: Billing;
   clock: Clock;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  deviceAuthentication: DeviceAuthentication;
+  filePicker: FilePicker;
   fileStorage: FileStorage;
+  identity: IdentityProvider;
+  incomingShares: IncomingShares;
   keyValueStorage: KeyValueStorage;
   network: NetworkMonitor;
+  permissions: DevicePermissions;
+  secureStorage: SecureStorage;
+  shareSheet: ShareSheet;
+  speech: SpeechRecognizer;
   sqlite: SqliteProvider;
 }

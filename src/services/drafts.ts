@@ -45,7 +45,11 @@ export function confirmDraft(
     if (!draft) {
       return;
     }
-    const fields = completeExpenseFields(context, {...draft, ...changes, manualRate});
+    const fields = completeExpenseFields(context, {
+      ...draft,
+      ...changes,
+      manualRate,
+    });
     const expense = createRecord(
       'expense',
       {

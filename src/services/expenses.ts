@@ -35,9 +35,15 @@ export function updateExpense(
       throw new UserError('expenseForm.kindLocked');
     }
     const status = isSameKind ? expense.status : getInitialStatus(fields.kind);
-    const updatedExpense = updateRecord(expense, {...fields, status}, getTimestamp());
+    const updatedExpense = updateRecord(
+      expense,
+      {...fields, status},
+      getTimestamp(),
+    );
     if (updatedExpense !== expense) {
-      await saveLocalChanges(transaction, [expenseSchema.parse(updatedExpense)]);
+      await saveLocalChanges(transaction, [
+        expenseSchema.parse(updatedExpense),
+      ]);
     }
   });
 }
@@ -53,7 +59,9 @@ export function changeExpenseStatus(
     }
     const timestamp = getTimestamp();
     const updatedExpenses = (await expenseTable.findRows(transaction, keys))
-      .filter(expense => expense.status && canChangeStatus(expense.status, status))
+      .filter(
+        expense => expense.status && canChangeStatus(expense.status, status),
+      )
       .map(expense => updateRecord(expense, {status}, timestamp));
     await saveLocalChanges(transaction, updatedExpenses);
     return updatedExpenses.map(({ledgerId, id}) => ({ledgerId, id}));

@@ -42,12 +42,25 @@ export function createLedger(
     await saveLocalChanges(transaction, [
       createRecord(
         'ledger',
-        {ledgerId, id: ledgerId, name: validateLedgerName(name), ownerId: userId, createdAt},
+        {
+          ledgerId,
+          id: ledgerId,
+          name: validateLedgerName(name),
+          ownerId: userId,
+          createdAt,
+        },
         timestamp,
       ),
       createRecord(
         'participant',
-        {ledgerId, id: userId, displayName: '', role: 'owner', isActive: true, joinedAt: createdAt},
+        {
+          ledgerId,
+          id: userId,
+          displayName: '',
+          role: 'owner',
+          isActive: true,
+          joinedAt: createdAt,
+        },
         timestamp,
       ),
     ]);
@@ -61,7 +74,10 @@ export function renameLedger(
 ): Promise<void> {
   return database.runTransaction(async transaction => {
     await assertPermission(transaction, {ledgerId, userId}, 'manageLedger');
-    const ledger = await ledgerTable.findRow(transaction, {ledgerId, id: ledgerId});
+    const ledger = await ledgerTable.findRow(transaction, {
+      ledgerId,
+      id: ledgerId,
+    });
     assertExists(ledger);
     await saveLocalChanges(transaction, [
       updateRecord(ledger, {name: validateLedgerName(name)}, getTimestamp()),
@@ -92,7 +108,10 @@ export async function getMonthTotals(
     sumRows(row => row.ownerId === userId && row.kind === kind);
   return {
     byLedgerId: Object.fromEntries(
-      rows.map(({ledgerId}) => [ledgerId, sumRows(row => row.ledgerId === ledgerId)]),
+      rows.map(({ledgerId}) => [
+        ledgerId,
+        sumRows(row => row.ledgerId === ledgerId),
+      ]),
     ),
     owned: {
       personal: sumOwnedRows('personal'),

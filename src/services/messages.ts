@@ -20,7 +20,10 @@ async function getNextMessageTime(
 ): Promise<number> {
   const lastMessageTime = await findLastMessageTime(queryable, ledgerId);
   return lastMessageTime
-    ? Math.max(timestamp, Date.parse(lastMessageTime) + LIMITS.draftsPerMessage + 1)
+    ? Math.max(
+        timestamp,
+        Date.parse(lastMessageTime) + LIMITS.draftsPerMessage + 1,
+      )
     : timestamp;
 }
 
@@ -48,7 +51,10 @@ export async function sendMessage(
   const extractedDrafts = extractDrafts({
     source: 'message',
     text,
-    sentAt: formatOffsetDateTime(toInstant(platform.clock.getTime()), utcOffsetMinutes),
+    sentAt: formatOffsetDateTime(
+      toInstant(platform.clock.getTime()),
+      utcOffsetMinutes,
+    ),
     timeZone: platform.clock.getTimeZone(),
     locale: resolveLocale(settings.locale, platform.languageTag),
   });
@@ -59,7 +65,11 @@ export async function sendMessage(
   await database.runTransaction(async transaction => {
     await assertPermission(transaction, {ledgerId, userId}, 'editExpenses');
     const messageId = createUuid();
-    const messageTime = await getNextMessageTime(transaction, ledgerId, getTimestamp());
+    const messageTime = await getNextMessageTime(
+      transaction,
+      ledgerId,
+      getTimestamp(),
+    );
     const pinnedTag = await findPinnedTag(transaction, ledgerId);
     const drafts: Draft[] = [];
     for (const extractedDraft of extractedDrafts) {

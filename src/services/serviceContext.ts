@@ -1,5 +1,6 @@
 import type {RateSet} from '@tallygoose/core';
 import type {PlatformServices} from '../platform';
+import type {DataTag} from '../types/dataTags';
 import type {Settings} from '../types/settings';
 import type {Api} from './api/api';
 import type {Profile} from './profile';
@@ -10,4 +11,6 @@ export interface ServiceContext extends Profile {
   api: Api;
   settings: Settings;
   rateSet: RateSet | null;
+  /** Refreshes the screens that show this data. A mutation of `localApi` declares its tags instead. */
+  invalidateQueries(tags: DataTag[]): void;
 }

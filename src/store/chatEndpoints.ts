@@ -4,7 +4,8 @@ import {confirmDraft, discardDraft, updateDraft} from '../services/drafts';
 import {sendMessage} from '../services/messages';
 import type {Page} from '../types/page';
 import type {ThreadCursor, ThreadItem} from '../types/thread';
-import {baseApi, createQueryFn} from './baseApi';
+import {createQueryFn} from './createQueryFn';
+import {localApi} from './localApi';
 
 export const {
   useReadThreadInfiniteQuery,
@@ -13,9 +14,13 @@ export const {
   useUpdateDraftMutation,
   useConfirmDraftMutation,
   useDiscardDraftMutation,
-} = baseApi.injectEndpoints({
+} = localApi.injectEndpoints({
   endpoints: build => ({
-    readThread: build.infiniteQuery<Page<ThreadItem, ThreadCursor>, string, ThreadCursor | null>({
+    readThread: build.infiniteQuery<
+      Page<ThreadItem, ThreadCursor>,
+      string,
+      ThreadCursor | null
+    >({
       infiniteQueryOptions: {
         initialPageParam: null,
         getNextPageParam: page => page.nextCursor,

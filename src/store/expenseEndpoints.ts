@@ -1,11 +1,16 @@
-import {changeExpenseStatus, deleteExpense, updateExpense} from '../services/expenses';
-import {baseApi, createQueryFn} from './baseApi';
+import {
+  changeExpenseStatus,
+  deleteExpense,
+  updateExpense,
+} from '../services/expenses';
+import {createQueryFn} from './createQueryFn';
+import {localApi} from './localApi';
 
 export const {
   useUpdateExpenseMutation,
   useChangeExpenseStatusMutation,
   useDeleteExpenseMutation,
-} = baseApi.injectEndpoints({
+} = localApi.injectEndpoints({
   endpoints: build => ({
     updateExpense: build.mutation({
       queryFn: createQueryFn(updateExpense),

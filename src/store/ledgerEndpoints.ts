@@ -5,7 +5,8 @@ import {
   getMonthTotals,
   renameLedger,
 } from '../services/ledgers';
-import {baseApi, createQueryFn} from './baseApi';
+import {createQueryFn} from './createQueryFn';
+import {localApi} from './localApi';
 
 export const {
   useListLedgersQuery,
@@ -13,11 +14,13 @@ export const {
   useCreateLedgerMutation,
   useRenameLedgerMutation,
   useDeleteLedgerMutation,
-} = baseApi.injectEndpoints({
+} = localApi.injectEndpoints({
   endpoints: build => ({
     listLedgers: build.query({
       queryFn: createQueryFn(({database, userId}, _: void) =>
-        database.runTransaction(transaction => listLedgers(transaction, userId)),
+        database.runTransaction(transaction =>
+          listLedgers(transaction, userId),
+        ),
       ),
       providesTags: ['ledger', 'participant'],
     }),

@@ -14,7 +14,11 @@ export function addPreferenceListeners(startListening: StartListening): void {
       predicate: (_action, state, previousState) =>
         selectValue(state) !== selectValue(previousState),
       effect: (_action, {extra, getState, dispatch}) =>
-        savePreference(extra.platform.keyValueStorage, key, selectValue(getState())).catch(() => {
+        savePreference(
+          extra.platform.keyValueStorage,
+          key,
+          selectValue(getState()),
+        ).catch(() => {
           dispatch(showNotice({key: 'errors.saveFailed'}));
         }),
     });

@@ -23,7 +23,8 @@ export const refreshRates = createAsyncThunk<
   {
     condition({isForced}, {extra, getState}) {
       const {rates, settings} = getState();
-      const isDue = settings.lastRateFetchDay !== getToday(extra.platform.clock);
+      const isDue =
+        settings.lastRateFetchDay !== getToday(extra.platform.clock);
       return !rates.isFetching && (isForced || isDue || !rates.rateSet);
     },
   },

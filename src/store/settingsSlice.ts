@@ -10,7 +10,10 @@ export const settingsSlice = createSlice({
     updateSettings(settings, {payload}: PayloadAction<Partial<Settings>>) {
       Object.assign(settings, payload);
     },
-    saveManualRate(settings, {payload}: PayloadAction<{currency: string; rate: Rate}>) {
+    saveManualRate(
+      settings,
+      {payload}: PayloadAction<{currency: string; rate: Rate}>,
+    ) {
       settings.manualRates[payload.currency] = payload.rate;
     },
   },

@@ -11,17 +11,26 @@ import type {Api} from '../services/api/api';
 import {createHttpApi} from '../services/api/httpApi';
 import {loadPreferences} from '../services/preferences';
 import {openProfile} from '../services/profile';
-import {baseApi} from './baseApi';
+import {localApi} from './localApi';
 import {addPreferenceListeners} from './preferenceListeners';
 import {ratesSlice} from './ratesSlice';
 import type {StoreDependencies} from './serviceContext';
 import {settingsSlice} from './settingsSlice';
+import {taskApi} from './taskApi';
 
-const rootReducer = combineSlices(baseApi, ratesSlice, settingsSlice);
+const rootReducer = combineSlices(localApi, taskApi, ratesSlice, settingsSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
-export type AppDispatch = ThunkDispatch<RootState, StoreDependencies, UnknownAction>;
-export type StartListening = TypedStartListening<RootState, AppDispatch, StoreDependencies>;
+export type AppDispatch = ThunkDispatch<
+  RootState,
+  StoreDependencies,
+  UnknownAction
+>;
+export type StartListening = TypedStartListening<
+  RootState,
+  AppDispatch,
+  StoreDependencies
+>;
 export type AppStore = Awaited<ReturnType<typeof openStore>>;
 
 /** Loads the device's data and returns the store over it. */
@@ -33,7 +42,11 @@ export async function openStore(
   const profile = await openProfile(platform, settings.storageId);
   const extra: StoreDependencies = {platform, api, profile};
 
-  const listeners = createListenerMiddleware<RootState, AppDispatch, StoreDependencies>({extra});
+  const listeners = createListenerMiddleware<
+    RootState,
+    AppDispatch,
+    StoreDependencies
+  >({extra});
   addPreferenceListeners(listeners.startListening);
 
   return configureStore({
@@ -42,6 +55,6 @@ export async function openStore(
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({thunk: {extraArgument: extra}})
         .prepend(listeners.middleware)
-        .concat(baseApi.middleware),
+        .concat(localApi.middleware, taskApi.middleware),
   });
 }

@@ -1,8 +1,13 @@
-import {findPinnedTag, listTags, savePinnedTag} from '../database/tagRepository';
-import {baseApi, createQueryFn} from './baseApi';
+import {
+  findPinnedTag,
+  listTags,
+  savePinnedTag,
+} from '../database/tagRepository';
+import {createQueryFn} from './createQueryFn';
+import {localApi} from './localApi';
 
 export const {useListTagsQuery, useGetPinnedTagQuery, usePinTagMutation} =
-  baseApi.injectEndpoints({
+  localApi.injectEndpoints({
     endpoints: build => ({
       listTags: build.query({
         queryFn: createQueryFn(({database}, ledgerIds: string[]) =>
@@ -18,7 +23,10 @@ export const {useListTagsQuery, useGetPinnedTagQuery, usePinTagMutation} =
       }),
       pinTag: build.mutation({
         queryFn: createQueryFn(
-          ({database}, {ledgerId, tag}: {ledgerId: string; tag: string | null}) =>
+          (
+            {database},
+            {ledgerId, tag}: {ledgerId: string; tag: string | null},
+          ) =>
             database.runTransaction(transaction =>
               savePinnedTag(transaction, ledgerId, tag),
             ),

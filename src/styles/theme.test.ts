@@ -28,7 +28,10 @@ it.each([
     ),
     [colors.onPrimary, colors.primary],
     [colors.onPrimary, colors.header],
-    ...Object.values(TONES).map(({color, tint}) => [colors[color], colors[tint]]),
+    ...Object.values(TONES).map(({color, tint}) => [
+      colors[color],
+      colors[tint],
+    ]),
     ...Object.values(hues).map(({color, tint}) => [color, tint]),
   ];
 

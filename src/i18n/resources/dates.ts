@@ -1,27 +1,27 @@
 import type {Translation} from '../translation';
 
 export const en = {
-  "today": "Today",
-  "yesterday": "Yesterday",
-  "patterns": {
-    "day": "d MMM",
-    "dayWithYear": "d MMM yyyy",
-    "weekday": "EEE",
-    "month": "MMMM",
-    "monthWithYear": "MMMM yyyy",
-    "year": "yyyy"
-  }
+  today: 'Today',
+  yesterday: 'Yesterday',
+  patterns: {
+    day: 'd MMM',
+    dayWithYear: 'd MMM yyyy',
+    weekday: 'EEE',
+    month: 'MMMM',
+    monthWithYear: 'MMMM yyyy',
+    year: 'yyyy',
+  },
 };
 
 export const zh: Translation<typeof en> = {
-  "today": "今天",
-  "yesterday": "昨天",
-  "patterns": {
-    "day": "M月d日",
-    "dayWithYear": "yyyy年M月d日",
-    "weekday": "EEE",
-    "month": "M月",
-    "monthWithYear": "yyyy年M月",
-    "year": "yyyy年"
-  }
+  today: '今天',
+  yesterday: '昨天',
+  patterns: {
+    day: 'M月d日',
+    dayWithYear: 'yyyy年M月d日',
+    weekday: 'EEE',
+    month: 'M月',
+    monthWithYear: 'yyyy年M月',
+    year: 'yyyy年',
+  },
 };

@@ -1,17 +1,17 @@
 import type {Translation} from '../translation';
 
 export const en = {
-  "title": "Settings",
-  "general": "General",
-  "language": "Language",
-  "deviceLanguage": "Same as device",
-  "defaultCategory": "Default category"
+  title: 'Settings',
+  general: 'General',
+  language: 'Language',
+  deviceLanguage: 'Same as device',
+  defaultCategory: 'Default category',
 };
 
 export const zh: Translation<typeof en> = {
-  "title": "设置",
-  "general": "通用",
-  "language": "语言",
-  "deviceLanguage": "跟随系统",
-  "defaultCategory": "默认分类"
+  title: '设置',
+  general: '通用',
+  language: '语言',
+  deviceLanguage: '跟随系统',
+  defaultCategory: '默认分类',
 };

@@ -1,21 +1,11 @@
-/** RTK Query over local data: each endpoint calls a service or a repository, and tags name the data that it reads. */
-import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
-import {RECORD_TYPES} from '@tallygoose/core';
 import type {ServiceContext} from '../services/serviceContext';
 import {type LocalizedMessage, UserError} from '../utils/userError';
 import {showNotice} from './notices';
 import {getServiceContext, type ThunkApi} from './serviceContext';
 
-export const baseApi = createApi({
-  baseQuery: fakeBaseQuery<LocalizedMessage>(),
-  tagTypes: [...RECORD_TYPES, 'draft', 'pinnedTag'],
-  endpoints: () => ({}),
-});
-
 interface EndpointApi extends ThunkApi {
   type: 'query' | 'mutation';
   endpoint: string;
-  dispatch(action: ReturnType<typeof showNotice>): unknown;
 }
 
 /** RTK Query rejects undefined data, so it becomes null. */

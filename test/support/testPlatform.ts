@@ -1,0 +1,85 @@
+/** In-memory platform services. A test passes the others that it needs as overrides. */
+import {createSqlJsProvider} from './sqlJsProvider';
+
+/** Starts at 09:30 on 7 January 2027 in Riyadh, and moves only when a test assigns its fields. */
+function createTestClock() {
+  const clock = {
+    time: Date.parse('2027-01-07T09:30:00+03:00'),
+    timeZone: 'Asia/Riyadh',
+    utcOffsetMinutes: 180,
+    getTime: () => clock.time,
+    getTimeZone: () => clock.timeZone,
+    getUtcOffsetMinutes: () => clock.utcOffsetMinutes,
+  };
+  return clock;
+}
+
+function createTestNetwork() {
+  const listeners = new Set<(isConnected: boolean) => void>();
+  let isConnected = true;
+  return {
+    isConnected: () => isConnected,
+    subscribe(listener: (isConnected: boolean) => void) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setConnected(value: boolean) {
+      isConnected = value;
+      listeners.forEach(listener => listener(value));
+    },
+  };
+}
+
+function createTestFileStorage() {
+  const files = new Map<string, Uint8Array>();
+  return {
+    files,
+    async writeFile(path: string, bytes: Uint8Array) {
+      files.set(path, bytes);
+    },
+    async readFile(path: string) {
+      const bytes = files.get(path);
+      if (!bytes) {
+        throw new Error(`File ${path} does not exist`);
+      }
+      return bytes;
+    },
+    hasFile: async (path: string) => files.has(path),
+    getFileUri: async (path: string) => `memory:${path}`,
+    async deleteDirectory(directory: string) {
+      [...files.keys()]
+        .filter(path => path.startsWith(`${directory}/`))
+        .forEach(path => files.delete(path));
+    },
+  };
+}
+
+export function createTestPlatform(overrides = {}) {
+  const items = new Map<string, string>();
+  const secrets = new Map<string, string>();
+  return {
+    apiUrl: 'http://127.0.0.1:0',
+    languageTag: 'en-US',
+    clock: createTestClock(),
+    network: createTestNetwork(),
+    fileStorage: createTestFileStorage(),
+    // test/jestEnvironment.js defines the global.
+    sqlite: createSqlJsProvider(Reflect.get(globalThis, 'SqlJs')),
+    keyValueStorage: {
+      getItem: async (key: string) => items.get(key) ?? null,
+      async setItem(key: string, value: string) {
+        items.set(key, value);
+      },
+    },
+    secureStorage: {
+      getSecret: async (key: string) => secrets.get(key) ?? null,
+      async setSecret(key: string, value: string) {
+        secrets.set(key, value);
+      },
+      async deleteSecret(key: string) {
+        secrets.delete(key);
+      },
+    },
+    ...overrides,
+  };
+}
