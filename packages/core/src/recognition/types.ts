@@ -1,24 +1,35 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
 export interface Size {
   width: number;
   height: number;
 }
 
-/** Opaque pixels, four bytes each. `data` starts at a multiple of four bytes in its buffer. */
+/** A rectangle in image pixels, with y pointing down. */
+export interface RotatedBox extends Size {
+  center: Point;
+  /** Direction of the `width` side, which is the reading direction: radians, clockwise from the x axis. */
+  angle: number;
+}
+
+/** Opaque pixels of four bytes each, row by row. */
 export interface RgbaImage extends Size {
   data: Uint8Array;
 }
 
-/** A rotated rectangle in image pixels. `width` is measured along the reading direction. */
-export interface TextBox extends Size {
-  centerX: number;
-  centerY: number;
-  /** Reading direction in radians, clockwise from the x axis. */
-  angle: number;
+/** A decoded image. The host resamples it natively, because per-pixel loops are slow without a JIT. */
+export interface ImageSource extends Size {
+  /** Returns the content of `region`, upright and scaled to `size`. Pixels outside the image are white. */
+  renderRegion(region: RotatedBox, size: Size): RgbaImage;
 }
 
+/** A run of text without a column gap. */
 export interface TextSegment {
   text: string;
-  box: TextBox;
+  box: RotatedBox;
 }
 
 export interface RecognizedContent {
