@@ -1,13 +1,19 @@
-/** Files that a picker or another app hands over by URI. They are temporary, unlike those of `FileStorage`. */
+export interface TranscodeOptions {
+  /** Only `png` keeps transparency. */
+  format: 'jpeg' | 'png';
+  /** Multiplies both sides. At most 1. */
+  scale: number;
+  /** From 0 to 1. It has no effect on `png`. */
+  quality: number;
+}
+
+/** Reads files by URI: those that a picker or another app hands over, and those of `FileStorage`. */
 export interface ExternalFiles {
-  getByteSize(uri: string): Promise<number>;
-  readFile(uri: string): Promise<Uint8Array>;
+  /** Returns the first `maxByteCount` bytes, or the whole file if it is shorter. */
+  readFile(uri: string, maxByteCount: number): Promise<Uint8Array>;
   /**
-   * Decodes an image with the system's codecs, which read HEIC and can downscale while decoding. Returns it upright,
-   * with neither side longer than `maxSideLength` pixels. Only `png` keeps transparency.
+   * Re-encodes an image upright and without its metadata. It uses the system's codecs, which read HEIC and run
+   * outside the JavaScript thread.
    */
-  transcodeImage(
-    uri: string,
-    options: {format: 'jpeg' | 'png'; maxSideLength: number},
-  ): Promise<Uint8Array>;
+  transcodeImage(uri: string, options: TranscodeOptions): Promise<Uint8Array>;
 }

@@ -29,17 +29,23 @@ export function getOriginalPath(
   return `${getAttachmentDirectory(location)}/original.${extension}`;
 }
 
-/** Returns the path of one full-size JPEG per page. The only page of an image is its original. */
+/** Returns the path of a page's full-size JPEG. The only page of an image is its original. */
+export function getPageImagePath(
+  location: AttachmentLocation,
+  mimeType: AttachmentMimeType,
+  pageIndex: number,
+): string {
+  return mimeType === 'image/jpeg'
+    ? getOriginalPath(location, mimeType)
+    : `${getAttachmentDirectory(location)}/page-${pageIndex + 1}.jpg`;
+}
+
 export function getPageImagePaths(
   location: AttachmentLocation,
   {mimeType, pageCount}: Pick<Attachment, 'mimeType' | 'pageCount'>,
 ): string[] {
-  if (mimeType === 'image/jpeg') {
-    return [getOriginalPath(location, mimeType)];
-  }
-  return Array.from(
-    {length: pageCount},
-    (_, index) => `${getAttachmentDirectory(location)}/page-${index + 1}.jpg`,
+  return Array.from({length: pageCount}, (_, pageIndex) =>
+    getPageImagePath(location, mimeType, pageIndex),
   );
 }
 
