@@ -1,0 +1,50 @@
+/** The server's development entry: the production application with stand-ins for the outside parties. */
+import {systemClock} from '../../server/src/clock';
+import {parseConfig} from '../../server/src/config';
+import {createApp} from '../../server/src/createApp';
+import {createLogger} from '../../server/src/logger';
+import {createFakeRateFeed} from './fakeRateFeed';
+import {
+  createDatabaseIfMissing,
+  formatConnectionHelp,
+  getDevDatabaseUrl,
+} from './postgres';
+
+const LOCAL_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
+
+async function startDevServer(): Promise<void> {
+  try {
+    await createDatabaseIfMissing(getDevDatabaseUrl());
+  } catch (error) {
+    console.error(
+      `${formatConnectionHelp(error)}\nUntil then, the app runs offline.`,
+    );
+    return;
+  }
+  const port = process.env.PORT || '3000';
+  const config = parseConfig({
+    PUBLIC_URL: `http://localhost:${port}`,
+    LOG_LEVEL: 'warn',
+    DATABASE_POOL_SIZE: '5',
+    REQUESTS_PER_MINUTE: '1000000',
+    ...process.env,
+    DATABASE_URL: getDevDatabaseUrl(),
+  });
+  const app = await createApp({
+    config,
+    integrations: {rateFeed: createFakeRateFeed(systemClock)},
+    clock: systemClock,
+    logger: createLogger(config.LOG_LEVEL),
+  });
+  app.enableCors({
+    origin: LOCAL_ORIGIN_PATTERN,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['Retry-After'],
+    maxAge: 3600,
+  });
+  app.enableShutdownHooks(['SIGINT', 'SIGTERM'], {useProcessExit: true});
+  await app.listen(config.PORT, '127.0.0.1');
+  console.log(`API listening on ${await app.getUrl()}`);
+}
+
+startDevServer();

@@ -1,0 +1,36 @@
+import {type DynamicModule, Module} from '@nestjs/common';
+import type {Logger} from 'pino';
+import {Clock} from './clock';
+import {CONFIG, type Config} from './config';
+import {Database} from './database/database';
+import {HealthController} from './health/health.controller';
+import {Integrations} from './integrations';
+import {LOGGER} from './logger';
+import {RatesModule} from './rates/rates.module';
+
+/** What an entry point hands to the server. */
+export interface AppDependencies {
+  config: Config;
+  integrations: Integrations;
+  clock: Clock;
+  logger: Logger;
+}
+
+@Module({imports: [RatesModule], controllers: [HealthController]})
+export class AppModule {
+  static forRoot({
+    config,
+    integrations,
+    clock,
+    logger,
+  }: AppDependencies): DynamicModule {
+    const providers = [
+      {provide: CONFIG, useValue: config},
+      {provide: Integrations, useValue: integrations},
+      {provide: Clock, useValue: clock},
+      {provide: LOGGER, useValue: logger},
+      Database,
+    ];
+    return {module: AppModule, global: true, providers, exports: providers};
+  }
+}

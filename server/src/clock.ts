@@ -1,0 +1,6 @@
+export abstract class Clock {
+  /** Milliseconds since the Unix epoch. */
+  abstract getTime(): number;
+}
+
+export const systemClock: Clock = {getTime: () => Date.now()};

@@ -1,0 +1,117 @@
+import {Inject, Injectable, type OnApplicationShutdown} from '@nestjs/common';
+import {ApiError} from '@tallygoose/core/protocol';
+import pg from 'pg';
+import type {Logger} from 'pino';
+import {CONFIG, type Config} from '../config';
+import {LOGGER} from '../logger';
+
+export const CONNECTION_TIMEOUT_MS = 10_000;
+const QUERY_TIMEOUT_MS = 60_000;
+
+/**
+ * SQLSTATEs after which a retry can succeed: connection exception, transaction rollback, insufficient resources,
+ * operator intervention, a read-only standby, and the idle-in-transaction timeout.
+ */
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|25006|25P03)/;
+
+export interface Queryable {
+  queryRows<Row extends object>(
+    sql: string,
+    values?: unknown[],
+  ): Promise<Row[]>;
+}
+
+export interface Transaction extends Queryable {
+  /** Keeps the pool from being passed where locks have to last. */
+  readonly isTransaction: true;
+}
+
+/** Errors that the driver raises itself, without a SQLSTATE, are failures of the connection. */
+function throwDatabaseError(error: unknown): never {
+  if (
+    error instanceof pg.DatabaseError &&
+    !TRANSIENT_SQLSTATE_PATTERN.test(error.code ?? '')
+  ) {
+    throw error;
+  }
+  throwUnavailableError(error);
+}
+
+function throwUnavailableError(cause: unknown): never {
+  throw new ApiError('service_unavailable', 'database is unavailable', {cause});
+}
+
+/** The connection pool. A transient failure surfaces as the `ApiError` `service_unavailable`. */
+@Injectable()
+export class Database implements Queryable, OnApplicationShutdown {
+  private readonly pool: pg.Pool;
+
+  constructor(@Inject(CONFIG) config: Config, @Inject(LOGGER) logger: Logger) {
+    this.pool = new pg.Pool({
+      connectionString: config.DATABASE_URL,
+      max: config.DATABASE_POOL_SIZE,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      query_timeout: QUERY_TIMEOUT_MS,
+      // Releases the ledger locks of an instance that vanished without closing its sockets.
+      idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
+    });
+    const logError = (err: Error) =>
+      logger.warn({err}, 'database connection lost');
+    // The pool listens to idle clients only, and an `error` event without a listener ends the process.
+    this.pool.on('error', logError);
+    this.pool.on('acquire', client => client.on('error', logError));
+    this.pool.on('release', (_error, client) => client.off('error', logError));
+  }
+
+  queryRows<Row extends object>(
+    sql: string,
+    values?: unknown[],
+  ): Promise<Row[]> {
+    return this.runWithConnection(connection =>
+      connection.queryRows(sql, values),
+    );
+  }
+
+  /** Commits if `operation` resolves, and rolls back if it rejects. The isolation level is READ COMMITTED. */
+  runInTransaction<Result>(
+    operation: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    return this.runWithConnection(async connection => {
+      await connection.queryRows('BEGIN ISOLATION LEVEL READ COMMITTED');
+      try {
+        const result = await operation({...connection, isTransaction: true});
+        await connection.queryRows('COMMIT');
+        return result;
+      } catch (error) {
+        await connection.queryRows('ROLLBACK');
+        throw error;
+      }
+    });
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.pool.end();
+  }
+
+  private async runWithConnection<Result>(
+    operation: (connection: Queryable) => Promise<Result>,
+  ): Promise<Result> {
+    const client = await this.pool.connect().catch(throwUnavailableError);
+    let hasFailedQuery = false;
+    try {
+      return await operation({
+        queryRows: (sql, values) =>
+          client.query(sql, values).then(
+            ({rows}) => rows,
+            error => {
+              hasFailedQuery = true;
+              throwDatabaseError(error);
+            },
+          ),
+      });
+    } finally {
+      // After a failed query the connection's state is unknown, so the pool discards it.
+      client.release(hasFailedQuery);
+    }
+  }
+}

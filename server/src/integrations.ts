@@ -1,0 +1,6 @@
+import type {RateFeed} from './rates/rateFeed';
+
+/** The outside parties. One that is absent is switched off: its endpoints answer `not_configured`. */
+export abstract class Integrations {
+  abstract readonly rateFeed: RateFeed;
+}
