@@ -1,5 +1,5 @@
 import Svg, {Path, Rect} from 'react-native-svg';
-import {useTheme} from '../../styles/theme';
+import {useTheme} from '../../styles/useTheme';
 import {LOGO_CORNER_RADIUS, LOGO_SHAPES, LOGO_SIZE} from './logoShapes';
 
 /** Hidden from screen readers, so show the app's name beside it. */
