@@ -15,6 +15,7 @@ const UNTRANSPILED_PACKAGES = [
   'internmap',
   'standard-navigation',
   'qr/',
+  'image-dimensions',
   'sql-template-tag',
 ];
 
