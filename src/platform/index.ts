@@ -14,6 +14,10 @@ import type {SecureStorage} from './secureStorage';
 import type {ShareSheet} from './shareSheet';
 import type {SpeechRecognizer} from './speech';
 import type {SqliteProvider} from './sqlite';
+import type {TextRecognizer} from './textRecognizer';
+import type {HomeScreenWidgets} from './widgets';
+import type {ExternalFiles} from './externalFiles';
+import type {PdfRenderer} from './pdfRenderer';
 
 /** Everything that the app needs from its host. Each entry point passes its own implementations to `App`. */
 export interface PlatformServices {
@@ -25,15 +29,19 @@ export interface PlatformServices {
   clock: Clock;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   deviceAuthentication: DeviceAuthentication;
+  externalFiles: ExternalFiles;
   filePicker: FilePicker;
   fileStorage: FileStorage;
   identity: IdentityProvider;
   incomingShares: IncomingShares;
   keyValueStorage: KeyValueStorage;
   network: NetworkMonitor;
+  pdfRenderer: PdfRenderer;
   permissions: DevicePermissions;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
   speech: SpeechRecognizer;
   sqlite: SqliteProvider;
+  textRecognizer: TextRecognizer;
+  widgets: HomeScreenWidgets;
 }

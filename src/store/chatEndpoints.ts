@@ -7,14 +7,7 @@ import type {ThreadCursor, ThreadItem} from '../types/thread';
 import {createQueryFn} from './createQueryFn';
 import {localApi} from './localApi';
 
-export const {
-  useReadThreadInfiniteQuery,
-  useListRecentCurrenciesQuery,
-  useSendMessageMutation,
-  useUpdateDraftMutation,
-  useConfirmDraftMutation,
-  useDiscardDraftMutation,
-} = localApi.injectEndpoints({
+const chatApi = localApi.injectEndpoints({
   endpoints: build => ({
     readThread: build.infiniteQuery<
       Page<ThreadItem, ThreadCursor>,
@@ -45,6 +38,14 @@ export const {
     }),
     updateDraft: build.mutation({
       queryFn: createQueryFn(updateDraft),
+      onQueryStarted({ledgerId, id, changes}, {dispatch}) {
+        dispatch(
+          chatApi.util.updateQueryData('readThread', ledgerId, ({pages}) => {
+            const items = pages.flatMap(page => page.items);
+            Object.assign(items.find(item => item.id === id) ?? {}, changes);
+          }),
+        );
+      },
       invalidatesTags: ['draft'],
     }),
     confirmDraft: build.mutation({
@@ -57,3 +58,12 @@ export const {
     }),
   }),
 });
+
+export const {
+  useReadThreadInfiniteQuery,
+  useListRecentCurrenciesQuery,
+  useSendMessageMutation,
+  useUpdateDraftMutation,
+  useConfirmDraftMutation,
+  useDiscardDraftMutation,
+} = chatApi;

@@ -1,3 +1,5 @@
+import type {RecordKey} from '@tallygoose/core';
+import {expenseTable} from '../database/recordTables';
 import {
   changeExpenseStatus,
   deleteExpense,
@@ -7,11 +9,16 @@ import {createQueryFn} from './createQueryFn';
 import {localApi} from './localApi';
 
 export const {
+  useGetExpenseQuery,
   useUpdateExpenseMutation,
   useChangeExpenseStatusMutation,
   useDeleteExpenseMutation,
 } = localApi.injectEndpoints({
   endpoints: build => ({
+    getExpense: build.query({
+      queryFn: createQueryFn(({database}, key: RecordKey) => expenseTable.findRow(database, key)),
+      providesTags: ['expense'],
+    }),
     updateExpense: build.mutation({
       queryFn: createQueryFn(updateExpense),
       invalidatesTags: ['expense'],

@@ -16,6 +16,7 @@ const lightColors = {
   /** Fill of inputs and neutral badges. */
   surfaceMuted: '#f1f5f9',
   border: '#e5e7eb',
+  switchTrack: '#8b94a3',
   text: '#1f2937',
   textSecondary: '#646b78',
   success: '#15803d',
@@ -41,6 +42,7 @@ const darkColors: Record<ColorName, string> = {
   surface: '#1a1e32',
   surfaceMuted: '#252a42',
   border: '#2f354d',
+  switchTrack: '#646d8a',
   text: '#f1f5f9',
   textSecondary: '#a3adc2',
   success: '#4ade80',

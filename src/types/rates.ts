@@ -5,7 +5,7 @@ export interface RateSource {
   rateSet: RateSet | null;
   /** The last rate typed for each currency. */
   manualRates: Record<string, Rate>;
-  today: LocalDate;
+  saveManualRate(currency: string, rate: Rate): void;
 }
 
 export interface RateStatus {

@@ -1,4 +1,5 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {RecordKey} from '@tallygoose/core';
 
 export type LedgerTabParamList = {
   Chat: undefined;
@@ -11,6 +12,7 @@ export type RootStackParamList = {
   Ledger: {ledgerId: string} & Partial<
     NavigatorScreenParams<LedgerTabParamList>
   >;
+  ExpenseDetail: RecordKey;
   Settings: undefined;
 };
 

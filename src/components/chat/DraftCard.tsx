@@ -1,0 +1,108 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useOpenExpense} from '../../contexts/OpenExpenseContext';
+import {useDateFormat} from '../../contexts/TodayContext';
+import {getTagLabel} from '../../i18n/labels';
+import {layout} from '../../styles/layout';
+import {spacing} from '../../styles/theme';
+import {createThemedStyles} from '../../styles/useTheme';
+import type {Draft, ExpenseEdit} from '../../types/draft';
+import type {DraftItem} from '../../types/thread';
+import {joinDetails} from '../../utils/joinDetails';
+import {AppText} from '../common/AppText';
+import {Badge} from '../common/Badge';
+import {Button} from '../common/Button';
+import {Card} from '../common/Card';
+import {IconButton} from '../common/IconButton';
+import {Notice} from '../common/Notice';
+import {ExpenseRow} from '../expense/ExpenseRow';
+import {KindSelector} from '../expense/KindSelector';
+import {ManualRateField} from '../expenseForm/ManualRateField';
+import {useConversionPreview} from '../expenseForm/useConversionPreview';
+import {DraftFlags} from './DraftFlags';
+
+/** The writes resolve with false when they fail. */
+export interface DraftActions {
+  updateDraft(draft: Draft, edit: ExpenseEdit): Promise<boolean>;
+  confirmDraft(draft: Draft, edit: ExpenseEdit): Promise<boolean>;
+  discardDraft(draft: Draft): Promise<boolean>;
+}
+
+interface DraftCardProps {
+  draft: DraftItem;
+  suggestedCurrencies: readonly string[];
+  /** False after a change of role, which leaves only Discard. */
+  canConfirm: boolean;
+  actions: DraftActions;
+  onEdit(draftId: string): void;
+}
+
+export function DraftCard({draft, suggestedCurrencies, canConfirm, actions, onEdit}: DraftCardProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {formatDateTime} = useDateFormat();
+  const openExpense = useOpenExpense();
+  const {conversion, manualRate, manualRateField, validationError} = useConversionPreview(draft);
+  const {ledgerId, duplicateExpenseId} = draft;
+
+  return (
+    <Card role="group" aria-label={t('chat.draft')} style={styles.card}>
+      <View style={styles.header}>
+        <AppText variant="overline" color="accent" style={layout.fill}>
+          {t('chat.draftHeading')}
+        </AppText>
+        <IconButton icon="x" label={t('chat.discardDraft')} onPress={() => actions.discardDraft(draft)} />
+      </View>
+      <ExpenseRow
+        expense={{...draft, cnyAmount: conversion?.cnyAmount}}
+        details={joinDetails(formatDateTime(draft.occurredAt, draft.utcOffsetMinutes), t(`categories.${draft.category}`))}
+      />
+      {draft.tags.length > 0 && (
+        <View style={[layout.wrap, layout.stack]}>
+          {draft.tags.map(tag => (
+            <Badge key={tag} icon="tag" label={getTagLabel(t, tag)} />
+          ))}
+        </View>
+      )}
+      {canConfirm && (
+        <>
+          <DraftFlags
+            draft={draft}
+            suggestedCurrencies={suggestedCurrencies}
+            onSelectCurrency={currency => actions.updateDraft(draft, {changes: {currency}})}
+            onEdit={() => onEdit(draft.id)}
+          />
+          {manualRateField && <ManualRateField {...manualRateField} />}
+          {duplicateExpenseId !== null && (
+            <Notice
+              tone="accent"
+              icon="copy"
+              message={t('chat.possibleDuplicate')}
+              action={{label: t('chat.viewDuplicate'), onPress: () => openExpense({ledgerId, id: duplicateExpenseId})}}
+            />
+          )}
+          <KindSelector value={draft.kind} onChange={kind => actions.updateDraft(draft, {changes: {kind}})} />
+          <View style={layout.row}>
+            <Button variant="secondary" label={t('common.edit')} onPress={() => onEdit(draft.id)} />
+            <Button
+              label={t('common.confirm')}
+              disabled={validationError !== null}
+              onPress={() => actions.confirmDraft(draft, {changes: {}, manualRate})}
+              style={layout.fill}
+            />
+          </View>
+          {validationError && (
+            <AppText variant="caption" color="textSecondary" align="center">
+              {t(validationError)}
+            </AppText>
+          )}
+        </>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  card: {paddingTop: 0, borderWidth: 1, borderColor: colors.accentTint},
+  header: {flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md, marginBottom: -spacing.sm},
+}));

@@ -1,0 +1,37 @@
+import {StyleSheet, Text, type TextProps} from 'react-native';
+import {type ColorName, FONT_FAMILY, typography} from '../../styles/theme';
+import {useTheme} from '../../styles/useTheme';
+
+export interface AppTextProps extends TextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  align?: 'center' | 'right';
+  /** Digits of equal width, for amounts. */
+  isTabular?: boolean;
+}
+
+export function AppText({variant = 'body', color = 'text', align, isTabular, style, ...props}: AppTextProps) {
+  const {colors} = useTheme();
+  return (
+    <Text
+      {...props}
+      style={[
+        styles.text,
+        styles[variant],
+        align && styles[align],
+        isTabular && styles.tabular,
+        {color: colors[color]},
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  // Both UI languages read from the left, also around an Arabic merchant name.
+  text: {fontFamily: FONT_FAMILY, textAlign: 'left'},
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
+  tabular: {fontVariant: ['tabular-nums']},
+});

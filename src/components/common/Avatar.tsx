@@ -1,0 +1,26 @@
+import type {HueName} from '../../styles/theme';
+import {useTheme} from '../../styles/useTheme';
+import {AppText} from './AppText';
+import {Circle} from './IconCircle';
+
+const AVATAR_HUES: HueName[] = ['blue', 'green', 'pink', 'orange', 'violet', 'teal', 'fuchsia', 'cyan'];
+
+interface AvatarProps {
+  /** Selects the colour, which is then the same on every device. */
+  userId: string;
+  name: string;
+  size?: number;
+}
+
+export function Avatar({userId, name, size = 28}: AvatarProps) {
+  const hueIndex = parseInt(userId.slice(0, 4), 16) % AVATAR_HUES.length;
+  const {color, tint} = useTheme().hues[AVATAR_HUES[hueIndex] ?? 'slate'];
+  const [initial = ''] = name;
+  return (
+    <Circle size={size} backgroundColor={tint}>
+      <AppText variant={size < 36 ? 'captionStrong' : 'subheading'} allowFontScaling={false} style={{color}}>
+        {initial.toUpperCase()}
+      </AppText>
+    </Circle>
+  );
+}

@@ -1,0 +1,97 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import Modal from 'react-native-modal';
+import {layout} from '../../styles/layout';
+import {radii, spacing} from '../../styles/theme';
+import {createThemedStyles} from '../../styles/useTheme';
+import {AppText} from './AppText';
+import {Button, type ButtonVariant} from './Button';
+import {Layer} from './Layer';
+
+const FADE_DURATION_MS = 120;
+
+interface DialogProps {
+  title: string;
+  message?: string;
+  children?: ReactNode;
+  confirmLabel: string;
+  confirmVariant?: ButtonVariant;
+  cancelLabel?: string;
+  canConfirm?: boolean;
+  isBusy?: boolean;
+  onConfirm(): unknown;
+  onCancel(): void;
+}
+
+/** Open while it is mounted. To appear above a sheet on iOS, it must be rendered inside that sheet. */
+export function Dialog({
+  title,
+  message,
+  children,
+  confirmLabel,
+  confirmVariant,
+  cancelLabel,
+  canConfirm = true,
+  isBusy,
+  onConfirm,
+  onCancel,
+}: DialogProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <Modal
+      isVisible
+      statusBarTranslucent
+      aria-label={title}
+      animationIn="fadeIn"
+      animationInTiming={FADE_DURATION_MS}
+      backdropTransitionInTiming={FADE_DURATION_MS}
+      backdropOpacity={1}
+      customBackdrop={<View style={styles.backdrop} />}
+      onBackButtonPress={onCancel}>
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Layer style={styles.dialog}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
+            {children}
+          </ScrollView>
+          <View style={styles.actions}>
+            <Button variant="plain" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} style={layout.grow} />
+            <Button
+              variant={confirmVariant}
+              label={confirmLabel}
+              disabled={!canConfirm}
+              isBusy={isBusy}
+              onPress={onConfirm}
+              style={layout.grow}
+            />
+          </View>
+        </Layer>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  backdrop: {flex: 1, backgroundColor: colors.backdrop},
+  container: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+  dialog: {
+    width: '100%',
+    maxWidth: 420,
+    maxHeight: '90%',
+    borderRadius: radii.xl,
+    backgroundColor: colors.surface,
+  },
+  content: {gap: spacing.md, padding: spacing.xl},
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    gap: spacing.sm,
+    padding: spacing.xl,
+    paddingTop: 0,
+  },
+}));

@@ -1,0 +1,84 @@
+import {Picker} from '@react-native-picker/picker';
+import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Platform, StyleSheet, View} from 'react-native';
+import {createThemedStyles} from '../../styles/useTheme';
+import type {Option} from '../../types/option';
+import {BottomSheet} from './BottomSheet';
+import {Button} from './Button';
+import {Touchable} from './Touchable';
+
+interface PickerFieldProps<Value> {
+  /** The accessible name, and the title of the picker. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | null;
+  onChange(value: Value): unknown;
+  /** What the field looks like. */
+  children: ReactNode;
+}
+
+const renderItems = (options: readonly Option<string>[]) =>
+  options.map(option => <Picker.Item key={option.value} {...option} />);
+
+/** Opens the system's picker. Only on iOS does that picker have no closed state of its own. */
+export function PickerField<Value extends string>(props: PickerFieldProps<Value>) {
+  return Platform.OS === 'ios' ? <WheelPickerField {...props} /> : <MenuPickerField {...props} />;
+}
+
+function MenuPickerField<Value extends string>({label, options, value, onChange, children}: PickerFieldProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View>
+      <View aria-hidden>{children}</View>
+      <Picker<Value | ''>
+        accessibilityLabel={label}
+        prompt={label}
+        selectedValue={value ?? ''}
+        onValueChange={selectedValue => selectedValue !== '' && onChange(selectedValue)}
+        style={styles.overlay}>
+        {renderItems(value === null ? [{value: '', label}, ...options] : options)}
+      </Picker>
+    </View>
+  );
+}
+
+function WheelPickerField<Value extends string>({label, options, value, onChange, children}: PickerFieldProps<Value>) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const [wheelValue, setWheelValue] = useState<Value>();
+  const closeSheet = () => setWheelValue(undefined);
+  return (
+    <>
+      <Touchable
+        aria-label={label}
+        aria-valuetext={options.find(option => option.value === value)?.label}
+        onPress={() => setWheelValue(value ?? options[0]?.value)}>
+        {children}
+      </Touchable>
+      {wheelValue !== undefined && (
+        <BottomSheet
+          title={label}
+          onRequestClose={closeSheet}
+          footer={
+            <Button
+              label={t('common.done')}
+              onPress={() => {
+                closeSheet();
+                return onChange(wheelValue);
+              }}
+            />
+          }>
+          <Picker selectedValue={wheelValue} onValueChange={setWheelValue} itemStyle={styles.wheelItem}>
+            {renderItems(options)}
+          </Picker>
+        </BottomSheet>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  overlay: {...StyleSheet.absoluteFill, width: '100%', height: '100%', opacity: 0},
+  wheelItem: {color: colors.text},
+}));

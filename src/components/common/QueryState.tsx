@@ -1,0 +1,38 @@
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
+import {layout} from '../../styles/layout';
+import {useTheme} from '../../styles/useTheme';
+import {Button} from './Button';
+import {EmptyState} from './EmptyState';
+
+interface ErrorStateProps {
+  message: string;
+  actionLabel?: string;
+  onAction(): unknown;
+}
+
+export function ErrorState({message, actionLabel, onAction}: ErrorStateProps) {
+  const {t} = useTranslation();
+  return (
+    <EmptyState icon="alert-triangle" tone="danger" title={t('errors.title')} message={message}>
+      <Button label={actionLabel ?? t('common.retry')} onPress={onAction} />
+    </EmptyState>
+  );
+}
+
+/** The part of a query's result that a screen needs while it has no data. */
+export interface QueryStatus {
+  isError: boolean;
+  refetch(): unknown;
+}
+
+/** Shows that a query is loading, or that it has failed. */
+export function QueryState({query}: {query: QueryStatus}) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  return query.isError ? (
+    <ErrorState message={t('errors.loadFailed')} onAction={query.refetch} />
+  ) : (
+    <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} style={layout.grow} />
+  );
+}

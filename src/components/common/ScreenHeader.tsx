@@ -1,0 +1,81 @@
+import type {ComponentProps, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {layout} from '../../styles/layout';
+import {spacing} from '../../styles/theme';
+import {createThemedStyles} from '../../styles/useTheme';
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+import {IconButton} from './IconButton';
+import {Touchable} from './Touchable';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Makes the subtitle a selector. */
+  onPressSubtitle?(): void;
+  onBack?(): void;
+  /** `HeaderButton` elements. */
+  actions?: ReactNode;
+  /** Shown below the title: usually a `SummaryCard`. */
+  children?: ReactNode;
+}
+
+export function HeaderButton(props: ComponentProps<typeof IconButton>) {
+  return <IconButton color="onPrimary" {...props} />;
+}
+
+export function ScreenHeader({title, subtitle, onPressSubtitle, onBack, actions, children}: ScreenHeaderProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const subtitleText = subtitle !== undefined && (
+    <AppText variant="detail" color="onPrimary" numberOfLines={1} style={layout.shrink}>
+      {subtitle}
+    </AppText>
+  );
+  return (
+    <View style={[styles.header, {paddingTop: insets.top + spacing.md}]}>
+      <View style={styles.titleRow}>
+        {onBack && <HeaderButton icon="chevron-left" label={t('common.back')} onPress={onBack} style={styles.backButton} />}
+        <View style={layout.fill}>
+          <AppText role="heading" variant="title" color="onPrimary" numberOfLines={1}>
+            {title}
+          </AppText>
+          {onPressSubtitle ? (
+            <Touchable onPress={onPressSubtitle} style={styles.selector}>
+              {subtitleText}
+              <Icon name="chevron-down" size={16} color="onPrimary" />
+            </Touchable>
+          ) : (
+            subtitleText
+          )}
+        </View>
+        <View style={styles.actions}>{actions}</View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  header: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.md,
+    backgroundColor: colors.header,
+  },
+  titleRow: {flexDirection: 'row', alignItems: 'center', minHeight: 50},
+  backButton: {marginLeft: -spacing.md},
+  actions: {flexDirection: 'row', marginRight: -spacing.sm},
+  selector: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
+  },
+}));

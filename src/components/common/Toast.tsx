@@ -1,0 +1,70 @@
+import {useContext} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {CurrentToastContext, useShowToast} from '../../contexts/ToastContext';
+import {radii, sizes, spacing} from '../../styles/theme';
+import {createThemedStyles} from '../../styles/useTheme';
+import {AppText} from './AppText';
+import {Touchable} from './Touchable';
+
+const HEADER_HEIGHT = 74;
+
+/** At the top of its layer, where the keyboard cannot cover it. */
+export function Toast({isBelowHeader}: {isBelowHeader?: boolean}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useContext(CurrentToastContext);
+  const showToast = useShowToast();
+  if (!toast) {
+    return null;
+  }
+  const {message, action} = toast;
+  return (
+    <View style={[styles.container, isBelowHeader && {marginTop: insets.top + HEADER_HEIGHT}]}>
+      <View role="status" style={styles.toast}>
+        <View style={styles.message}>
+          <AppText variant="label" color="surface">
+            {message}
+          </AppText>
+        </View>
+        {action && (
+          <Touchable
+            style={styles.action}
+            onPress={() => {
+              showToast(null);
+              return action.onPress();
+            }}>
+            <AppText variant="subheading" color="accentTint">
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  container: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    maxWidth: sizes.maxModalWidth,
+    width: '100%',
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.md,
+    backgroundColor: colors.text,
+    boxShadow: `0 4px 16px ${colors.shadow}`,
+    pointerEvents: 'box-none',
+  },
+  message: {flex: 1, paddingVertical: spacing.md, pointerEvents: 'none'},
+  action: {justifyContent: 'center', minWidth: sizes.touchTarget, minHeight: sizes.touchTarget},
+}));

@@ -1,0 +1,54 @@
+import {type Amount, BASE_CURRENCY, formatCny, formatMoney, isNegativeAmount} from '@tallygoose/core';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {getExpenseTitle} from '../../i18n/labels';
+import {layout} from '../../styles/layout';
+import {spacing} from '../../styles/theme';
+import type {ExpenseFields} from '../../types/draft';
+import {AppText} from '../common/AppText';
+import {CategoryIcon} from './CategoryIcon';
+
+interface ExpenseRowProps {
+  expense: Pick<ExpenseFields, 'amount' | 'currency' | 'merchant' | 'category'> & {cnyAmount?: Amount};
+  /** The line below the merchant. */
+  details: string;
+}
+
+/** Category, merchant and amounts of an expense or a draft. An amount that does not fit moves to its own line. */
+export function ExpenseRow({expense, details}: ExpenseRowProps) {
+  const {t} = useTranslation();
+  const {amount, currency, cnyAmount} = expense;
+  return (
+    <View style={styles.row}>
+      <CategoryIcon category={expense.category} />
+      <View style={layout.fill}>
+        <View style={styles.line}>
+          <AppText numberOfLines={2} style={styles.description}>
+            {getExpenseTitle(t, expense)}
+          </AppText>
+          {amount !== null && (
+            <AppText isTabular variant="bodyStrong" color={isNegativeAmount(amount) ? 'success' : 'text'}>
+              {formatMoney(amount, currency)}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.line}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.description}>
+            {details}
+          </AppText>
+          {cnyAmount !== undefined && currency !== BASE_CURRENCY && (
+            <AppText isTabular variant="caption" color="textSecondary">
+              {formatCny(cnyAmount)}
+            </AppText>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  line: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
+  description: {flexGrow: 1, flexShrink: 1, flexBasis: 80},
+});

@@ -1,0 +1,54 @@
+import {BASE_CURRENCY, type Conversion, formatCny} from '@tallygoose/core';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {layout} from '../../styles/layout';
+import {typography} from '../../styles/theme';
+import {joinDetails} from '../../utils/joinDetails';
+import {AppText} from '../common/AppText';
+import {AppTextInput} from '../common/AppTextInput';
+import {ChipView} from '../common/Chip';
+import {FieldError} from '../common/FieldError';
+import {CurrencyPicker} from '../expense/CurrencyPicker';
+import type {ExpenseForm} from './useExpenseForm';
+
+const AMOUNT_PLACEHOLDER = '0.00';
+const MAX_LARGE_TEXT_LENGTH = 9;
+
+interface AmountFieldProps {
+  form: ExpenseForm;
+  conversion: Conversion | null;
+}
+
+export function AmountField({form, conversion}: AmountFieldProps) {
+  const {t} = useTranslation();
+  const {currency} = form.fields;
+  return (
+    <View>
+      <View style={layout.row}>
+        <AppTextInput
+          autoFocus={form.amountText === ''}
+          inputMode="decimal"
+          label={t('expense.fields.amount')}
+          placeholder={AMOUNT_PLACEHOLDER}
+          value={form.amountText}
+          onChangeText={form.changeAmountText}
+          style={[styles.input, form.amountText.length > MAX_LARGE_TEXT_LENGTH && styles.compactInput]}
+        />
+        <CurrencyPicker value={currency} onChange={code => form.changeFields({currency: code})}>
+          <ChipView label={currency ?? t('expense.fields.currency')} trailingIcon="chevron-down" />
+        </CurrencyPicker>
+      </View>
+      {form.amountError && <FieldError message={t(`expenseForm.amountErrors.${form.amountError}`)} />}
+      {conversion && currency !== BASE_CURRENCY && (
+        <AppText isTabular variant="caption" color="textSecondary">
+          {joinDetails(formatCny(conversion.cnyAmount), t('expense.rate', {currency, rate: conversion.rateToCny}))}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {...typography.display, flex: 1, padding: 0, fontVariant: ['tabular-nums']},
+  compactInput: {fontSize: 20},
+});

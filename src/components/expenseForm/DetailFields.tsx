@@ -1,0 +1,71 @@
+import {LIMITS} from '@tallygoose/core';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {layout} from '../../styles/layout';
+import {AppText} from '../common/AppText';
+import {Chevron} from '../common/ListRow';
+import {Notice} from '../common/Notice';
+import {SwitchRow} from '../common/SwitchRow';
+import {CategoryIcon} from '../expense/CategoryIcon';
+import {CategoryPicker} from '../expense/CategoryPicker';
+import {TagSelector} from '../expense/TagSelector';
+import {DateTimeField} from './DateTimeField';
+import {FormRow, FormTextRow} from './FormRow';
+import type {ExpenseForm} from './useExpenseForm';
+
+interface DetailFieldsProps {
+  form: ExpenseForm;
+  availableTags: readonly string[];
+  isTimeFlagged: boolean;
+}
+
+/** The fields that never prevent saving. */
+export function DetailFields({form, availableTags, isTimeFlagged}: DetailFieldsProps) {
+  const {t} = useTranslation();
+  const {fields, changeFields} = form;
+  return (
+    <>
+      {isTimeFlagged && (
+        <Notice message={t('expenseForm.flags.occurredAt')}>
+          <DateTimeField form={form} />
+        </Notice>
+      )}
+      <View>
+        <FormTextRow
+          label={t('expense.fields.merchant')}
+          placeholder={t('expenseForm.merchantPlaceholder')}
+          maxLength={LIMITS.merchantLength}
+          value={fields.merchant}
+          onChangeText={merchant => changeFields({merchant})}
+        />
+        {!isTimeFlagged && (
+          <FormRow label={t('expense.fields.time')}>
+            <DateTimeField form={form} />
+          </FormRow>
+        )}
+        <CategoryPicker
+          label={t('expense.fields.category')}
+          value={fields.category}
+          onChange={category => changeFields({category})}>
+          <FormRow label={t('expense.fields.category')}>
+            <View style={layout.row}>
+              <CategoryIcon category={fields.category} size={28} />
+              <AppText>{t(`categories.${fields.category}`)}</AppText>
+              <Chevron />
+            </View>
+          </FormRow>
+        </CategoryPicker>
+        <FormTextRow
+          multiline
+          label={t('expense.fields.note')}
+          placeholder={t('expenseForm.notePlaceholder')}
+          maxLength={LIMITS.noteLength}
+          value={fields.note}
+          onChangeText={note => changeFields({note})}
+        />
+        <TagSelector availableTags={availableTags} selectedTags={fields.tags} onChange={tags => changeFields({tags})} />
+        <SwitchRow title={t('expense.refund')} isOn={form.isRefund} onChange={form.setIsRefund} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,122 @@
+import {canChangeKind, exceedsLength, type Expense, formatCny, LIMITS} from '@tallygoose/core';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {layout} from '../../styles/layout';
+import type {Draft, ExpenseEdit} from '../../types/draft';
+import {joinDetails} from '../../utils/joinDetails';
+import {AppText} from '../common/AppText';
+import {BottomSheet} from '../common/BottomSheet';
+import {Button} from '../common/Button';
+import {Dialog} from '../common/Dialog';
+import {Notice} from '../common/Notice';
+import {KindSelector} from '../expense/KindSelector';
+import {AmountField} from './AmountField';
+import {DetailFields} from './DetailFields';
+import {getFlagLabel} from './flagLabels';
+import {ManualRateField} from './ManualRateField';
+import {useConversionPreview} from './useConversionPreview';
+import {useExpenseForm} from './useExpenseForm';
+
+/** Resolves with false when the edit was not stored, which keeps the sheet open. */
+type SaveEdit = (edit: ExpenseEdit) => Promise<boolean>;
+
+interface ExpenseFormSheetProps {
+  record: Draft | Expense;
+  availableTags: readonly string[];
+  /** Confirms the draft, or saves the expense. */
+  onSubmit: SaveEdit;
+  /** Stores the edit in the draft without confirming it. */
+  onSaveDraft?: SaveEdit;
+  onClose(): void;
+}
+
+export function ExpenseFormSheet({record, availableTags, onSubmit, onSaveDraft, onClose}: ExpenseFormSheetProps) {
+  const {t} = useTranslation();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const expense = 'cnyAmount' in record ? record : undefined;
+  const flaggedFields = 'flaggedFields' in record ? record.flaggedFields : [];
+  const form = useExpenseForm(record);
+  const {fields, changes} = form;
+  const {conversion, keepsSavedRate, manualRate, manualRateField, validationError} = useConversionPreview(fields, expense);
+
+  const isKindLocked = expense !== undefined && !canChangeKind(expense.status);
+  const hasFieldError =
+    form.amountError !== null ||
+    exceedsLength(fields.merchant, LIMITS.merchantLength) ||
+    exceedsLength(fields.note, LIMITS.noteLength);
+  const moneyFlagLabels = flaggedFields
+    .filter(field => field !== 'occurredAt')
+    .map(field => getFlagLabel(t, record, field));
+
+  async function saveAndClose(saveEdit: SaveEdit) {
+    if (await saveEdit({changes, manualRate})) {
+      onClose();
+    }
+  }
+
+  const amountField = <AmountField form={form} conversion={conversion} />;
+  const footer = (
+    <>
+      {validationError && !hasFieldError && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t(validationError)}
+        </AppText>
+      )}
+      <View style={layout.row}>
+        {onSaveDraft && form.isDirty && (
+          <Button
+            variant="secondary"
+            label={t('expenseForm.saveDraft')}
+            disabled={hasFieldError}
+            onPress={() => saveAndClose(onSaveDraft)}
+          />
+        )}
+        <Button
+          label={t(expense ? 'common.save' : 'common.confirm')}
+          disabled={hasFieldError || validationError !== null}
+          onPress={() => saveAndClose(onSubmit)}
+          style={layout.fill}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <BottomSheet
+      title={t(expense ? 'expenseForm.editExpense' : 'expenseForm.editDraft')}
+      footer={footer}
+      onRequestClose={form.isDirty ? () => setIsDiscarding(true) : onClose}>
+      {moneyFlagLabels.length > 0 ? <Notice message={joinDetails(...moneyFlagLabels)}>{amountField}</Notice> : amountField}
+      {manualRateField && <ManualRateField {...manualRateField} />}
+      {expense && conversion && !keepsSavedRate && (
+        <Notice
+          tone="accent"
+          icon="refresh-cw"
+          message={t('expenseForm.recalculated', {
+            oldAmount: formatCny(expense.cnyAmount),
+            newAmount: formatCny(conversion.cnyAmount),
+          })}
+        />
+      )}
+      <KindSelector value={fields.kind} isDisabled={isKindLocked} onChange={kind => form.changeFields({kind})} />
+      {isKindLocked && (
+        <AppText variant="caption" color="textSecondary">
+          {t('expenseForm.kindLocked')}
+        </AppText>
+      )}
+      <DetailFields form={form} availableTags={availableTags} isTimeFlagged={flaggedFields.includes('occurredAt')} />
+      {isDiscarding && (
+        <Dialog
+          title={t('expenseForm.discardTitle')}
+          message={t('expenseForm.discardMessage')}
+          confirmLabel={t('common.discard')}
+          confirmVariant="destructive"
+          cancelLabel={t('expenseForm.keepEditing')}
+          onConfirm={onClose}
+          onCancel={() => setIsDiscarding(false)}
+        />
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,7 @@
+import type {LedgerTabName} from '../../types/routes';
+import type {IconName} from '../common/Icon';
+
+/** In display order. */
+export const TAB_ICONS: Record<LedgerTabName, IconName> = {
+  Chat: 'message-circle',
+};

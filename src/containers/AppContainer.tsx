@@ -1,0 +1,40 @@
+import {type PropsWithChildren, useMemo} from 'react';
+import {QueryState} from '../components/common/QueryState';
+import {LedgersContext} from '../contexts/LedgerContext';
+import {RateSourceContext} from '../contexts/RateSourceContext';
+import {useLanguageSetting} from '../hooks/useLanguageSetting';
+import {useRateRefresh} from '../hooks/useRateRefresh';
+import {useStoreNotices} from '../hooks/useStoreNotices';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {useListLedgersQuery} from '../store/ledgerEndpoints';
+import {saveManualRate} from '../store/settingsSlice';
+import type {RateSource} from '../types/rates';
+
+/** Runs the app-wide effects, and provides the data that every screen needs. */
+export function AppContainer({children}: PropsWithChildren) {
+  useLanguageSetting();
+  useStoreNotices();
+  useRateRefresh();
+
+  const dispatch = useAppDispatch();
+  const ledgersQuery = useListLedgersQuery();
+  const rateSet = useAppSelector(state => state.rates.rateSet);
+  const manualRates = useAppSelector(state => state.settings.manualRates);
+  const rateSource = useMemo<RateSource>(
+    () => ({
+      rateSet,
+      manualRates,
+      saveManualRate: (currency, rate) => dispatch(saveManualRate({currency, rate})),
+    }),
+    [rateSet, manualRates, dispatch],
+  );
+
+  if (!ledgersQuery.data) {
+    return ledgersQuery.isError && <QueryState query={ledgersQuery} />;
+  }
+  return (
+    <LedgersContext value={ledgersQuery.data}>
+      <RateSourceContext value={rateSource}>{children}</RateSourceContext>
+    </LedgersContext>
+  );
+}

@@ -1,0 +1,49 @@
+import {BASE_CURRENCY} from '@tallygoose/core';
+import {getLocalCurrency} from '@tallygoose/core/extraction';
+import {useMemo} from 'react';
+import {useLedger} from '../contexts/LedgerContext';
+import {usePlatform} from '../contexts/PlatformContext';
+import {useToday} from '../contexts/TodayContext';
+import {useDraftActions} from '../hooks/useDraftActions';
+import {useRateStatus} from '../hooks/useRateStatus';
+import {ChatScreen} from '../screens/ChatScreen';
+import {useListRecentCurrenciesQuery, useReadThreadInfiniteQuery, useSendMessageMutation} from '../store/chatEndpoints';
+import {hasSucceeded} from '../store/hasSucceeded';
+import {useGetMonthTotalsQuery} from '../store/ledgerEndpoints';
+import {useGetPinnedTagQuery, useListTagsQuery, usePinTagMutation} from '../store/tagEndpoints';
+
+const DEFAULT_CURRENCIES = [BASE_CURRENCY, 'USD', 'EUR'];
+
+export function ChatContainer() {
+  const {id: ledgerId} = useLedger();
+  const {clock} = usePlatform();
+  const rateStatus = useRateStatus();
+  const draftActions = useDraftActions();
+  const threadQuery = useReadThreadInfiniteQuery(ledgerId);
+  const {data: monthTotals} = useGetMonthTotalsQuery(useToday());
+  const {data: recentCurrencies = []} = useListRecentCurrenciesQuery(ledgerId);
+  const {data: availableTags = []} = useListTagsQuery([ledgerId]);
+  const {data: pinnedTag = null} = useGetPinnedTagQuery(ledgerId);
+  const [sendMessage] = useSendMessageMutation();
+  const [pinTag] = usePinTagMutation();
+
+  const pages = threadQuery.data?.pages;
+  const items = useMemo(() => pages?.flatMap(page => page.items).reverse(), [pages]);
+  const localCurrency = getLocalCurrency(clock.getTimeZone());
+
+  return (
+    <ChatScreen
+      items={items}
+      threadQuery={threadQuery}
+      monthTotal={monthTotals && (monthTotals.byLedgerId[ledgerId] ?? '0.00')}
+      rateStatus={rateStatus}
+      suggestedCurrencies={[...(localCurrency ? [localCurrency] : []), ...recentCurrencies, ...DEFAULT_CURRENCIES]}
+      availableTags={availableTags}
+      pinnedTag={pinnedTag}
+      draftActions={draftActions}
+      onSend={text => hasSucceeded(sendMessage({ledgerId, text}))}
+      onPinTag={tag => pinTag({ledgerId, tag})}
+      onLoadEarlier={() => threadQuery.hasNextPage && threadQuery.fetchNextPage()}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import {useNavigation} from '@react-navigation/native';
+import {GeneralSection} from '../components/settings/GeneralSection';
+import {RatesSection} from '../components/settings/RatesSection';
+import {useRateStatus} from '../hooks/useRateStatus';
+import {SettingsScreen} from '../screens/SettingsScreen';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {showNotice} from '../store/notices';
+import {refreshRates} from '../store/ratesSlice';
+import {updateSettings} from '../store/settingsSlice';
+
+export function SettingsContainer() {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector(state => state.settings);
+  const rateStatus = useRateStatus();
+
+  const forceRateRefresh = () =>
+    dispatch(refreshRates({isForced: true}))
+      .unwrap()
+      .catch(() => dispatch(showNotice({key: 'rates.refreshFailed'})));
+
+  return (
+    <SettingsScreen onBack={navigation.goBack}>
+      <GeneralSection
+        locale={settings.locale}
+        defaultCategory={settings.defaultCategory}
+        onChangeLocale={locale => dispatch(updateSettings({locale}))}
+        onChangeDefaultCategory={defaultCategory => dispatch(updateSettings({defaultCategory}))}
+      />
+      <RatesSection status={rateStatus} onRefresh={forceRateRefresh} />
+    </SettingsScreen>
+  );
+}

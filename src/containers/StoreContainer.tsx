@@ -1,0 +1,41 @@
+import {type PropsWithChildren, useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Provider} from 'react-redux';
+import {ErrorState} from '../components/common/QueryState';
+import {usePlatform} from '../contexts/PlatformContext';
+import {i18n} from '../i18n';
+import {resolveLocale} from '../i18n/resolveLocale';
+import {DatabaseInUseError} from '../platform/sqlite';
+import {type AppStore, openStore} from '../store/store';
+import {type LocalizedMessage, UserError} from '../utils/userError';
+
+function getFailureKey(error: unknown): LocalizedMessage['key'] {
+  if (error instanceof UserError) {
+    return error.localizedMessage.key;
+  }
+  if (error instanceof DatabaseInUseError) {
+    return 'errors.databaseInUse';
+  }
+  console.error('Opening the store failed', error);
+  return 'errors.startFailed';
+}
+
+/** Opens the store, and renders nothing until it is open. */
+export function StoreContainer({children}: PropsWithChildren) {
+  const {t} = useTranslation();
+  const platform = usePlatform();
+  const [store, setStore] = useState<AppStore>();
+  const [failureKey, setFailureKey] = useState<LocalizedMessage['key']>();
+
+  useEffect(() => {
+    if (!store && !failureKey) {
+      i18n.changeLanguage(resolveLocale(null, platform.languageTag));
+      openStore(platform).then(setStore, error => setFailureKey(getFailureKey(error)));
+    }
+  }, [platform, store, failureKey]);
+
+  if (failureKey) {
+    return <ErrorState message={t(failureKey)} onAction={() => setFailureKey(undefined)} />;
+  }
+  return store && <Provider store={store}>{children}</Provider>;
+}

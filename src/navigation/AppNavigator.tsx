@@ -1,0 +1,56 @@
+import {DefaultTheme, NavigationContainer, type Theme} from '@react-navigation/native';
+import {createStackNavigator, type StackScreenProps} from '@react-navigation/stack';
+import {type ComponentProps, type PropsWithChildren, useMemo} from 'react';
+import {ExpenseDetailContainer} from '../containers/ExpenseDetailContainer';
+import {LedgerListContainer} from '../containers/LedgerListContainer';
+import {SettingsContainer} from '../containers/SettingsContainer';
+import {useLastLedger} from '../hooks/useLastLedger';
+import {layout} from '../styles/layout';
+import {useTheme} from '../styles/useTheme';
+import type {RootStackParamList} from '../types/routes';
+import {LedgerTabs} from './LedgerTabs';
+import {ScreenErrorBoundary} from './ScreenErrorBoundary';
+import {SplitLayout} from './SplitLayout';
+
+const Stack = createStackNavigator<RootStackParamList>();
+
+const SCREEN_OPTIONS = {headerShown: false, cardStyle: layout.fill};
+
+const renderLayout = (props: ComponentProps<typeof SplitLayout>) => <SplitLayout {...props} />;
+
+const renderScreenLayout = ({children}: PropsWithChildren) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
+
+function ExpenseDetailRoute({route, navigation}: StackScreenProps<RootStackParamList, 'ExpenseDetail'>) {
+  return <ExpenseDetailContainer expenseKey={route.params} onClose={navigation.goBack} />;
+}
+
+function useNavigationTheme(): Theme {
+  const {isDark, colors} = useTheme();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {...colors, primary: colors.accent, card: colors.surface, notification: colors.danger},
+    }),
+    [isDark, colors],
+  );
+}
+
+/** Starts in the Chat of the last ledger. */
+export function AppNavigator() {
+  const theme = useNavigationTheme();
+  const lastLedger = useLastLedger();
+  const initialState = lastLedger && {
+    routes: [{name: 'LedgerList'}, {name: 'Ledger', params: {ledgerId: lastLedger.id}}],
+  };
+  return (
+    <NavigationContainer theme={theme} initialState={initialState} documentTitle={{enabled: false}}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} layout={renderLayout} screenLayout={renderScreenLayout}>
+        <Stack.Screen name="LedgerList" component={LedgerListContainer} />
+        <Stack.Screen name="Ledger" component={LedgerTabs} />
+        <Stack.Screen name="ExpenseDetail" component={ExpenseDetailRoute} />
+        <Stack.Screen name="Settings" component={SettingsContainer} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

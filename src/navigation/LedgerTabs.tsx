@@ -1,0 +1,82 @@
+import {
+  BottomTabBar,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type {StackScreenProps} from '@react-navigation/stack';
+import type {TFunction} from 'i18next';
+import {Fragment, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Icon} from '../components/common/Icon';
+import {TAB_ICONS} from '../components/ledger/ledgerTabs';
+import {ChatContainer} from '../containers/ChatContainer';
+import {LedgerContext, useLedgers} from '../contexts/LedgerContext';
+import {useSaveLastLedger} from '../hooks/useLastLedger';
+import {FONT_FAMILY} from '../styles/theme';
+import {useBreakpoints} from '../styles/useBreakpoints';
+import {useTheme} from '../styles/useTheme';
+import type {LedgerTabName, LedgerTabParamList, RootStackParamList} from '../types/routes';
+
+const TAB_BAR_HEIGHT = 58;
+
+const Tabs = createBottomTabNavigator<LedgerTabParamList>();
+
+const getTabOptions = (t: TFunction, tabName: LedgerTabName): BottomTabNavigationOptions => ({
+  title: t(`common.tabs.${tabName}`),
+  tabBarIcon: ({focused}) => <Icon name={TAB_ICONS[tabName]} size={22} color={focused ? 'accent' : 'textSecondary'} />,
+});
+
+function PhoneTabBar(props: BottomTabBarProps) {
+  return !useBreakpoints().isTablet && <BottomTabBar {...props} />;
+}
+
+const renderTabBar = (props: BottomTabBarProps) => <PhoneTabBar {...props} />;
+
+export function LedgerTabs({route, navigation}: StackScreenProps<RootStackParamList, 'Ledger'>) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  const {ledgerId} = route.params;
+  const ledger = useLedgers().find(({id}) => id === ledgerId);
+  useSaveLastLedger(ledgerId);
+
+  // The ledger was deleted on another device, or access to it has ended.
+  const isMissing = ledger === undefined;
+  useEffect(() => {
+    if (isMissing) {
+      navigation.popTo('LedgerList');
+    }
+  }, [isMissing, navigation]);
+
+  return (
+    ledger && (
+      <LedgerContext value={ledger}>
+        <Tabs.Navigator
+          backBehavior="none"
+          tabBar={renderTabBar}
+          screenLayout={({children}) => <Fragment key={ledgerId}>{children}</Fragment>}
+          screenOptions={({route: tab}) => ({
+            ...getTabOptions(t, tab.name),
+            headerShown: false,
+            tabBarLabelPosition: 'below-icon',
+            tabBarActiveTintColor: colors.accent,
+            tabBarInactiveTintColor: colors.textSecondary,
+            tabBarLabelStyle: styles.tabLabel,
+            tabBarItemStyle: styles.tab,
+            tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
+          })}>
+          <Tabs.Screen name="Chat" component={ChatContainer} />
+        </Tabs.Navigator>
+      </LedgerContext>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  // A long label takes the width that the short ones do not need.
+  tab: {flexBasis: 'auto', flexGrow: 1, flex: undefined},
+  tabLabel: {fontFamily: FONT_FAMILY, fontSize: 11, lineHeight: 16, fontWeight: '500'},
+});

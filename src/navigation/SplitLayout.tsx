@@ -1,0 +1,83 @@
+import {
+  getFocusedRouteNameFromRoute,
+  type ParamListBase,
+  type StackNavigationState,
+  useNavigation,
+} from '@react-navigation/native';
+import type {RecordKey} from '@tallygoose/core';
+import {type ReactNode, useCallback, useState} from 'react';
+import {View} from 'react-native';
+import {Sidebar} from '../components/ledger/Sidebar';
+import {ExpenseDetailContainer} from '../containers/ExpenseDetailContainer';
+import {useLedgers} from '../contexts/LedgerContext';
+import {OpenExpenseContext} from '../contexts/OpenExpenseContext';
+import {useLastLedger} from '../hooks/useLastLedger';
+import {layout} from '../styles/layout';
+import {useBreakpoints} from '../styles/useBreakpoints';
+import {createThemedStyles} from '../styles/useTheme';
+import {ScreenErrorBoundary} from './ScreenErrorBoundary';
+
+interface SplitLayoutProps {
+  state: StackNavigationState<ParamListBase>;
+  /** The stack. */
+  children: ReactNode;
+}
+
+function getVisibleRouteName({routes}: SplitLayoutProps['state']): string {
+  const route = routes.at(-1);
+  return route?.name === 'Ledger' ? (getFocusedRouteNameFromRoute(route) ?? 'Chat') : (route?.name ?? '');
+}
+
+/** On a tablet, puts the sidebar before the stack and Expense detail after it. */
+export function SplitLayout({state, children}: SplitLayoutProps) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const {isTablet, isWide} = useBreakpoints();
+  const [firstLedger] = useLedgers();
+  const ledger = useLastLedger() ?? firstLedger;
+  const routeName = getVisibleRouteName(state);
+
+  // The pane closes when the list beside it changes.
+  const listKey = `${ledger?.id}/${routeName}`;
+  const [pane, setPane] = useState<{listKey: string; expenseKey: RecordKey}>();
+  if (pane && pane.listKey !== listKey) {
+    setPane(undefined);
+  }
+
+  const openExpense = useCallback(
+    ({ledgerId, id}: RecordKey) =>
+      isTablet ? setPane({listKey, expenseKey: {ledgerId, id}}) : navigation.navigate('ExpenseDetail', {ledgerId, id}),
+    [isTablet, listKey, navigation],
+  );
+
+  return (
+    <OpenExpenseContext value={openExpense}>
+      <View style={styles.container}>
+        {ledger && (pane ? isWide : isTablet) && (
+          <Sidebar
+            ledgerId={ledger.id}
+            routeName={routeName}
+            onOpenLedger={(ledgerId, screen) => navigation.navigate('Ledger', {ledgerId, screen}, {pop: true})}
+            onOpenLedgerList={() => navigation.navigate('LedgerList', undefined, {pop: true})}
+            onOpenSettings={() => navigation.navigate('Settings', undefined, {pop: true})}
+          />
+        )}
+        {/* A window that shrinks below tablet width keeps the pane, and any edit in it. */}
+        <View style={[layout.fill, pane && !isTablet && styles.hidden]}>{children}</View>
+        {pane && (
+          <View style={styles.pane}>
+            <ScreenErrorBoundary key={pane.expenseKey.id}>
+              <ExpenseDetailContainer expenseKey={pane.expenseKey} onClose={() => setPane(undefined)} />
+            </ScreenErrorBoundary>
+          </View>
+        )}
+      </View>
+    </OpenExpenseContext>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  container: {flex: 1, flexDirection: 'row'},
+  hidden: {display: 'none'},
+  pane: {flex: 1, borderLeftWidth: 1, borderLeftColor: colors.border},
+}));

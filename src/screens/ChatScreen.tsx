@@ -1,0 +1,126 @@
+import {type Amount, formatCny, hasPermission, LIMITS} from '@tallygoose/core';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {type DraftActions, DraftCard} from '../components/chat/DraftCard';
+import {EmptyThread} from '../components/chat/EmptyThread';
+import {PinnedTagSheet} from '../components/chat/PinnedTagSheet';
+import {Thread} from '../components/chat/Thread';
+import {Composer} from '../components/common/Composer';
+import {Notice} from '../components/common/Notice';
+import {QueryState, type QueryStatus} from '../components/common/QueryState';
+import {Screen} from '../components/common/Screen';
+import {HeaderButton} from '../components/common/ScreenHeader';
+import {ExpenseFormSheet} from '../components/expenseForm/ExpenseFormSheet';
+import {LedgerHeader} from '../components/ledger/LedgerHeader';
+import {RatesBanner} from '../components/rates/RatesBanner';
+import {useLedger} from '../contexts/LedgerContext';
+import {useDateFormat, useToday} from '../contexts/TodayContext';
+import {getTagLabel} from '../i18n/labels';
+import type {RateStatus} from '../types/rates';
+import type {ThreadItem} from '../types/thread';
+import {joinDetails} from '../utils/joinDetails';
+
+interface ChatScreenProps {
+  /** Oldest first. */
+  items: ThreadItem[] | undefined;
+  threadQuery: QueryStatus;
+  monthTotal: Amount | undefined;
+  rateStatus: RateStatus;
+  suggestedCurrencies: string[];
+  availableTags: string[];
+  pinnedTag: string | null;
+  draftActions: DraftActions;
+  onSend(text: string): Promise<boolean>;
+  onPinTag(tag: string | null): unknown;
+  onLoadEarlier(): void;
+}
+
+export function ChatScreen({
+  items,
+  threadQuery,
+  monthTotal,
+  rateStatus,
+  suggestedCurrencies,
+  availableTags,
+  pinnedTag,
+  draftActions,
+  onSend,
+  onPinTag,
+  onLoadEarlier,
+}: ChatScreenProps) {
+  const {t} = useTranslation();
+  const ledger = useLedger();
+  const monthName = useDateFormat().formatPattern(useToday(), 'month');
+  const [editedDraftId, setEditedDraftId] = useState<string>();
+  const [isPinningTag, setIsPinningTag] = useState(false);
+  const canSend = hasPermission(ledger.role, 'editExpenses');
+  const editedItem = items?.find(item => item.id === editedDraftId);
+
+  return (
+    <Screen>
+      <LedgerHeader
+        title={ledger.name}
+        subtitle={joinDetails(monthName, monthTotal && formatCny(monthTotal))}
+        actions={canSend && <HeaderButton icon="tag" label={t('tags.pin')} onPress={() => setIsPinningTag(true)} />}
+      />
+      {canSend && <RatesBanner status={rateStatus} />}
+      {!items ? (
+        <QueryState query={threadQuery} />
+      ) : items.length === 0 ? (
+        <EmptyThread canSend={canSend} onSelectExample={onSend} />
+      ) : (
+        <Thread
+          items={items}
+          onLoadEarlier={onLoadEarlier}
+          renderDraft={draft => (
+            <DraftCard
+              key={draft.id}
+              draft={draft}
+              suggestedCurrencies={suggestedCurrencies}
+              canConfirm={canSend}
+              actions={draftActions}
+              onEdit={setEditedDraftId}
+            />
+          )}
+        />
+      )}
+      {canSend && pinnedTag !== null && (
+        <Notice
+          isBanner
+          tone="accent"
+          icon="tag"
+          message={t('tags.pinned', {tag: getTagLabel(t, pinnedTag)})}
+          action={{label: t('tags.unpin'), onPress: () => onPinTag(null)}}
+        />
+      )}
+      {canSend ? (
+        <Composer
+          label={t('chat.message')}
+          placeholder={t('chat.placeholder')}
+          sendLabel={t('chat.send')}
+          maxLength={LIMITS.messageLength}
+          onSend={onSend}
+        />
+      ) : (
+        <Notice isBanner tone="neutral" icon="eye" message={t('chat.readOnly')} />
+      )}
+      {editedItem?.type === 'draft' && (
+        <ExpenseFormSheet
+          record={editedItem}
+          availableTags={availableTags}
+          onSubmit={edit => draftActions.confirmDraft(editedItem, edit)}
+          onSaveDraft={edit => draftActions.updateDraft(editedItem, edit)}
+          onClose={() => setEditedDraftId(undefined)}
+        />
+      )}
+      {isPinningTag && (
+        <PinnedTagSheet
+          availableTags={availableTags}
+          pinnedTag={pinnedTag}
+          onPinTag={onPinTag}
+          onClose={() => setIsPinningTag(false)}
+        />
+      )}
+    </Screen>
+  );
+}
