@@ -1,0 +1,100 @@
+/** Finds the numbers in a row that can be amounts of money. */
+import type {CurrencyTerm} from '../../currency';
+import {findDates, findTimes} from '../../datePatterns';
+import type {TextMatch, TextSpan} from '../../textMatch';
+
+export interface AmountToken extends TextSpan {
+  /** The number as printed. The span also covers its currency term. */
+  digits: string;
+  term: CurrencyTerm | null;
+  hasMinusSign: boolean;
+}
+
+/** Not a percentage, a measure or a masked card number. */
+const NUMBER =
+  /(?<!\d|\d[.,']|[*#x]{2})(?:\d{1,13}(?:[.,']\d{1,4}){0,5}|(?<![^\s$(-])\.\d\d)(?![.,']?\d| ?%|(?:kg|km|ml|g|l)\b)/g;
+const PREFIX_GAP = /^[ :.)=-]{0,4}$/;
+const SUFFIX_GAP = /^ ?\(?$/;
+const MAX_BARE_INTEGER_LENGTH = 7;
+
+export function hasSeparator({digits}: AmountToken): boolean {
+  return /\D/.test(digits);
+}
+
+function maskSpans(text: string, spans: TextSpan[]): string {
+  let maskedText = '';
+  for (const {start, end} of spans) {
+    maskedText +=
+      text.slice(maskedText.length, start) + '_'.repeat(end - start);
+  }
+  return maskedText + text.slice(maskedText.length);
+}
+
+function maskDatesAndTimes(foldedRow: string): string {
+  const rowWithoutDates = maskSpans(foldedRow, findDates(foldedRow));
+  return maskSpans(rowWithoutDates, findTimes(rowWithoutDates));
+}
+
+function findNumberTokens(
+  row: string,
+  terms: TextMatch<CurrencyTerm>[],
+): AmountToken[] {
+  let termIndex = 0;
+  return Array.from(row.matchAll(NUMBER), ({0: digits, index: start}) => {
+    const end = start + digits.length;
+    while ((terms[termIndex]?.start ?? Infinity) < start) {
+      termIndex++;
+    }
+    const [previous, next] = [terms[termIndex - 1], terms[termIndex]];
+    const prefix =
+      previous && PREFIX_GAP.test(row.slice(previous.end, start))
+        ? previous
+        : null;
+    // In `card 1234 SAR 55.00` the term belongs to the second number.
+    const suffix =
+      next &&
+      SUFFIX_GAP.test(row.slice(end, next.start)) &&
+      (next.start === end ||
+        !/^[ :.-]{0,2}\d/.test(row.slice(next.end, next.end + 3)))
+        ? next
+        : null;
+    const isSuffixMoreSpecific =
+      (suffix?.value.currencies.length ?? Infinity) <
+      (prefix?.value.currencies.length ?? Infinity);
+    const tokenStart = prefix?.start ?? start;
+    return {
+      digits,
+      start: tokenStart,
+      end: suffix?.end ?? end,
+      term: (isSuffixMoreSpecific ? suffix : prefix)?.value ?? null,
+      hasMinusSign:
+        /(?<!-)-$/.test(row.slice(Math.max(0, start - 2), start)) ||
+        /(?<!-)-$/.test(row.slice(Math.max(0, tokenStart - 2), tokenStart)),
+    };
+  });
+}
+
+/**
+ * Returns the numbers with a separator or a currency term. A row without one can end in a bare integer, which is an
+ * amount only if its label says so.
+ */
+export function findAmountTokens(
+  foldedRow: string,
+  terms: TextMatch<CurrencyTerm>[],
+): AmountToken[] {
+  const row = maskDatesAndTimes(foldedRow);
+  const tokens = findNumberTokens(row, terms);
+  const monetaryTokens = tokens.filter(
+    token => token.term !== null || hasSeparator(token),
+  );
+  return monetaryTokens.length > 0
+    ? monetaryTokens
+    : tokens.slice(-1).filter(
+        ({digits, start, end}) =>
+          digits.length <= MAX_BARE_INTEGER_LENGTH &&
+          !/^0\d/.test(digits) &&
+          !/[#*/(]$|\w-$/.test(row.slice(Math.max(0, start - 2), start)) &&
+          // The recognition model reads 円 as 月.
+          /^(?: ?[a-z月]|[.,/]-)?$/.test(row.slice(end)),
+      );
+}

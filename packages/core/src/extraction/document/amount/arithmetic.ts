@@ -1,0 +1,127 @@
+/** The sums that a bill's total must satisfy: subtotal + adjustments, and tendered − change. */
+import type {AmountRole} from '../vocabulary/amountLabels';
+import type {LabelledAmount, Thousandths} from './labelledAmounts';
+
+export interface Derivation {
+  /** Earlier subtotals and totals that give this amount after at least one adjustment. */
+  baseValues: Thousandths[];
+  /** A subtotal precedes this amount, and no choice of the adjustments leads from it to this amount. */
+  isContradicted: boolean;
+}
+
+interface PartialSum {
+  value: Thousandths;
+  baseValue: Thousandths;
+}
+
+/** A tax can be included and a discount already applied, so each adjustment is optional. */
+const SIGNS_BY_ROLE: Partial<Record<AmountRole, bigint[]>> = {
+  tax: [1n],
+  charge: [1n],
+  tip: [1n],
+  discount: [-1n],
+  rounding: [1n, -1n],
+};
+
+const MAX_PARTIAL_SUM_COUNT = 256;
+/** Each printed part is rounded separately. */
+const SUM_TOLERANCE = 10n;
+const CASH_ROUNDING_TOLERANCE = 50n;
+
+export function hasRole(
+  {role}: LabelledAmount,
+  ...roles: AmountRole[]
+): boolean {
+  return role !== null && roles.includes(role);
+}
+
+export function isTotal(amount: LabelledAmount): boolean {
+  return hasRole(amount, 'total', 'grandTotal');
+}
+
+export function isTender(amount: LabelledAmount): boolean {
+  return hasRole(amount, 'paid', 'cash', 'card');
+}
+
+export function sumValues(amounts: LabelledAmount[]): Thousandths {
+  return amounts.reduce((sum, {value}) => sum + value, 0n);
+}
+
+function isWithin(
+  left: Thousandths,
+  right: Thousandths,
+  tolerance: Thousandths,
+): boolean {
+  return left - right <= tolerance && right - left <= tolerance;
+}
+
+/** True when the two differ by no more than rounding to the smallest coin explains. */
+export function isRoundedFrom(
+  value: Thousandths,
+  exactValue: Thousandths,
+): boolean {
+  const isWhole = value % 1000n === 0n;
+  return isWithin(
+    value,
+    exactValue,
+    CASH_ROUNDING_TOLERANCE + (isWhole ? value / 500n : 0n),
+  );
+}
+
+function applyAdjustment(
+  partialSums: PartialSum[],
+  {role, value, hasMinusSign}: LabelledAmount,
+): PartialSum[] {
+  const signs =
+    role === null ? [hasMinusSign ? -1n : 1n] : (SIGNS_BY_ROLE[role] ?? []);
+  return value === 0n || partialSums.length > MAX_PARTIAL_SUM_COUNT
+    ? []
+    : signs.flatMap(sign =>
+        partialSums.map(sum => ({...sum, value: sum.value + sign * value})),
+      );
+}
+
+/** Returns how each amount of `summary` follows from the amounts above it. */
+export function deriveAmounts(
+  summary: LabelledAmount[],
+  itemSum: Thousandths,
+): Map<LabelledAmount, Derivation> {
+  const derivations = new Map<LabelledAmount, Derivation>();
+  const partialSums: PartialSum[] = [{value: itemSum, baseValue: itemSum}];
+  let hasSubtotal = false;
+  for (const amount of summary) {
+    const {value} = amount;
+    derivations.set(amount, {
+      baseValues: partialSums
+        .filter(
+          sum =>
+            sum.baseValue > 0n &&
+            sum.value !== sum.baseValue &&
+            value !== sum.baseValue &&
+            isWithin(sum.value, value, SUM_TOLERANCE),
+        )
+        .map(sum => sum.baseValue),
+      isContradicted:
+        hasSubtotal &&
+        !partialSums.some(sum => isRoundedFrom(value, sum.value)),
+    });
+    partialSums.push(...applyAdjustment(partialSums, amount));
+    if (
+      value > 0n &&
+      (isTotal(amount) || hasRole(amount, 'subtotal', 'amount'))
+    ) {
+      partialSums.push({value, baseValue: value});
+      hasSubtotal ||= amount.role === 'subtotal';
+    }
+  }
+  return derivations;
+}
+
+/** Returns what the tenders can have paid after change: each one alone, since tills repeat them, and all together. */
+export function listSettledValues(summary: LabelledAmount[]): Thousandths[] {
+  const tenders = summary.filter(isTender);
+  const change = summary.find(amount => amount.role === 'change')?.value ?? 0n;
+  return [...tenders.map(({value}) => value), sumValues(tenders)]
+    .map(value => value - change)
+    .filter(value => value > 0n);
+}

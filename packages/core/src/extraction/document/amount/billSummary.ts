@@ -1,0 +1,125 @@
+/** Separates a bill's items from its summary, and corrects the roles that a label alone gets wrong. */
+import type {DocumentRow} from '../documentText';
+import {TAX_SUMMARY_HEADINGS} from '../vocabulary/amountLabels';
+import {hasSeparator} from './amountTokens';
+import {hasRole, isTender, isTotal, sumValues} from './arithmetic';
+import type {LabelledAmount, Thousandths} from './labelledAmounts';
+
+export interface BillSummary {
+  /** The amounts from the first subtotal, tax or total on. */
+  summary: LabelledAmount[];
+  itemSum: Thousandths;
+}
+
+/** Bounds the work of comparing the summary's amounts with each other. */
+const MAX_SUMMARY_LENGTH = 60;
+const TIP_SUGGESTION = /^\W{0,4}\d\d(?:\.\d\d?)? ?%.*\d[.,]\d\d.*\d[.,]\d\d/;
+
+const compareValues = (left: Thousandths, right: Thousandths) =>
+  Number(left - right);
+
+/** Reduces a row of several columns to the one that its label names. */
+function selectColumn(amount: LabelledAmount): LabelledAmount {
+  const values = [amount.value, ...amount.furtherValues];
+  if (!isTotal(amount) && amount.role !== 'subtotal') {
+    const value =
+      amount.role === 'tax'
+        ? values.sort(compareValues)[0]
+        : values.filter(Boolean).pop();
+    return {...amount, value: value ?? 0n};
+  }
+  const [largest = 0n, ...others] = [...new Set(values)]
+    .filter(Boolean)
+    .sort(compareValues)
+    .reverse();
+  // Net and tax columns make a subtotal, unless a further column adds them up.
+  const isComplete =
+    others.length === 0 ||
+    others.reduce((sum, value) => sum + value) === largest;
+  return {
+    ...amount,
+    value: largest,
+    role: isComplete ? amount.role : 'subtotal',
+  };
+}
+
+function correctRole(
+  amount: LabelledAmount,
+  earlierAmounts: LabelledAmount[],
+  taxSummaryRowIndex: number,
+): LabelledAmount {
+  const earlierTotals = earlierAmounts.filter(isTotal);
+  const lastTotal = earlierTotals[earlierTotals.length - 1];
+  if (!lastTotal) {
+    return amount;
+  }
+  if (amount.role === 'rounding' && amount.value * 2n > lastTotal.value) {
+    return {...amount, role: 'grandTotal'};
+  }
+  if (!isTotal(amount)) {
+    return amount;
+  }
+  if (
+    amount.rowIndex > taxSummaryRowIndex &&
+    lastTotal.rowIndex < taxSummaryRowIndex
+  ) {
+    return {...amount, role: 'subtotal'};
+  }
+  // What is due after a deposit is the second part of the payment.
+  const prepaidValue = sumValues(earlierAmounts.filter(isTender));
+  return prepaidValue > 0n && prepaidValue + amount.value === lastTotal.value
+    ? {...amount, role: 'card'}
+    : amount;
+}
+
+export function summarizeBill(
+  amounts: LabelledAmount[],
+  rows: DocumentRow[],
+): BillSummary {
+  const hasFractions = amounts.filter(hasSeparator).length * 2 > amounts.length;
+  const billAmounts = amounts
+    // Among prices with fractions, a bare integer is a card number or a count.
+    .filter(
+      amount =>
+        !hasFractions ||
+        hasSeparator(amount) ||
+        amount.term !== null ||
+        isTotal(amount) ||
+        hasRole(amount, 'cash', 'change'),
+    )
+    .filter(
+      ({rowIndex}) =>
+        !TIP_SUGGESTION.test(rows[rowIndex]?.foldedText.slice(0, 80) ?? ''),
+    )
+    .map(selectColumn);
+  const firstTotalIndex = billAmounts.findIndex(
+    amount => isTotal(amount) || amount.role === 'subtotal',
+  );
+  let summaryIndex =
+    firstTotalIndex < 0
+      ? billAmounts.findIndex(({role}) => role !== null)
+      : firstTotalIndex;
+  while (billAmounts[summaryIndex - 1]?.role) {
+    summaryIndex--;
+  }
+  const items =
+    summaryIndex < 0 ? billAmounts : billAmounts.slice(0, summaryIndex);
+  const taxSummaryRowIndex = rows.findIndex(row =>
+    TAX_SUMMARY_HEADINGS.test(row.foldedText),
+  );
+  const summary: LabelledAmount[] = [];
+  for (const amount of billAmounts
+    .slice(items.length)
+    .slice(-MAX_SUMMARY_LENGTH)) {
+    summary.push(correctRole(amount, summary, taxSummaryRowIndex));
+  }
+  return {
+    summary,
+    itemSum:
+      sumValues(items) -
+      2n *
+        sumValues(
+          items.filter(item => item.hasMinusSign || item.role === 'discount'),
+        ),
+  };
+}

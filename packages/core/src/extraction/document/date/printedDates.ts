@@ -1,0 +1,133 @@
+/** Finds the dates of a row, including the forms that only tills and banks print. */
+import {DAY_MS, type SenderClock} from '../../calendar';
+import {
+  type CalendarDate,
+  createCalendarDate,
+  createNumericDate,
+  findDates,
+  parseMonthName,
+} from '../../datePatterns';
+import {createPhraseMatcher} from '../../phraseMatcher';
+import {
+  findPatternMatches,
+  type PatternRule,
+  removeOverlaps,
+  type TextMatch,
+} from '../../textMatch';
+import {FOREIGN_MONTH_NAMES} from '../vocabulary/dateLabels';
+
+const ERA_OFFSETS = {minguo: 1911, reiwa: 2018, buddhist: -543};
+
+const foreignMonthMatcher = createPhraseMatcher(() =>
+  Object.entries(FOREIGN_MONTH_NAMES).map(
+    ([abbreviation, names]) =>
+      [`${abbreviation}|${names}`, parseMonthName(abbreviation)] as const,
+  ),
+);
+
+function createNamedDate(
+  year: string | undefined,
+  monthName = '',
+  day = '',
+): CalendarDate | null {
+  const month = foreignMonthMatcher.matchAt(monthName, 0)?.value;
+  return month ? createCalendarDate(year, month, Number(day)) : null;
+}
+
+const BILL_DATE_RULES: PatternRule<CalendarDate>[] = [
+  {
+    // 5 de março de 2026, 14. Okt. 2026, 24 MAR 26
+    pattern:
+      /(?<![\d.,])(\d\d?)(?:\.? |[-/.]| de )?([a-z0][a-z01]{2,8})(?:\.?,? |[-/.]| de )?(20\d\d|\d\d(?![\d.,:]))/g,
+    parseMatch: ([, day, monthName, year]) =>
+      createNamedDate(year, monthName, day),
+  },
+  {
+    // Jun22'26
+    pattern: /\b([a-z]{3})\.? ?(\d\d?) ?' ?(\d\d)/g,
+    parseMatch: ([, monthName, day, year]) =>
+      createNamedDate(year, monthName, day),
+  },
+  {
+    // Date: 20261108, 2026. 11. 08, 2026年11月08
+    pattern:
+      /(?:(?<=(?:date|time|日期|时间)\W{0,4})|(?<!\d)(?=\d{8} \d\d:|\d{4}(?:\. |年)))(20\d\d)(?:\. |年| )?(\d\d)(?:\. |月| )?(\d\d)/g,
+    parseMatch: ([, year, month, day]) =>
+      createCalendarDate(year, Number(month), Number(day)),
+  },
+  {
+    // 25032026 13:11, 25 / 03 / 2026, 25/03/20268:13
+    pattern:
+      /(?<!\d)(\d\d)(\d\d)(20\d\d)(?= \d\d?:)|(?<!\d)(\d\d?) ?[-/.] ?(\d\d?) ?[-/.] ?(20\d\d)/g,
+    parseMatch: match => {
+      const [first, second, year] = match.slice(1).filter(Boolean);
+      return createNumericDate(year, Number(first), Number(second));
+    },
+  },
+  {
+    // 令和8年11月8日, 民国115年11月8日
+    pattern: /(令和|民国) ?(\d{1,3}) ?年 ?(\d\d?) ?月 ?(\d\d?) ?日/g,
+    parseMatch: ([, era, year, month, day]) =>
+      createCalendarDate(
+        String(Number(year) + ERA_OFFSETS[era === '令和' ? 'reiwa' : 'minguo']),
+        Number(month),
+        Number(day),
+      ),
+  },
+  {
+    // 08/11/2569 in Thailand
+    pattern: /(?<!\d)(\d\d?)\/(\d\d?)\/(25[5-9]\d)(?!\d)/g,
+    parseMatch: ([, day, month, year]) =>
+      createCalendarDate(
+        String(Number(year) + ERA_OFFSETS.buddhist),
+        Number(month),
+        Number(day),
+      ),
+  },
+];
+
+function createNoticeDateRules({
+  today,
+}: SenderClock): PatternRule<CalendarDate>[] {
+  return [
+    {
+      // on 11/27, 11-27 12:17
+      pattern:
+        /(?<=\bon:? ?|于)(\d\d?)[-/](\d\d?)(?![-/.]?\d)|(?<![\d/.-])(\d\d?)[-/](\d\d?)(?=,? (?:at )?\d\d?:\d\d)/g,
+      parseMatch: match => {
+        const [first, second] = match.slice(1).filter(Boolean);
+        return createNumericDate(undefined, Number(first), Number(second));
+      },
+    },
+    {
+      // 19日19时10分
+      pattern: /(?<![\d月])(\d\d?)日(?= ?\d\d?[时:])/g,
+      parseMatch: ([, dayText]) => {
+        const date = new Date(today * DAY_MS);
+        if (Number(dayText) > date.getUTCDate()) {
+          date.setUTCDate(0);
+        }
+        return createCalendarDate(
+          undefined,
+          date.getUTCMonth() + 1,
+          Number(dayText),
+        );
+      },
+    },
+  ];
+}
+
+export function findPrintedDates(
+  foldedRow: string,
+  clock: SenderClock,
+): TextMatch<CalendarDate>[] {
+  return /\d/.test(foldedRow)
+    ? removeOverlaps([
+        ...findDates(foldedRow),
+        ...findPatternMatches(foldedRow, [
+          ...BILL_DATE_RULES,
+          ...createNoticeDateRules(clock),
+        ]),
+      ])
+    : [];
+}

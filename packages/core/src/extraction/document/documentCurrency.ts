@@ -1,0 +1,126 @@
+/** Reads a document's currency from its symbols and codes, or infers it from the issuer's country. */
+import {BASE_CURRENCY} from '../../currencies';
+import {
+  type CurrencyTerm,
+  findCurrencyTerms,
+  findPlaceCurrencies,
+  getLocalCurrency,
+  type ResolvedCurrency,
+  resolveCurrency,
+} from '../currency';
+import type {TextMatch} from '../textMatch';
+import type {ParsedDocument} from './types';
+import {REGION_MARKERS} from './vocabulary/regionMarkers';
+
+const REGION_WEIGHTS = {marker: 4, place: 2, timeZone: 1};
+
+/** Symbols and written names. Spoken forms (`刀`, `块`) are also goods and measure words. */
+const UNMISTAKABLE_TERM =
+  /[^a-z\s\u4e00-\u9fff]|[\u4e00-\u9fff]{2}|[元円]|^(?:r[mp]|rmb|euros?|dhs|ri?y?als?|baht|yen|yuan)$|\s/;
+const CONTEXT_LENGTH = 12;
+const MONETARY_PREFIX =
+  /(?:\d ?\(?|\(|(?:currency|amount|total|price|\bin|币种)\W{0,3}|-)$/;
+const MONETARY_SUFFIX = /^[ :.)=-]{0,3}\d/;
+
+function findMostFrequent<T>(weightedValues: [T, number][]): T | null {
+  const totals = new Map<T, number>();
+  for (const [value, weight] of weightedValues) {
+    totals.set(value, (totals.get(value) ?? 0) + weight);
+  }
+  return [...totals].sort((left, right) => right[1] - left[1])[0]?.[0] ?? null;
+}
+
+/** Returns the currency of the country that issued a document. `timeZone` only breaks a tie. */
+export function inferRegionCurrency(
+  foldedText: string,
+  timeZone: string,
+): string | null {
+  // A row with a price is an item, and dishes are named after places.
+  const unpricedText = foldedText
+    .split('\n')
+    .filter(row => !/\d[.,]\d\d/.test(row))
+    .join('\n');
+  const votes: [string, number][] = [
+    ...new Set(findPlaceCurrencies(unpricedText)),
+  ].map(currency => [currency, REGION_WEIGHTS.place]);
+  for (const [currency, markers] of Object.entries(REGION_MARKERS)) {
+    const markerCount = markers.countDistinct(foldedText);
+    if (markerCount > 0) {
+      votes.push([currency, markerCount * REGION_WEIGHTS.marker]);
+    }
+  }
+  const localVote = votes.find(
+    ([currency]) => currency === getLocalCurrency(timeZone),
+  );
+  if (localVote) {
+    localVote[1] += REGION_WEIGHTS.timeZone;
+  }
+  return findMostFrequent(votes);
+}
+
+/** Omits a word or abbreviation that the issuer's country contradicts: `SR` is also a tax code, `BHD` a legal form. */
+export function findPlausibleTerms(
+  foldedText: string,
+  {regionCurrency, timeZone}: ParsedDocument,
+): TextMatch<CurrencyTerm>[] {
+  const expectedCurrency = regionCurrency ?? getLocalCurrency(timeZone) ?? '';
+  return findCurrencyTerms(foldedText).filter(({start, end, value: term}) => {
+    const termText = foldedText.slice(start, end);
+    const precedesNumber = MONETARY_SUFFIX.test(
+      foldedText.slice(end, end + CONTEXT_LENGTH),
+    );
+    const isCode =
+      termText.toUpperCase() === term.likeliest &&
+      (termText !== 'bhd' || regionCurrency !== 'MYR');
+    return (
+      UNMISTAKABLE_TERM.test(termText) ||
+      term.currencies.includes(expectedCurrency) ||
+      (!term.isHomograph &&
+        (isCode ||
+          (regionCurrency === null &&
+            precedesNumber &&
+            /^[a-z]/.test(termText))))
+    );
+  });
+}
+
+/** Returns the term that the document prints most often beside a number or in a column heading. */
+export function findPrevailingTerm(
+  document: ParsedDocument,
+): CurrencyTerm | null {
+  const {foldedText} = document;
+  return findMostFrequent(
+    findPlausibleTerms(foldedText, document)
+      .filter(
+        ({start, end, value}) =>
+          value.likeliest === document.regionCurrency ||
+          MONETARY_PREFIX.test(
+            foldedText.slice(Math.max(0, start - CONTEXT_LENGTH), start),
+          ) ||
+          MONETARY_SUFFIX.test(foldedText.slice(end, end + CONTEXT_LENGTH)),
+      )
+      .map(({value}) => [value, 1]),
+  );
+}
+
+/** `term` is the one printed with the amount, or else the prevailing one. An inferred currency is flagged. */
+export function resolveDocumentCurrency(
+  term: CurrencyTerm | null,
+  {invoiceQr, isPayment, regionCurrency, timeZone}: ParsedDocument,
+): ResolvedCurrency {
+  if (invoiceQr) {
+    return {currency: invoiceQr.currency, isFlagged: false};
+  }
+  if (term) {
+    return resolveCurrency(
+      term,
+      regionCurrency ? [regionCurrency] : [],
+      timeZone,
+    );
+  }
+  // Chinese wallets and banks print a symbol only for a foreign currency.
+  return {
+    currency: regionCurrency,
+    isFlagged: !(isPayment && regionCurrency === BASE_CURRENCY),
+  };
+}

@@ -1,0 +1,57 @@
+/** Tells payments, invoices and receipts apart by their wording. */
+import type {AttachmentKind} from '../../records';
+import {foldText, normalizeText} from '../normalize';
+import {parseDocumentText} from './documentText';
+import {findInvoiceQr} from './invoiceQr';
+import {
+  BILL_MARKERS,
+  DECISIVE_NOTICE_MARKERS,
+  INVOICE_MARKERS,
+  INVOICE_TITLES,
+  NOTICE_TRAITS,
+  PAYMENT_SCREEN_MARKERS,
+  TILL_MARKERS,
+} from './vocabulary/documentMarkers';
+
+const MIN_NOTICE_TRAIT_COUNT = 2;
+
+function hasNoticeWording(foldedText: string): boolean {
+  return (
+    DECISIVE_NOTICE_MARKERS.test(foldedText) ||
+    NOTICE_TRAITS.filter(trait => trait.test(foldedText)).length >=
+      MIN_NOTICE_TRAIT_COUNT
+  );
+}
+
+/** True for a pasted bank or wallet notice, false for a sentence that a person typed. */
+export function isPaymentNotice(text: string): boolean {
+  return hasNoticeWording(foldText(normalizeText(text)));
+}
+
+/** True for the recognized text of a wallet screen, a banking app or a bank's message. */
+export function isPaymentScreen(foldedText: string): boolean {
+  return (
+    !BILL_MARKERS.test(foldedText) &&
+    (PAYMENT_SCREEN_MARKERS.test(foldedText) || hasNoticeWording(foldedText))
+  );
+}
+
+export function classifyAttachmentKind(
+  text: string,
+  qrPayloads: readonly string[],
+): AttachmentKind {
+  const {foldedText} = parseDocumentText(text);
+  // A ZATCA code is no evidence: every Saudi till receipt has one.
+  if (
+    findInvoiceQr(qrPayloads)?.currency === 'CNY' ||
+    INVOICE_MARKERS.test(foldedText)
+  ) {
+    return 'invoice';
+  }
+  if (isPaymentScreen(foldedText)) {
+    return 'screenshot';
+  }
+  return INVOICE_TITLES.test(foldedText) && !TILL_MARKERS.test(foldedText)
+    ? 'invoice'
+    : 'receipt';
+}

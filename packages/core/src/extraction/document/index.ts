@@ -1,0 +1,2 @@
+export {classifyAttachmentKind, isPaymentNotice} from './documentKind';
+export {extractDocumentDraft} from './extractDocumentDraft';

@@ -1,0 +1,43 @@
+/**
+ * Keyword patterns for folded text. Unlike the phrases of `createPhraseMatcher`, they match inside words, because
+ * recognized text loses spaces (`TOTALSALES`).
+ */
+import {createLazyGetter} from '../lazy';
+import {foldText} from '../normalize';
+
+export interface Keywords {
+  test(foldedText: string): boolean;
+  findFirst(foldedText: string): RegExpExecArray | null;
+  countDistinct(foldedText: string): number;
+}
+
+/**
+ * Template tag for a regular expression that is compiled at its first use. A line break separates alternatives, and a
+ * space matches up to two separators, or none.
+ */
+export function defineKeywords(template: TemplateStringsArray): Keywords {
+  const getPattern = createLazyGetter(
+    () =>
+      new RegExp(
+        template.raw
+          .join('')
+          .trim()
+          .replace(/\s*\n\s*/g, '|')
+          .replace(/ /g, '[ .-]{0,2}')
+          .replace(/[^ -~]+/g, foldText),
+        'gm',
+      ),
+  );
+
+  function findFirst(foldedText: string): RegExpExecArray | null {
+    const pattern = getPattern();
+    pattern.lastIndex = 0;
+    return pattern.exec(foldedText);
+  }
+
+  return {
+    findFirst,
+    test: foldedText => findFirst(foldedText) !== null,
+    countDistinct: foldedText => new Set(foldedText.match(getPattern())).size,
+  };
+}

@@ -1,0 +1,101 @@
+/** Finds the payee of a document: in a labelled field, in a notice's prose, in the QR code or in a bill's head. */
+import {normalizeText} from '../../normalize';
+import type {LabelledAmount} from '../amount/labelledAmounts';
+import type {DocumentRow} from '../documentText';
+import type {Keywords} from '../keywords';
+import type {ParsedDocument} from '../types';
+import {RAILWAY_TICKET_MARKERS} from '../vocabulary/documentMarkers';
+import {
+  MERCHANT_LABELS,
+  PAYMENT_MERCHANT_LABELS,
+} from '../vocabulary/merchantLabels';
+import {findHeaderName} from './headerMerchant';
+import {cleanMerchantName, cleanPayeeName, getTextAfter} from './merchantName';
+import {
+  findHeadlinePayee,
+  findProsePayee,
+  trimDescriptor,
+} from './paymentMerchant';
+
+const CHINA_RAILWAY = '中国铁路';
+
+/** The value follows its label in the same cell, in the next cell or in the next row. */
+function findLabelledName(
+  rows: DocumentRow[],
+  labelGroups: readonly Keywords[],
+): string | null {
+  const cells = rows.flatMap(row => row.cells);
+  for (const labels of labelGroups) {
+    for (const [index, cell] of cells.entries()) {
+      const value = getTextAfter(cell, labels)?.replace(/^[\s:]+/, '');
+      const name =
+        value === undefined
+          ? null
+          : cleanPayeeName(trimDescriptor(value || (cells[index + 1] ?? '')));
+      if (name) {
+        return name;
+      }
+    }
+  }
+  return null;
+}
+
+/** A fapiao labels both parties 名称, the buyer first. The vertical captions that tell them apart are rarely legible. */
+function findFapiaoSeller({rows, foldedText}: ParsedDocument): string | null {
+  if (!/价税合计|纳税人识别号/.test(foldedText)) {
+    return null;
+  }
+  const text = rows.map(({cells}) => cells.join(' ')).join('\n');
+  const names = Array.from(
+    text.matchAll(/(?<![目务物品]名)称 ?: ?([^\s:]{2,60})/g),
+    ([, name = '']) => name,
+  );
+  return cleanMerchantName(names[1] ?? names[0] ?? '');
+}
+
+function findPaymentMerchant(
+  {rows}: ParsedDocument,
+  amount: LabelledAmount | null,
+): string | null {
+  return (
+    (amount?.isAlone ? findHeadlinePayee(rows, amount.rowIndex) : null) ??
+    findLabelledName(rows, [...MERCHANT_LABELS, ...PAYMENT_MERCHANT_LABELS]) ??
+    findProsePayee(rows) ??
+    // A wallet's message names the payee under the wallet's own name.
+    (/^(?:微信支付|支付宝)$/.test(rows[0]?.foldedText ?? '') &&
+    !/\d\.\d/.test(rows[1]?.foldedText ?? '')
+      ? findHeadlinePayee(rows, 0)
+      : null)
+  );
+}
+
+function findBillMerchant(document: ParsedDocument): string | null {
+  const {rows, foldedText, invoiceQr} = document;
+  if (RAILWAY_TICKET_MARKERS.test(foldedText)) {
+    return CHINA_RAILWAY;
+  }
+  const header = findHeaderName(rows);
+  const seller = cleanMerchantName(normalizeText(invoiceQr?.seller ?? ''));
+  // The app's users read the English name of a bilingual receipt more easily than the code's Arabic one.
+  const hasEnglishName =
+    header?.isBusiness && /[A-Z][A-Za-z]{3}/.test(header.name);
+  if (seller && (/[a-z]/i.test(seller) || !hasEnglishName)) {
+    return seller;
+  }
+  return (
+    findLabelledName(rows, MERCHANT_LABELS) ??
+    findFapiaoSeller(document) ??
+    header?.name ??
+    null
+  );
+}
+
+/** `amount` is the printed amount that was selected as the payment. */
+export function findDocumentMerchant(
+  document: ParsedDocument,
+  amount: LabelledAmount | null,
+): string | null {
+  return document.isPayment
+    ? findPaymentMerchant(document, amount)
+    : findBillMerchant(document);
+}

@@ -1,0 +1,117 @@
+import {defineKeywords, type Keywords} from '../keywords';
+
+export type AmountRole =
+  /** Not a part of the payment: a balance, a count, a rate or an identifier. */
+  | 'unrelated'
+  | 'subtotal'
+  | 'tax'
+  | 'charge'
+  | 'tip'
+  | 'discount'
+  | 'rounding'
+  /** An amount or a fare, which is the total only when nothing else is. */
+  | 'amount'
+  | 'total'
+  /** A total that its label declares final. */
+  | 'grandTotal'
+  /** What was paid, or what was tendered when change follows. */
+  | 'paid'
+  | 'cash'
+  /** A card, a wallet, a voucher or a deposit. */
+  | 'card'
+  | 'change';
+
+/** The first entry that matches a label gives its role, so a specific label precedes the words that it contains. */
+export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
+  [defineKeywords`(?:paid|pay) (?:by|with) balance|余额宝|余额支付`, 'card'],
+  [
+    defineKeywords`
+      \b(?:avl|avbl|avail|available|remaining|outstanding|opening|closing|previous|current|new|card|account|award) (?:cr |credit )?(?:bal|limit|lmt|amount)|\blimit\b|available (?:credit|funds)
+      points?\b(?! of sale)|pontos|\bqty|quantit|^total (?:items?|pcs|units?)\b(?! disc)|item count|items? sold|\b(?:no|number) of\b|^items?\b(?! (?:total|disc|sub))|total de (?:pecas|artigos)
+      (?:exchange|fx|conversion) rate|unit price|cap(?:ital)? soc|suggest|you save|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
+      余额|额度|积分|汇率|单价|(?:件数|数量|点数|人数|号|码)$|累计|رصيد|الحد|عدد|رقم`,
+    'unrelated',
+  ],
+  [
+    defineKeywords`(?<!ex)chang(?:e|$)|\bchg due|^cg$|kembali|\bbaki\b|troco|\brendu|ruckgeld|zuruck|\bcambio|\bresto\b|wisselgeld|para ustu|tien thua|找零|找回|找[续赎贖]|釣|钓$|거스름|เงินทอน|сдача|الباقي|المتبقي`,
+    'change',
+  ],
+  [
+    defineKeywords`(?:total|ttl|amount|amt).{0,12}(?:rounded|(?:after|aft|atf|with|incl) (?:round|rnd|adj))|round(?:ed|ing|d)? total|after (?:round|adj)`,
+    'grandTotal',
+  ],
+  [
+    defineKeywords`(?<![a-z])round(?! trip)|rounding|\brnd\b|\badj|pembulatan|arredond|arrondi|抹零|舍入`,
+    'rounding',
+  ],
+  [
+    defineKeywords`
+      sub (?:total|ttl|tot)|\bs/total|\bsbtl|sous total|zwischensumme|subtotaal|ara toplam|excl|\bex (?:gst|vat|tax)|(?:before|without|w/o|pre|b4) (?:gst|vat|tax|disc|round)|after disc|taxable|vatable|\bgross
+      items? total|merchandise|\bh t$|\bnetto|imponi[bv]|incidencia|\bs(?:/|em|in) iva|iliquido|(?:original|list) price|order amount|base fare
+      小计|原价|商品(?:总[额价]|金额|合计)|订单金额|不含税|税前|税抜|[对対]象|قبل الضريبة|غير شامل|الخاضع|الفرعي`,
+    'subtotal',
+  ],
+  [
+    defineKeywords`total includes|(?:gst|vat|tax).{0,12}(?:included|incl) in|\b(?:of which|dont|davon|di cui)\b|^incl|内消费税|其中`,
+    'tax',
+  ],
+  [
+    defineKeywords`
+      (?:total|amount|amt|due|payable|pagar|sales).{0,16}(?:inc|\bwith|\bw/|after|\+|c/)|(?:gst|vat|tax) incl.{0,8}total|grand (?:total|ttl)|\bg total|\bttc\b
+      价税合计|小写|含税(?:总|合计|金额)|税込|شامل`,
+    'grandTotal',
+  ],
+  [
+    defineKeywords`gst|\b[hpsq]st\b|\bvat|vat\b|tax(?!i)|\b(?:iva|tva|ust|btw|kdv|ppn|pb|tps|tvq|moms|mva)\b|mwst|topkdv|pajak|cukai|(?<!退)税|부가세|ضريبة`,
+    'tax',
+  ],
+  [
+    defineKeywords`\bdisc(?!over)|discount|diskon|saving|\bsaved|promo|coupon|rebate|cashback|descont|descuento|\bdesc$|remise|rabatt|sconto|korting|potongan|hemat|优惠(?!后)|折扣|[立满已]减|减免|抵扣|红包$|券|[值値割]引|할인|(?<!تم )خصم`,
+    'discount',
+  ],
+  [
+    defineKeywords`\btips?\b|gratuity|\bgrat\b|trinkgeld|pourboire|propina|gorjeta|小费`,
+    'tip',
+  ],
+  [
+    defineKeywords`
+      (?:total|amount|amt|balance|bal|payment) (?:due|to be paid)|payable|\bto pay\b|\bnett? (?:total|amount|amt)|total nett?\b|^nett$|^due$|final (?:total|amount)|\ba pagar|\ba payer|zu zahlen|te betalen|da pagare|totale complessivo|att betala|genel toplam|jumlah (?:besar|bersih)
+      应[付收缴]|优惠后|折后|请求[金额]|المستحق|الصافي|к оплате`,
+    'grandTotal',
+  ],
+  [
+    defineKeywords`cash(?!ier|ew|less)|tender|tunai|numerario|dinheiro|entreg|efectivo|especes|contant|^bar\b(?! [a-z])|gegeben|nakit|tien mat|现金|预り|현금|เงินสด|наличны|نقد`,
+    'cash',
+  ],
+  [
+    defineKeywords`
+      \bpaid|paid\b|payment|received|charged|debited|\bspent|purchase|used for|refund|transaction (?:amount|of|for)|bayar|\bpago\b|pagamento|pagato|thanh toan
+      实[付收退]|实际支付|已支?付|(?:支付|付款|交易|消费|扣款|扣费|退款|转账|缴费)金额|(?:消费|支出|支取|扣款|付款|退款)$|결제|المدفوع`,
+    'paid',
+  ],
+  [
+    defineKeywords`servic|\b(?:serv|srv|svc|svr|sc)\b|\bs/c\b|surcharge|\bfees?\b|delivery|shipping|tourism|municipal|(?:服务|配送|打包|包装|附加|手续|餐盒|运)费|发展基金|رسوم`,
+    'charge',
+  ],
+  [
+    defineKeywords`total|\b(?:ttl|tot|tl)\b|^.?otal|^tota|totaal|jumlah|\bsumm[ea]|gesamt|toplam|\bsuma\b|razem|celkem|tong (?:cong|tien)|合 计|总[计额价]|总金额|总费用|共计|합 계|รวม|итог|جمالي|مجموع`,
+    'total',
+  ],
+  [
+    defineKeywords`
+      visa|master|amex|american express|discover|maestro|union pay|card\b|credit|debit|kredit|\b(?:mada|span|knet|edc|nets|eftpos|cb|ec|pin|upi|qris|ovo|bca)\b|contactless|(?:apple|google|samsung|stc|ali|go|grab|pay) pay|paypal|wechat|wallet
+      voucher|deposit|advance|multibanco|cartao|\bcarte\b|karte|tarjeta|bancomat|微信|支付宝|银联|云闪付|[行用值员刷]卡|押金|预付|八达通|クレジット|카드|مدى|بطاقة|شبكة`,
+    'card',
+  ],
+  [
+    defineKeywords`amount|\bamt\b|\bfare\b|^price$|^balance$|^sale$|betrag|montant|import[eo]\b|\bvalor\b|金 额|票价|车费|费用|收费|금액|مبلغ|بقيمة`,
+    'amount',
+  ],
+  [defineKeywords`\bbal(?:ance)?\b`, 'unrelated'],
+];
+
+/** The heading of a table that splits the total by tax rate. Its own totals leave out the tax or the rounding. */
+export const TAX_SUMMARY_HEADINGS = defineKeywords`(?:gst|tax|vat|sst) (?:summ|analysis|breakdown)|^tax code|^taxa\b|resumo d[eo] iva`;
+
+/** A count that shares a row with an amount: `Total 4 items 27.48`. */
+export const ITEM_COUNTS = defineKeywords`(?:qty|quantity|item count|items?|件数|数量)(?:\(s\))?[\s:.=]{0,4}\d+|\d (?:items?(?:\(s\))?|件)`;

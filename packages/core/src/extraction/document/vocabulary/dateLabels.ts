@@ -1,0 +1,46 @@
+import {defineKeywords, type Keywords} from '../keywords';
+
+/** Labels of dates on which nothing was paid. */
+export const UNRELATED_DATE_LABELS = defineKeywords`
+  \bdue\b|expir|\bexp\b|valid|until|\btill\b|\bbefore\b|(?:pay|return|use|redeem) by|\bthru\b|effective|\bsince\b|birth|\bdob\b|warranty|promo|next (?:bill|pay)|vencimento|\bate\b|fallig|echeance
+  有效|到期|截止|还款日|账单日|出生|生产日期|预计`;
+
+/** The first entry that matches a date's label scores it. An unlabelled date scores 0. */
+export const DATE_LABEL_SCORES: readonly [Keywords, number][] = [
+  [
+    defineKeywords`
+      (?:invoice|inv|issue|transaction|trans|txn|payment|receipt|bill|purchase|sale) date|date (?:of issue|paid|issued)|\bissued|paid on|rechnungsdatum|date de factur|emissao
+      (?:开票|填开|交易|支付|付款|消费|扣款|扣费|结账|退款|转账)(?:日期|时间)|تاريخ (?:الفاتورة|الإصدار)`,
+    6,
+  ],
+  [
+    defineKeywords`arriv|check in|\bprint|\bprn\b|deliver|period|posting|posted|supply|入住|[抵到]店|打印|送达|入账`,
+    -3,
+  ],
+  [defineKeywords`depart|check out|离店|退房`, 2],
+  [
+    defineKeywords`\bdat[ea]|datum|fecha|tarikh|tanggal|\btgl\b|日期|时间|日时|تاريخ`,
+    3,
+  ],
+];
+
+export const TIME_LABELS = defineKeywords`time|\bhora|\bheure|\bora\b|zeit|\bjam\b|\bmasa\b|时间|上车|وقت`;
+
+/** Opening hours and other ranges. */
+export const TIME_RANGES = defineKeywords`\d (?:[ap]m)?\s?(?:-|~|to)\s?\d\d?[:.]\d\d|hours|营业`;
+
+/** Month names in German, French, Spanish, Portuguese, Italian, Dutch, Malay and Indonesian, and misread English ones. */
+export const FOREIGN_MONTH_NAMES = {
+  jan: 'januar|janvier|janv|enero|ene|janeiro|gennaio|gen|januari',
+  feb: 'februar|fevrier|fevr|fev|febrero|fevereiro|febbraio|februari',
+  mar: 'marz|mars|marzo|marco|maart|maret|mac',
+  apr: 'avril|avr|abril|abr|aprile',
+  may: 'mai|mayo|maio|maggio|mag|mei',
+  jun: 'juni|juin|junio|junho|giugno|giu',
+  jul: 'juli|juillet|juil|julio|julho|luglio|lug|julai|ju1',
+  aug: 'aout|agosto|ago|augustus|agustus|agu|ogos',
+  sep: 'septembre|septiembre|setembro|settembre|set',
+  oct: 'oktober|okt|octobre|octubre|outubro|out|ottobre|ott|0ct',
+  nov: 'novembre|noviembre|novembro|n0v',
+  dec: 'dezember|dez|decembre|diciembre|dic|dezembro|dicembre|desember|des|disember',
+};

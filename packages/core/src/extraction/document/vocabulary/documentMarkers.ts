@@ -1,0 +1,89 @@
+/** Wording that identifies a kind of document. */
+import type {Category} from '../../../categories';
+import {defineKeywords, type Keywords} from '../keywords';
+
+/** Wording that only a bank or a wallet writes. */
+export const DECISIVE_NOTICE_MARKERS = defineKeywords`
+  [【[][^】\]\n]{0,10}(?:银行|农信|农商|农金|信用社|信用卡|银联|云闪付|支付宝|微信支付)[^】\]\n]{0,4}[】\]]
+  [您贵].{0,16}(?:尾号|尾数|末四位|账户|账号|卡号|信用卡|借记卡|储蓄卡|银行卡|贷记卡)|本次(?:消费|交易|扣款|支付)(?:金额)?:
+  (?:交易|扣款|扣费|动账|消费|付款|支付|退款)(?:成功|结果|完成|到账)?(?:提醒|通知|凭证)|交易(?:金额|单号|时间)|商户单号|可用(?:余额|额度)|你有一笔
+  \b(?:avl|avbl|avail|available) (?:cr |credit )?(?:bal|limit|lmt)|\b(?:reply|txt|text) stop\b|\bdear (?:customer|card ?(?:holder|member))
+  \b(?:transaction|purchase|card|account) alert|\bupi ref|الرصيد المتاح|عملية شراء|نقاط (?:ال)?بيع`;
+
+/** A typed sentence can have one of these traits. A notice has several. */
+export const NOTICE_TRAITS: readonly Keywords[] = [
+  // A masked card or account number
+  defineKeywords`
+    \bending (?:in |with )?[:(]? [*x]{0,12}\d{3}|[*•]\d{4}\b|\b\d{4}\*|xx\d{3}|\bx\d{4}\b|\.\.\.\d{4}|尾[号数]为?\d{3}|(?:卡|账户)\d{4}(?![\d.元块])
+    \b(?:card|account|acct|a/c) (?:no|number)?[:#(]? \(?\d{4}\b|^by: \d{4}`,
+  // The form of address
+  defineKeywords`\byour\b.{0,40}\b(?:card|account|acct|a/c|wallet|payment|purchase|transaction|order|receipt)|\byou(?:'ve|\shave)? (?:just )?(?:made|paid|sent|spent|authori[sz]ed)|thank you for using|您`,
+  // A bank's verbs
+  defineKeywords`
+    \bdebited|\b(?:was|been|is) (?:successfully )?(?:used|made|approved|authori[sz]ed|declined|processed|credited|charged|reversed|refunded|completed)
+    \b(?:purchase|transaction|trx|txn|payment|charge|refund) (?:of|for|amount)\b|\b(?:pos|online|internet|card|international|local) (?:purchase|transaction)
+    (?:payment|transaction|transfer) (?:is |was )?(?:successful|completed)|(?:支付|付款|交易|消费|扣款|扣费|退款|缴费)成功|(?:消费|支出|支取)(?:人民币|rmb)|快捷支付|شراء|سداد`,
+  // A labelled field
+  defineKeywords`\b(?:amount|amt) :|金额:|مبلغ`,
+  defineKeywords`^(?:at|from|by|via|merchant|biller|card) :|商户|收款方|(?:支付|付款)(?:方式|时间)|لدى|بطاقة`,
+  // A balance, or a sender
+  defineKeywords`\bbal(?:ance)? (?:is|:)|\b(?:remaining|current|new) (?:balance|limit)|余额[为:]?(?:人民币)?\d|\bnot you\b|\bref (?:no|#|:)`,
+  defineKeywords`^[a-z\s.]{0,20}(?:bank|alert|amex|chase|citi|paypal|venmo|revolut|capital one|wells fargo|discover)[a-z\s]{0,16}:`,
+];
+
+export const PAYMENT_SCREEN_MARKERS = defineKeywords`
+  (?:账单|交易|消费|支付|订单|转账|退款)详情|当前状态|(?:交易|订单)状态|(?:支付|付款|交易|扣款|扣费|退款|转账|缴费|充值)成功|已支付|收单机构|商户全称|商家订单号|转账单号|^微信支付$|通知$
+  (?:payment|transaction|transfer|refund) (?:was )?(?:successful|success|complete|sent)|(?:transaction|transfer|bill) details|\bpaid to\b|\byou (?:paid|sent)|\bacquirer|upi transaction`;
+
+/** Wording of a printed bill, which can also say that a payment succeeded. */
+export const BILL_MARKERS = defineKeywords`
+  sub total|cashier|\bqty\b|\bchange\b|tax invoice|\bserver\b|\btable\b|(?:customer|merchant) copy|\bfolio\b|come again
+  收银|找零|小票|小计|单价|桌号|台号|惠顾|光临|签购单|发票号码|价税合计`;
+
+/** Till receipts are also titled "tax invoice" in many countries, so an invoice needs a buyer or payment terms. */
+export const INVOICE_MARKERS = defineKeywords`
+  发票(?:号码|代码|联)|(?:普通|专用|定额|机打|统一)发票|^电子发票|价税合计|客票行程单|\bfolio\b|information invoice`;
+export const INVOICE_TITLES = defineKeywords`invoice|rechnung|facture|fac?tura|fattura|فاتورة|请求书`;
+export const TILL_MARKERS = defineKeywords`
+  simplifi|مبسطة|cashier|\bchange\b|\btable\b|\bserver\b|\btill\b|\bpos\b|\bcash\b|come again|troco|\bmesa\b`;
+
+export const PAYMENT_REFUND_MARKERS = defineKeywords`
+  (?<!申请|发起|可|支持|不|如需|极速)(?:退款|退货)(?!规则|政策|/售后|包运费|宝)|退回|冲正|消费撤销
+  (?<!(?:request|no|for|get) (?:a )?)refund(?!able| policy)|\brevers(?:al|ed)|استرداد|استرجاع|مرتجع`;
+
+/** A bill's footer states its refund policy, so only a title or a labelled amount counts. */
+export const BILL_REFUND_MARKERS = defineKeywords`
+  ^\W{0,9}(?:(?:sales? |tax |customer )?(?:refund|credit note)|sales? return|return(?= (?:receipt|invoice|slip)))(?: (?:receipt|invoice|slip|voucher|transaction))?(?:[^a-z\n]{0,30}$| (?:no\b|#))
+  ^(?:total refund(?:ed)?|refund(?:ed)?(?: (?:total|amount|due|to\s[a-z\s]{3,16}))?|amount refunded)[^a-z\d\n]{0,6}(?:[a-z]{2,3}[\s-]{0,2})?(?:0[.,]0?)?[1-9]
+  nota de credito|退[款货]单|退[款货]小票|退款成功|^(?:实退|应退|退款金额)|红字发票|销项负数|\(负数\)|红冲|اشعار دائن|إشعار دائن`;
+
+/** The notice reports no completed expense, or a refund of only a part. */
+export const UNSETTLED_PAYMENT_MARKERS = defineKeywords`
+  declined|\bfailed|unsuccessful|insufficient|\brejected|\b(?:otp|code) (?:is|for|:)|is (?:your|the) (?:otp|one time)|partial(?:ly)? refund|\b(?:minimum|min) (?:amount |amt |payment )?due|will be (?:debited|charged)
+  失败|余额不足|交易关闭|已取消|待支付|待付款|验证码[为是:]?\d|部分退款|已退款 \(?¥|最低还款|مرفوض`;
+
+export const INCOME_MARKERS = defineKeywords`
+  credited (?:to|in|into) your|(?:account|a/c).{0,24}(?:is|was|been) credited|\bsalary|\bdeposited|\byou(?:'ve|\shave)? received|incoming transfer
+  收入|存入|转入|汇入|工资|收款(?:成功|到账)|入账(?:人民币|金额|\d)|إيداع|حوالة واردة`;
+
+/** Forms whose layout gives the category, whatever the merchant's name suggests. */
+export const CATEGORY_MARKERS: readonly [Keywords, Category][] = [
+  [
+    defineKeywords`\bfolio\b(?! fiscal)|room (?:charge|rate)|\*住宿服务|离店|入住(?:日期|时间)`,
+    'hotels',
+  ],
+  [
+    defineKeywords`航空运输|民航发展基金|boarding pass|\bflight (?:no|number)\b`,
+    'flights',
+  ],
+  [
+    defineKeywords`铁路电子客票|限乘当日|[一二]等座|\d\d车\d\d[a-f]?号|^上车|^里程|收费站|[入出]口站|通行(?:时间|费)`,
+    'transport',
+  ],
+  [defineKeywords`\bpump (?:no|#|:|\d)|油枪|枪号|\*汽油`, 'fuel'],
+  [defineKeywords`\*餐饮服务`, 'food'],
+];
+
+export const RESTAURANT_MARKERS = defineKeywords`\b(?:table|tbl|tisch|mesa|tavolo|meja|pax|guests|covers|waiter|gratuity)\b|\b(?:dine|eat) in\b|\btake (?:away|out)\b|桌号|台号|取餐|菜品`;
+
+export const RAILWAY_TICKET_MARKERS = defineKeywords`铁路电子客票|限乘当日|中国铁路|\d\d车\d\d[a-f]?号`;
