@@ -74,12 +74,27 @@ export function multiplyDecimals(left: Decimal, right: Decimal): Decimal {
   );
 }
 
-export function addDecimals(left: Decimal, right: Decimal): Decimal {
+function toCommonDenominator(left: Decimal, right: Decimal) {
   const [first, second] = [toFraction(left), toFraction(right)];
-  return fromFraction(
-    first.numerator * second.denominator + second.numerator * first.denominator,
+  return [
+    first.numerator * second.denominator,
+    second.numerator * first.denominator,
     first.denominator * second.denominator,
-  );
+  ] as const;
+}
+
+export function addDecimals(left: Decimal, right: Decimal): Decimal {
+  const [first, second, denominator] = toCommonDenominator(left, right);
+  return fromFraction(first + second, denominator);
+}
+
+/** Returns null when the difference is negative. */
+export function subtractDecimals(
+  left: Decimal,
+  right: Decimal,
+): Decimal | null {
+  const [first, second, denominator] = toCommonDenominator(left, right);
+  return first < second ? null : fromFraction(first - second, denominator);
 }
 
 /** Returns null when `decimal` is null or zero, needs a third decimal place, or exceeds the amount limit. */

@@ -1,1 +1,3 @@
+export {getLocalCurrency} from './currency';
+export {extractDrafts} from './extractDrafts';
 export * from './types';

@@ -43,3 +43,13 @@ export function findPatternMatches<T>(
   }
   return matches.length > 1 ? removeOverlaps(matches) : matches;
 }
+
+/** `pattern` has the `y` flag. */
+export function matchPatternAt(
+  pattern: RegExp,
+  text: string,
+  index: number,
+): RegExpExecArray | null {
+  pattern.lastIndex = index;
+  return pattern.exec(text);
+}

@@ -1,0 +1,33 @@
+/** Lets the text that was sent with an image override what the image says. */
+import type {ParsedExpense} from './sentence/parseSentence';
+import {type ExtractedDraft, FLAGGABLE_FIELDS} from './types';
+
+/**
+ * A field keeps the flag of its source. A description (`client dinner`) does not replace the payee of the image, nor a
+ * doubtful bare number (`dinner for 4`) its amount.
+ */
+export function applyCaption(
+  image: ExtractedDraft,
+  {draft: caption, hasStatedTime, hasNamedPayee}: ParsedExpense,
+): ExtractedDraft {
+  const isBareGuess =
+    caption.currency === null && caption.flaggedFields.includes('amount');
+  const sources = {
+    amount: caption.amount && !(isBareGuess && image.amount) ? caption : image,
+    currency: caption.currency ? caption : image,
+    occurredAt: hasStatedTime ? caption : image,
+  };
+  return {
+    amount: sources.amount.amount,
+    currency: sources.currency.currency,
+    occurredAt: sources.occurredAt.occurredAt,
+    merchant: hasNamedPayee
+      ? caption.merchant
+      : (image.merchant ?? caption.merchant),
+    category: caption.category ?? image.category,
+    kind: caption.kind ?? image.kind,
+    flaggedFields: FLAGGABLE_FIELDS.filter(field =>
+      sources[field].flaggedFields.includes(field),
+    ),
+  };
+}

@@ -1,0 +1,127 @@
+/** Decides which of the currency tokens around a number belong to it. */
+import type {CurrencyTerm} from '../currency';
+import {
+  areAdjacent,
+  isDescriptive,
+  isHanToken,
+  isUnit,
+  matchTexts,
+  type Token,
+  type TokenRange,
+} from './tokens';
+
+type CurrencyToken = Extract<Token, {type: 'currency'}>;
+
+/** The largest number that is more likely a count than a price when a noun follows it. */
+export const MAX_LIKELY_COUNT = 12;
+const MAX_CODE_LENGTH = 3;
+
+const isPrefixPunctuation = matchTexts('.', ':', '-');
+const isYuanWord = matchTexts('元', '块');
+
+const isUpperCase = ({text}: Token) => text === text.toUpperCase();
+
+const isCodeOrSymbol = (token: Token) =>
+  !isHanToken(token) &&
+  (token.text.length <= MAX_CODE_LENGTH || token.text.endsWith('$'));
+
+/** True when the currency at `index`, which stands between two numbers, is the prefix of the second: `for 2 AED 150`. */
+function startsNextPrice(
+  tokens: readonly Token[],
+  token: Token,
+  index: number,
+): boolean {
+  const [number, following] = [tokens[index + 1], tokens[index + 2]];
+  if (
+    number?.type !== 'number' ||
+    !isCodeOrSymbol(token) ||
+    areAdjacent(tokens[index - 1], token)
+  ) {
+    return false;
+  }
+  const isCount =
+    isUnit(following) ||
+    (isDescriptive(following) &&
+      Number(number.numeral.value) <= MAX_LIKELY_COUNT);
+  return (
+    areAdjacent(token, number) ||
+    !(isCount || following?.type === 'currency' || following?.type === 'times')
+  );
+}
+
+function getSuffix(
+  tokens: readonly Token[],
+  index: number,
+): CurrencyToken | null {
+  const [previous, token, next] = [
+    tokens[index - 1],
+    tokens[index],
+    tokens[index + 1],
+  ];
+  if (token?.type !== 'currency' || startsNextPrice(tokens, token, index)) {
+    return null;
+  }
+  const isOrdinaryWord = token.term.isHomograph
+    ? !isUpperCase(token) &&
+      (previous?.type !== 'number' ||
+        (Number(previous.numeral.value) <= MAX_LIKELY_COUNT &&
+          next !== undefined) ||
+        (token.foldedText === 'all' && next !== undefined))
+    : token.text.length === 1 &&
+      isHanToken(token) &&
+      !isYuanWord(token) &&
+      !areAdjacent(previous, token) &&
+      next?.type === 'word' &&
+      areAdjacent(token, next);
+  return isOrdinaryWord ? null : token;
+}
+
+function getPrefix(
+  tokens: readonly Token[],
+  index: number,
+): CurrencyToken | null {
+  const token = tokens[index];
+  if (token?.type !== 'currency') {
+    return null;
+  }
+  const isOrdinaryWord = token.term.isHomograph
+    ? !isUpperCase(token)
+    : isHanToken(token) &&
+      (token.text.length === 1 || token.term.localCurrencies !== undefined);
+  return isOrdinaryWord ? null : token;
+}
+
+function isSpecific({term}: CurrencyToken): boolean {
+  return term.currencies.length === 1 && !term.localCurrencies;
+}
+
+/**
+ * Returns the range of the number at `index` with its currency tokens, none of them before `minIndex`. Of several, the
+ * most specific gives the term: `$64 CAD`, `20块美金`.
+ */
+export function attachCurrency(
+  tokens: readonly Token[],
+  index: number,
+  minIndex: number,
+): TokenRange & {term: CurrencyTerm | null} {
+  const suffix = getSuffix(tokens, index + 1);
+  const secondSuffix =
+    suffix && !isSpecific(suffix) && tokens[index + 3]?.type !== 'number'
+      ? getSuffix(tokens, index + 2)
+      : null;
+  const prefixIndex = index - (isPrefixPunctuation(tokens[index - 1]) ? 2 : 1);
+  const candidatePrefix =
+    prefixIndex >= minIndex ? getPrefix(tokens, prefixIndex) : null;
+  const prefix =
+    suffix && (isSpecific(suffix) || candidatePrefix?.term.isHomograph)
+      ? null
+      : candidatePrefix;
+  const currencyTokens = [suffix, secondSuffix, prefix].filter(
+    token => token !== null,
+  );
+  return {
+    firstIndex: prefix ? prefixIndex : index,
+    lastIndex: index + (secondSuffix ? 2 : suffix ? 1 : 0),
+    term: (currencyTokens.find(isSpecific) ?? currencyTokens[0])?.term ?? null,
+  };
+}

@@ -1,0 +1,118 @@
+/** Reads one number at a position, in digits, Chinese numerals or English words. */
+import {parseChineseNumber} from '../chineseNumerals';
+import {type Decimal, multiplyDecimals, parseDecimal} from '../decimals';
+import {isDigitAt, isLetterAt} from '../normalize';
+import {findSegmentEnd} from '../phraseMatcher';
+import {matchPatternAt, type TextMatch} from '../textMatch';
+import {matchEnglishNumber} from './englishNumerals';
+
+export interface Numeral {
+  /** Null when the number is malformed, such as `1.2.3`. */
+  value: Decimal | null;
+  isSpelledOut: boolean;
+  /** The number is approximate (`三十多`), or has a second reading (`2 150`). */
+  isUncertain: boolean;
+}
+
+const SCALES: Record<string, string> = {
+  hundred: '100',
+  k: '1000',
+  thousand: '1000',
+  grand: '1000',
+  w: '10000',
+  lakh: '100000',
+  m: '1000000',
+  mil: '1000000',
+  million: '1000000',
+  crore: '10000000',
+};
+
+const DIGITS = /\d+(?:[.,']\d+)*|(?<![^ $€£])\.\d\d?(?!\d)/y;
+const SPACE_GROUPED_DIGITS =
+  /[1-9]\d{0,2}(?: \d{3}){1,3}(?:[.,]\d\d?)?(?![.,]?\d|ml|g\b)/y;
+const SCALE_SUFFIX =
+  /([kw])([1-9])(?![\d.])|([kwm])(?![a-z]{1,2}\b|[a-z]{4})| ?(k|hundred|thousand|grand|lakh|million|mil|crore)s?(?![a-z-])/y;
+
+const CHINESE_DIGIT = '[零〇一二两三四五六七八九壹贰叁肆伍陆柒捌玖]';
+const CHINESE_SCALE = '[十百千万亿拾佰仟]';
+/** Digits join Chinese numerals only through a scale (`1万2`), so that `张三50` stays apart. */
+const CHINESE_NUMBER = new RegExp(
+  `(?:\\d{1,12}(?:\\.\\d{1,4})?(?: ?万|多?[百千万亿](?![克米卡瓦])))+(?:\\d{1,4}|${CHINESE_DIGIT})?[多来]?|` +
+    `(?:${CHINESE_DIGIT}|[十拾]|几(?=${CHINESE_SCALE}))(?:${CHINESE_DIGIT}|多?${CHINESE_SCALE})*` +
+    `(?:点${CHINESE_DIGIT}+万?|(?<=[百千万])\\d(?![\\d.]))?(?:(?<=${CHINESE_SCALE})[多来几])?|` +
+    '\\d{1,12}点\\d\\d?(?!\\d)|\\d{1,11}0(?:多|来(?=块))',
+  'y',
+);
+const APPROXIMATION = /[多来几]/g;
+/** Two digits in a row give a range: `两三百`. */
+const DIGIT_RANGE = /([一二两三四五六七八])[二两三四五六七八九](?=[十百千万])/;
+const DIGIT_SEQUENCE = /^[^点]*[一二两三四五六七八九]{2}/;
+
+function matchChineseNumber(
+  foldedText: string,
+  start: number,
+): TextMatch<Numeral> | null {
+  const text = matchPatternAt(CHINESE_NUMBER, foldedText, start)?.[0];
+  if (!text) {
+    return null;
+  }
+  const exactText = text.replace(APPROXIMATION, '').replace(DIGIT_RANGE, '$1');
+  const numeral = {
+    value: text.startsWith('几')
+      ? null
+      : parseChineseNumber(exactText.replace(' ', '')),
+    isSpelledOut: !isDigitAt(text, 0),
+    isUncertain: exactText !== text || DIGIT_SEQUENCE.test(text),
+  };
+  return {start, end: start + text.length, value: numeral};
+}
+
+function matchDigits(
+  foldedText: string,
+  start: number,
+  allowsSpaceGrouping: boolean,
+): TextMatch<Numeral> | null {
+  const groupedMatch = allowsSpaceGrouping
+    ? matchPatternAt(SPACE_GROUPED_DIGITS, foldedText, start)
+    : null;
+  const text = (groupedMatch ?? matchPatternAt(DIGITS, foldedText, start))?.[0];
+  if (!text) {
+    return null;
+  }
+  const [suffix = '', infixScale, tenths, letterScale, wordScale] =
+    matchPatternAt(SCALE_SUFFIX, foldedText, start + text.length) ?? [];
+  const scale = SCALES[infixScale ?? letterScale ?? wordScale ?? ''];
+  const decimal =
+    scale && /^\d+\.\d+$/.test(text)
+      ? text
+      : parseDecimal(tenths ? `${text}.${tenths}` : text, null);
+  const numeral = {
+    value: decimal && scale ? multiplyDecimals(decimal, scale) : decimal,
+    isSpelledOut: false,
+    // A group with a leading zero, or a decimal comma, rules out two separate numbers.
+    isUncertain: groupedMatch !== null && !/ 0|,/.test(text),
+  };
+  return {start, end: start + text.length + suffix.length, value: numeral};
+}
+
+/** `start` is the start of a segment. Without `allowsSpaceGrouping`, `4 120` is two numbers. */
+export function matchNumeral(
+  foldedText: string,
+  start: number,
+  allowsSpaceGrouping: boolean,
+): TextMatch<Numeral> | null {
+  if (!isLetterAt(foldedText, start)) {
+    return (
+      matchChineseNumber(foldedText, start) ??
+      matchDigits(foldedText, start, allowsSpaceGrouping)
+    );
+  }
+  const wordEnd = findSegmentEnd(foldedText, start);
+  const match = matchEnglishNumber(foldedText, start, wordEnd);
+  return (
+    match && {
+      ...match,
+      value: {value: match.value, isSpelledOut: true, isUncertain: false},
+    }
+  );
+}

@@ -1,0 +1,116 @@
+/** The sentence parser: tokenize, find the amounts, split into expenses, and resolve each field. */
+import {createSenderClock, type DateOrder, getDateOrder} from '../calendar';
+import {classifyCategory} from '../classifyCategory';
+import {
+  type ExtractedDraft,
+  type ExtractionInput,
+  FLAGGABLE_FIELDS,
+} from '../types';
+import {findAmounts} from './findAmounts';
+import {resolveAmount} from './resolveAmount';
+import {
+  findDetachedTerm,
+  findPlaces,
+  resolveExpenseCurrency,
+} from './resolveExpenseCurrency';
+import {resolveKind} from './resolveKind';
+import {resolveMerchant} from './resolveMerchant';
+import {resolveTime} from './resolveTime';
+import {shareValues} from './shareValues';
+import {splitExpenses} from './splitExpenses';
+import type {TimeExpression} from './timeExpressions';
+import {tokenize} from './tokenize';
+import {isHanToken, joinTokens, matchTypes, type Token} from './tokens';
+
+export interface ParsedExpense {
+  draft: ExtractedDraft;
+  /** False when `occurredAt` is only the time of sending. */
+  hasStatedTime: boolean;
+  /** False when `merchant` is only a description. */
+  hasNamedPayee: boolean;
+}
+
+const isOutsideDescription = matchTypes(
+  'time',
+  'paymentMethod',
+  'business',
+  'personal',
+);
+
+function findTimeTokens(tokens: readonly Token[]): TimeExpression[] | null {
+  const expressions = tokens
+    .filter(token => token.type === 'time')
+    .map(token => token.expression);
+  return expressions.length > 0 ? expressions : null;
+}
+
+/** Returns the expenses of `text` in order, and at least one. */
+export function parseSentence(
+  input: Pick<ExtractionInput, 'text' | 'sentAt' | 'timeZone'>,
+): ParsedExpense[] {
+  const {text, timeZone} = input;
+  const clock = createSenderClock(input);
+  const sentenceTokens = tokenize(text);
+  const places = findPlaces(sentenceTokens, timeZone);
+  const languageOrder: DateOrder | null = sentenceTokens.some(isHanToken)
+    ? 'monthFirst'
+    : null;
+  const expenses = splitExpenses(
+    sentenceTokens,
+    findAmounts(sentenceTokens),
+  ).map(({amounts, tokens}) => {
+    const amount = resolveAmount(amounts, tokens);
+    const term =
+      amount.source?.term ??
+      amounts.find(candidate => candidate.term)?.term ??
+      findDetachedTerm(tokens);
+    return {tokens, amount, term};
+  });
+  const terms = shareValues(expenses.map(({term}) => term));
+  const kinds = shareValues(expenses.map(({tokens}) => resolveKind(tokens)));
+  const times = shareValues(expenses.map(({tokens}) => findTimeTokens(tokens)));
+
+  return expenses.map(({tokens, amount}, index) => {
+    const description = joinTokens(
+      tokens.filter(token => !isOutsideDescription(token)),
+    );
+    const category = classifyCategory(description);
+    const currency = resolveExpenseCurrency(
+      terms[index]?.value ?? null,
+      places,
+      timeZone,
+    );
+    const order =
+      languageOrder ??
+      getDateOrder(currency.currency ?? places.mentions[0] ?? null);
+    const time = resolveTime(
+      times[index]?.value ?? [],
+      description,
+      order,
+      clock,
+    );
+    const isFlagged = {
+      amount: amount.isFlagged,
+      currency: currency.isFlagged || terms[index]?.isContested,
+      occurredAt: time.isFlagged,
+    };
+    const {merchant, isPayee} = resolveMerchant(
+      tokens,
+      category === 'transport' || category === 'flights',
+    );
+    const draft = {
+      amount: amount.amount,
+      currency: currency.currency,
+      occurredAt: time.occurredAt,
+      merchant,
+      category,
+      kind: kinds[index]?.value ?? null,
+      flaggedFields: FLAGGABLE_FIELDS.filter(field => isFlagged[field]),
+    };
+    return {
+      draft,
+      hasStatedTime: Boolean(times[index]?.value),
+      hasNamedPayee: isPayee,
+    };
+  });
+}

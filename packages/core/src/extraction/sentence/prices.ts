@@ -1,0 +1,212 @@
+/** Reads a number together with its currency, minor units and sign: `-$20 USD`, `十八块五`, `4 dollars and 50 cents`. */
+import {type CurrencyTerm, findCurrencyTerms} from '../currency';
+import {
+  addDecimals,
+  type Decimal,
+  isThreeDecimalCurrency,
+  multiplyDecimals,
+  parseDecimal,
+} from '../decimals';
+import {createPhraseMatcher} from '../phraseMatcher';
+import {DOT_GROUPING_CURRENCIES} from '../vocabulary/currencyTerms';
+import {IMPLIED_CURRENCY_TERMS} from '../vocabulary/units';
+import {attachCurrency} from './attachCurrency';
+import {
+  areAdjacent,
+  isDescriptive,
+  isHanToken,
+  isUnit,
+  matchTexts,
+  matchTypes,
+  type NumberToken,
+  type Token,
+  type TokenRange,
+} from './tokens';
+
+export interface Price extends TokenRange {
+  numberToken: NumberToken;
+  value: Decimal | null;
+  term: CurrencyTerm | null;
+  hasMinusSign: boolean;
+  isUncertain: boolean;
+}
+
+const AMBIGUOUS_DOT = /^[1-9]\d{0,2}\.\d{3}$/;
+
+const isMinorUnit = matchTypes('jiao', 'cent');
+const isRangeMark = matchTexts('-', '~', 'to', 'or', '到', '至', '或');
+
+const impliedTermMatcher = createPhraseMatcher(() =>
+  Object.entries(IMPLIED_CURRENCY_TERMS).map(
+    ([term, words]) => [words, findCurrencyTerms(term)[0]?.value] as const,
+  ),
+);
+
+function findImpliedTerm(token: Token | undefined): CurrencyTerm | null {
+  return impliedTermMatcher.matchAt(token?.foldedText ?? '', 0)?.value ?? null;
+}
+
+/** The currency decides whether `1.250` has a decimal point or a thousands separator. */
+function resolveAmbiguousDot(price: Price): Price {
+  const {term, numberToken} = price;
+  if (!AMBIGUOUS_DOT.test(numberToken.text)) {
+    return price;
+  }
+  const currency = term?.currencies[0] ?? null;
+  if (isThreeDecimalCurrency(currency)) {
+    const value = parseDecimal(numberToken.text, currency);
+    return {...price, value, isUncertain: !term?.likeliest};
+  }
+  if (currency && DOT_GROUPING_CURRENCIES.includes(currency)) {
+    return price;
+  }
+  const needsThirdDecimal = term?.likeliest && !numberToken.text.endsWith('0');
+  return {
+    ...price,
+    value: needsThirdDecimal ? null : price.value,
+    isUncertain: true,
+  };
+}
+
+function addFraction(
+  price: Price,
+  fraction: Decimal,
+  lastIndex: number,
+): Price {
+  return {
+    ...price,
+    value: price.value && addDecimals(price.value, fraction),
+    lastIndex,
+  };
+}
+
+/** Adds the numbers after the price that are its tenths and hundredths: `六毛五`, `and 50 cents`, the `5` of `7块5`. */
+function readMinorUnits(tokens: readonly Token[], price: Price): Price {
+  const last = tokens[price.lastIndex];
+  const next = tokens[price.lastIndex + 1];
+  const index = price.lastIndex + (next?.foldedText === 'and' ? 2 : 1);
+  const [token, unit] = [tokens[index], tokens[index + 1]];
+  if (
+    next?.foldedText === '半' &&
+    last?.type === 'currency' &&
+    areAdjacent(last, next)
+  ) {
+    return addFraction(price, '0.5', index);
+  }
+  const value = token?.type === 'number' ? token.numeral.value : null;
+  if (!token || !value || !/^\d\d?$/.test(value) || last?.type === 'cent') {
+    return price;
+  }
+  if (isMinorUnit(unit)) {
+    const fraction = multiplyDecimals(
+      value,
+      unit?.type === 'jiao' ? '0.1' : '0.01',
+    );
+    return last?.type === unit?.type || !price.term
+      ? price
+      : readMinorUnits(tokens, addFraction(price, fraction, index + 1));
+  }
+  const isTenths = token.text.length === 1 && last?.type === 'currency';
+  const isImplied =
+    token === next &&
+    last?.type !== 'number' &&
+    !isUnit(unit) &&
+    (areAdjacent(last, token)
+      ? unit?.type !== 'currency' || unit.text.length > 2
+      : /^[a-z]{4,}$/.test(last?.foldedText ?? '') &&
+        value.length === 2 &&
+        unit?.type !== 'currency' &&
+        !isDescriptive(unit));
+  return isImplied
+    ? addFraction(
+        price,
+        multiplyDecimals(value, isTenths ? '0.1' : '0.01'),
+        index,
+      )
+    : price;
+}
+
+/** `twelve fifty` is 12.50 or 1250. One digit before a currency name more often gives hundreds: `two fifty riyals`. */
+function readSpokenPair(tokens: readonly Token[], price: Price): Price | null {
+  const index = price.lastIndex + 1;
+  const token = tokens[index];
+  if (
+    token?.type !== 'number' ||
+    !token.numeral.isSpelledOut ||
+    isHanToken(token) ||
+    !/^\d\d? \d\d$/.test(`${price.value} ${token.numeral.value}`)
+  ) {
+    return null;
+  }
+  const {term, lastIndex} = attachCurrency(tokens, index, index);
+  const separator = term && price.value?.length === 1 ? '' : '.';
+  const value = parseDecimal(
+    `${price.value}${separator}${token.numeral.value}`,
+    null,
+  );
+  return {
+    ...price,
+    value,
+    term: term ?? price.term,
+    lastIndex,
+    isUncertain: true,
+  };
+}
+
+/** A dash that touches the price is a minus sign, unless it also touches the word or number before it. */
+function readSign(tokens: readonly Token[], price: Price): Price {
+  const markIndex = price.firstIndex - 1;
+  const [before, mark] = [tokens[markIndex - 1], tokens[markIndex]];
+  if (isRangeMark(mark) && before?.type === 'number') {
+    return {...price, isUncertain: true};
+  }
+  if (mark?.text !== '-' || !areAdjacent(mark, tokens[price.firstIndex])) {
+    return price;
+  }
+  return areAdjacent(before, mark) &&
+    before?.type !== 'separator' &&
+    before?.text !== ':'
+    ? {...price, isUncertain: price.isUncertain || isHanToken(before)}
+    : {...price, firstIndex: markIndex, hasMinusSign: true};
+}
+
+/** `numberToken` is at `index`. The tokens before `minIndex` belong to the previous price. */
+export function readPrice(
+  tokens: readonly Token[],
+  numberToken: NumberToken,
+  index: number,
+  minIndex: number,
+): Price {
+  const {value, isSpelledOut, isUncertain} = numberToken.numeral;
+  const {term, firstIndex, lastIndex} = attachCurrency(tokens, index, minIndex);
+  const hasMinusSign =
+    firstIndex < index &&
+    tokens[index - 1]?.text === '-' &&
+    areAdjacent(tokens[index - 1], numberToken);
+  let price = resolveAmbiguousDot({
+    firstIndex,
+    lastIndex,
+    numberToken,
+    value,
+    term,
+    hasMinusSign,
+    isUncertain,
+  });
+
+  const unit = tokens[index + 1];
+  const impliedTerm = term
+    ? null
+    : findImpliedTerm(isMinorUnit(unit) ? unit : numberToken);
+  if (impliedTerm && isMinorUnit(unit)) {
+    const scale = unit?.type === 'jiao' ? '0.1' : '0.01';
+    price = {
+      ...price,
+      value: value && multiplyDecimals(value, scale),
+      lastIndex: index + 1,
+    };
+  } else if (isSpelledOut && lastIndex === index) {
+    price = readSpokenPair(tokens, price) ?? price;
+  }
+  price.term ??= impliedTerm;
+  return readSign(tokens, readMinorUnits(tokens, price));
+}

@@ -1,0 +1,67 @@
+/** Places a day reference on the sender's calendar. */
+import {
+  type DateOrder,
+  DAY_MS,
+  HOUR_MS,
+  resolveDate,
+  type ResolvedDay,
+  type SenderClock,
+} from '../calendar';
+import type {DayReference} from './timeExpressions';
+
+/** Before this time, people disagree about which day is "today". */
+const DAY_START_MS = 5 * HOUR_MS;
+/** 1970-01-01 was a Thursday. */
+const EPOCH_WEEKDAY = 3;
+
+type Reference<Type> = Extract<DayReference, {type: Type}>;
+
+function resolveWeekday(
+  {weekday, week}: Reference<'weekday'>,
+  today: number,
+): number {
+  const dayOffset = weekday - ((today + EPOCH_WEEKDAY) % 7);
+  if (typeof week === 'number') {
+    return today + dayOffset + 7 * week;
+  }
+  const isInPreviousWeek = week === 'latest' ? dayOffset > 0 : dayOffset >= 0;
+  return today + dayOffset - (isInPreviousWeek ? 7 : 0);
+}
+
+function resolveDayOfMonth(
+  {day, monthOffset}: Reference<'dayOfMonth'>,
+  today: number,
+): ResolvedDay {
+  const now = new Date(today * DAY_MS);
+  const statedDay = day ?? now.getUTCDate();
+  const month =
+    now.getUTCMonth() +
+    (monthOffset ?? (statedDay > now.getUTCDate() ? -1 : 0));
+  const epochDay = Date.UTC(now.getUTCFullYear(), month, statedDay) / DAY_MS;
+  const lastEpochDay = Date.UTC(now.getUTCFullYear(), month + 1, 0) / DAY_MS;
+  return {
+    epochDay: Math.min(epochDay, lastEpochDay),
+    isFlagged: epochDay > Math.min(lastEpochDay, today),
+  };
+}
+
+export function resolveDay(
+  reference: DayReference,
+  order: DateOrder | null,
+  clock: SenderClock,
+): ResolvedDay {
+  if (reference.type === 'date') {
+    return resolveDate(reference.date, order, clock);
+  }
+  if (reference.type === 'dayOfMonth') {
+    return resolveDayOfMonth(reference, clock.today);
+  }
+  const epochDay =
+    reference.type === 'weekday'
+      ? resolveWeekday(reference, clock.today)
+      : clock.today + reference.dayOffset;
+  return {
+    epochDay,
+    isFlagged: epochDay > clock.today || clock.timeOfDayMs < DAY_START_MS,
+  };
+}

@@ -1,0 +1,170 @@
+/** Combines the time expressions of one expense into an instant. docs/extraction.md lists the rules. */
+import {type Instant, toInstant} from '../../dates';
+import {
+  type DateOrder,
+  DAY_MS,
+  HOUR_MS,
+  type ResolvedDay,
+  type SenderClock,
+  toOccurredAt,
+} from '../calendar';
+import type {ClockTime} from '../datePatterns';
+import {foldText} from '../normalize';
+import {createPhraseMatcher} from '../phraseMatcher';
+import {DAY_PARTS, type DayPart, MEALS} from '../vocabulary/timeWords';
+import {resolveDay} from './resolveDay';
+import type {TimeExpression} from './timeExpressions';
+
+export interface ResolvedTime {
+  occurredAt: Instant;
+  isFlagged: boolean;
+}
+
+/** Local milliseconds since the epoch. */
+interface WallClockTime {
+  wallClockMs: number;
+  isFlagged: boolean;
+}
+
+const HALF_DAY_MS = 12 * HOUR_MS;
+/** Few expenses occur before this time, so `3点` means the afternoon. */
+const WAKING_TIME_MS = 6 * HOUR_MS;
+
+const mealMatcher = createPhraseMatcher(() => MEALS);
+
+const getWallClockMs = ({today, timeOfDayMs}: SenderClock) =>
+  today * DAY_MS + timeOfDayMs;
+
+/** Returns the times of day that `clockTime` can mean, earliest first. A night's small hours are past 24:00. */
+function listReadings(
+  {timeOfDayMs, isTwelveHourAmbiguous}: ClockTime,
+  dayPart: DayPart | undefined,
+  isSpokenTime: boolean,
+): number[] {
+  const morningMs = timeOfDayMs % HALF_DAY_MS;
+  const isSmallHours =
+    (isTwelveHourAmbiguous ? morningMs : timeOfDayMs) < 5 * HOUR_MS;
+  if (dayPart === 'night' && isSmallHours) {
+    return [morningMs + DAY_MS];
+  }
+  if (!isTwelveHourAmbiguous) {
+    return [timeOfDayMs];
+  }
+  const earliestMs = dayPart
+    ? Math.min(DAY_PARTS[dayPart].startHour * HOUR_MS, HALF_DAY_MS)
+    : WAKING_TIME_MS;
+  if (morningMs < earliestMs && dayPart !== 'morning') {
+    return [morningMs + HALF_DAY_MS];
+  }
+  return isSpokenTime && !dayPart
+    ? [morningMs, morningMs + HALF_DAY_MS]
+    : [morningMs];
+}
+
+/** Selects the latest reading that is not in the future, and flags a choice between two on one day. */
+function placeReadings(
+  readings: number[],
+  day: ResolvedDay | undefined,
+  clock: SenderClock,
+): WallClockTime {
+  const {today} = clock;
+  for (const epochDay of day ? [day.epochDay] : [today, today - 1, today - 2]) {
+    const pastTimes = readings
+      .map(readingMs => epochDay * DAY_MS + readingMs)
+      .filter(timeMs => timeMs <= getWallClockMs(clock));
+    if (pastTimes.length > 0) {
+      return {
+        wallClockMs: Math.max(...pastTimes),
+        isFlagged: pastTimes.length > 1,
+      };
+    }
+  }
+  return {
+    wallClockMs: (day?.epochDay ?? today) * DAY_MS + Math.min(...readings),
+    isFlagged: true,
+  };
+}
+
+function placeDayPart(
+  dayPart: DayPart,
+  day: ResolvedDay | undefined,
+  clock: SenderClock,
+): WallClockTime {
+  const {startHour, hour} = DAY_PARTS[dayPart];
+  const hasStarted = clock.timeOfDayMs >= startHour * HOUR_MS;
+  const epochDay = day?.epochDay ?? clock.today - (hasStarted ? 0 : 1);
+  const limitMs = epochDay > clock.today ? Infinity : getWallClockMs(clock);
+  return {
+    wallClockMs: Math.min(epochDay * DAY_MS + hour * HOUR_MS, limitMs),
+    isFlagged: true,
+  };
+}
+
+/** Of several days, the first that is not in the future is the day of payment: `昨天买了明天的票`. */
+function selectDay(
+  expressions: readonly TimeExpression[],
+  order: DateOrder | null,
+  clock: SenderClock,
+): ResolvedDay | undefined {
+  const references = expressions.flatMap(({day}) => day ?? []);
+  const hasDate = references.some(({type}) => type === 'date');
+  const days = references
+    // The weekday of `Friday, 3 May` repeats the date.
+    .filter(({type}) => !(hasDate && type === 'weekday'))
+    .map(reference => resolveDay(reference, order, clock));
+  const day = days.find(({epochDay}) => epochDay <= clock.today) ?? days[0];
+  return (
+    day && {
+      epochDay: day.epochDay,
+      isFlagged:
+        day.isFlagged ||
+        days.some(
+          ({epochDay}) => epochDay !== day.epochDay && epochDay <= clock.today,
+        ),
+    }
+  );
+}
+
+/** `description` can name a meal, which settles a 12-hour time. */
+export function resolveTime(
+  expressions: readonly TimeExpression[],
+  description: string,
+  order: DateOrder | null,
+  clock: SenderClock,
+): ResolvedTime {
+  const day = selectDay(expressions, order, clock);
+  const {dayPart} = expressions.find(expression => expression.dayPart) ?? {};
+  const {clockTime, isSpokenTime = false} =
+    expressions.find(expression => expression.clockTime) ?? {};
+
+  let time: WallClockTime;
+  if (clockTime) {
+    const meal = clockTime.isTwelveHourAmbiguous
+      ? mealMatcher.findFirst(foldText(description))
+      : null;
+    time = placeReadings(
+      listReadings(clockTime, dayPart ?? meal?.value, isSpokenTime),
+      day,
+      clock,
+    );
+  } else if (dayPart) {
+    time = placeDayPart(dayPart, day, clock);
+  } else if (day) {
+    time = {
+      wallClockMs: day.epochDay * DAY_MS + clock.timeOfDayMs,
+      isFlagged: false,
+    };
+  } else {
+    return {
+      occurredAt: toInstant(clock.sentAtMs - (expressions[0]?.elapsedMs ?? 0)),
+      isFlagged: false,
+    };
+  }
+  return {
+    occurredAt: toOccurredAt(0, time.wallClockMs, clock),
+    isFlagged:
+      time.isFlagged ||
+      Boolean(day?.isFlagged) ||
+      expressions.some(({isUncertain}) => isUncertain),
+  };
+}

@@ -1,0 +1,169 @@
+/** Groups the amounts of a sentence into expenses, and gives each expense its share of the tokens. */
+import {addDecimals} from '../decimals';
+import type {AmountCandidate, AmountRole} from './amountRoles';
+import {isPurposeWord} from './listedAmounts';
+import {calculateAmount} from './resolveAmount';
+import {
+  getFirstClause,
+  isClauseBreak,
+  isDescriptive,
+  isKnownPurchase,
+  matchTexts,
+  matchTypes,
+  skipTokens,
+  sliceBetween,
+  type Token,
+} from './tokens';
+
+export interface ExpensePhrase {
+  amounts: AmountCandidate[];
+  /** The tokens outside the amounts. Each amount is replaced by a separator. */
+  tokens: Token[];
+}
+
+/** The roles that can state what an expense cost. */
+const PRINCIPAL_ROLES: readonly AmountRole[] = [
+  'plain',
+  'total',
+  'paid',
+  'unitPrice',
+];
+
+const isPrincipal = ({role}: AmountCandidate) => PRINCIPAL_ROLES.includes(role);
+const isSentenceEnd = matchTexts('\n', ';', '。', '.');
+const isAttribute = matchTypes('time', 'business', 'personal', 'negation');
+
+function startsExpense(
+  tokens: readonly Token[],
+  amount: AmountCandidate,
+  previous: AmountCandidate,
+  next: AmountCandidate | undefined,
+): boolean {
+  const gap = sliceBetween(tokens, previous, amount);
+  const before = gap.slice(gap.findIndex(isClauseBreak) + 1);
+  const after = getFirstClause(sliceBetween(tokens, amount, next));
+  const hasPurpose = isPurposeWord(after[0]) && after.some(isKnownPurchase);
+  switch (amount.role) {
+    case 'plain':
+      return (
+        before.some(token => isDescriptive(token) || token.type === 'time') ||
+        after.some(isDescriptive)
+      );
+    case 'paid':
+      return (
+        before.some(isDescriptive) ||
+        hasPurpose ||
+        (previous.role === 'paid' && after.some(isDescriptive))
+      );
+    case 'total':
+    case 'unitPrice':
+    case 'listPrice':
+      return before.some(isDescriptive);
+    case 'surcharge':
+    case 'conversion':
+      return before.some(isKnownPurchase) || hasPurpose;
+    default:
+      return false;
+  }
+}
+
+function groupAmounts(
+  tokens: readonly Token[],
+  amounts: readonly AmountCandidate[],
+): AmountCandidate[][] {
+  const groups: AmountCandidate[][] = [];
+  // The groups from this index on are not yet covered by a total.
+  let openIndex = 0;
+  let hasPrincipal = false;
+  amounts.forEach((amount, index) => {
+    const previous = amounts[index - 1];
+    const isComplete = hasPrincipal || previous?.role === 'surcharge';
+    if (
+      !previous ||
+      (isComplete &&
+        startsExpense(tokens, amount, previous, amounts[index + 1]))
+    ) {
+      groups.push([amount]);
+      hasPrincipal = false;
+    } else if (amount.role === 'total' && groups.length - openIndex > 1) {
+      const parts = groups.splice(openIndex);
+      const sum = parts
+        .map(part => calculateAmount(part).value ?? '0')
+        .reduce(addDecimals);
+      groups.push([
+        ...parts.flat(),
+        {...amount, isUncertain: sum !== amount.value},
+      ]);
+    } else {
+      groups.at(-1)?.push(amount);
+    }
+    hasPrincipal ||= isPrincipal(amount);
+    openIndex = amount.role === 'total' ? groups.length : openIndex;
+  });
+  return groups;
+}
+
+/** Returns how many of the tokens between two expenses belong to the first. `opening` precedes the first amount. */
+function findBoundary(
+  gap: readonly Token[],
+  opening: {hasDescription: boolean; hasAttribute: boolean},
+): number {
+  const sentenceEndIndex = gap.findIndex(
+    token => token.type === 'separator' && isSentenceEnd(token),
+  );
+  if (sentenceEndIndex >= 0) {
+    return sentenceEndIndex;
+  }
+  const separatorIndex = gap.findIndex(token => token.type === 'separator');
+  const breakIndex =
+    separatorIndex >= 0 ? separatorIndex : gap.findIndex(isClauseBreak);
+  const descriptionIndex = gap.findIndex(
+    (token, index) => index > breakIndex && isDescriptive(token),
+  );
+  if (breakIndex >= 0 && (descriptionIndex >= 0 || !opening.hasDescription)) {
+    return opening.hasAttribute
+      ? breakIndex
+      : gap
+          .slice(0, descriptionIndex < 0 ? undefined : descriptionIndex)
+          .findLastIndex(isClauseBreak);
+  }
+  if (!opening.hasDescription) {
+    return opening.hasAttribute
+      ? skipTokens(gap, gap.length - 1, -1, token => !isDescriptive(token)) + 1
+      : gap.length;
+  }
+  return opening.hasAttribute ? 0 : skipTokens(gap, 0, 1, isAttribute);
+}
+
+/** Returns at least one expense. */
+export function splitExpenses(
+  tokens: readonly Token[],
+  amounts: readonly AmountCandidate[],
+): ExpensePhrase[] {
+  let pendingTokens = sliceBetween(tokens, undefined, amounts[0]);
+  if (amounts.length === 0) {
+    return [{amounts: [], tokens: pendingTokens}];
+  }
+  const opening = {
+    hasDescription: pendingTokens.some(isDescriptive),
+    hasAttribute: pendingTokens.some(isAttribute),
+  };
+  return groupAmounts(tokens, amounts).map((group, groupIndex, groups) => {
+    const expenseTokens = pendingTokens;
+    const nextExpenseAmount = groups[groupIndex + 1]?.[0];
+    group.forEach((amount, index) => {
+      const nextAmount = group[index + 1];
+      const gap = sliceBetween(tokens, amount, nextAmount ?? nextExpenseAmount);
+      pendingTokens =
+        !nextAmount && nextExpenseAmount
+          ? gap.splice(findBoundary(gap, opening))
+          : [];
+      const {start, end} = amount.numberToken;
+      expenseTokens.push(
+        {start, end, text: ',', foldedText: '', type: 'separator'},
+        ...gap,
+      );
+    });
+    return {amounts: group, tokens: expenseTokens};
+  });
+}

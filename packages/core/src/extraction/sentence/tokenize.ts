@@ -1,0 +1,114 @@
+/** Splits a sentence into typed tokens in one pass. At each position, the longest reading wins. */
+import {foldText, isHanAt, normalizeText} from '../normalize';
+import {findSegmentEnd} from '../phraseMatcher';
+import {matchPatternAt, type TextMatch} from '../textMatch';
+import {findTimeExpressions} from './findTimeExpressions';
+import {lexicon, unitLexicon} from './lexicon';
+import {matchNumeral} from './numerals';
+import {type Lexeme, matchTexts, matchTypes, type Token} from './tokens';
+
+type LexemeMatch = TextMatch<Lexeme>;
+
+/** A full-width comma between digits ends a clause, unless it groups thousands. NFKC would make it a decimal comma. */
+const CLAUSE_COMMA =
+  /(?<=\d)，(?!\d{3}(?!\d))(?=\d)|(?<=\d{4}|\.\d\d?)，(?=\d)/g;
+/** A full stop ends a clause unless it is inside a name or follows an abbreviation. */
+const SEPARATOR =
+  /[,;!?\n。、|،]|(?<!\b(?:[a-z]|dr|mr|st|rs|rp|dhs?|sr|kr|incl?|approx))\.(?![a-z])/y;
+const LETTERS = /[\p{L}\p{M}]/uy;
+const WORD_SUFFIX = /'[a-z]{1,2}(?![a-z])/y;
+
+const isLabel = matchTypes('label', 'times');
+const isCountPrefix = matchTexts('for', 'room');
+
+function selectLonger(
+  preferred: LexemeMatch | null,
+  other: LexemeMatch | null,
+): LexemeMatch | null {
+  return other && (!preferred || other.end > preferred.end) ? other : preferred;
+}
+
+function matchNumber(
+  foldedText: string,
+  start: number,
+  previous: Token | undefined,
+): LexemeMatch | null {
+  const allowsSpaceGrouping =
+    !isLabel(previous) &&
+    !isCountPrefix(previous) &&
+    !/[a-z]/.test(foldedText.charAt(start - 1));
+  const match = matchNumeral(foldedText, start, allowsSpaceGrouping);
+  return (
+    match && {
+      start,
+      end: match.end,
+      value: {type: 'number', numeral: match.value},
+    }
+  );
+}
+
+function matchUnit(
+  foldedText: string,
+  start: number,
+  previous: Token | undefined,
+): LexemeMatch | null {
+  if (previous?.type !== 'number') {
+    return null;
+  }
+  const match = unitLexicon.matchAt(foldedText, start);
+  if (!match || previous.end === start || !isHanAt(foldedText, start)) {
+    return match;
+  }
+  // After a space, the character may start another word (`35 份量大`), and `个人` alone means personal.
+  const isPlausible = isHanAt(foldedText, match.end)
+    ? previous.text.length === 1
+    : !foldedText.startsWith('个人', start);
+  return isPlausible ? match : null;
+}
+
+function matchUnknown(foldedText: string, start: number): LexemeMatch {
+  if (!matchPatternAt(LETTERS, foldedText, start)) {
+    const isSeparator = matchPatternAt(SEPARATOR, foldedText, start);
+    return {
+      start,
+      end: start + 1,
+      value: {type: isSeparator ? 'separator' : 'symbol'},
+    };
+  }
+  const end = findSegmentEnd(foldedText, start);
+  const [suffix = ''] = matchPatternAt(WORD_SUFFIX, foldedText, end) ?? [];
+  return {start, end: end + suffix.length, value: {type: 'word'}};
+}
+
+export function tokenize(sentence: string): Token[] {
+  const text = normalizeText(sentence.replace(CLAUSE_COMMA, ', '));
+  const foldedText = foldText(text);
+  const timeMatchByStart = new Map<number, LexemeMatch>();
+  for (const {start, end, value} of findTimeExpressions(foldedText)) {
+    timeMatchByStart.set(start, {
+      start,
+      end,
+      value: {type: 'time', expression: value},
+    });
+  }
+
+  const tokens: Token[] = [];
+  for (let start = 0; start < text.length;) {
+    const previous = tokens.at(-1);
+    const {end, value} =
+      [
+        matchUnit(foldedText, start, previous),
+        lexicon.matchAt(foldedText, start),
+        timeMatchByStart.get(start) ?? matchNumber(foldedText, start, previous),
+      ].reduce(selectLonger) ?? matchUnknown(foldedText, start);
+    tokens.push({
+      start,
+      end,
+      text: text.slice(start, end),
+      foldedText: foldedText.slice(start, end),
+      ...value,
+    });
+    start = text[end] === ' ' ? end + 1 : end;
+  }
+  return tokens;
+}

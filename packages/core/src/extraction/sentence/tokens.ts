@@ -1,0 +1,111 @@
+/** The tokens of a sentence. White space is not a token: it shows as a gap between two spans. */
+import type {CurrencyTerm} from '../currency';
+import {isHanAt} from '../normalize';
+import type {TextSpan} from '../textMatch';
+import type {KeywordType} from '../vocabulary/keywords';
+import type {UnitType} from '../vocabulary/units';
+import type {Numeral} from './numerals';
+import type {TimeExpression} from './timeExpressions';
+
+/** A `term` names goods or a service, a `chain` is a known payee, and a `word` is any other word or Han character. */
+export type Lexeme =
+  | {type: KeywordType | UnitType}
+  | {type: 'term' | 'chain' | 'word' | 'separator' | 'symbol'}
+  | {type: 'place'; currency: string}
+  | {type: 'currency'; term: CurrencyTerm}
+  | {type: 'number'; numeral: Numeral}
+  | {type: 'time'; expression: TimeExpression};
+
+export type Token = Lexeme & TextSpan & {text: string; foldedText: string};
+
+export type TokenType = Token['type'];
+
+export type NumberToken = Extract<Token, {type: 'number'}>;
+
+export type TokenPredicate = (token: Token | undefined) => boolean;
+
+/** Indexes into a token array. Both are inclusive. */
+export interface TokenRange {
+  firstIndex: number;
+  lastIndex: number;
+}
+
+export function matchTypes(...types: TokenType[]): TokenPredicate {
+  return token => token !== undefined && types.includes(token.type);
+}
+
+export function matchTexts(...foldedTexts: string[]): TokenPredicate {
+  return token => token !== undefined && foldedTexts.includes(token.foldedText);
+}
+
+export const isClauseBreak = matchTypes('separator', 'conjunction', 'plus');
+
+export const isUnit = matchTypes('countUnit', 'measureUnit', 'percent', 'cent');
+
+export const isKnownPurchase = matchTypes('term', 'chain', 'possibleLabel');
+
+/** True for a token that can tell one expense from another. */
+export const isDescriptive = matchTypes(
+  'word',
+  'term',
+  'chain',
+  'place',
+  'possibleLabel',
+  'businessContext',
+  'refund',
+  'possibleRefund',
+);
+
+export function isHanToken(token: Token | undefined): boolean {
+  return token !== undefined && isHanAt(token.foldedText, 0);
+}
+
+export function areAdjacent(
+  left: TextSpan | undefined,
+  right: TextSpan | undefined,
+): boolean {
+  return left !== undefined && left.end === right?.start;
+}
+
+/** Returns the index of the nearest token from `index` on, in the direction of `step`, that is not `isSkipped`. */
+export function skipTokens(
+  tokens: readonly Token[],
+  index: number,
+  step: 1 | -1,
+  isSkipped: TokenPredicate,
+): number {
+  let currentIndex = index;
+  while (tokens[currentIndex] && isSkipped(tokens[currentIndex])) {
+    currentIndex += step;
+  }
+  return currentIndex;
+}
+
+/** Returns the tokens between two ranges. An absent range stands for that end of the sentence. */
+export function sliceBetween(
+  tokens: readonly Token[],
+  left: TokenRange | undefined,
+  right: TokenRange | undefined,
+): Token[] {
+  return tokens.slice(left ? left.lastIndex + 1 : 0, right?.firstIndex);
+}
+
+export function getFirstClause(tokens: readonly Token[]): readonly Token[] {
+  const breakIndex = tokens.findIndex(isClauseBreak);
+  return breakIndex < 0 ? tokens : tokens.slice(0, breakIndex);
+}
+
+export function getLastClause(tokens: readonly Token[]): readonly Token[] {
+  return tokens.slice(tokens.findLastIndex(isClauseBreak) + 1);
+}
+
+/** Restores the text of `tokens`, with one space for each gap. */
+export function joinTokens(tokens: readonly Token[]): string {
+  return tokens.reduce(
+    (text, token, index) =>
+      index === 0 || areAdjacent(tokens[index - 1], token)
+        ? text + token.text
+        : `${text} ${token.text}`,
+    '',
+  );
+}
