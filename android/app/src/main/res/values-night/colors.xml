@@ -1,0 +1,4 @@
+<resources>
+  <color name="colorAccent">#a5b4fc</color>
+  <color name="splashscreen_background">#312e81</color>
+</resources>
