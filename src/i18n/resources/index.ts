@@ -7,6 +7,7 @@ export * as errors from './errors';
 export * as expense from './expense';
 export * as expenseForm from './expenseForm';
 export * as ledgers from './ledgers';
+export * as native from './native';
 export * as rates from './rates';
 export * as settings from './settings';
 export * as tags from './tags';
