@@ -15,6 +15,7 @@ import {saveLocalChanges} from '../database/recordRepository';
 import {ledgerTable} from '../database/recordTables';
 import type {MonthTotals} from '../types/ledger';
 import {UserError} from '../utils/userError';
+import type {Profile} from './profile';
 import type {ServiceContext} from './serviceContext';
 import {assertExists, assertPermission, validateText} from './validation';
 
@@ -28,7 +29,7 @@ function validateLedgerName(name: string): string {
 
 /** Returns the id of the new ledger. */
 export function createLedger(
-  {database, userId, getTimestamp}: ServiceContext,
+  {database, userId, getTimestamp}: Profile,
   name: string,
 ): Promise<string> {
   return database.runTransaction(async transaction => {

@@ -1,0 +1,54 @@
+/** What the dev panel controls. It is kept in localStorage, so each origin is its own device. */
+import {useSyncExternalStore} from 'react';
+import type {DevicePermission} from '../src/platform/permissions';
+import type {WidgetSnapshot} from '../src/platform/widgets';
+
+export interface TestLogin {
+  subject: string;
+  name: string;
+}
+
+export interface DevState {
+  apiUrl: string;
+  isOffline: boolean;
+  dayOffset: number;
+  deniedPermissions: DevicePermission[];
+  /** The cloud account that this device is signed in to. Without one, signing in asks for it. */
+  testLogin: TestLogin | null;
+  widgetSnapshot: WidgetSnapshot | null;
+}
+
+const STORAGE_KEY = 'devState';
+
+const DEFAULT_STATE: DevState = {
+  apiUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000',
+  isOffline: false,
+  dayOffset: 0,
+  deniedPermissions: [],
+  testLogin: null,
+  widgetSnapshot: null,
+};
+
+const readOverrides = (): Partial<DevState> => JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}');
+
+const listeners = new Set<() => void>();
+let state: DevState = {...DEFAULT_STATE, ...readOverrides()};
+
+export function getDevState(): DevState {
+  return state;
+}
+
+export function updateDevState(changes: Partial<DevState>): void {
+  localStorage.setItem(STORAGE_KEY, JSON.stringify({...readOverrides(), ...changes}));
+  state = {...state, ...changes};
+  listeners.forEach(listener => listener());
+}
+
+export function subscribeToDevState(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function useDevState(): DevState {
+  return useSyncExternalStore(subscribeToDevState, getDevState);
+}

@@ -1,0 +1,57 @@
+/** `FileStorage` on the origin private file system. */
+import type {FileStorage} from '../../src/platform/fileStorage';
+
+const objectUrls = new Map<string, string>();
+
+async function openParentDirectory(path: string, options?: {create: boolean}) {
+  const segments = ['files', ...path.split('/')];
+  const name = segments.pop() ?? '';
+  let directory = await navigator.storage.getDirectory();
+  for (const segment of segments) {
+    directory = await directory.getDirectoryHandle(segment, options);
+  }
+  return {directory, name};
+}
+
+async function openFile(path: string): Promise<File> {
+  const {directory, name} = await openParentDirectory(path);
+  return (await directory.getFileHandle(name)).getFile();
+}
+
+function ignoreNotFound(error: unknown): undefined {
+  if (!(error instanceof DOMException && error.name === 'NotFoundError')) {
+    throw error;
+  }
+}
+
+function revokeObjectUrls(pathPrefix: string): void {
+  for (const [path, url] of objectUrls) {
+    if (path.startsWith(pathPrefix)) {
+      URL.revokeObjectURL(url);
+      objectUrls.delete(path);
+    }
+  }
+}
+
+export const fileStorage: FileStorage = {
+  async writeFile(path, bytes) {
+    const {directory, name} = await openParentDirectory(path, {create: true});
+    const handle = await directory.getFileHandle(name, {create: true});
+    await new Blob([bytes.slice()]).stream().pipeTo(await handle.createWritable());
+    revokeObjectUrls(path);
+  },
+  readFile: async path => new Uint8Array(await (await openFile(path)).arrayBuffer()),
+  // An interrupted first write leaves an empty file.
+  hasFile: async path => Boolean((await openFile(path).catch(ignoreNotFound))?.size),
+  async getFileUri(path) {
+    const url = objectUrls.get(path) ?? URL.createObjectURL(await openFile(path));
+    objectUrls.set(path, url);
+    return url;
+  },
+  async deleteDirectory(path) {
+    await openParentDirectory(path)
+      .then(({directory, name}) => directory.removeEntry(name, {recursive: true}))
+      .catch(ignoreNotFound);
+    revokeObjectUrls(`${path}/`);
+  },
+};

@@ -1,0 +1,30 @@
+import {expoSqliteProvider} from '../../src/platform/expoSqlite';
+import {DatabaseInUseError, type SqliteProvider} from '../../src/platform/sqlite';
+
+/** Long enough for the previous page of a reloaded tab to release its lock. */
+const LOCK_TIMEOUT_MS = 2_000;
+
+let hasLock = false;
+
+/** Only one tab of an origin can open SQLite's files. The lock is held until the page closes. */
+function acquireLock(): Promise<boolean> {
+  return new Promise(resolve => {
+    navigator.locks
+      .request('sqlite', {signal: AbortSignal.timeout(LOCK_TIMEOUT_MS)}, () => {
+        resolve(true);
+        return new Promise(() => {});
+      })
+      .catch(() => resolve(false));
+  });
+}
+
+export const sqlite: SqliteProvider = {
+  ...expoSqliteProvider,
+  async openDatabase(fileName) {
+    hasLock ||= await acquireLock();
+    if (!hasLock) {
+      throw new DatabaseInUseError(fileName);
+    }
+    return expoSqliteProvider.openDatabase(fileName);
+  },
+};

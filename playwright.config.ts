@@ -1,0 +1,21 @@
+import {defineConfig} from '@playwright/test';
+import {CHROMIUM_LAUNCH_OPTIONS} from './test/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  globalSetup: './test/e2e/support/globalSetup',
+  fullyParallel: true,
+  forbidOnly: true,
+  timeout: 120_000,
+  expect: {timeout: 20_000},
+  reporter: 'list',
+  use: {
+    baseURL: process.env.BASE_URL,
+    launchOptions: CHROMIUM_LAUNCH_OPTIONS,
+    actionTimeout: 30_000,
+    viewport: {width: 390, height: 844},
+    locale: 'en-GB',
+    timezoneId: 'Asia/Riyadh',
+    screenshot: 'only-on-failure',
+  },
+});
