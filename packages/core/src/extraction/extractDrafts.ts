@@ -1,19 +1,22 @@
 import {applyCaption} from './applyCaption';
+import {extractDocumentDraft, isPaymentNotice} from './document';
 import {parseSentence} from './sentence/parseSentence';
 import type {ExtractedDraft, ExtractionInput} from './types';
 
 /**
  * Returns one draft for each expense of the input, in order, and at least one. The result is never truncated: the
- * caller rejects a message with more than `LIMITS.draftsPerMessage` drafts.
+ * caller rejects a message with more than `LIMITS.draftsPerMessage` drafts. An image gives the first draft, and any
+ * further expenses in its caption follow.
  */
 export function extractDrafts(input: ExtractionInput): ExtractedDraft[] {
-  const drafts = parseSentence(input).map(({draft}) => draft);
-  const [imageDraft] = drafts;
-  if (input.source === 'message' || !imageDraft) {
-    return drafts;
+  if (input.source === 'message' && !isPaymentNotice(input.text)) {
+    return parseSentence(input).map(({draft}) => draft);
   }
-  return parseSentence({...input, text: input.caption ?? ''}).map(
-    (expense, index) =>
-      index === 0 ? applyCaption(imageDraft, expense) : expense.draft,
+  const documentDraft = extractDocumentDraft(input);
+  if (!input.caption) {
+    return [documentDraft];
+  }
+  return parseSentence({...input, text: input.caption}).map((expense, index) =>
+    index === 0 ? applyCaption(documentDraft, expense) : expense.draft,
   );
 }

@@ -1,3 +1,4 @@
 export {getLocalCurrency} from './currency';
+export {classifyAttachmentKind} from './document';
 export {extractDrafts} from './extractDrafts';
 export * from './types';
