@@ -29,7 +29,8 @@ const DEFAULT_STATE: DevState = {
   widgetSnapshot: null,
 };
 
-const readOverrides = (): Partial<DevState> => JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}');
+const readOverrides = (): Partial<DevState> =>
+  JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}');
 
 const listeners = new Set<() => void>();
 let state: DevState = {...DEFAULT_STATE, ...readOverrides()};
@@ -39,7 +40,10 @@ export function getDevState(): DevState {
 }
 
 export function updateDevState(changes: Partial<DevState>): void {
-  localStorage.setItem(STORAGE_KEY, JSON.stringify({...readOverrides(), ...changes}));
+  localStorage.setItem(
+    STORAGE_KEY,
+    JSON.stringify({...readOverrides(), ...changes}),
+  );
   state = {...state, ...changes};
   listeners.forEach(listener => listener());
 }

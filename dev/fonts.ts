@@ -11,7 +11,9 @@ const FONT_URLS: Record<string, string> = {
 export async function loadFonts(): Promise<void> {
   await Promise.all(
     Object.entries(FONT_URLS).map(async ([weight, url]) =>
-      document.fonts.add(await new FontFace(FONT_FAMILY, `url("${url}")`, {weight}).load()),
+      document.fonts.add(
+        await new FontFace(FONT_FAMILY, `url("${url}")`, {weight}).load(),
+      ),
     ),
   );
 }

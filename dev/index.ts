@@ -7,7 +7,9 @@ import {loadFonts} from './fonts';
 async function startBrowserApp(): Promise<void> {
   await Promise.all([
     loadFonts(),
-    LoadSkiaWeb({locateFile: () => require('canvaskit-wasm/bin/full/canvaskit.wasm')}),
+    LoadSkiaWeb({
+      locateFile: () => require('canvaskit-wasm/bin/full/canvaskit.wasm'),
+    }),
   ]);
   // Skia reads the CanvasKit global when it is imported, so the app is imported only now.
   const {mountApp}: typeof import('./mountApp') = require('./mountApp');

@@ -6,7 +6,9 @@ import {PermissionControls} from './PermissionControls';
 export function DevPanel() {
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <details className="dev-panel" onToggle={({currentTarget}) => setIsOpen(currentTarget.open)}>
+    <details
+      className="dev-panel"
+      onToggle={({currentTarget}) => setIsOpen(currentTarget.open)}>
       <summary>Dev panel</summary>
       {isOpen && (
         <>

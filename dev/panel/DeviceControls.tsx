@@ -12,14 +12,20 @@ export function DeviceControls() {
   return (
     <fieldset>
       <legend>Device</legend>
-      <button onClick={() => location.assign('/?sample')}>Load sample data</button>
+      <button onClick={() => location.assign('/?sample')}>
+        Load sample data
+      </button>
       <button onClick={() => openSecondDevice()}>Open a second device</button>
       <label>
         Test login{' '}
         <select
           value={testLogin?.subject ?? ''}
           onChange={({target}) =>
-            updateDevState({testLogin: TEST_LOGINS.find(({subject}) => subject === target.value) ?? null})
+            updateDevState({
+              testLogin:
+                TEST_LOGINS.find(({subject}) => subject === target.value) ??
+                null,
+            })
           }>
           <option value="">Ask at sign-in</option>
           {TEST_LOGINS.map(({subject, name}) => (
@@ -30,10 +36,21 @@ export function DeviceControls() {
         </select>
       </label>
       <label>
-        <input type="checkbox" checked={isOffline} onChange={() => updateDevState({isOffline: !isOffline})} /> Offline
+        <input
+          type="checkbox"
+          checked={isOffline}
+          onChange={() => updateDevState({isOffline: !isOffline})}
+        />{' '}
+        Offline
       </label>
-      <button onClick={() => restartOnDay(dayOffset + 1)}>Advance the day</button>
-      {dayOffset > 0 && <button onClick={() => restartOnDay(0)}>Reset the day (+{dayOffset})</button>}
+      <button onClick={() => restartOnDay(dayOffset + 1)}>
+        Advance the day
+      </button>
+      {dayOffset > 0 && (
+        <button onClick={() => restartOnDay(0)}>
+          Reset the day (+{dayOffset})
+        </button>
+      )}
     </fieldset>
   );
 }

@@ -18,7 +18,9 @@ export function PermissionControls() {
               setDeniedPermissions(
                 target.checked
                   ? [...deniedPermissions, permission]
-                  : deniedPermissions.filter(deniedPermission => deniedPermission !== permission),
+                  : deniedPermissions.filter(
+                      deniedPermission => deniedPermission !== permission,
+                    ),
               )
             }
           />{' '}

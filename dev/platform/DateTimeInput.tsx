@@ -1,7 +1,12 @@
 import type {DateTimeInputProps} from '../../src/platform/dateTimeInput';
 
 /** Uncontrolled, because the browser reports each incomplete value while the user types. */
-export function DateTimeInput({mode, value, label, onChange}: DateTimeInputProps) {
+export function DateTimeInput({
+  mode,
+  value,
+  label,
+  onChange,
+}: DateTimeInputProps) {
   return (
     <input
       required

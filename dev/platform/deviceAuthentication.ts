@@ -1,12 +1,18 @@
 import type {DeviceAuthentication} from '../../src/platform/deviceAuthentication';
 import {showSystemPrompt} from './systemPrompt';
 
-const OUTCOMES = {'Matching face': 'authenticated', 'Other face': 'failed'} as const;
+const OUTCOMES = {
+  'Matching face': 'authenticated',
+  'Other face': 'failed',
+} as const;
 
 export const deviceAuthentication: DeviceAuthentication = {
   isAvailable: async () => true,
   async authenticateOwner(promptMessage) {
-    const label = await showSystemPrompt(promptMessage, ['Matching face', 'Other face']);
+    const label = await showSystemPrompt(promptMessage, [
+      'Matching face',
+      'Other face',
+    ]);
     return label ? OUTCOMES[label] : 'cancelled';
   },
 };

@@ -33,24 +33,44 @@ function revokeObjectUrls(pathPrefix: string): void {
   }
 }
 
+async function listFiles(path: string): Promise<string[]> {
+  const {directory} = await openParentDirectory(`${path}/`);
+  const filePaths: string[] = [];
+  for await (const {kind, name} of directory.values()) {
+    const entryPath = `${path}/${name}`;
+    filePaths.push(
+      ...(kind === 'file' ? [entryPath] : await listFiles(entryPath)),
+    );
+  }
+  return filePaths;
+}
+
 export const fileStorage: FileStorage = {
+  listFiles: async path => (await listFiles(path).catch(ignoreNotFound)) ?? [],
   async writeFile(path, bytes) {
     const {directory, name} = await openParentDirectory(path, {create: true});
     const handle = await directory.getFileHandle(name, {create: true});
-    await new Blob([bytes.slice()]).stream().pipeTo(await handle.createWritable());
+    await new Blob([bytes.slice()])
+      .stream()
+      .pipeTo(await handle.createWritable());
     revokeObjectUrls(path);
   },
-  readFile: async path => new Uint8Array(await (await openFile(path)).arrayBuffer()),
+  readFile: async path =>
+    new Uint8Array(await (await openFile(path)).arrayBuffer()),
   // An interrupted first write leaves an empty file.
-  hasFile: async path => Boolean((await openFile(path).catch(ignoreNotFound))?.size),
+  hasFile: async path =>
+    Boolean((await openFile(path).catch(ignoreNotFound))?.size),
   async getFileUri(path) {
-    const url = objectUrls.get(path) ?? URL.createObjectURL(await openFile(path));
+    const url =
+      objectUrls.get(path) ?? URL.createObjectURL(await openFile(path));
     objectUrls.set(path, url);
     return url;
   },
   async deleteDirectory(path) {
     await openParentDirectory(path)
-      .then(({directory, name}) => directory.removeEntry(name, {recursive: true}))
+      .then(({directory, name}) =>
+        directory.removeEntry(name, {recursive: true}),
+      )
       .catch(ignoreNotFound);
     revokeObjectUrls(`${path}/`);
   },

@@ -1,6 +1,9 @@
 /** Test logins. The dev server signs their tokens with a key that the production server does not know. */
 import axios from 'axios';
-import type {IdentityCredential, IdentityProvider} from '../../src/platform/identity';
+import type {
+  IdentityCredential,
+  IdentityProvider,
+} from '../../src/platform/identity';
 import {getDevState, type TestLogin, updateDevState} from '../devState';
 import {showSystemPrompt} from './systemPrompt';
 
@@ -10,17 +13,26 @@ export const TEST_LOGINS = [
   {subject: 'dad', name: 'Dad'},
 ] as const satisfies TestLogin[];
 
-export async function createCredential({subject, name}: TestLogin, nonce: string): Promise<IdentityCredential> {
-  const {data} = await axios.post<{identityToken: string}>(`${getDevState().apiUrl}/dev/identity-tokens`, {
-    subject,
-    name,
-    nonce,
-  });
+export async function createCredential(
+  {subject, name}: TestLogin,
+  nonce: string,
+): Promise<IdentityCredential> {
+  const {data} = await axios.post<{identityToken: string}>(
+    `${getDevState().apiUrl}/dev/identity-tokens`,
+    {
+      subject,
+      name,
+      nonce,
+    },
+  );
   return {...data, displayName: name, authorizationCode: null};
 }
 
 async function chooseTestLogin(): Promise<TestLogin | null> {
-  const chosenName = await showSystemPrompt('Choose a test login', TEST_LOGINS.map(({name}) => name));
+  const chosenName = await showSystemPrompt(
+    'Choose a test login',
+    TEST_LOGINS.map(({name}) => name),
+  );
   const testLogin = TEST_LOGINS.find(({name}) => name === chosenName) ?? null;
   updateDevState({testLogin});
   return testLogin;

@@ -27,6 +27,8 @@ export function createBrowserServices(): PlatformServices {
     secureStorage,
     shareSheet,
     sqlite,
-    widgets: {publishSnapshot: async widgetSnapshot => updateDevState({widgetSnapshot})},
+    widgets: {
+      publishSnapshot: async widgetSnapshot => updateDevState({widgetSnapshot}),
+    },
   };
 }

@@ -1,4 +1,7 @@
-import type {DevicePermission, DevicePermissions} from '../../src/platform/permissions';
+import type {
+  DevicePermission,
+  DevicePermissions,
+} from '../../src/platform/permissions';
 import {getDevState, updateDevState} from '../devState';
 import {showSystemPrompt} from './systemPrompt';
 
@@ -6,7 +9,9 @@ const getStatus: DevicePermissions['getStatus'] = async permission =>
   getDevState().deniedPermissions.includes(permission) ? 'denied' : 'granted';
 
 /** On a phone, a permission changes while the app is in the background, so this also reports a return to the foreground. */
-export function setDeniedPermissions(deniedPermissions: DevicePermission[]): void {
+export function setDeniedPermissions(
+  deniedPermissions: DevicePermission[],
+): void {
   updateDevState({deniedPermissions});
   document.dispatchEvent(new Event('visibilitychange'));
 }

@@ -6,7 +6,10 @@ let downloadUrl = '';
 function downloadFile(file: File): void {
   URL.revokeObjectURL(downloadUrl);
   downloadUrl = URL.createObjectURL(file);
-  Object.assign(document.createElement('a'), {href: downloadUrl, download: file.name}).click();
+  Object.assign(document.createElement('a'), {
+    href: downloadUrl,
+    download: file.name,
+  }).click();
 }
 
 /** Files are downloaded. Text can be copied. */

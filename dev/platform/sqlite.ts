@@ -1,5 +1,8 @@
 import {expoSqliteProvider} from '../../src/platform/expoSqlite';
-import {DatabaseInUseError, type SqliteProvider} from '../../src/platform/sqlite';
+import {
+  DatabaseInUseError,
+  type SqliteProvider,
+} from '../../src/platform/sqlite';
 
 /** Long enough for the previous page of a reloaded tab to release its lock. */
 const LOCK_TIMEOUT_MS = 2_000;

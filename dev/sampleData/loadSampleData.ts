@@ -8,14 +8,22 @@ import {createSampleExpenses} from './sampleExpenses';
 import {SAMPLE_LEDGERS} from './sampleLedgers';
 
 /** Adds the sample ledgers to the device's database. The app must not have it open. */
-export async function loadSampleData(platform: PlatformServices): Promise<void> {
+export async function loadSampleData(
+  platform: PlatformServices,
+): Promise<void> {
   const {settings} = await loadPreferences(platform.keyValueStorage);
   const locale = resolveLocale(settings.locale, platform.languageTag);
   const profile = await openProfile(platform, settings.storageId);
   for (const ledger of SAMPLE_LEDGERS) {
     const ledgerId = await createLedger(profile, ledger.names[locale]);
-    const expenses = createSampleExpenses(ledger, {ledgerId, createdBy: profile.userId}, platform.clock);
-    await profile.database.runTransaction(transaction => saveLocalChanges(transaction, expenses));
+    const expenses = createSampleExpenses(
+      ledger,
+      {ledgerId, createdBy: profile.userId},
+      platform.clock,
+    );
+    await profile.database.runTransaction(transaction =>
+      saveLocalChanges(transaction, expenses),
+    );
   }
   await profile.database.close();
 }

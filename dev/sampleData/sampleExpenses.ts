@@ -11,13 +11,24 @@ import type {Clock} from '../../src/platform/clock';
 import {getToday} from '../../src/utils/getToday';
 import type {ExpenseTemplate, SampleLedger} from './sampleLedgers';
 
-const RATES: Record<string, string> = {CNY: '1', SAR: '1.92', EUR: '7.8', USD: '7.2', AED: '1.9605174'};
+const RATES: Record<string, string> = {
+  CNY: '1',
+  SAR: '1.92',
+  EUR: '7.8',
+  USD: '7.2',
+  AED: '1.9605174',
+};
 
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 /** Multiples of an irrational number spread evenly over the range, and are the same in every run. */
-function getAmount({amountRange: [minAmount, maxAmount]}: ExpenseTemplate, daysAgo: number) {
-  const quarterCount = Math.round((((daysAgo + 1) * GOLDEN_RATIO) % 1) * (maxAmount - minAmount) * 4);
+function getAmount(
+  {amountRange: [minAmount, maxAmount]}: ExpenseTemplate,
+  daysAgo: number,
+) {
+  const quarterCount = Math.round(
+    (((daysAgo + 1) * GOLDEN_RATIO) % 1) * (maxAmount - minAmount) * 4,
+  );
   return fromMinorUnits(Math.round(minAmount * 100) + quarterCount * 25);
 }
 
@@ -33,7 +44,14 @@ export function createSampleExpenses(
   const utcOffsetMinutes = clock.getUtcOffsetMinutes();
   const expenses = templates.flatMap(template =>
     template.daysAgo.map(daysAgo => {
-      const {merchant, category, currency, time, tags = [], note = ''} = template;
+      const {
+        merchant,
+        category,
+        currency,
+        time,
+        tags = [],
+        note = '',
+      } = template;
       const date = addPeriods(getToday(clock), 'day', -daysAgo);
       const occurredAt = combineDateAndTime(date, time, utcOffsetMinutes);
       return createTestExpense({
@@ -54,5 +72,7 @@ export function createSampleExpenses(
       });
     }),
   );
-  return expenses.filter(({occurredAt}) => occurredAt <= toInstant(clock.getTime()));
+  return expenses.filter(
+    ({occurredAt}) => occurredAt <= toInstant(clock.getTime()),
+  );
 }

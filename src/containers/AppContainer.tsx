@@ -24,7 +24,8 @@ export function AppContainer({children}: PropsWithChildren) {
     () => ({
       rateSet,
       manualRates,
-      saveManualRate: (currency, rate) => dispatch(saveManualRate({currency, rate})),
+      saveManualRate: (currency, rate) =>
+        dispatch(saveManualRate({currency, rate})),
     }),
     [rateSet, manualRates, dispatch],
   );

@@ -7,10 +7,18 @@ import {useToday} from '../contexts/TodayContext';
 import {useDraftActions} from '../hooks/useDraftActions';
 import {useRateStatus} from '../hooks/useRateStatus';
 import {ChatScreen} from '../screens/ChatScreen';
-import {useListRecentCurrenciesQuery, useReadThreadInfiniteQuery, useSendMessageMutation} from '../store/chatEndpoints';
+import {
+  useListRecentCurrenciesQuery,
+  useReadThreadInfiniteQuery,
+  useSendMessageMutation,
+} from '../store/chatEndpoints';
 import {hasSucceeded} from '../store/hasSucceeded';
 import {useGetMonthTotalsQuery} from '../store/ledgerEndpoints';
-import {useGetPinnedTagQuery, useListTagsQuery, usePinTagMutation} from '../store/tagEndpoints';
+import {
+  useGetPinnedTagQuery,
+  useListTagsQuery,
+  usePinTagMutation,
+} from '../store/tagEndpoints';
 
 const DEFAULT_CURRENCIES = [BASE_CURRENCY, 'USD', 'EUR'];
 
@@ -28,7 +36,10 @@ export function ChatContainer() {
   const [pinTag] = usePinTagMutation();
 
   const pages = threadQuery.data?.pages;
-  const items = useMemo(() => pages?.flatMap(page => page.items).reverse(), [pages]);
+  const items = useMemo(
+    () => pages?.flatMap(page => page.items).reverse(),
+    [pages],
+  );
   const localCurrency = getLocalCurrency(clock.getTimeZone());
 
   return (
@@ -37,13 +48,19 @@ export function ChatContainer() {
       threadQuery={threadQuery}
       monthTotal={monthTotals && (monthTotals.byLedgerId[ledgerId] ?? '0.00')}
       rateStatus={rateStatus}
-      suggestedCurrencies={[...(localCurrency ? [localCurrency] : []), ...recentCurrencies, ...DEFAULT_CURRENCIES]}
+      suggestedCurrencies={[
+        ...(localCurrency ? [localCurrency] : []),
+        ...recentCurrencies,
+        ...DEFAULT_CURRENCIES,
+      ]}
       availableTags={availableTags}
       pinnedTag={pinnedTag}
       draftActions={draftActions}
       onSend={text => hasSucceeded(sendMessage({ledgerId, text}))}
       onPinTag={tag => pinTag({ledgerId, tag})}
-      onLoadEarlier={() => threadQuery.hasNextPage && threadQuery.fetchNextPage()}
+      onLoadEarlier={() =>
+        threadQuery.hasNextPage && threadQuery.fetchNextPage()
+      }
     />
   );
 }

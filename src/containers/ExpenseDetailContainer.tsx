@@ -14,18 +14,30 @@ interface ExpenseDetailContainerProps {
   onClose(): void;
 }
 
-export function ExpenseDetailContainer({expenseKey, onClose}: ExpenseDetailContainerProps) {
+export function ExpenseDetailContainer({
+  expenseKey,
+  onClose,
+}: ExpenseDetailContainerProps) {
   const {t} = useTranslation();
   const {formatDateTime} = useDateFormat();
   const query = useGetExpenseQuery(expenseKey);
   const expense = query.data;
   return (
     <Screen>
-      <ScreenHeader title={expense ? getExpenseTitle(t, expense) : ''} onBack={onClose} />
+      <ScreenHeader
+        title={expense ? getExpenseTitle(t, expense) : ''}
+        onBack={onClose}
+      />
       {expense ? (
         <ScreenContent>
           <Card>
-            <ExpenseRow expense={expense} details={formatDateTime(expense.occurredAt, expense.utcOffsetMinutes)} />
+            <ExpenseRow
+              expense={expense}
+              details={formatDateTime(
+                expense.occurredAt,
+                expense.utcOffsetMinutes,
+              )}
+            />
           </Card>
         </ScreenContent>
       ) : (

@@ -34,7 +34,9 @@ export function LedgerListContainer() {
       onOpenLedger={ledgerId => navigation.navigate('Ledger', {ledgerId})}
       onOpenSettings={() => navigation.navigate('Settings')}
       onCreateLedger={name => hasSucceeded(createLedger(name))}
-      onRenameLedger={(ledgerId, name) => hasSucceeded(renameLedger({ledgerId, name}))}
+      onRenameLedger={(ledgerId, name) =>
+        hasSucceeded(renameLedger({ledgerId, name}))
+      }
       onDeleteLedger={deleteLedger}
     />
   );

@@ -25,7 +25,9 @@ export function SettingsContainer() {
         locale={settings.locale}
         defaultCategory={settings.defaultCategory}
         onChangeLocale={locale => dispatch(updateSettings({locale}))}
-        onChangeDefaultCategory={defaultCategory => dispatch(updateSettings({defaultCategory}))}
+        onChangeDefaultCategory={defaultCategory =>
+          dispatch(updateSettings({defaultCategory}))
+        }
       />
       <RatesSection status={rateStatus} onRefresh={forceRateRefresh} />
     </SettingsScreen>

@@ -30,12 +30,19 @@ export function StoreContainer({children}: PropsWithChildren) {
   useEffect(() => {
     if (!store && !failureKey) {
       i18n.changeLanguage(resolveLocale(null, platform.languageTag));
-      openStore(platform).then(setStore, error => setFailureKey(getFailureKey(error)));
+      openStore(platform).then(setStore, error =>
+        setFailureKey(getFailureKey(error)),
+      );
     }
   }, [platform, store, failureKey]);
 
   if (failureKey) {
-    return <ErrorState message={t(failureKey)} onAction={() => setFailureKey(undefined)} />;
+    return (
+      <ErrorState
+        message={t(failureKey)}
+        onAction={() => setFailureKey(undefined)}
+      />
+    );
   }
   return store && <Provider store={store}>{children}</Provider>;
 }

@@ -2,7 +2,10 @@ import type {PropsWithChildren} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import {i18n} from '../i18n';
 import type {PlatformServices} from '../platform';
 import {darkTheme, lightTheme} from '../styles/theme';
@@ -13,11 +16,16 @@ import {ToastProvider} from './ToastContext';
 import {TodayProvider} from './TodayContext';
 
 /** The contexts that need no stored data. */
-export function AppProviders({platform, children}: PropsWithChildren<{platform: PlatformServices}>) {
+export function AppProviders({
+  platform,
+  children,
+}: PropsWithChildren<{platform: PlatformServices}>) {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{backgroundColor: theme.colors.background}}>
+      <SafeAreaProvider
+        initialMetrics={initialWindowMetrics}
+        style={{backgroundColor: theme.colors.background}}>
         <I18nextProvider i18n={i18n}>
           <PlatformContext value={platform}>
             <ThemeContext value={theme}>

@@ -10,7 +10,9 @@ import {
 import {createRequiredContext} from '../utils/createRequiredContext';
 
 const [LayerStackContext, useLayerStack] =
-  createRequiredContext<[string[], Dispatch<SetStateAction<string[]>>]>('LayerStackContext');
+  createRequiredContext<[string[], Dispatch<SetStateAction<string[]>>]>(
+    'LayerStackContext',
+  );
 
 export function LayerStackProvider({children}: PropsWithChildren) {
   const layerStack = useState<string[]>([]);

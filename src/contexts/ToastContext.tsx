@@ -1,4 +1,9 @@
-import {createContext, type PropsWithChildren, useEffect, useState} from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  useEffect,
+  useState,
+} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {createRequiredContext} from '../utils/createRequiredContext';
 
@@ -13,7 +18,9 @@ export const CurrentToastContext = createContext<ToastContent | null>(null);
 
 /** The function replaces the current toast; null hides it. */
 const [ShowToastContext, useShowToast] =
-  createRequiredContext<(toast: ToastContent | null) => void>('ShowToastContext');
+  createRequiredContext<(toast: ToastContent | null) => void>(
+    'ShowToastContext',
+  );
 
 export {useShowToast};
 

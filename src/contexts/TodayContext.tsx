@@ -9,7 +9,8 @@ import {usePlatform} from './PlatformContext';
 
 const POLL_INTERVAL_MS = 30_000;
 
-const [TodayContext, useToday] = createRequiredContext<LocalDate>('TodayContext');
+const [TodayContext, useToday] =
+  createRequiredContext<LocalDate>('TodayContext');
 
 export {useToday};
 

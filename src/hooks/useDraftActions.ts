@@ -1,5 +1,9 @@
 import {useMemo} from 'react';
-import {useConfirmDraftMutation, useDiscardDraftMutation, useUpdateDraftMutation} from '../store/chatEndpoints';
+import {
+  useConfirmDraftMutation,
+  useDiscardDraftMutation,
+  useUpdateDraftMutation,
+} from '../store/chatEndpoints';
 import {hasSucceeded} from '../store/hasSucceeded';
 import type {Draft, ExpenseEdit} from '../types/draft';
 
@@ -9,9 +13,12 @@ export function useDraftActions() {
   const [discardDraft] = useDiscardDraftMutation();
   return useMemo(
     () => ({
-      updateDraft: ({ledgerId, id}: Draft, edit: ExpenseEdit) => hasSucceeded(updateDraft({ledgerId, id, ...edit})),
-      confirmDraft: ({ledgerId, id}: Draft, edit: ExpenseEdit) => hasSucceeded(confirmDraft({ledgerId, id, ...edit})),
-      discardDraft: ({ledgerId, id}: Draft) => hasSucceeded(discardDraft({ledgerId, id})),
+      updateDraft: ({ledgerId, id}: Draft, edit: ExpenseEdit) =>
+        hasSucceeded(updateDraft({ledgerId, id, ...edit})),
+      confirmDraft: ({ledgerId, id}: Draft, edit: ExpenseEdit) =>
+        hasSucceeded(confirmDraft({ledgerId, id, ...edit})),
+      discardDraft: ({ledgerId, id}: Draft) =>
+        hasSucceeded(discardDraft({ledgerId, id})),
     }),
     [updateDraft, confirmDraft, discardDraft],
   );

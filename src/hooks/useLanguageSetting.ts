@@ -7,7 +7,9 @@ import {useAppSelector} from '../store/hooks';
 /** Keeps the translations in the language of Settings. */
 export function useLanguageSetting(): void {
   const {languageTag} = usePlatform();
-  const locale = useAppSelector(state => resolveLocale(state.settings.locale, languageTag));
+  const locale = useAppSelector(state =>
+    resolveLocale(state.settings.locale, languageTag),
+  );
   useLayoutEffect(() => {
     i18n.changeLanguage(locale);
   }, [locale]);

@@ -9,7 +9,8 @@ export function useRateStatus(): RateStatus {
   const lastFetchDay = useAppSelector(state => state.settings.lastRateFetchDay);
   return {
     rateDate: rateSet?.date ?? null,
-    isCurrent: rateSet !== null && !isRateSetStale(rateSet, lastFetchDay, today),
+    isCurrent:
+      rateSet !== null && !isRateSetStale(rateSet, lastFetchDay, today),
     isFetching,
   };
 }

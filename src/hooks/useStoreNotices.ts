@@ -16,7 +16,8 @@ export function useStoreNotices(): void {
       dispatch(
         addListener({
           actionCreator: showNotice,
-          effect: ({payload}) => showToast({message: translateMessage(t, payload)}),
+          effect: ({payload}) =>
+            showToast({message: translateMessage(t, payload)}),
         }),
       ),
     [dispatch, showToast, t],

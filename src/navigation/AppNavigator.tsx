@@ -1,5 +1,12 @@
-import {DefaultTheme, NavigationContainer, type Theme} from '@react-navigation/native';
-import {createStackNavigator, type StackScreenProps} from '@react-navigation/stack';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import {
+  createStackNavigator,
+  type StackScreenProps,
+} from '@react-navigation/stack';
 import {type ComponentProps, type PropsWithChildren, useMemo} from 'react';
 import {ExpenseDetailContainer} from '../containers/ExpenseDetailContainer';
 import {LedgerListContainer} from '../containers/LedgerListContainer';
@@ -16,12 +23,24 @@ const Stack = createStackNavigator<RootStackParamList>();
 
 const SCREEN_OPTIONS = {headerShown: false, cardStyle: layout.fill};
 
-const renderLayout = (props: ComponentProps<typeof SplitLayout>) => <SplitLayout {...props} />;
+const renderLayout = (props: ComponentProps<typeof SplitLayout>) => (
+  <SplitLayout {...props} />
+);
 
-const renderScreenLayout = ({children}: PropsWithChildren) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
+const renderScreenLayout = ({children}: PropsWithChildren) => (
+  <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+);
 
-function ExpenseDetailRoute({route, navigation}: StackScreenProps<RootStackParamList, 'ExpenseDetail'>) {
-  return <ExpenseDetailContainer expenseKey={route.params} onClose={navigation.goBack} />;
+function ExpenseDetailRoute({
+  route,
+  navigation,
+}: StackScreenProps<RootStackParamList, 'ExpenseDetail'>) {
+  return (
+    <ExpenseDetailContainer
+      expenseKey={route.params}
+      onClose={navigation.goBack}
+    />
+  );
 }
 
 function useNavigationTheme(): Theme {
@@ -30,7 +49,12 @@ function useNavigationTheme(): Theme {
     () => ({
       ...DefaultTheme,
       dark: isDark,
-      colors: {...colors, primary: colors.accent, card: colors.surface, notification: colors.danger},
+      colors: {
+        ...colors,
+        primary: colors.accent,
+        card: colors.surface,
+        notification: colors.danger,
+      },
     }),
     [isDark, colors],
   );
@@ -41,11 +65,20 @@ export function AppNavigator() {
   const theme = useNavigationTheme();
   const lastLedger = useLastLedger();
   const initialState = lastLedger && {
-    routes: [{name: 'LedgerList'}, {name: 'Ledger', params: {ledgerId: lastLedger.id}}],
+    routes: [
+      {name: 'LedgerList'},
+      {name: 'Ledger', params: {ledgerId: lastLedger.id}},
+    ],
   };
   return (
-    <NavigationContainer theme={theme} initialState={initialState} documentTitle={{enabled: false}}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS} layout={renderLayout} screenLayout={renderScreenLayout}>
+    <NavigationContainer
+      theme={theme}
+      initialState={initialState}
+      documentTitle={{enabled: false}}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        layout={renderLayout}
+        screenLayout={renderScreenLayout}>
         <Stack.Screen name="LedgerList" component={LedgerListContainer} />
         <Stack.Screen name="Ledger" component={LedgerTabs} />
         <Stack.Screen name="ExpenseDetail" component={ExpenseDetailRoute} />

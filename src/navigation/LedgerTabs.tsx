@@ -6,27 +6,40 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type {StackScreenProps} from '@react-navigation/stack';
 import type {TFunction} from 'i18next';
-import {Fragment, useEffect} from 'react';
+import {Fragment, type PropsWithChildren, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon} from '../components/common/Icon';
 import {TAB_ICONS} from '../components/ledger/ledgerTabs';
 import {ChatContainer} from '../containers/ChatContainer';
-import {LedgerContext, useLedgers} from '../contexts/LedgerContext';
+import {LedgerContext, useLedger, useLedgers} from '../contexts/LedgerContext';
 import {useSaveLastLedger} from '../hooks/useLastLedger';
 import {FONT_FAMILY} from '../styles/theme';
 import {useBreakpoints} from '../styles/useBreakpoints';
 import {useTheme} from '../styles/useTheme';
-import type {LedgerTabName, LedgerTabParamList, RootStackParamList} from '../types/routes';
+import type {
+  LedgerTabName,
+  LedgerTabParamList,
+  RootStackParamList,
+} from '../types/routes';
 
 const TAB_BAR_HEIGHT = 58;
 
 const Tabs = createBottomTabNavigator<LedgerTabParamList>();
 
-const getTabOptions = (t: TFunction, tabName: LedgerTabName): BottomTabNavigationOptions => ({
+const getTabOptions = (
+  t: TFunction,
+  tabName: LedgerTabName,
+): BottomTabNavigationOptions => ({
   title: t(`common.tabs.${tabName}`),
-  tabBarIcon: ({focused}) => <Icon name={TAB_ICONS[tabName]} size={22} color={focused ? 'accent' : 'textSecondary'} />,
+  tabBarIcon: ({focused}) => (
+    <Icon
+      name={TAB_ICONS[tabName]}
+      size={22}
+      color={focused ? 'accent' : 'textSecondary'}
+    />
+  ),
 });
 
 function PhoneTabBar(props: BottomTabBarProps) {
@@ -35,7 +48,19 @@ function PhoneTabBar(props: BottomTabBarProps) {
 
 const renderTabBar = (props: BottomTabBarProps) => <PhoneTabBar {...props} />;
 
-export function LedgerTabs({route, navigation}: StackScreenProps<RootStackParamList, 'Ledger'>) {
+/** Choosing another ledger in the sidebar keeps the tab and resets its state. */
+function LedgerScope({children}: PropsWithChildren) {
+  return <Fragment key={useLedger().id}>{children}</Fragment>;
+}
+
+const renderScreenLayout = (props: PropsWithChildren) => (
+  <LedgerScope {...props} />
+);
+
+export function LedgerTabs({
+  route,
+  navigation,
+}: StackScreenProps<RootStackParamList, 'Ledger'>) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
@@ -57,7 +82,7 @@ export function LedgerTabs({route, navigation}: StackScreenProps<RootStackParamL
         <Tabs.Navigator
           backBehavior="none"
           tabBar={renderTabBar}
-          screenLayout={({children}) => <Fragment key={ledgerId}>{children}</Fragment>}
+          screenLayout={renderScreenLayout}
           screenOptions={({route: tab}) => ({
             ...getTabOptions(t, tab.name),
             headerShown: false,
@@ -78,5 +103,10 @@ export function LedgerTabs({route, navigation}: StackScreenProps<RootStackParamL
 const styles = StyleSheet.create({
   // A long label takes the width that the short ones do not need.
   tab: {flexBasis: 'auto', flexGrow: 1, flex: undefined},
-  tabLabel: {fontFamily: FONT_FAMILY, fontSize: 11, lineHeight: 16, fontWeight: '500'},
+  tabLabel: {
+    fontFamily: FONT_FAMILY,
+    fontSize: 11,
+    lineHeight: 16,
+    fontWeight: '500',
+  },
 });

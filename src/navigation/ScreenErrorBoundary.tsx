@@ -21,5 +21,9 @@ function ScreenErrorFallback({resetErrorBoundary}: FallbackProps) {
 
 /** Confines a rendering error to its screen. */
 export function ScreenErrorBoundary({children}: PropsWithChildren) {
-  return <ErrorBoundary FallbackComponent={ScreenErrorFallback}>{children}</ErrorBoundary>;
+  return (
+    <ErrorBoundary FallbackComponent={ScreenErrorFallback}>
+      {children}
+    </ErrorBoundary>
+  );
 }

@@ -25,7 +25,9 @@ interface SplitLayoutProps {
 
 function getVisibleRouteName({routes}: SplitLayoutProps['state']): string {
   const route = routes.at(-1);
-  return route?.name === 'Ledger' ? (getFocusedRouteNameFromRoute(route) ?? 'Chat') : (route?.name ?? '');
+  return route?.name === 'Ledger'
+    ? (getFocusedRouteNameFromRoute(route) ?? 'Chat')
+    : (route?.name ?? '');
 }
 
 /** On a tablet, puts the sidebar before the stack and Expense detail after it. */
@@ -46,7 +48,9 @@ export function SplitLayout({state, children}: SplitLayoutProps) {
 
   const openExpense = useCallback(
     ({ledgerId, id}: RecordKey) =>
-      isTablet ? setPane({listKey, expenseKey: {ledgerId, id}}) : navigation.navigate('ExpenseDetail', {ledgerId, id}),
+      isTablet
+        ? setPane({listKey, expenseKey: {ledgerId, id}})
+        : navigation.navigate('ExpenseDetail', {ledgerId, id}),
     [isTablet, listKey, navigation],
   );
 
@@ -57,17 +61,28 @@ export function SplitLayout({state, children}: SplitLayoutProps) {
           <Sidebar
             ledgerId={ledger.id}
             routeName={routeName}
-            onOpenLedger={(ledgerId, screen) => navigation.navigate('Ledger', {ledgerId, screen}, {pop: true})}
-            onOpenLedgerList={() => navigation.navigate('LedgerList', undefined, {pop: true})}
-            onOpenSettings={() => navigation.navigate('Settings', undefined, {pop: true})}
+            onOpenLedger={(ledgerId, screen) =>
+              navigation.navigate('Ledger', {ledgerId, screen}, {pop: true})
+            }
+            onOpenLedgerList={() =>
+              navigation.navigate('LedgerList', undefined, {pop: true})
+            }
+            onOpenSettings={() =>
+              navigation.navigate('Settings', undefined, {pop: true})
+            }
           />
         )}
         {/* A window that shrinks below tablet width keeps the pane, and any edit in it. */}
-        <View style={[layout.fill, pane && !isTablet && styles.hidden]}>{children}</View>
+        <View style={[layout.fill, pane && !isTablet && styles.hidden]}>
+          {children}
+        </View>
         {pane && (
           <View style={styles.pane}>
             <ScreenErrorBoundary key={pane.expenseKey.id}>
-              <ExpenseDetailContainer expenseKey={pane.expenseKey} onClose={() => setPane(undefined)} />
+              <ExpenseDetailContainer
+                expenseKey={pane.expenseKey}
+                onClose={() => setPane(undefined)}
+              />
             </ScreenErrorBoundary>
           </View>
         )}

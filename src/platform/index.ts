@@ -3,12 +3,14 @@ import type {Billing} from './billing';
 import type {Clock} from './clock';
 import type {DateTimeInputProps} from './dateTimeInput';
 import type {DeviceAuthentication} from './deviceAuthentication';
+import type {ExternalFiles} from './externalFiles';
 import type {FilePicker} from './filePicker';
 import type {FileStorage} from './fileStorage';
 import type {IdentityProvider} from './identity';
 import type {IncomingShares} from './incomingShares';
 import type {KeyValueStorage} from './keyValueStorage';
 import type {NetworkMonitor} from './network';
+import type {PdfRenderer} from './pdfRenderer';
 import type {DevicePermissions} from './permissions';
 import type {SecureStorage} from './secureStorage';
 import type {ShareSheet} from './shareSheet';
@@ -16,8 +18,6 @@ import type {SpeechRecognizer} from './speech';
 import type {SqliteProvider} from './sqlite';
 import type {TextRecognizer} from './textRecognizer';
 import type {HomeScreenWidgets} from './widgets';
-import type {ExternalFiles} from './externalFiles';
-import type {PdfRenderer} from './pdfRenderer';
 
 /** Everything that the app needs from its host. Each entry point passes its own implementations to `App`. */
 export interface PlatformServices {

@@ -61,7 +61,15 @@ export function ChatScreen({
       <LedgerHeader
         title={ledger.name}
         subtitle={joinDetails(monthName, monthTotal && formatCny(monthTotal))}
-        actions={canSend && <HeaderButton icon="tag" label={t('tags.pin')} onPress={() => setIsPinningTag(true)} />}
+        actions={
+          canSend && (
+            <HeaderButton
+              icon="tag"
+              label={t('tags.pin')}
+              onPress={() => setIsPinningTag(true)}
+            />
+          )
+        }
       />
       {canSend && <RatesBanner status={rateStatus} />}
       {!items ? (
@@ -102,7 +110,12 @@ export function ChatScreen({
           onSend={onSend}
         />
       ) : (
-        <Notice isBanner tone="neutral" icon="eye" message={t('chat.readOnly')} />
+        <Notice
+          isBanner
+          tone="neutral"
+          icon="eye"
+          message={t('chat.readOnly')}
+        />
       )}
       {editedItem?.type === 'draft' && (
         <ExpenseFormSheet

@@ -54,9 +54,15 @@ export function LedgerListScreen({
           <LedgerCard
             key={ledger.id}
             ledger={ledger}
-            monthTotal={monthTotals && (monthTotals.byLedgerId[ledger.id] ?? '0.00')}
+            monthTotal={
+              monthTotals && (monthTotals.byLedgerId[ledger.id] ?? '0.00')
+            }
             onOpen={() => onOpenLedger(ledger.id)}
-            onOpenOptions={hasPermission(ledger.role, 'manageLedger') ? () => setOptionsLedgerId(ledger.id) : undefined}
+            onOpenOptions={
+              hasPermission(ledger.role, 'manageLedger')
+                ? () => setOptionsLedgerId(ledger.id)
+                : undefined
+            }
           />
         ))}
       </Section>
@@ -66,7 +72,13 @@ export function LedgerListScreen({
     <Screen>
       <ScreenHeader
         title={t('ledgers.title')}
-        actions={<HeaderButton icon="settings" label={t('settings.title')} onPress={onOpenSettings} />}>
+        actions={
+          <HeaderButton
+            icon="settings"
+            label={t('settings.title')}
+            onPress={onOpenSettings}
+          />
+        }>
         {ownedLedgers.length > 0 && monthTotals && (
           <SummaryCard>
             <SummaryFigure
@@ -74,7 +86,10 @@ export function LedgerListScreen({
               label={joinDetails(monthName, t('expense.kinds.personal'))}
               value={formatCny(monthTotals.owned.personal)}
             />
-            <SummaryFigure label={t('expense.kinds.business')} value={formatCny(monthTotals.owned.business)} />
+            <SummaryFigure
+              label={t('expense.kinds.business')}
+              value={formatCny(monthTotals.owned.business)}
+            />
           </SummaryCard>
         )}
       </ScreenHeader>
@@ -82,9 +97,15 @@ export function LedgerListScreen({
         <Welcome onCreateLedger={() => setIsCreating(true)} />
       ) : (
         <>
-          <ScreenContent contentContainerStyle={{paddingBottom: bottomMargin + CREATE_BUTTON_SIZE + spacing.lg}}>
+          <ScreenContent
+            contentContainerStyle={{
+              paddingBottom: bottomMargin + CREATE_BUTTON_SIZE + spacing.lg,
+            }}>
             {renderSection(t('ledgers.owned'), ownedLedgers)}
-            {renderSection(t('ledgers.sharedWithMe'), ledgers.filter(({role}) => role !== 'owner'))}
+            {renderSection(
+              t('ledgers.sharedWithMe'),
+              ledgers.filter(({role}) => role !== 'owner'),
+            )}
           </ScreenContent>
           <IconButton
             icon="plus"
@@ -95,7 +116,12 @@ export function LedgerListScreen({
           />
         </>
       )}
-      {isCreating && <LedgerNameDialog onSubmit={onCreateLedger} onClose={() => setIsCreating(false)} />}
+      {isCreating && (
+        <LedgerNameDialog
+          onSubmit={onCreateLedger}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
       {optionsLedger && (
         <LedgerOptionsSheet
           ledger={optionsLedger}

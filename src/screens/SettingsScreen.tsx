@@ -4,7 +4,10 @@ import {Screen, ScreenContent} from '../components/common/Screen';
 import {ScreenHeader} from '../components/common/ScreenHeader';
 
 /** `children` are the sections. */
-export function SettingsScreen({onBack, children}: PropsWithChildren<{onBack(): void}>) {
+export function SettingsScreen({
+  onBack,
+  children,
+}: PropsWithChildren<{onBack(): void}>) {
   const {t} = useTranslation();
   return (
     <Screen>

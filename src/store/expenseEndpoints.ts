@@ -16,7 +16,9 @@ export const {
 } = localApi.injectEndpoints({
   endpoints: build => ({
     getExpense: build.query({
-      queryFn: createQueryFn(({database}, key: RecordKey) => expenseTable.findRow(database, key)),
+      queryFn: createQueryFn(({database}, key: RecordKey) =>
+        expenseTable.findRow(database, key),
+      ),
       providesTags: ['expense'],
     }),
     updateExpense: build.mutation({

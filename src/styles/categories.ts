@@ -2,7 +2,10 @@ import type Ionicons from '@expo/vector-icons/Ionicons';
 import type {Category} from '@tallygoose/core';
 import type {HueName} from './theme';
 
-export const CATEGORY_STYLES: Record<Category, {icon: keyof typeof Ionicons.glyphMap; hue: HueName}> = {
+export const CATEGORY_STYLES: Record<
+  Category,
+  {icon: keyof typeof Ionicons.glyphMap; hue: HueName}
+> = {
   food: {icon: 'restaurant', hue: 'pink'},
   groceries: {icon: 'cart', hue: 'green'},
   transport: {icon: 'car', hue: 'blue'},

@@ -7,7 +7,12 @@ export const layout = StyleSheet.create({
   grow: {flexGrow: 1},
   shrink: {flexShrink: 1},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  wrap: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm},
+  wrap: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   stack: {gap: spacing.sm},
   /** One centred column with the screen's side margins. */
   column: {

@@ -15,10 +15,15 @@ export async function buildApi(): Promise<void> {
 /** Serves the production build of the browser entry. */
 export async function startWebServer() {
   await runCommand('npm run build:web');
-  const server = createServer(sirv('dev/dist', {single: true, etag: true})).listen(0, '127.0.0.1');
+  const server = createServer(
+    sirv('dev/dist', {single: true, etag: true}),
+  ).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const {port} = server.address() as AddressInfo;
-  return {url: `http://localhost:${port}`, stop: () => server.close().closeAllConnections()};
+  return {
+    url: `http://localhost:${port}`,
+    stop: () => server.close().closeAllConnections(),
+  };
 }
 
 /** Runs the output of `buildApi`, on a free port unless `port` is given. */
@@ -31,8 +36,13 @@ export async function startApiServer(databaseUrl: string, port?: number) {
   });
   const exit = once(child, 'exit');
   await new Promise((resolve, reject) => {
-    child.stdout.on('data', output => String(output).includes('API listening') && resolve(null));
-    exit.then(([code]) => reject(new Error(`The API exited with code ${code} before listening`)));
+    child.stdout.on(
+      'data',
+      output => String(output).includes('API listening') && resolve(null),
+    );
+    exit.then(([code]) =>
+      reject(new Error(`The API exited with code ${code} before listening`)),
+    );
   });
   return {
     url: `http://127.0.0.1:${apiPort}`,

@@ -6,7 +6,12 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 export const CHROMIUM_LAUNCH_OPTIONS = {
   executablePath:
     process.env.CHROMIUM_PATH ??
-    EXECUTABLE_NAMES.map(name => which.sync(name, {nothrow: true})).find(path => path !== null),
+    EXECUTABLE_NAMES.map(name => which.sync(name, {nothrow: true})).find(
+      path => path !== null,
+    ),
   // No name resolves but the local one, so neither the app nor the browser's own services can reach another host.
-  args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1', '--no-proxy-server'],
+  args: [
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+    '--no-proxy-server',
+  ],
 };

@@ -32,8 +32,11 @@ function createTestNetwork() {
 
 function createTestFileStorage() {
   const files = new Map<string, Uint8Array>();
+  const listFiles = async (directory: string) =>
+    [...files.keys()].filter(path => path.startsWith(`${directory}/`));
   return {
     files,
+    listFiles,
     async writeFile(path: string, bytes: Uint8Array) {
       files.set(path, bytes);
     },
@@ -47,9 +50,7 @@ function createTestFileStorage() {
     hasFile: async (path: string) => files.has(path),
     getFileUri: async (path: string) => `memory:${path}`,
     async deleteDirectory(directory: string) {
-      [...files.keys()]
-        .filter(path => path.startsWith(`${directory}/`))
-        .forEach(path => files.delete(path));
+      (await listFiles(directory)).forEach(path => files.delete(path));
     },
   };
 }

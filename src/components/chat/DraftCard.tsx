@@ -37,12 +37,19 @@ interface DraftCardProps {
   onEdit(draftId: string): void;
 }
 
-export function DraftCard({draft, suggestedCurrencies, canConfirm, actions, onEdit}: DraftCardProps) {
+export function DraftCard({
+  draft,
+  suggestedCurrencies,
+  canConfirm,
+  actions,
+  onEdit,
+}: DraftCardProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatDateTime} = useDateFormat();
   const openExpense = useOpenExpense();
-  const {conversion, manualRate, manualRateField, validationError} = useConversionPreview(draft);
+  const {conversion, manualRate, manualRateField, validationError} =
+    useConversionPreview(draft);
   const {ledgerId, duplicateExpenseId} = draft;
 
   return (
@@ -51,11 +58,18 @@ export function DraftCard({draft, suggestedCurrencies, canConfirm, actions, onEd
         <AppText variant="overline" color="accent" style={layout.fill}>
           {t('chat.draftHeading')}
         </AppText>
-        <IconButton icon="x" label={t('chat.discardDraft')} onPress={() => actions.discardDraft(draft)} />
+        <IconButton
+          icon="x"
+          label={t('chat.discardDraft')}
+          onPress={() => actions.discardDraft(draft)}
+        />
       </View>
       <ExpenseRow
         expense={{...draft, cnyAmount: conversion?.cnyAmount}}
-        details={joinDetails(formatDateTime(draft.occurredAt, draft.utcOffsetMinutes), t(`categories.${draft.category}`))}
+        details={joinDetails(
+          formatDateTime(draft.occurredAt, draft.utcOffsetMinutes),
+          t(`categories.${draft.category}`),
+        )}
       />
       {draft.tags.length > 0 && (
         <View style={[layout.wrap, layout.stack]}>
@@ -69,7 +83,9 @@ export function DraftCard({draft, suggestedCurrencies, canConfirm, actions, onEd
           <DraftFlags
             draft={draft}
             suggestedCurrencies={suggestedCurrencies}
-            onSelectCurrency={currency => actions.updateDraft(draft, {changes: {currency}})}
+            onSelectCurrency={currency =>
+              actions.updateDraft(draft, {changes: {currency}})
+            }
             onEdit={() => onEdit(draft.id)}
           />
           {manualRateField && <ManualRateField {...manualRateField} />}
@@ -78,16 +94,28 @@ export function DraftCard({draft, suggestedCurrencies, canConfirm, actions, onEd
               tone="accent"
               icon="copy"
               message={t('chat.possibleDuplicate')}
-              action={{label: t('chat.viewDuplicate'), onPress: () => openExpense({ledgerId, id: duplicateExpenseId})}}
+              action={{
+                label: t('chat.viewDuplicate'),
+                onPress: () => openExpense({ledgerId, id: duplicateExpenseId}),
+              }}
             />
           )}
-          <KindSelector value={draft.kind} onChange={kind => actions.updateDraft(draft, {changes: {kind}})} />
+          <KindSelector
+            value={draft.kind}
+            onChange={kind => actions.updateDraft(draft, {changes: {kind}})}
+          />
           <View style={layout.row}>
-            <Button variant="secondary" label={t('common.edit')} onPress={() => onEdit(draft.id)} />
+            <Button
+              variant="secondary"
+              label={t('common.edit')}
+              onPress={() => onEdit(draft.id)}
+            />
             <Button
               label={t('common.confirm')}
               disabled={validationError !== null}
-              onPress={() => actions.confirmDraft(draft, {changes: {}, manualRate})}
+              onPress={() =>
+                actions.confirmDraft(draft, {changes: {}, manualRate})
+              }
               style={layout.fill}
             />
           </View>
@@ -104,5 +132,10 @@ export function DraftCard({draft, suggestedCurrencies, canConfirm, actions, onEd
 
 const useStyles = createThemedStyles(({colors}) => ({
   card: {paddingTop: 0, borderWidth: 1, borderColor: colors.accentTint},
-  header: {flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md, marginBottom: -spacing.sm},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -spacing.md,
+    marginBottom: -spacing.sm,
+  },
 }));

@@ -19,9 +19,19 @@ interface DraftFlagsProps {
 }
 
 /** One amber notice for each flagged field. The currency can be chosen in place; the others open the form. */
-export function DraftFlags({draft, suggestedCurrencies, onSelectCurrency, onEdit}: DraftFlagsProps) {
+export function DraftFlags({
+  draft,
+  suggestedCurrencies,
+  onSelectCurrency,
+  onEdit,
+}: DraftFlagsProps) {
   const {t} = useTranslation();
-  const currencies = [...new Set([...(draft.currency ? [draft.currency] : []), ...suggestedCurrencies])];
+  const currencies = [
+    ...new Set([
+      ...(draft.currency ? [draft.currency] : []),
+      ...suggestedCurrencies,
+    ]),
+  ];
   return draft.flaggedFields.map(field =>
     field === 'currency' ? (
       <Notice key={field} message={getFlagLabel(t, draft, field)}>

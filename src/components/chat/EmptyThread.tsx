@@ -14,19 +14,33 @@ interface EmptyThreadProps {
 export function EmptyThread({canSend, onSelectExample}: EmptyThreadProps) {
   const {t} = useTranslation();
   if (!canSend) {
-    return <EmptyState icon="inbox" title={t('chat.readOnlyEmptyTitle')} message={t('chat.readOnlyEmptyMessage')} />;
+    return (
+      <EmptyState
+        icon="inbox"
+        title={t('chat.readOnlyEmptyTitle')}
+        message={t('chat.readOnlyEmptyMessage')}
+      />
+    );
   }
   return (
-    <EmptyState icon="message-circle" title={t('chat.emptyTitle')} message={t('chat.emptyMessage')}>
-      {Object.values(t('chat.examples', {returnObjects: true})).map(sentence => (
-        <Touchable key={sentence} onPress={() => onSelectExample(sentence)} style={styles.example}>
-          <Card style={styles.card}>
-            <AppText variant="label" color="accent" align="center">
-              {sentence}
-            </AppText>
-          </Card>
-        </Touchable>
-      ))}
+    <EmptyState
+      icon="message-circle"
+      title={t('chat.emptyTitle')}
+      message={t('chat.emptyMessage')}>
+      {Object.values(t('chat.examples', {returnObjects: true})).map(
+        sentence => (
+          <Touchable
+            key={sentence}
+            onPress={() => onSelectExample(sentence)}
+            style={styles.example}>
+            <Card style={styles.card}>
+              <AppText variant="label" color="accent" align="center">
+                {sentence}
+              </AppText>
+            </Card>
+          </Touchable>
+        ),
+      )}
     </EmptyState>
   );
 }

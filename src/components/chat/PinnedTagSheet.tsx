@@ -10,7 +10,12 @@ interface PinnedTagSheetProps {
   onClose(): void;
 }
 
-export function PinnedTagSheet({availableTags, pinnedTag, onPinTag, onClose}: PinnedTagSheetProps) {
+export function PinnedTagSheet({
+  availableTags,
+  pinnedTag,
+  onPinTag,
+  onClose,
+}: PinnedTagSheetProps) {
   const {t} = useTranslation();
   return (
     <BottomSheet title={t('tags.pin')} onRequestClose={onClose}>

@@ -31,10 +31,16 @@ export function SavedExpenseCard({expense}: {expense: Expense}) {
         />
         <View style={styles.footer}>
           <Icon name="check-circle" size={14} color="success" />
-          <AppText variant="caption" color="success" numberOfLines={1} style={layout.shrink}>
+          <AppText
+            variant="caption"
+            color="success"
+            numberOfLines={1}
+            style={layout.shrink}>
             {expense.createdBy === ledger.userId
               ? t('chat.saved')
-              : t('chat.savedBy', {name: getMemberName(t, ledger, expense.createdBy)})}
+              : t('chat.savedBy', {
+                  name: getMemberName(t, ledger, expense.createdBy),
+                })}
           </AppText>
         </View>
       </Card>
@@ -43,5 +49,10 @@ export function SavedExpenseCard({expense}: {expense: Expense}) {
 }
 
 const styles = StyleSheet.create({
-  footer: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginLeft: 52},
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginLeft: 52,
+  },
 });

@@ -13,13 +13,23 @@ import {SavedExpenseCard} from './SavedExpenseCard';
 
 type ThreadRow = ThreadItem | {type: 'day'; id: LocalDate};
 
-const SCROLL_ANCHORING = {startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2};
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+};
 
-function insertDayRows(items: readonly ThreadItem[], utcOffsetMinutes: number): ThreadRow[] {
-  const dates = items.map(item => getLocalDate(item.createdAt, utcOffsetMinutes));
+function insertDayRows(
+  items: readonly ThreadItem[],
+  utcOffsetMinutes: number,
+): ThreadRow[] {
+  const dates = items.map(item =>
+    getLocalDate(item.createdAt, utcOffsetMinutes),
+  );
   return items.flatMap((item, index) => {
     const date = dates[index];
-    return date && date !== dates[index - 1] ? [{type: 'day', id: date}, item] : item;
+    return date && date !== dates[index - 1]
+      ? [{type: 'day', id: date}, item]
+      : item;
   });
 }
 
@@ -34,7 +44,10 @@ export function Thread({items, renderDraft, onLoadEarlier}: ThreadProps) {
   const {clock} = usePlatform();
   const {formatRelativeDate} = useDateFormat();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
-  const rows = useMemo(() => insertDayRows(items, clock.getUtcOffsetMinutes()), [items, clock]);
+  const rows = useMemo(
+    () => insertDayRows(items, clock.getUtcOffsetMinutes()),
+    [items, clock],
+  );
 
   // A new draft is shown even when the user has scrolled up.
   const lastItem = items.at(-1);
@@ -49,7 +62,11 @@ export function Thread({items, renderDraft, onLoadEarlier}: ThreadProps) {
     switch (row.type) {
       case 'day':
         return (
-          <AppText variant="caption" color="textSecondary" align="center" style={styles.row}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            style={styles.row}>
             {formatRelativeDate(row.id)}
           </AppText>
         );
@@ -68,7 +85,9 @@ export function Thread({items, renderDraft, onLoadEarlier}: ThreadProps) {
       data={rows}
       keyExtractor={row => row.id}
       getItemType={row => row.type}
-      renderItem={({item}) => <View style={[layout.column, styles.row]}>{renderRow(item)}</View>}
+      renderItem={({item}) => (
+        <View style={[layout.column, styles.row]}>{renderRow(item)}</View>
+      )}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       onStartReached={onLoadEarlier}
       keyboardShouldPersistTaps="handled"

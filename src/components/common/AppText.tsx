@@ -10,7 +10,14 @@ export interface AppTextProps extends TextProps {
   isTabular?: boolean;
 }
 
-export function AppText({variant = 'body', color = 'text', align, isTabular, style, ...props}: AppTextProps) {
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  isTabular,
+  style,
+  ...props
+}: AppTextProps) {
   const {colors} = useTheme();
   return (
     <Text

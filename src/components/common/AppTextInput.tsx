@@ -4,7 +4,10 @@ import {FONT_FAMILY, sizes, typography} from '../../styles/theme';
 import {createThemedStyles, useTheme} from '../../styles/useTheme';
 
 /** Without `maxLength`, which interrupts IME composition and cuts pasted text silently. */
-export type AppTextInputProps = Omit<ComponentPropsWithRef<typeof TextInput>, 'maxLength'> & {
+export type AppTextInputProps = Omit<
+  ComponentPropsWithRef<typeof TextInput>,
+  'maxLength'
+> & {
   /** The accessible name. */
   label: string;
 };

@@ -3,7 +3,16 @@ import {useTheme} from '../../styles/useTheme';
 import {AppText} from './AppText';
 import {Circle} from './IconCircle';
 
-const AVATAR_HUES: HueName[] = ['blue', 'green', 'pink', 'orange', 'violet', 'teal', 'fuchsia', 'cyan'];
+const AVATAR_HUES: HueName[] = [
+  'blue',
+  'green',
+  'pink',
+  'orange',
+  'violet',
+  'teal',
+  'fuchsia',
+  'cyan',
+];
 
 interface AvatarProps {
   /** Selects the colour, which is then the same on every device. */
@@ -18,7 +27,10 @@ export function Avatar({userId, name, size = 28}: AvatarProps) {
   const [initial = ''] = name;
   return (
     <Circle size={size} backgroundColor={tint}>
-      <AppText variant={size < 36 ? 'captionStrong' : 'subheading'} allowFontScaling={false} style={{color}}>
+      <AppText
+        variant={size < 36 ? 'captionStrong' : 'subheading'}
+        allowFontScaling={false}
+        style={{color}}>
         {initial.toUpperCase()}
       </AppText>
     </Circle>

@@ -16,7 +16,11 @@ export function Badge({label, tone = 'neutral', icon}: BadgeProps) {
   return (
     <View style={[styles.badge, {backgroundColor: colors[tint]}]}>
       {icon && <Icon name={icon} size={12} color={color} />}
-      <AppText variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="captionStrong"
+        color={color}
+        numberOfLines={1}
+        style={styles.label}>
         {label}
       </AppText>
     </View>

@@ -1,4 +1,10 @@
-import {type ComponentRef, type ReactNode, useLayoutEffect, useRef, useState} from 'react';
+import {
+  type ComponentRef,
+  type ReactNode,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, Easing, ScrollView, View} from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
@@ -23,7 +29,12 @@ interface BottomSheetProps {
 }
 
 /** Open while it is mounted, and as tall as its content. */
-export function BottomSheet({title, children, footer, onRequestClose}: BottomSheetProps) {
+export function BottomSheet({
+  title,
+  children,
+  footer,
+  onRequestClose,
+}: BottomSheetProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -68,17 +79,30 @@ export function BottomSheet({title, children, footer, onRequestClose}: BottomShe
       customAvoidingViewProps={{behavior: 'padding'}}
       customStyles={{
         wrapper: [styles.backdrop, {paddingTop: insets.top + spacing.lg}],
-        container: [styles.sheet, {bottom, paddingBottom: Math.max(insets.bottom, spacing.lg)}],
+        container: [
+          styles.sheet,
+          {bottom, paddingBottom: Math.max(insets.bottom, spacing.lg)},
+        ],
         draggableIcon: styles.handle,
       }}>
       <Layer style={layout.shrink}>
         <View style={styles.header}>
-          <AppText role="heading" variant="heading" numberOfLines={2} style={layout.fill}>
+          <AppText
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            style={layout.fill}>
             {title}
           </AppText>
-          <IconButton icon="x" label={t('common.close')} onPress={onRequestClose} />
+          <IconButton
+            icon="x"
+            label={t('common.close')}
+            onPress={onRequestClose}
+          />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
         {footer !== undefined && <View style={styles.footer}>{footer}</View>}
@@ -99,7 +123,16 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.surface,
   },
   handle: {marginBottom: spacing.xs, backgroundColor: colors.border},
-  header: {flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.xl, paddingRight: spacing.sm},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.sm,
+  },
   content: {gap: spacing.sm, paddingHorizontal: spacing.xl},
-  footer: {gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md},
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.md,
+  },
 }));

@@ -22,7 +22,15 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   isBusy?: boolean;
 }
 
-export function Button({label, variant = 'primary', icon, isBusy, disabled, style, ...props}: ButtonProps) {
+export function Button({
+  label,
+  variant = 'primary',
+  icon,
+  isBusy,
+  disabled,
+  style,
+  ...props
+}: ButtonProps) {
   const {colors} = useTheme();
   const {color, tint} = disabled ? TONES.neutral : VARIANTS[variant];
   return (
@@ -36,7 +44,11 @@ export function Button({label, variant = 'primary', icon, isBusy, disabled, styl
       ) : (
         icon && <Icon name={icon} size={18} color={color} />
       )}
-      <AppText variant={tint ? 'subheading' : 'bodyStrong'} color={color} align="center" style={styles.label}>
+      <AppText
+        variant={tint ? 'subheading' : 'bodyStrong'}
+        color={color}
+        align="center"
+        style={styles.label}>
         {label}
       </AppText>
     </Touchable>

@@ -13,13 +13,22 @@ interface ChipViewProps {
 }
 
 /** The appearance of a chip, for a control that handles presses itself. */
-export function ChipView({label, icon, trailingIcon, isSelected}: ChipViewProps) {
+export function ChipView({
+  label,
+  icon,
+  trailingIcon,
+  isSelected,
+}: ChipViewProps) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
   return (
     <View style={[styles.chip, isSelected && styles.selectedChip]}>
       {icon && <Icon name={icon} size={14} color={color} />}
-      <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        style={styles.label}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}

@@ -1,5 +1,11 @@
 import {exceedsLength, sanitizeText} from '@tallygoose/core';
-import {type ReactNode, type Ref, useImperativeHandle, useRef, useState} from 'react';
+import {
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import {type TextInput, type TextInputKeyPressEvent, View} from 'react-native';
 import {layout} from '../../styles/layout';
 import {radii, spacing} from '../../styles/theme';
@@ -30,7 +36,15 @@ interface ComposerProps {
 }
 
 /** The input bar at the bottom of a screen. It owns its text, so typing renders nothing else. */
-export function Composer({ref, label, placeholder, sendLabel, maxLength, onSend, leading}: ComposerProps) {
+export function Composer({
+  ref,
+  label,
+  placeholder,
+  sendLabel,
+  maxLength,
+  onSend,
+  leading,
+}: ComposerProps) {
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
@@ -54,8 +68,14 @@ export function Composer({ref, label, placeholder, sendLabel, maxLength, onSend,
 
   /** A hardware keyboard's Enter sends. Only its events have modifiers; the on-screen key calls `onSubmitEditing`. */
   function handleKeyPress(event: TextInputKeyPressEvent) {
-    const {key, keyCode, shiftKey, isComposing}: Partial<KeyboardEvent> = event.nativeEvent;
-    if (key === 'Enter' && shiftKey === false && !isComposing && keyCode !== IME_KEY_CODE) {
+    const {key, keyCode, shiftKey, isComposing}: Partial<KeyboardEvent> =
+      event.nativeEvent;
+    if (
+      key === 'Enter' &&
+      shiftKey === false &&
+      !isComposing &&
+      keyCode !== IME_KEY_CODE
+    ) {
       event.preventDefault();
       sendText();
     }
@@ -96,8 +116,16 @@ export function Composer({ref, label, placeholder, sendLabel, maxLength, onSend,
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  bar: {borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface},
-  content: {gap: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: spacing.sm},
+  bar: {
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  content: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   row: {flexDirection: 'row', alignItems: 'flex-end'},
   input: {
     flex: 1,

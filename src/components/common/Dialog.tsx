@@ -52,15 +52,24 @@ export function Dialog({
       onBackButtonPress={onCancel}>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <Layer style={styles.dialog}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}>
             <AppText role="heading" variant="heading">
               {title}
             </AppText>
-            {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
+            {message !== undefined && (
+              <AppText color="textSecondary">{message}</AppText>
+            )}
             {children}
           </ScrollView>
           <View style={styles.actions}>
-            <Button variant="plain" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} style={layout.grow} />
+            <Button
+              variant="plain"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={onCancel}
+              style={layout.grow}
+            />
             <Button
               variant={confirmVariant}
               label={confirmLabel}

@@ -15,9 +15,17 @@ interface EmptyStateProps {
 }
 
 /** Fills the space of a missing list. */
-export function EmptyState({icon, tone, title, message, children}: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  tone,
+  title,
+  message,
+  children,
+}: EmptyStateProps) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}>
       <View style={styles.content}>
         <IconCircle icon={icon} tone={tone} size={64} />
         <AppText role="heading" variant="heading" align="center">
@@ -33,6 +41,16 @@ export function EmptyState({icon, tone, title, message, children}: EmptyStatePro
 }
 
 const styles = StyleSheet.create({
-  container: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl},
-  content: {alignItems: 'center', gap: spacing.md, width: '100%', maxWidth: 360},
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xl,
+  },
+  content: {
+    alignItems: 'center',
+    gap: spacing.md,
+    width: '100%',
+    maxWidth: 360,
+  },
 });

@@ -2,7 +2,13 @@ import {exceedsLength} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
 import {AppText} from './AppText';
 
-export function FieldError({message, align}: {message: string; align?: 'center'}) {
+export function FieldError({
+  message,
+  align,
+}: {
+  message: string;
+  align?: 'center';
+}) {
   return (
     <AppText role="alert" variant="detail" color="danger" align={align}>
       {message}
@@ -11,7 +17,13 @@ export function FieldError({message, align}: {message: string; align?: 'center'}
 }
 
 /** Renders nothing while `text` is within the limit. */
-export function LengthError({text, maxLength}: {text: string; maxLength: number}) {
+export function LengthError({
+  text,
+  maxLength,
+}: {
+  text: string;
+  maxLength: number;
+}) {
   const {t} = useTranslation();
   return (
     exceedsLength(text, maxLength) && (

@@ -10,7 +10,13 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   color?: ColorName;
 }
 
-export function IconButton({icon, label, color, style, ...props}: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  color,
+  style,
+  ...props
+}: IconButtonProps) {
   return (
     <Touchable {...props} aria-label={label} style={[styles.button, style]}>
       <Icon name={icon} size={22} color={color} />

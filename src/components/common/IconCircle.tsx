@@ -11,7 +11,9 @@ interface CircleProps {
 
 export function Circle({size, backgroundColor, children}: CircleProps) {
   return (
-    <View aria-hidden style={[styles.circle, {width: size, height: size, backgroundColor}]}>
+    <View
+      aria-hidden
+      style={[styles.circle, {width: size, height: size, backgroundColor}]}>
       {children}
     </View>
   );
@@ -23,7 +25,11 @@ interface IconCircleProps {
   size?: number;
 }
 
-export function IconCircle({icon, tone = 'accent', size = 40}: IconCircleProps) {
+export function IconCircle({
+  icon,
+  tone = 'accent',
+  size = 40,
+}: IconCircleProps) {
   const {colors} = useTheme();
   const {color, tint} = TONES[tone];
   return (
@@ -34,5 +40,9 @@ export function IconCircle({icon, tone = 'accent', size = 40}: IconCircleProps) 
 }
 
 const styles = StyleSheet.create({
-  circle: {alignItems: 'center', justifyContent: 'center', borderRadius: radii.round},
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+  },
 });

@@ -6,7 +6,9 @@ import {Icon, type IconName} from './Icon';
 import {IconCircle} from './IconCircle';
 import {Touchable, type TouchableProps} from './Touchable';
 
-export interface ListRowProps extends Partial<Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled' | 'onPress'>> {
+export interface ListRowProps extends Partial<
+  Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled' | 'onPress'>
+> {
   title: string;
   subtitle?: string;
   icon?: IconName;
@@ -20,10 +22,28 @@ export interface ListRowProps extends Partial<Pick<TouchableProps, 'role' | 'ari
 
 export const Chevron = () => <Icon name="chevron-right" size={18} />;
 
-export function ListRow({title, subtitle, icon, leading, value, trailing, isDestructive, onPress, ...props}: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  trailing,
+  isDestructive,
+  onPress,
+  ...props
+}: ListRowProps) {
   const content = (
     <>
-      {icon ? <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'accent'} size={32} /> : leading}
+      {icon ? (
+        <IconCircle
+          icon={icon}
+          tone={isDestructive ? 'danger' : 'accent'}
+          size={32}
+        />
+      ) : (
+        leading
+      )}
       <View style={styles.texts}>
         <View style={styles.titles}>
           <AppText color={isDestructive ? 'danger' : 'text'}>{title}</AppText>

@@ -18,11 +18,23 @@ interface NoticeProps {
   children?: ReactNode;
 }
 
-export function Notice({message, tone = 'warning', icon = 'alert-circle', action, isBanner, children}: NoticeProps) {
+export function Notice({
+  message,
+  tone = 'warning',
+  icon = 'alert-circle',
+  action,
+  isBanner,
+  children,
+}: NoticeProps) {
   const {colors} = useTheme();
   const {color, tint} = TONES[tone];
   return (
-    <View style={[styles.notice, isBanner && styles.banner, {backgroundColor: colors[tint]}]}>
+    <View
+      style={[
+        styles.notice,
+        isBanner && styles.banner,
+        {backgroundColor: colors[tint]},
+      ]}>
       <View style={layout.row}>
         <Icon name={icon} size={16} color={color} />
         <AppText variant="label" color={color} style={layout.fill}>

@@ -14,7 +14,13 @@ interface OptionSheetProps<Value> {
 }
 
 /** A single choice from a short list. */
-export function OptionSheet<Value extends string | null>({title, options, value, onSelect, onClose}: OptionSheetProps<Value>) {
+export function OptionSheet<Value extends string | null>({
+  title,
+  options,
+  value,
+  onSelect,
+  onClose,
+}: OptionSheetProps<Value>) {
   return (
     <BottomSheet title={title} onRequestClose={onClose}>
       <View role="radiogroup" aria-label={title}>
@@ -24,7 +30,9 @@ export function OptionSheet<Value extends string | null>({title, options, value,
             role="radio"
             aria-checked={option.value === value}
             title={option.label}
-            trailing={option.value === value && <Icon name="check" color="accent" />}
+            trailing={
+              option.value === value && <Icon name="check" color="accent" />
+            }
             onPress={() => {
               onClose();
               return onSelect(option.value);

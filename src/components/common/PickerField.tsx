@@ -22,11 +22,23 @@ const renderItems = (options: readonly Option<string>[]) =>
   options.map(option => <Picker.Item key={option.value} {...option} />);
 
 /** Opens the system's picker. Only on iOS does that picker have no closed state of its own. */
-export function PickerField<Value extends string>(props: PickerFieldProps<Value>) {
-  return Platform.OS === 'ios' ? <WheelPickerField {...props} /> : <MenuPickerField {...props} />;
+export function PickerField<Value extends string>(
+  props: PickerFieldProps<Value>,
+) {
+  return Platform.OS === 'ios' ? (
+    <WheelPickerField {...props} />
+  ) : (
+    <MenuPickerField {...props} />
+  );
 }
 
-function MenuPickerField<Value extends string>({label, options, value, onChange, children}: PickerFieldProps<Value>) {
+function MenuPickerField<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  children,
+}: PickerFieldProps<Value>) {
   const styles = useStyles();
   return (
     <View>
@@ -35,15 +47,25 @@ function MenuPickerField<Value extends string>({label, options, value, onChange,
         accessibilityLabel={label}
         prompt={label}
         selectedValue={value ?? ''}
-        onValueChange={selectedValue => selectedValue !== '' && onChange(selectedValue)}
+        onValueChange={selectedValue =>
+          selectedValue !== '' && onChange(selectedValue)
+        }
         style={styles.overlay}>
-        {renderItems(value === null ? [{value: '', label}, ...options] : options)}
+        {renderItems(
+          value === null ? [{value: '', label}, ...options] : options,
+        )}
       </Picker>
     </View>
   );
 }
 
-function WheelPickerField<Value extends string>({label, options, value, onChange, children}: PickerFieldProps<Value>) {
+function WheelPickerField<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  children,
+}: PickerFieldProps<Value>) {
   const {t} = useTranslation();
   const styles = useStyles();
   const [wheelValue, setWheelValue] = useState<Value>();
@@ -69,7 +91,10 @@ function WheelPickerField<Value extends string>({label, options, value, onChange
               }}
             />
           }>
-          <Picker selectedValue={wheelValue} onValueChange={setWheelValue} itemStyle={styles.wheelItem}>
+          <Picker
+            selectedValue={wheelValue}
+            onValueChange={setWheelValue}
+            itemStyle={styles.wheelItem}>
             {renderItems(options)}
           </Picker>
         </BottomSheet>
@@ -79,6 +104,11 @@ function WheelPickerField<Value extends string>({label, options, value, onChange
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  overlay: {...StyleSheet.absoluteFill, width: '100%', height: '100%', opacity: 0},
+  overlay: {
+    ...StyleSheet.absoluteFill,
+    width: '100%',
+    height: '100%',
+    opacity: 0,
+  },
   wheelItem: {color: colors.text},
 }));

@@ -14,7 +14,11 @@ interface ErrorStateProps {
 export function ErrorState({message, actionLabel, onAction}: ErrorStateProps) {
   const {t} = useTranslation();
   return (
-    <EmptyState icon="alert-triangle" tone="danger" title={t('errors.title')} message={message}>
+    <EmptyState
+      icon="alert-triangle"
+      tone="danger"
+      title={t('errors.title')}
+      message={message}>
       <Button label={actionLabel ?? t('common.retry')} onPress={onAction} />
     </EmptyState>
   );
@@ -33,6 +37,10 @@ export function QueryState({query}: {query: QueryStatus}) {
   return query.isError ? (
     <ErrorState message={t('errors.loadFailed')} onAction={query.refetch} />
   ) : (
-    <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} style={layout.grow} />
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={colors.accent}
+      style={layout.grow}
+    />
   );
 }

@@ -1,5 +1,9 @@
 import type {PropsWithChildren} from 'react';
-import {KeyboardAvoidingView, ScrollView, type ScrollViewProps} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type ScrollViewProps,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
@@ -16,7 +20,10 @@ export function Screen({children}: PropsWithChildren) {
 }
 
 /** One scrolling column of sections. */
-export function ScreenContent({contentContainerStyle, ...props}: ScrollViewProps) {
+export function ScreenContent({
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (

@@ -26,21 +26,43 @@ export function HeaderButton(props: ComponentProps<typeof IconButton>) {
   return <IconButton color="onPrimary" {...props} />;
 }
 
-export function ScreenHeader({title, subtitle, onPressSubtitle, onBack, actions, children}: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  subtitle,
+  onPressSubtitle,
+  onBack,
+  actions,
+  children,
+}: ScreenHeaderProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const subtitleText = subtitle !== undefined && (
-    <AppText variant="detail" color="onPrimary" numberOfLines={1} style={layout.shrink}>
+    <AppText
+      variant="detail"
+      color="onPrimary"
+      numberOfLines={1}
+      style={layout.shrink}>
       {subtitle}
     </AppText>
   );
   return (
     <View style={[styles.header, {paddingTop: insets.top + spacing.md}]}>
       <View style={styles.titleRow}>
-        {onBack && <HeaderButton icon="chevron-left" label={t('common.back')} onPress={onBack} style={styles.backButton} />}
+        {onBack && (
+          <HeaderButton
+            icon="chevron-left"
+            label={t('common.back')}
+            onPress={onBack}
+            style={styles.backButton}
+          />
+        )}
         <View style={layout.fill}>
-          <AppText role="heading" variant="title" color="onPrimary" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="title"
+            color="onPrimary"
+            numberOfLines={1}>
             {title}
           </AppText>
           {onPressSubtitle ? (

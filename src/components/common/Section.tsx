@@ -31,7 +31,10 @@ export function ListSection({children, ...props}: SectionProps) {
   return (
     <Section {...props}>
       <Card style={styles.card}>
-        {Children.map(children, row => row && <View style={styles.row}>{row}</View>)}
+        {Children.map(
+          children,
+          row => row && <View style={styles.row}>{row}</View>,
+        )}
       </Card>
     </Section>
   );

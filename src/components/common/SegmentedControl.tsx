@@ -13,7 +13,12 @@ interface SegmentedControlProps<Value> {
   onChange(value: Value): unknown;
 }
 
-export function SegmentedControl<Value extends string>({label, options, value, onChange}: SegmentedControlProps<Value>) {
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -28,9 +33,14 @@ export function SegmentedControl<Value extends string>({label, options, value, o
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              isSelected ? styles.selectedSegment : option.isDisabled && styles.disabledSegment,
+              isSelected
+                ? styles.selectedSegment
+                : option.isDisabled && styles.disabledSegment,
             ]}>
-            <AppText variant="label" color={isSelected ? 'accent' : 'text'} align="center">
+            <AppText
+              variant="label"
+              color={isSelected ? 'accent' : 'text'}
+              align="center">
               {option.label}
             </AppText>
           </Touchable>
@@ -51,6 +61,9 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: radii.sm,
     backgroundColor: colors.surface,
   },
-  selectedSegment: {borderColor: colors.accent, backgroundColor: colors.accentTint},
+  selectedSegment: {
+    borderColor: colors.accent,
+    backgroundColor: colors.accentTint,
+  },
   disabledSegment: {opacity: 0.45},
 }));

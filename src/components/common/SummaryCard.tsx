@@ -23,7 +23,11 @@ export function SummaryFigure({label, value, isPrimary}: SummaryFigureProps) {
       <AppText variant="overline" color="onPrimary">
         {label}
       </AppText>
-      <AppText isTabular variant={isPrimary ? 'figure' : 'body'} color="onPrimary" style={styles.value}>
+      <AppText
+        isTabular
+        variant={isPrimary ? 'figure' : 'body'}
+        color="onPrimary"
+        style={styles.value}>
         {value}
       </AppText>
     </View>

@@ -4,7 +4,10 @@ import {radii} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/useTheme';
 import {ListRow, type ListRowProps} from './ListRow';
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'disabled'> {
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'disabled'
+> {
   badge?: ReactNode;
   isOn: boolean;
   onChange(isOn: boolean): unknown;
@@ -32,7 +35,17 @@ export function SwitchRow({badge, isOn, onChange, ...props}: SwitchRowProps) {
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  track: {width: 48, padding: 3, borderRadius: radii.round, backgroundColor: colors.switchTrack},
+  track: {
+    width: 48,
+    padding: 3,
+    borderRadius: radii.round,
+    backgroundColor: colors.switchTrack,
+  },
   activeTrack: {alignItems: 'flex-end', backgroundColor: colors.primary},
-  thumb: {width: 22, height: 22, borderRadius: radii.round, backgroundColor: colors.onPrimary},
+  thumb: {
+    width: 22,
+    height: 22,
+    borderRadius: radii.round,
+    backgroundColor: colors.onPrimary,
+  },
 }));

@@ -20,7 +20,11 @@ export function Toast({isBelowHeader}: {isBelowHeader?: boolean}) {
   }
   const {message, action} = toast;
   return (
-    <View style={[styles.container, isBelowHeader && {marginTop: insets.top + HEADER_HEIGHT}]}>
+    <View
+      style={[
+        styles.container,
+        isBelowHeader && {marginTop: insets.top + HEADER_HEIGHT},
+      ]}>
       <View role="status" style={styles.toast}>
         <View style={styles.message}>
           <AppText variant="label" color="surface">
@@ -66,5 +70,9 @@ const useStyles = createThemedStyles(({colors}) => ({
     pointerEvents: 'box-none',
   },
   message: {flex: 1, paddingVertical: spacing.md, pointerEvents: 'none'},
-  action: {justifyContent: 'center', minWidth: sizes.touchTarget, minHeight: sizes.touchTarget},
+  action: {
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+  },
 }));

@@ -9,7 +9,10 @@ import {
 } from 'react-native';
 import {createDoubleTapDetector} from './doubleTap';
 
-export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'onPress' | 'style'
+> {
   /** Presses are ignored until a returned promise settles. */
   onPress(): unknown;
   /** Each tap of a double tap counts, as on a stepper. */
@@ -21,12 +24,23 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'
 const detectDoubleTap = createDoubleTapDetector();
 
 /** The base of every control: it shows the press, and acts once on a double tap. */
-export function Touchable({onPress, isRepeatable, style, ...props}: TouchableProps) {
+export function Touchable({
+  onPress,
+  isRepeatable,
+  style,
+  ...props
+}: TouchableProps) {
   const isPendingRef = useRef(false);
 
   async function handlePress({nativeEvent, timeStamp}: GestureResponderEvent) {
-    const {pageX, pageY, detail}: typeof nativeEvent & {detail?: number} = nativeEvent;
-    const isDoubleTap = detectDoubleTap({timeMs: timeStamp, pageX, pageY, clickCount: detail});
+    const {pageX, pageY, detail}: typeof nativeEvent & {detail?: number} =
+      nativeEvent;
+    const isDoubleTap = detectDoubleTap({
+      timeMs: timeStamp,
+      pageX,
+      pageY,
+      clickCount: detail,
+    });
     if (!isRepeatable && (isDoubleTap || isPendingRef.current)) {
       return;
     }

@@ -17,7 +17,8 @@ export function createDoubleTapDetector(): (tap: Tap) => boolean {
       previousTap !== undefined &&
       tap.clickCount !== 1 &&
       tap.timeMs - previousTap.timeMs < MAX_INTERVAL_MS &&
-      Math.hypot(tap.pageX - previousTap.pageX, tap.pageY - previousTap.pageY) < MAX_DISTANCE;
+      Math.hypot(tap.pageX - previousTap.pageX, tap.pageY - previousTap.pageY) <
+        MAX_DISTANCE;
     previousTap = isDoubleTap ? previousTap : tap;
     return isDoubleTap;
   };

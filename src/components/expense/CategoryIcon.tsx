@@ -4,7 +4,13 @@ import {CATEGORY_STYLES} from '../../styles/categories';
 import {useTheme} from '../../styles/useTheme';
 import {Circle} from '../common/IconCircle';
 
-export function CategoryIcon({category, size = 40}: {category: Category; size?: number}) {
+export function CategoryIcon({
+  category,
+  size = 40,
+}: {
+  category: Category;
+  size?: number;
+}) {
   const {icon, hue} = CATEGORY_STYLES[category];
   const {color, tint} = useTheme().hues[hue];
   return (

@@ -12,6 +12,9 @@ interface CategoryPickerProps {
 
 export function CategoryPicker(props: CategoryPickerProps) {
   const {t} = useTranslation();
-  const options = CATEGORIES.map(category => ({value: category, label: t(`categories.${category}`)}));
+  const options = CATEGORIES.map(category => ({
+    value: category,
+    label: t(`categories.${category}`),
+  }));
   return <PickerField {...props} options={options} />;
 }

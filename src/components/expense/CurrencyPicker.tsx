@@ -14,11 +14,21 @@ interface CurrencyPickerProps {
 export function CurrencyPicker(props: CurrencyPickerProps) {
   const {t} = useTranslation();
   const options = useMemo(() => {
-    const names: Record<string, string> = t('currencies', {returnObjects: true});
-    return [...new Set([...Object.keys(names), ...CURRENCY_CODES])].map(code => ({
-      value: code,
-      label: joinDetails(code, names[code]),
-    }));
+    const names: Record<string, string> = t('currencies', {
+      returnObjects: true,
+    });
+    return [...new Set([...Object.keys(names), ...CURRENCY_CODES])].map(
+      code => ({
+        value: code,
+        label: joinDetails(code, names[code]),
+      }),
+    );
   }, [t]);
-  return <PickerField {...props} label={t('expense.fields.currency')} options={options} />;
+  return (
+    <PickerField
+      {...props}
+      label={t('expense.fields.currency')}
+      options={options}
+    />
+  );
 }

@@ -1,4 +1,10 @@
-import {type Amount, BASE_CURRENCY, formatCny, formatMoney, isNegativeAmount} from '@tallygoose/core';
+import {
+  type Amount,
+  BASE_CURRENCY,
+  formatCny,
+  formatMoney,
+  isNegativeAmount,
+} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getExpenseTitle} from '../../i18n/labels';
@@ -9,7 +15,10 @@ import {AppText} from '../common/AppText';
 import {CategoryIcon} from './CategoryIcon';
 
 interface ExpenseRowProps {
-  expense: Pick<ExpenseFields, 'amount' | 'currency' | 'merchant' | 'category'> & {cnyAmount?: Amount};
+  expense: Pick<
+    ExpenseFields,
+    'amount' | 'currency' | 'merchant' | 'category'
+  > & {cnyAmount?: Amount};
   /** The line below the merchant. */
   details: string;
 }
@@ -27,13 +36,20 @@ export function ExpenseRow({expense, details}: ExpenseRowProps) {
             {getExpenseTitle(t, expense)}
           </AppText>
           {amount !== null && (
-            <AppText isTabular variant="bodyStrong" color={isNegativeAmount(amount) ? 'success' : 'text'}>
+            <AppText
+              isTabular
+              variant="bodyStrong"
+              color={isNegativeAmount(amount) ? 'success' : 'text'}>
               {formatMoney(amount, currency)}
             </AppText>
           )}
         </View>
         <View style={styles.line}>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.description}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+            style={styles.description}>
             {details}
           </AppText>
           {cnyAmount !== undefined && currency !== BASE_CURRENCY && (

@@ -14,7 +14,11 @@ export function KindSelector({isDisabled, ...props}: KindSelectorProps) {
     <SegmentedControl
       {...props}
       label={t('expense.fields.kind')}
-      options={EXPENSE_KINDS.map(kind => ({value: kind, label: t(`expense.kinds.${kind}`), isDisabled}))}
+      options={EXPENSE_KINDS.map(kind => ({
+        value: kind,
+        label: t(`expense.kinds.${kind}`),
+        isDisabled,
+      }))}
     />
   );
 }

@@ -11,5 +11,10 @@ const STATUS_TONES: Record<ReimbursementStatus, Tone> = {
 
 export function StatusBadge({status}: {status: ReimbursementStatus}) {
   const {t} = useTranslation();
-  return <Badge label={t(`expense.statuses.${status}`)} tone={STATUS_TONES[status]} />;
+  return (
+    <Badge
+      label={t(`expense.statuses.${status}`)}
+      tone={STATUS_TONES[status]}
+    />
+  );
 }

@@ -14,23 +14,35 @@ interface TagSelectorProps {
   onChange(selectedTags: string[]): unknown;
 }
 
-export function TagSelector({availableTags, selectedTags, onChange}: TagSelectorProps) {
+export function TagSelector({
+  availableTags,
+  selectedTags,
+  onChange,
+}: TagSelectorProps) {
   const {t} = useTranslation();
   const [isCreating, setIsCreating] = useState(false);
   const tags = [...new Set([...availableTags, ...selectedTags])];
 
   const setTagSelected = (tag: string, isSelected: boolean) =>
-    onChange([...selectedTags.filter(selectedTag => selectedTag !== tag), ...(isSelected ? [tag] : [])]);
+    onChange([
+      ...selectedTags.filter(selectedTag => selectedTag !== tag),
+      ...(isSelected ? [tag] : []),
+    ]);
 
   /** Typing the name of an existing tag selects that tag. */
   function createTag(name: string) {
     setIsCreating(false);
-    const existingTag = tags.find(tag => getTagLabel(t, tag).toLowerCase() === name.toLowerCase());
+    const existingTag = tags.find(
+      tag => getTagLabel(t, tag).toLowerCase() === name.toLowerCase(),
+    );
     setTagSelected(existingTag ?? name, true);
   }
 
   return (
-    <View role="group" aria-label={t('expense.fields.tags')} style={layout.wrap}>
+    <View
+      role="group"
+      aria-label={t('expense.fields.tags')}
+      style={layout.wrap}>
       {tags.map(tag => (
         <Chip
           key={tag}
@@ -41,7 +53,11 @@ export function TagSelector({availableTags, selectedTags, onChange}: TagSelector
         />
       ))}
       {selectedTags.length < LIMITS.tagsPerExpense && (
-        <Chip icon="plus" label={t('tags.create')} onPress={() => setIsCreating(true)} />
+        <Chip
+          icon="plus"
+          label={t('tags.create')}
+          onPress={() => setIsCreating(true)}
+        />
       )}
       {isCreating && (
         <TextPromptDialog

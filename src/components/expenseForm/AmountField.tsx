@@ -32,16 +32,32 @@ export function AmountField({form, conversion}: AmountFieldProps) {
           placeholder={AMOUNT_PLACEHOLDER}
           value={form.amountText}
           onChangeText={form.changeAmountText}
-          style={[styles.input, form.amountText.length > MAX_LARGE_TEXT_LENGTH && styles.compactInput]}
+          style={[
+            styles.input,
+            form.amountText.length > MAX_LARGE_TEXT_LENGTH &&
+              styles.compactInput,
+          ]}
         />
-        <CurrencyPicker value={currency} onChange={code => form.changeFields({currency: code})}>
-          <ChipView label={currency ?? t('expense.fields.currency')} trailingIcon="chevron-down" />
+        <CurrencyPicker
+          value={currency}
+          onChange={code => form.changeFields({currency: code})}>
+          <ChipView
+            label={currency ?? t('expense.fields.currency')}
+            trailingIcon="chevron-down"
+          />
         </CurrencyPicker>
       </View>
-      {form.amountError && <FieldError message={t(`expenseForm.amountErrors.${form.amountError}`)} />}
+      {form.amountError && (
+        <FieldError
+          message={t(`expenseForm.amountErrors.${form.amountError}`)}
+        />
+      )}
       {conversion && currency !== BASE_CURRENCY && (
         <AppText isTabular variant="caption" color="textSecondary">
-          {joinDetails(formatCny(conversion.cnyAmount), t('expense.rate', {currency, rate: conversion.rateToCny}))}
+          {joinDetails(
+            formatCny(conversion.cnyAmount),
+            t('expense.rate', {currency, rate: conversion.rateToCny}),
+          )}
         </AppText>
       )}
     </View>
@@ -49,6 +65,11 @@ export function AmountField({form, conversion}: AmountFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  input: {...typography.display, flex: 1, padding: 0, fontVariant: ['tabular-nums']},
+  input: {
+    ...typography.display,
+    flex: 1,
+    padding: 0,
+    fontVariant: ['tabular-nums'],
+  },
   compactInput: {fontSize: 20},
 });

@@ -15,7 +15,9 @@ export function DateTimeField({form}: {form: ExpenseForm}) {
   const date = getLocalDate(occurredAt, utcOffsetMinutes);
   const time = getLocalTime(occurredAt, utcOffsetMinutes);
   const changeDateTime = (newDate: string, newTime: string) =>
-    form.changeFields({occurredAt: combineDateAndTime(newDate, newTime, utcOffsetMinutes)});
+    form.changeFields({
+      occurredAt: combineDateAndTime(newDate, newTime, utcOffsetMinutes),
+    });
   return (
     <View style={layout.wrap}>
       <DateTimeInput

@@ -20,7 +20,11 @@ interface DetailFieldsProps {
 }
 
 /** The fields that never prevent saving. */
-export function DetailFields({form, availableTags, isTimeFlagged}: DetailFieldsProps) {
+export function DetailFields({
+  form,
+  availableTags,
+  isTimeFlagged,
+}: DetailFieldsProps) {
   const {t} = useTranslation();
   const {fields, changeFields} = form;
   return (
@@ -63,8 +67,16 @@ export function DetailFields({form, availableTags, isTimeFlagged}: DetailFieldsP
           value={fields.note}
           onChangeText={note => changeFields({note})}
         />
-        <TagSelector availableTags={availableTags} selectedTags={fields.tags} onChange={tags => changeFields({tags})} />
-        <SwitchRow title={t('expense.refund')} isOn={form.isRefund} onChange={form.setIsRefund} />
+        <TagSelector
+          availableTags={availableTags}
+          selectedTags={fields.tags}
+          onChange={tags => changeFields({tags})}
+        />
+        <SwitchRow
+          title={t('expense.refund')}
+          isOn={form.isRefund}
+          onChange={form.setIsRefund}
+        />
       </View>
     </>
   );

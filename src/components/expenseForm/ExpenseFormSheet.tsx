@@ -1,4 +1,10 @@
-import {canChangeKind, exceedsLength, type Expense, formatCny, LIMITS} from '@tallygoose/core';
+import {
+  canChangeKind,
+  exceedsLength,
+  type Expense,
+  formatCny,
+  LIMITS,
+} from '@tallygoose/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -31,14 +37,26 @@ interface ExpenseFormSheetProps {
   onClose(): void;
 }
 
-export function ExpenseFormSheet({record, availableTags, onSubmit, onSaveDraft, onClose}: ExpenseFormSheetProps) {
+export function ExpenseFormSheet({
+  record,
+  availableTags,
+  onSubmit,
+  onSaveDraft,
+  onClose,
+}: ExpenseFormSheetProps) {
   const {t} = useTranslation();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const expense = 'cnyAmount' in record ? record : undefined;
   const flaggedFields = 'flaggedFields' in record ? record.flaggedFields : [];
   const form = useExpenseForm(record);
   const {fields, changes} = form;
-  const {conversion, keepsSavedRate, manualRate, manualRateField, validationError} = useConversionPreview(fields, expense);
+  const {
+    conversion,
+    keepsSavedRate,
+    manualRate,
+    manualRateField,
+    validationError,
+  } = useConversionPreview(fields, expense);
 
   const isKindLocked = expense !== undefined && !canChangeKind(expense.status);
   const hasFieldError =
@@ -87,7 +105,11 @@ export function ExpenseFormSheet({record, availableTags, onSubmit, onSaveDraft, 
       title={t(expense ? 'expenseForm.editExpense' : 'expenseForm.editDraft')}
       footer={footer}
       onRequestClose={form.isDirty ? () => setIsDiscarding(true) : onClose}>
-      {moneyFlagLabels.length > 0 ? <Notice message={joinDetails(...moneyFlagLabels)}>{amountField}</Notice> : amountField}
+      {moneyFlagLabels.length > 0 ? (
+        <Notice message={joinDetails(...moneyFlagLabels)}>{amountField}</Notice>
+      ) : (
+        amountField
+      )}
       {manualRateField && <ManualRateField {...manualRateField} />}
       {expense && conversion && !keepsSavedRate && (
         <Notice
@@ -99,13 +121,21 @@ export function ExpenseFormSheet({record, availableTags, onSubmit, onSaveDraft, 
           })}
         />
       )}
-      <KindSelector value={fields.kind} isDisabled={isKindLocked} onChange={kind => form.changeFields({kind})} />
+      <KindSelector
+        value={fields.kind}
+        isDisabled={isKindLocked}
+        onChange={kind => form.changeFields({kind})}
+      />
       {isKindLocked && (
         <AppText variant="caption" color="textSecondary">
           {t('expenseForm.kindLocked')}
         </AppText>
       )}
-      <DetailFields form={form} availableTags={availableTags} isTimeFlagged={flaggedFields.includes('occurredAt')} />
+      <DetailFields
+        form={form}
+        availableTags={availableTags}
+        isTimeFlagged={flaggedFields.includes('occurredAt')}
+      />
       {isDiscarding && (
         <Dialog
           title={t('expenseForm.discardTitle')}

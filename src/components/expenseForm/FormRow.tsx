@@ -19,7 +19,10 @@ export function FormRow({label, children}: PropsWithChildren<{label: string}>) {
   );
 }
 
-export function FormTextRow({maxLength, ...props}: AppTextInputProps & {value: string; maxLength: number}) {
+export function FormTextRow({
+  maxLength,
+  ...props
+}: AppTextInputProps & {value: string; maxLength: number}) {
   const styles = useStyles();
   return (
     <>

@@ -18,14 +18,21 @@ interface ManualRateFieldProps {
   onChangeText(text: string): void;
 }
 
-export function ManualRateField({currency, text, onChangeText}: ManualRateFieldProps) {
+export function ManualRateField({
+  currency,
+  text,
+  onChangeText,
+}: ManualRateFieldProps) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const isInvalid = !INCOMPLETE_RATE_PATTERN.test(text) && parseRateInput(text) === null;
+  const isInvalid =
+    !INCOMPLETE_RATE_PATTERN.test(text) && parseRateInput(text) === null;
   return (
     <Notice message={t('expenseForm.manualRate.title', {currency})}>
       <View style={layout.row}>
-        <AppText color="warning">{t('expenseForm.manualRate.prefix', {currency})}</AppText>
+        <AppText color="warning">
+          {t('expenseForm.manualRate.prefix', {currency})}
+        </AppText>
         <AppTextInput
           inputMode="decimal"
           label={t('expenseForm.manualRate.label')}
@@ -35,7 +42,9 @@ export function ManualRateField({currency, text, onChangeText}: ManualRateFieldP
         />
         <AppText color="warning">{BASE_CURRENCY}</AppText>
       </View>
-      {isInvalid && <FieldError message={t('expenseForm.manualRate.invalid')} />}
+      {isInvalid && (
+        <FieldError message={t('expenseForm.manualRate.invalid')} />
+      )}
     </Notice>
   );
 }

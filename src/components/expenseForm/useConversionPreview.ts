@@ -15,7 +15,10 @@ export type ConversionPreview = ReturnType<typeof useConversionPreview>;
 
 type RequiredFields = Pick<ExpenseFields, 'amount' | 'currency' | 'kind'>;
 
-function findValidationError({amount, currency, kind}: RequiredFields, conversion: Conversion | null): ParseKeys | null {
+function findValidationError(
+  {amount, currency, kind}: RequiredFields,
+  conversion: Conversion | null,
+): ParseKeys | null {
   if (amount === null) {
     return 'expenseForm.missing.amount';
   }
@@ -32,17 +35,28 @@ function findValidationError({amount, currency, kind}: RequiredFields, conversio
 }
 
 /** Converts `fields` as saving them would, and holds the manual rate when one is needed. */
-export function useConversionPreview(fields: RequiredFields, saved?: Conversion) {
+export function useConversionPreview(
+  fields: RequiredFields,
+  saved?: Conversion,
+) {
   const {amount, currency} = fields;
   const {rateSet, manualRates, saveManualRate} = useRateSource();
   const today = useToday();
   const [rateTexts, setRateTexts] = useState<Record<string, string>>({});
 
-  const rateText = (currency && (rateTexts[currency] ?? manualRates[currency])) ?? '';
+  const rateText =
+    (currency && (rateTexts[currency] ?? manualRates[currency])) ?? '';
   const manualRate = parseRateInput(rateText);
   const conversion =
-    amount && currency ? resolveConversion({amount, currency, manualRate}, {rateSet, today}, saved) : null;
-  const keepsSavedRate = saved?.amount === amount && saved.currency === currency;
+    amount && currency
+      ? resolveConversion(
+          {amount, currency, manualRate},
+          {rateSet, today},
+          saved,
+        )
+      : null;
+  const keepsSavedRate =
+    saved?.amount === amount && saved.currency === currency;
 
   return {
     conversion,

@@ -1,4 +1,8 @@
-import {getAbsoluteAmount, isNegativeAmount, parseAmountInput} from '@tallygoose/core';
+import {
+  getAbsoluteAmount,
+  isNegativeAmount,
+  parseAmountInput,
+} from '@tallygoose/core';
 import {useState} from 'react';
 import type {ExpenseFields} from '../../types/draft';
 
@@ -9,7 +13,8 @@ export function useExpenseForm(storedFields: ExpenseFields) {
   const [changes, setChanges] = useState<Partial<ExpenseFields>>({});
   const [typedAmount, setTypedAmount] = useState<string>();
   const fields = {...storedFields, ...changes};
-  const amountText = typedAmount ?? storedFields.amount?.replace(/\.00$/, '') ?? '';
+  const amountText =
+    typedAmount ?? storedFields.amount?.replace(/\.00$/, '') ?? '';
   const {error: amountError} = parseAmountInput(amountText);
 
   const changeFields = (newChanges: Partial<ExpenseFields>) =>
@@ -31,7 +36,8 @@ export function useExpenseForm(storedFields: ExpenseFields) {
     changes,
     isDirty: Object.keys(changes).length > 0,
     amountText,
-    amountError: amountError === 'missing' || amountText === '-' ? null : amountError,
+    amountError:
+      amountError === 'missing' || amountText === '-' ? null : amountError,
     isRefund: isNegativeAmount(fields.amount ?? amountText),
     changeFields,
     changeAmountText,

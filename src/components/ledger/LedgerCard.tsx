@@ -19,7 +19,12 @@ interface LedgerCardProps {
   onOpenOptions?(): void;
 }
 
-export function LedgerCard({ledger, monthTotal, onOpen, onOpenOptions}: LedgerCardProps) {
+export function LedgerCard({
+  ledger,
+  monthTotal,
+  onOpen,
+  onOpenOptions,
+}: LedgerCardProps) {
   const {t} = useTranslation();
   return (
     <Card style={styles.card}>
@@ -31,7 +36,9 @@ export function LedgerCard({ledger, monthTotal, onOpen, onOpenOptions}: LedgerCa
             <View style={layout.wrap}>
               <Badge tone="accent" label={t(`ledgers.roles.${ledger.role}`)} />
               <AppText variant="caption" color="textSecondary">
-                {ledger.isShared ? t('ledgers.memberCount', {count: ledger.memberCount}) : t('ledgers.private')}
+                {ledger.isShared
+                  ? t('ledgers.memberCount', {count: ledger.memberCount})
+                  : t('ledgers.private')}
               </AppText>
             </View>
           </View>
@@ -44,7 +51,11 @@ export function LedgerCard({ledger, monthTotal, onOpen, onOpenOptions}: LedgerCa
       </Touchable>
       <View style={styles.options}>
         {onOpenOptions && (
-          <IconButton icon="more-vertical" label={t('ledgers.options', {name: ledger.name})} onPress={onOpenOptions} />
+          <IconButton
+            icon="more-vertical"
+            label={t('ledgers.options', {name: ledger.name})}
+            onPress={onOpenOptions}
+          />
         )}
       </View>
     </Card>

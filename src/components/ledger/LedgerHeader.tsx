@@ -7,5 +7,7 @@ export function LedgerHeader(props: Omit<ScreenHeaderProps, 'onBack'>) {
   const navigation = useNavigation();
   const {isTablet} = useBreakpoints();
   const openLedgerList = () => navigation.dispatch(StackActions.popToTop());
-  return <ScreenHeader {...props} onBack={isTablet ? undefined : openLedgerList} />;
+  return (
+    <ScreenHeader {...props} onBack={isTablet ? undefined : openLedgerList} />
+  );
 }

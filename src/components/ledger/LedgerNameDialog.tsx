@@ -10,7 +10,11 @@ interface LedgerNameDialogProps {
   onClose(): void;
 }
 
-export function LedgerNameDialog({currentName, onSubmit, onClose}: LedgerNameDialogProps) {
+export function LedgerNameDialog({
+  currentName,
+  onSubmit,
+  onClose,
+}: LedgerNameDialogProps) {
   const {t} = useTranslation();
   return (
     <TextPromptDialog

@@ -14,20 +14,44 @@ interface LedgerOptionsSheetProps {
   onClose(): void;
 }
 
-export function LedgerOptionsSheet({ledger, onRename, onDelete, onClose}: LedgerOptionsSheetProps) {
+export function LedgerOptionsSheet({
+  ledger,
+  onRename,
+  onDelete,
+  onClose,
+}: LedgerOptionsSheetProps) {
   const {t} = useTranslation();
   const [dialog, setDialog] = useState<'rename' | 'delete'>();
   return (
     <BottomSheet title={ledger.name} onRequestClose={onClose}>
       <View>
-        <ListRow icon="edit-2" title={t('ledgers.rename')} onPress={() => setDialog('rename')} />
-        <ListRow isDestructive icon="trash-2" title={t('common.delete')} onPress={() => setDialog('delete')} />
+        <ListRow
+          icon="edit-2"
+          title={t('ledgers.rename')}
+          onPress={() => setDialog('rename')}
+        />
+        <ListRow
+          isDestructive
+          icon="trash-2"
+          title={t('common.delete')}
+          onPress={() => setDialog('delete')}
+        />
       </View>
-      {dialog === 'rename' && <LedgerNameDialog currentName={ledger.name} onSubmit={onRename} onClose={onClose} />}
+      {dialog === 'rename' && (
+        <LedgerNameDialog
+          currentName={ledger.name}
+          onSubmit={onRename}
+          onClose={onClose}
+        />
+      )}
       {dialog === 'delete' && (
         <Dialog
           title={t('ledgers.deleteTitle', {name: ledger.name})}
-          message={t(ledger.isShared ? 'ledgers.deleteSharedMessage' : 'ledgers.deleteMessage')}
+          message={t(
+            ledger.isShared
+              ? 'ledgers.deleteSharedMessage'
+              : 'ledgers.deleteMessage',
+          )}
           confirmLabel={t('common.delete')}
           confirmVariant="destructive"
           onConfirm={onDelete}

@@ -24,22 +24,42 @@ interface SidebarProps {
   onOpenSettings(): void;
 }
 
-export function Sidebar({ledgerId, routeName, onOpenLedger, onOpenLedgerList, onOpenSettings}: SidebarProps) {
+export function Sidebar({
+  ledgerId,
+  routeName,
+  onOpenLedger,
+  onOpenLedgerList,
+  onOpenSettings,
+}: SidebarProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const ledgers = useLedgers();
   return (
-    <View role="navigation" style={[styles.sidebar, {paddingTop: insets.top, paddingBottom: insets.bottom + spacing.md}]}>
+    <View
+      role="navigation"
+      style={[
+        styles.sidebar,
+        {paddingTop: insets.top, paddingBottom: insets.bottom + spacing.md},
+      ]}>
       <View style={styles.brand}>
         <Logo size={36} />
         <AppText variant="heading">{t('common.appName')}</AppText>
       </View>
       <ScrollView>
-        <SidebarItem icon="book" label={t('ledgers.title')} isSelected={routeName === 'LedgerList'} onPress={onOpenLedgerList} />
+        <SidebarItem
+          icon="book"
+          label={t('ledgers.title')}
+          isSelected={routeName === 'LedgerList'}
+          onPress={onOpenLedgerList}
+        />
         {ledgers.map(({id, name, isShared}) => (
           <View key={id}>
-            <SidebarItem icon={isShared ? 'users' : 'lock'} label={name} onPress={() => onOpenLedger(id)} />
+            <SidebarItem
+              icon={isShared ? 'users' : 'lock'}
+              label={name}
+              onPress={() => onOpenLedger(id)}
+            />
             {id === ledgerId && (
               <View role="tablist" aria-label={name} style={styles.tabs}>
                 {TAB_NAMES.map(tabName => (
@@ -57,7 +77,12 @@ export function Sidebar({ledgerId, routeName, onOpenLedger, onOpenLedgerList, on
           </View>
         ))}
       </ScrollView>
-      <SidebarItem icon="settings" label={t('settings.title')} isSelected={routeName === 'Settings'} onPress={onOpenSettings} />
+      <SidebarItem
+        icon="settings"
+        label={t('settings.title')}
+        isSelected={routeName === 'Settings'}
+        onPress={onOpenSettings}
+      />
     </View>
   );
 }
@@ -70,7 +95,13 @@ interface SidebarItemProps {
   onPress(): void;
 }
 
-function SidebarItem({icon, label, isTab, isSelected, onPress}: SidebarItemProps) {
+function SidebarItem({
+  icon,
+  label,
+  isTab,
+  isSelected,
+  onPress,
+}: SidebarItemProps) {
   const styles = useStyles();
   return (
     <Touchable
@@ -78,8 +109,16 @@ function SidebarItem({icon, label, isTab, isSelected, onPress}: SidebarItemProps
       aria-selected={isTab && isSelected}
       onPress={onPress}
       style={[styles.item, isSelected && styles.selectedItem]}>
-      <Icon name={icon} size={18} color={isSelected ? 'accent' : 'textSecondary'} />
-      <AppText variant="label" color={isSelected ? 'accent' : 'text'} numberOfLines={1} style={layout.fill}>
+      <Icon
+        name={icon}
+        size={18}
+        color={isSelected ? 'accent' : 'textSecondary'}
+      />
+      <AppText
+        variant="label"
+        color={isSelected ? 'accent' : 'text'}
+        numberOfLines={1}
+        style={layout.fill}>
         {label}
       </AppText>
     </Touchable>
@@ -94,8 +133,19 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRightColor: colors.border,
     backgroundColor: colors.surface,
   },
-  brand: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 74, paddingHorizontal: spacing.sm},
-  tabs: {marginLeft: spacing.xl, paddingLeft: spacing.sm, borderLeftWidth: 1, borderLeftColor: colors.border},
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 74,
+    paddingHorizontal: spacing.sm,
+  },
+  tabs: {
+    marginLeft: spacing.xl,
+    paddingLeft: spacing.sm,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.border,
+  },
   item: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -17,12 +17,21 @@ export function Welcome({onCreateLedger}: {onCreateLedger(): void}) {
       <AppText color="textSecondary" align="center">
         {t('ledgers.tagline')}
       </AppText>
-      <Button label={t('ledgers.createFirst')} onPress={onCreateLedger} style={styles.button} />
+      <Button
+        label={t('ledgers.createFirst')}
+        onPress={onCreateLedger}
+        style={styles.button}
+      />
     </ScreenContent>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', maxWidth: 360},
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    maxWidth: 360,
+  },
   button: {alignSelf: 'stretch', minHeight: 52, marginTop: spacing.lg},
 });

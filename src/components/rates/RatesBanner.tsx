@@ -10,5 +10,11 @@ export function RatesBanner({status}: {status: RateStatus}) {
   if (status.isCurrent || status.isFetching || status.rateDate === null) {
     return null;
   }
-  return <Notice isBanner icon="clock" message={t('rates.fromDate', {date: formatDate(status.rateDate)})} />;
+  return (
+    <Notice
+      isBanner
+      icon="clock"
+      message={t('rates.fromDate', {date: formatDate(status.rateDate)})}
+    />
+  );
 }

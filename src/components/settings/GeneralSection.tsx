@@ -17,10 +17,16 @@ interface GeneralSectionProps {
   onChangeDefaultCategory(category: Category): void;
 }
 
-export function GeneralSection({locale, defaultCategory, onChangeLocale, onChangeDefaultCategory}: GeneralSectionProps) {
+export function GeneralSection({
+  locale,
+  defaultCategory,
+  onChangeLocale,
+  onChangeDefaultCategory,
+}: GeneralSectionProps) {
   const {t} = useTranslation();
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
-  const getLanguageLabel = (value: Locale | null) => (value ? LANGUAGE_NAMES[value] : t('settings.deviceLanguage'));
+  const getLanguageLabel = (value: Locale | null) =>
+    value ? LANGUAGE_NAMES[value] : t('settings.deviceLanguage');
   return (
     <>
       <ListSection title={t('settings.general')}>
@@ -30,7 +36,10 @@ export function GeneralSection({locale, defaultCategory, onChangeLocale, onChang
           value={getLanguageLabel(locale)}
           onPress={() => setIsChoosingLanguage(true)}
         />
-        <CategoryPicker label={t('settings.defaultCategory')} value={defaultCategory} onChange={onChangeDefaultCategory}>
+        <CategoryPicker
+          label={t('settings.defaultCategory')}
+          value={defaultCategory}
+          onChange={onChangeDefaultCategory}>
           <ListRow
             icon="grid"
             title={t('settings.defaultCategory')}
@@ -42,7 +51,10 @@ export function GeneralSection({locale, defaultCategory, onChangeLocale, onChang
       {isChoosingLanguage && (
         <OptionSheet
           title={t('settings.language')}
-          options={[null, ...LOCALES].map(value => ({value, label: getLanguageLabel(value)}))}
+          options={[null, ...LOCALES].map(value => ({
+            value,
+            label: getLanguageLabel(value),
+          }))}
           value={locale}
           onSelect={onChangeLocale}
           onClose={() => setIsChoosingLanguage(false)}

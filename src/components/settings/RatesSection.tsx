@@ -10,11 +10,16 @@ interface RatesSectionProps {
   onRefresh(): unknown;
 }
 
-export function RatesSection({status: {rateDate, isCurrent, isFetching}, onRefresh}: RatesSectionProps) {
+export function RatesSection({
+  status: {rateDate, isCurrent, isFetching},
+  onRefresh,
+}: RatesSectionProps) {
   const {t} = useTranslation();
   const {formatDate} = useDateFormat();
   const description = rateDate
-    ? t(isCurrent ? 'rates.current' : 'rates.fromDate', {date: formatDate(rateDate)})
+    ? t(isCurrent ? 'rates.current' : 'rates.fromDate', {
+        date: formatDate(rateDate),
+      })
     : t('rates.missing');
   return (
     <ListSection footnote={t('rates.source')}>
@@ -23,7 +28,13 @@ export function RatesSection({status: {rateDate, isCurrent, isFetching}, onRefre
         title={t('rates.title')}
         subtitle={isFetching ? t('rates.updating') : description}
         trailing={
-          <IconButton icon="refresh-cw" color="accent" label={t('rates.refresh')} disabled={isFetching} onPress={onRefresh} />
+          <IconButton
+            icon="refresh-cw"
+            color="accent"
+            label={t('rates.refresh')}
+            disabled={isFetching}
+            onPress={onRefresh}
+          />
         }
       />
     </ListSection>

@@ -1,14 +1,18 @@
 /** What a user does in most tests, through the English accessible names. */
 import {expect} from '@playwright/test';
 
-export const getButton = (scope, name) => scope.getByRole('button', {name, exact: true});
+export const getButton = (scope, name) =>
+  scope.getByRole('button', {name, exact: true});
 
-export const getRadio = (scope, name) => scope.getByRole('radio', {name, exact: true});
+export const getRadio = (scope, name) =>
+  scope.getByRole('radio', {name, exact: true});
 
 /** Excludes the text of screens and tabs that are mounted but covered. */
-export const getVisibleText = (scope, text) => scope.getByText(text).filter({visible: true});
+export const getVisibleText = (scope, text) =>
+  scope.getByText(text).filter({visible: true});
 
-export const getDraft = page => page.getByRole('group', {name: 'Draft', exact: true});
+export const getDraft = page =>
+  page.getByRole('group', {name: 'Draft', exact: true});
 
 export const openTab = (page, name) => page.getByRole('tab', {name}).click();
 
@@ -41,5 +45,8 @@ export async function operateDevPanel(page, operation) {
 
 export async function advanceDay(page) {
   await page.getByText('Dev panel').click();
-  await Promise.all([page.waitForEvent('load'), getButton(page, 'Advance the day').click()]);
+  await Promise.all([
+    page.waitForEvent('load'),
+    getButton(page, 'Advance the day').click(),
+  ]);
 }

@@ -1,5 +1,9 @@
 import {createTemporaryDatabase} from '../../../dev/server/temporaryDatabase';
-import {buildApi, startApiServer, startWebServer} from '../../support/appServers';
+import {
+  buildApi,
+  startApiServer,
+  startWebServer,
+} from '../../support/appServers';
 
 /** With `BASE_URL` and `API_URL` set, the tests use that running `npm run dev` instead. */
 export default async function startServers() {
