@@ -3,7 +3,8 @@ import {systemClock} from '../../server/src/clock';
 import {parseConfig} from '../../server/src/config';
 import {createApp} from '../../server/src/createApp';
 import {createLogger} from '../../server/src/logger';
-import {createFakeRateFeed} from './fakeRateFeed';
+import {registerDevRoutes} from './devRoutes';
+import {createFakeIntegrations} from './fakeIntegrations';
 import {
   createDatabaseIfMissing,
   formatConnectionHelp,
@@ -24,15 +25,18 @@ async function startDevServer(): Promise<void> {
   const port = process.env.PORT || '3000';
   const config = parseConfig({
     PUBLIC_URL: `http://localhost:${port}`,
+    // Another origin than localhost, so an invite opens the second device.
+    APP_LINK_PREFIX: `http://127.0.0.1:${process.env.WEB_PORT || 8081}/`,
     LOG_LEVEL: 'warn',
     DATABASE_POOL_SIZE: '5',
     REQUESTS_PER_MINUTE: '1000000',
     ...process.env,
     DATABASE_URL: getDevDatabaseUrl(),
   });
+  const integrations = await createFakeIntegrations(systemClock);
   const app = await createApp({
     config,
-    integrations: {rateFeed: createFakeRateFeed(systemClock)},
+    integrations,
     clock: systemClock,
     logger: createLogger(config.LOG_LEVEL),
   });
@@ -43,6 +47,8 @@ async function startDevServer(): Promise<void> {
     maxAge: 3600,
   });
   app.enableShutdownHooks(['SIGINT', 'SIGTERM'], {useProcessExit: true});
+  await app.init();
+  registerDevRoutes(app.getHttpAdapter().getInstance(), integrations);
   await app.listen(config.PORT, '127.0.0.1');
   console.log(`API listening on ${await app.getUrl()}`);
 }

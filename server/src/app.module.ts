@@ -1,12 +1,19 @@
 import {type DynamicModule, Module} from '@nestjs/common';
 import type {Logger} from 'pino';
+import {AccountsModule} from './accounts/accounts.module';
+import {AttachmentsModule} from './attachments/attachments.module';
+import {AuthModule} from './auth/auth.module';
 import {Clock} from './clock';
 import {CONFIG, type Config} from './config';
 import {Database} from './database/database';
 import {HealthController} from './health/health.controller';
 import {Integrations} from './integrations';
+import {InvitesModule} from './invites/invites.module';
 import {LOGGER} from './logger';
+import {ParticipantsModule} from './participants/participants.module';
 import {RatesModule} from './rates/rates.module';
+import {SyncModule} from './sync/sync.module';
+import {WebModule} from './web/web.module';
 
 /** What an entry point hands to the server. */
 export interface AppDependencies {
@@ -16,7 +23,19 @@ export interface AppDependencies {
   logger: Logger;
 }
 
-@Module({imports: [RatesModule], controllers: [HealthController]})
+@Module({
+  imports: [
+    AccountsModule,
+    AttachmentsModule,
+    AuthModule,
+    InvitesModule,
+    ParticipantsModule,
+    RatesModule,
+    SyncModule,
+    WebModule,
+  ],
+  controllers: [HealthController],
+})
 export class AppModule {
   static forRoot({
     config,

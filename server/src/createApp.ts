@@ -1,13 +1,16 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
+import {StandardSchemaValidationPipe} from '@nestjs/common';
 import {NestFactory} from '@nestjs/core';
 import type {NestFastifyApplication} from '@nestjs/platform-fastify';
-import {ApiError} from '@tallygoose/core/protocol';
+import {ApiError, formatValidationError} from '@tallygoose/core/protocol';
 import {type AppDependencies, AppModule} from './app.module';
+import {UPLOAD_TYPES} from './attachments/attachments.controller';
 import {runMigrations} from './database/migrate';
 import {ErrorFilter} from './http/error.filter';
 import {createHttpAdapter} from './http/httpAdapter';
+import {registerOpenApiRoute} from './http/openApi';
 import {createNestLogger} from './logger';
 
 /** Migrates the database and returns the application, which is not listening yet. */
@@ -20,9 +23,17 @@ export async function createApp(
   const app = await NestFactory.create<NestFastifyApplication>(
     AppModule.forRoot(dependencies),
     createHttpAdapter(config, logger),
-    {logger: createNestLogger(logger), abortOnError: false},
+    {logger: createNestLogger(logger), abortOnError: false, bodyParser: false},
   );
   app.useGlobalFilters(new ErrorFilter());
+  app.useGlobalPipes(
+    new StandardSchemaValidationPipe({
+      exceptionFactory: issues =>
+        new ApiError('invalid_request', formatValidationError({issues})),
+    }),
+  );
+  app.useBodyParser('application/json');
+  app.useBodyParser(UPLOAD_TYPES);
   await app.register(helmet);
   await app.register(compress, {
     encodings: ['gzip'],
@@ -37,5 +48,6 @@ export async function createApp(
         `at most ${max} requests per minute are allowed`,
       ),
   });
+  registerOpenApiRoute(app);
   return app;
 }

@@ -1,15 +1,22 @@
 import {systemClock} from './clock';
 import {parseConfig} from './config';
 import {createApp} from './createApp';
+import {createIntegrations} from './createIntegrations';
 import {createLogger} from './logger';
-import {createHttpRateFeed} from './rates/rateFeed';
 
-const config = parseConfig(process.env);
-const app = await createApp({
-  config,
-  integrations: {rateFeed: createHttpRateFeed(config.RATE_FEED_URL)},
-  clock: systemClock,
-  logger: createLogger(config.LOG_LEVEL),
-});
-app.enableShutdownHooks(['SIGINT', 'SIGTERM'], {useProcessExit: true});
-await app.listen(config.PORT, config.HOST);
+const logger = createLogger('info');
+try {
+  const config = parseConfig(process.env);
+  logger.level = config.LOG_LEVEL;
+  const app = await createApp({
+    config,
+    integrations: createIntegrations(config, systemClock),
+    clock: systemClock,
+    logger,
+  });
+  app.enableShutdownHooks(['SIGINT', 'SIGTERM'], {useProcessExit: true});
+  await app.listen(config.PORT, config.HOST);
+} catch (err) {
+  logger.fatal({err}, 'startup failed');
+  process.exit(1);
+}

@@ -4,3 +4,4 @@ import path from 'node:path';
 const PACKAGE_DIRECTORY = path.dirname(import.meta.dirname);
 
 export const MIGRATIONS_DIRECTORY = path.join(PACKAGE_DIRECTORY, 'migrations');
+export const VIEWS_DIRECTORY = path.join(PACKAGE_DIRECTORY, 'views');

@@ -14,6 +14,14 @@ const QUERY_TIMEOUT_MS = 60_000;
  */
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|25006|25P03)/;
 
+/** A `bigint` column holds a version or a size, both far below 2^53. A `timestamptz` column is read as an `Instant`. */
+const types = new pg.TypeOverrides();
+const {INT8, TIMESTAMPTZ} = pg.types.builtins;
+const parseTimestamp: (text: string) => Date =
+  pg.types.getTypeParser(TIMESTAMPTZ);
+types.setTypeParser(INT8, Number);
+types.setTypeParser(TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
+
 export interface Queryable {
   queryRows<Row extends object>(
     sql: string,
@@ -49,6 +57,7 @@ export class Database implements Queryable, OnApplicationShutdown {
   constructor(@Inject(CONFIG) config: Config, @Inject(LOGGER) logger: Logger) {
     this.pool = new pg.Pool({
       connectionString: config.DATABASE_URL,
+      types,
       max: config.DATABASE_POOL_SIZE,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       query_timeout: QUERY_TIMEOUT_MS,

@@ -36,6 +36,10 @@ export function createHttpAdapter(
     .addHook('onRoute', route => {
       route.bodyLimit = route.config?.bodyLimit;
     })
+    .addHook('onRequest', async (_request, reply) => {
+      // A cached copy would outlive a revocation or a sign-out.
+      reply.header('Cache-Control', 'no-store');
+    })
     .addHook('onResponse', async (request, reply) => {
       // The route's pattern is logged instead of the URL, which can hold an invite token.
       request.log.info(

@@ -1,3 +1,5 @@
+import {fetchText} from '../http/fetchText';
+
 /** Below the app's 8-second timeout, so that the stored rates still arrive when the feed hangs. */
 const FEED_TIMEOUT_MS = 5_000;
 
@@ -7,15 +9,5 @@ export interface RateFeed {
 }
 
 export function createHttpRateFeed(url: string): RateFeed {
-  return {
-    async fetchDailyFile() {
-      const response = await fetch(url, {
-        signal: AbortSignal.timeout(FEED_TIMEOUT_MS),
-      });
-      if (!response.ok) {
-        throw new Error(`rate feed responded with status ${response.status}`);
-      }
-      return response.text();
-    },
-  };
+  return {fetchDailyFile: () => fetchText(url, {timeoutMs: FEED_TIMEOUT_MS})};
 }

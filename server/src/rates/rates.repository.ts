@@ -2,24 +2,16 @@ import {Injectable} from '@nestjs/common';
 import {BASE_CURRENCY, type RateSet} from '@tallygoose/core';
 import {Database} from '../database/database';
 
-type RateSetRow = Pick<RateSet, 'date' | 'rates'> & {fetchedAt: Date};
-
 @Injectable()
 export class RatesRepository {
   constructor(private readonly database: Database) {}
 
   async findLatestRateSet(): Promise<RateSet | undefined> {
-    const [row] = await this.database.queryRows<RateSetRow>(
+    const [row] = await this.database.queryRows<Omit<RateSet, 'base'>>(
       `SELECT to_char(date, 'YYYY-MM-DD') AS date, rates, fetched_at AS "fetchedAt"
        FROM rate_sets ORDER BY rate_sets.date DESC LIMIT 1`,
     );
-    return (
-      row && {
-        ...row,
-        base: BASE_CURRENCY,
-        fetchedAt: row.fetchedAt.toISOString(),
-      }
-    );
+    return row && {...row, base: BASE_CURRENCY};
   }
 
   async saveRateSet({date, rates, fetchedAt}: RateSet): Promise<void> {

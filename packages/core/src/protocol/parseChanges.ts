@@ -49,8 +49,12 @@ export function parseChanges(
 }
 
 /** Names the first invalid field and its rule. */
-export function formatValidationError({issues: [issue]}: z.ZodError): string {
-  return [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ');
+export function formatValidationError({
+  issues: [issue],
+}: {
+  issues: readonly {path?: readonly unknown[]; message: string}[];
+}): string {
+  return [issue?.path?.join('.'), issue?.message].filter(Boolean).join(': ');
 }
 
 /** Returns the record, or an error message. */

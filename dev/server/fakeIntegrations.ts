@@ -1,0 +1,17 @@
+import type {Clock} from '../../server/src/clock';
+import type {Integrations} from '../../server/src/integrations';
+import {createFakeIdentityProvider} from './fakeIdentityProvider';
+import {createFakeRateFeed} from './fakeRateFeed';
+
+export type FakeIntegrations = Awaited<
+  ReturnType<typeof createFakeIntegrations>
+>;
+
+/** Stand-ins for the outside parties, with the controls that the dev routes and the tests use. */
+export async function createFakeIntegrations(clock: Clock) {
+  const identityProvider = await createFakeIdentityProvider(clock);
+  return {
+    rateFeed: createFakeRateFeed(clock),
+    identityProviders: {apple: identityProvider, google: identityProvider},
+  } satisfies Integrations;
+}

@@ -1,0 +1,13 @@
+import {Module} from '@nestjs/common';
+import {LedgersModule} from '../ledgers/ledgers.module';
+import {AccountsController} from './accounts.controller';
+import {AccountsRepository} from './accounts.repository';
+import {AccountsService} from './accounts.service';
+
+@Module({
+  imports: [LedgersModule],
+  controllers: [AccountsController],
+  providers: [AccountsService, AccountsRepository],
+  exports: [AccountsService],
+})
+export class AccountsModule {}

@@ -1,0 +1,15 @@
+import {createAppleAuthorization} from './auth/appleAuthorization';
+import {createIdentityProviders} from './auth/identityProviders';
+import type {Clock} from './clock';
+import type {Config} from './config';
+import type {Integrations} from './integrations';
+import {createHttpRateFeed} from './rates/rateFeed';
+
+/** Connects the real outside parties that `config` enables. */
+export function createIntegrations(config: Config, clock: Clock): Integrations {
+  return {
+    rateFeed: createHttpRateFeed(config.RATE_FEED_URL),
+    identityProviders: createIdentityProviders(config),
+    appleAuthorization: createAppleAuthorization(config, clock),
+  };
+}

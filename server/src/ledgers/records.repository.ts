@@ -1,0 +1,148 @@
+import {Injectable} from '@nestjs/common';
+import {
+  type Attachment,
+  isTombstone,
+  type Participant,
+  type RecordKey,
+  type RecordOfType,
+  type RecordType,
+  type SyncRecord,
+} from '@tallygoose/core';
+import type {RecordReference} from '@tallygoose/core/protocol';
+import type {Queryable, Transaction} from '../database/database';
+import {CHANGE_CHANNEL} from './changeChannel';
+
+export interface PageQuery {
+  ledgerId: string;
+  /** Exclusive. */
+  startVersion: number;
+  /** Inclusive. */
+  endVersion: number;
+  maxRecordCount: number;
+  /** The page ends with the record that reaches this size. */
+  maxByteCount: number;
+}
+
+async function queryBodies<Body extends SyncRecord>(
+  queryable: Queryable,
+  sql: string,
+  values: unknown[],
+): Promise<Body[]> {
+  const rows = await queryable.queryRows<{body: Body}>(sql, values);
+  return rows.map(({body}) => body);
+}
+
+@Injectable()
+export class RecordsRepository {
+  /** `LIMIT 1` pins the plan to one index lookup per reference. */
+  findRecords(
+    queryable: Queryable,
+    ledgerId: string,
+    references: readonly RecordReference[],
+  ): Promise<SyncRecord[]> {
+    return queryBodies(
+      queryable,
+      `SELECT body FROM unnest($2::text[], $3::text[]) AS reference (type, id), LATERAL (
+         SELECT body FROM records WHERE (id, type, ledger_id) = (reference.id, reference.type, $1) LIMIT 1
+       ) AS record`,
+      [
+        ledgerId,
+        references.map(({type}) => type),
+        references.map(({id}) => id),
+      ],
+    );
+  }
+
+  async findLiveRecord<Type extends RecordType>(
+    queryable: Queryable,
+    type: Type,
+    {ledgerId, id}: RecordKey,
+  ): Promise<RecordOfType<Type> | undefined> {
+    const records = await this.findRecords(queryable, ledgerId, [{type, id}]);
+    return records.find(
+      (record): record is RecordOfType<Type> => !isTombstone(record),
+    );
+  }
+
+  /** Includes former participants. */
+  listParticipants(
+    queryable: Queryable,
+    ledgerId: string,
+  ): Promise<Participant[]> {
+    return queryBodies(
+      queryable,
+      `SELECT body FROM records WHERE type = 'participant' AND ledger_id = $1
+       AND id = ANY (ARRAY(SELECT user_id::text FROM memberships WHERE ledger_id = $1))`,
+      [ledgerId],
+    );
+  }
+
+  /** Returns the attachments of `expenseIds` with an empty `ocrText`, which would be most of their size. */
+  listAttachmentsWithoutText(
+    queryable: Queryable,
+    ledgerId: string,
+    expenseIds: readonly string[],
+  ): Promise<Attachment[]> {
+    return queryBodies(
+      queryable,
+      `SELECT body || '{"ocrText": ""}' AS body FROM records
+       WHERE expense_id = ANY ($2) AND ledger_id = $1 AND type = 'attachment'`,
+      [ledgerId, expenseIds],
+    );
+  }
+
+  readPage(queryable: Queryable, query: PageQuery) {
+    return queryable.queryRows<{
+      version: number;
+      byteCount: number;
+      body: SyncRecord;
+    }>(
+      `SELECT version, byte_count AS "byteCount", body FROM (
+         SELECT version, body, body_bytes, sum(body_bytes) OVER (ORDER BY version ROWS UNBOUNDED PRECEDING) AS byte_count
+         FROM records WHERE ledger_id = $1 AND version > 0 AND version > $2 AND version <= $3
+         ORDER BY version LIMIT $4
+       ) AS page WHERE byte_count - body_bytes < $5 ORDER BY version`,
+      [
+        query.ledgerId,
+        query.startVersion,
+        query.endVersion,
+        query.maxRecordCount,
+        query.maxByteCount,
+      ],
+    );
+  }
+
+  /** Stores `records` as one commit, numbered from the ledger's version counter, and notifies the listeners. */
+  async upsertRecords(
+    transaction: Transaction,
+    ledgerId: string,
+    records: readonly SyncRecord[],
+  ): Promise<void> {
+    await transaction.queryRows(
+      `WITH head AS (
+         UPDATE ledgers SET version = version + $3, nonce = gen_random_uuid() WHERE id = $1
+         RETURNING version, nonce, pg_notify($4, id::text)
+       ), new_commit AS (
+         INSERT INTO commits (ledger_id, nonce, version) SELECT $1, nonce, version FROM head
+       )
+       INSERT INTO records (ledger_id, version, type, id, expense_id, body_bytes, body)
+       SELECT $1, version - $3 + ordinal, body->>'type', body->>'id', (body->>'expenseId')::uuid, pg_column_size(body), body
+       FROM head, jsonb_array_elements($2) WITH ORDINALITY AS change (body, ordinal)
+       ON CONFLICT (id, type, ledger_id) DO UPDATE SET (version, expense_id, body_bytes, body) =
+         (excluded.version, excluded.expense_id, excluded.body_bytes, excluded.body)`,
+      [ledgerId, JSON.stringify(records), records.length, CHANGE_CHANNEL],
+    );
+  }
+
+  /** Deletes the attachments, comments and likes of `expenseIds`, and returns their references. */
+  deleteChildren(
+    transaction: Transaction,
+    ledgerId: string,
+    expenseIds: readonly string[],
+  ): Promise<RecordReference[]> {
+    return transaction.queryRows(
+      'DELETE FROM records WHERE expense_id = ANY ($2) AND ledger_id = $1 RETURNING type, id',
+      [ledgerId, expenseIds],
+    );
+  }
+}
