@@ -7,13 +7,19 @@ import {AppNavigator} from './src/navigation/AppNavigator';
 import type {PlatformServices} from './src/platform';
 import {layout} from './src/styles/layout';
 
-export function App({platformServices}: {platformServices: PlatformServices}) {
+interface AppProps {
+  platformServices: PlatformServices;
+  /** Called when the first screen, or a startup error, has rendered. */
+  onReady?(): void;
+}
+
+export function App({platformServices, onReady}: AppProps) {
   return (
     <AppProviders platform={platformServices}>
       <StatusBar barStyle="light-content" />
       <Layer isRoot style={layout.fill}>
-        <StoreContainer>
-          <AppContainer>
+        <StoreContainer onFailure={onReady}>
+          <AppContainer onReady={onReady}>
             <AppNavigator />
           </AppContainer>
         </StoreContainer>

@@ -1,4 +1,4 @@
-import {type PropsWithChildren, useMemo} from 'react';
+import {type PropsWithChildren, useEffect, useMemo} from 'react';
 import {QueryState} from '../components/common/QueryState';
 import {LedgersContext} from '../contexts/LedgerContext';
 import {RateSourceContext} from '../contexts/RateSourceContext';
@@ -11,7 +11,7 @@ import {saveManualRate} from '../store/settingsSlice';
 import type {RateSource} from '../types/rates';
 
 /** Runs the app-wide effects, and provides the data that every screen needs. */
-export function AppContainer({children}: PropsWithChildren) {
+export function AppContainer({children, onReady}: PropsWithChildren<{onReady?(): void}>) {
   useLanguageSetting();
   useStoreNotices();
   useRateRefresh();
@@ -29,6 +29,12 @@ export function AppContainer({children}: PropsWithChildren) {
     }),
     [rateSet, manualRates, dispatch],
   );
+
+  useEffect(() => {
+    if (!ledgersQuery.isLoading) {
+      onReady?.();
+    }
+  }, [ledgersQuery.isLoading, onReady]);
 
   if (!ledgersQuery.data) {
     return ledgersQuery.isError && <QueryState query={ledgersQuery} />;

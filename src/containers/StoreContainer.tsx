@@ -21,7 +21,7 @@ function getFailureKey(error: unknown): LocalizedMessage['key'] {
 }
 
 /** Opens the store, and renders nothing until it is open. */
-export function StoreContainer({children}: PropsWithChildren) {
+export function StoreContainer({children, onFailure}: PropsWithChildren<{onFailure?(): void}>) {
   const {t} = useTranslation();
   const platform = usePlatform();
   const [store, setStore] = useState<AppStore>();
@@ -35,6 +35,12 @@ export function StoreContainer({children}: PropsWithChildren) {
       );
     }
   }, [platform, store, failureKey]);
+
+  useEffect(() => {
+    if (failureKey) {
+      onFailure?.();
+    }
+  }, [failureKey, onFailure]);
 
   if (failureKey) {
     return (
