@@ -1,0 +1,32 @@
+import {
+  authenticateAsync,
+  getEnrolledLevelAsync,
+  type LocalAuthenticationError,
+  SecurityLevel,
+} from 'expo-local-authentication';
+import type {DeviceAuthentication} from '../deviceAuthentication';
+
+const CANCELLATION_ERRORS: LocalAuthenticationError[] = [
+  'user_cancel',
+  'app_cancel',
+  'system_cancel',
+];
+
+async function isAvailable(): Promise<boolean> {
+  return (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
+}
+
+export const deviceAuthentication: DeviceAuthentication = {
+  isAvailable,
+  async authenticateOwner(promptMessage) {
+    const result = await authenticateAsync({promptMessage});
+    if (result.success) {
+      return 'authenticated';
+    }
+    if (CANCELLATION_ERRORS.includes(result.error)) {
+      return 'cancelled';
+    }
+    // The error `not_available` also stands for a busy sensor, which must not count as a device without a passcode.
+    return (await isAvailable()) ? 'failed' : 'unavailable';
+  },
+};

@@ -1,0 +1,99 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {requireNativeModule} from 'expo';
+import {getLocales} from 'expo-localization';
+import {Platform} from 'react-native';
+import {expoSqliteProvider} from '../expoSqlite';
+import type {PlatformServices} from '../index';
+import {createAppleIdentity} from './appleIdentity';
+import {createAppStoreBilling} from './appStoreBilling';
+import {type BuildConfig, getBuildConfig} from './buildConfig';
+import {createClock} from './clock';
+import {AndroidDateTimeInput, IosDateTimeInput} from './DateTimeInput';
+import {deviceAuthentication} from './deviceAuthentication';
+import {filePicker} from './filePicker';
+import {fileStorage} from './fileStorage';
+import {createGoogleIdentity} from './googleIdentity';
+import {
+  createAndroidIncomingShares,
+  createIosIncomingShares,
+} from './incomingShares';
+import {createNetworkMonitor} from './network';
+import {createAndroidPermissions, iosPermissions} from './permissions';
+import {createPlayBilling} from './playBilling';
+import {createSecureStorage} from './secureStorage';
+import {shareSheet} from './shareSheet';
+import {createSpeechRecognizer} from './speech';
+import {createAndroidWidgets} from './widgets/androidWidgets';
+import {createIosWidgets} from './widgets/iosWidgets';
+
+type CommonServices = ReturnType<typeof createCommonServices>;
+
+function createCommonServices({apiUrl}: BuildConfig) {
+  return {
+    apiUrl,
+    languageTag: getLocales()[0].languageTag,
+    clock: createClock(requireNativeModule('DeviceTimeZone')),
+    deviceAuthentication,
+    filePicker,
+    fileStorage,
+    keyValueStorage: AsyncStorage,
+    network: createNetworkMonitor(),
+    secureStorage: createSecureStorage(AsyncStorage),
+    shareSheet,
+    sqlite: expoSqliteProvider,
+  };
+}
+
+function createIosServices({appGroupId, proProductId}: BuildConfig) {
+  return {
+    billing: createAppStoreBilling(
+      requireNativeModule('AppStoreBilling'),
+      proProductId,
+    ),
+    DateTimeInput: IosDateTimeInput,
+    identity: createAppleIdentity(AsyncStorage),
+    incomingShares: createIosIncomingShares(appGroupId),
+    permissions: iosPermissions,
+    speech: createSpeechRecognizer(requireNativeModule('OnDeviceSpeech'), {
+      en: 'en-US',
+      zh: 'zh-CN',
+    }),
+    widgets: createIosWidgets(appGroupId),
+  };
+}
+
+function createAndroidServices(
+  {googleWebClientId, proProductId}: BuildConfig,
+  commonServices: CommonServices,
+) {
+  return {
+    billing: createPlayBilling(
+      requireNativeModule('PlayBilling'),
+      proProductId,
+    ),
+    DateTimeInput: AndroidDateTimeInput,
+    identity: createGoogleIdentity(
+      requireNativeModule('GoogleIdentity'),
+      googleWebClientId,
+    ),
+    incomingShares: createAndroidIncomingShares(),
+    permissions: createAndroidPermissions(AsyncStorage),
+    speech: createSpeechRecognizer(requireNativeModule('OnDeviceSpeech'), {
+      en: 'en-US',
+      zh: 'cmn-Hans-CN',
+    }),
+    widgets: createAndroidWidgets(commonServices),
+  };
+}
+
+/** Call it once, when the bundle loads: it starts listening for share intents and widget updates. */
+export function createNativeServices(): PlatformServices {
+  const buildConfig = getBuildConfig();
+  const commonServices = createCommonServices(buildConfig);
+  return {
+    ...commonServices,
+    ...(Platform.OS === 'ios'
+      ? createIosServices(buildConfig)
+      : createAndroidServices(buildConfig, commonServices)),
+  };
+}
