@@ -6,7 +6,7 @@ import {
   getLastClause,
   isDescriptive,
   isHanToken,
-  matchTexts,
+  isWordOf,
   matchTypes,
   skipTokens,
   type Token,
@@ -48,22 +48,9 @@ const isTrailingCue = matchTypes(
 /** These cues can be the whole description: `tip 5 USD`. */
 const isNounCue = matchTypes('surcharge', 'discount', 'change', 'unrelated');
 const isPriceStart = matchTypes('number', 'currency');
-const isPreposition = matchTexts('to', 'from', 'at', 'in', 'near');
-const isApproximation = matchTexts(
-  '(',
-  '~',
-  '=',
-  'about',
-  'around',
-  'approx',
-  'roughly',
-  '大概',
-  '大约',
-  '差不多',
-);
 
 const isTransparent = (token: Token | undefined) =>
-  (token?.type === 'filler' && !isPreposition(token)) ||
+  (token?.type === 'filler' && !isWordOf(token, 'preposition')) ||
   token?.type === 'paymentMethod' ||
   token?.text === ':';
 
@@ -89,10 +76,16 @@ function findDependentRole(
   }
   if (
     changesCurrency &&
-    isApproximation(last) &&
+    isWordOf(last, 'approximation') &&
     !getLastClause(precedingTokens).some(isDescriptive)
   ) {
     return 'conversion';
+  }
+  if (
+    precedingTokens.some(token => token.type === 'correction') &&
+    !precedingTokens.some(isDescriptive)
+  ) {
+    return 'correction';
   }
   if (last?.type === 'negation') {
     return last.foldedText === 'no' ? 'correction' : 'unrelated';

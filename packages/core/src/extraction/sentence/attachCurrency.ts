@@ -5,7 +5,7 @@ import {
   isDescriptive,
   isHanToken,
   isUnit,
-  matchTexts,
+  isWordOf,
   type Token,
   type TokenRange,
 } from './tokens';
@@ -15,9 +15,6 @@ type CurrencyToken = Extract<Token, {type: 'currency'}>;
 /** The largest number that is more likely a count than a price when a noun follows it. */
 export const MAX_LIKELY_COUNT = 12;
 const MAX_CODE_LENGTH = 3;
-
-const isPrefixPunctuation = matchTexts('.', ':', '-');
-const isYuanWord = matchTexts('元', '块');
 
 const isUpperCase = ({text}: Token) => text === text.toUpperCase();
 
@@ -69,7 +66,7 @@ function getSuffix(
         (token.foldedText === 'all' && next !== undefined))
     : token.text.length === 1 &&
       isHanToken(token) &&
-      !isYuanWord(token) &&
+      !token.term.localCurrencies &&
       !areAdjacent(previous, token) &&
       next?.type === 'word' &&
       areAdjacent(token, next);
@@ -109,7 +106,8 @@ export function attachCurrency(
     suffix && !isSpecific(suffix) && tokens[index + 3]?.type !== 'number'
       ? getSuffix(tokens, index + 2)
       : null;
-  const prefixIndex = index - (isPrefixPunctuation(tokens[index - 1]) ? 2 : 1);
+  const prefixIndex =
+    index - (isWordOf(tokens[index - 1], 'prefixPunctuation') ? 2 : 1);
   const candidatePrefix =
     prefixIndex >= minIndex ? getPrefix(tokens, prefixIndex) : null;
   const prefix =

@@ -31,6 +31,14 @@ export function toDateExpression(
   return date && {day: {type: 'date', date}};
 }
 
+function createUncertainDate(
+  month: number,
+  dayText = '',
+): TimeExpression | null {
+  const date = createCalendarDate(undefined, month, Number(dayText));
+  return date && {...toDateExpression(date), isUncertain: true};
+}
+
 function createDayOfMonth(day: number, period = ''): TimeExpression | null {
   const monthOffset = PERIOD_OFFSETS[period] ?? null;
   return day >= 1 && day <= 31
@@ -104,6 +112,29 @@ export const DAY_RULES: PatternRule<TimeExpression>[] = [
       /(?:(上上|上|这|本|下)个?月 ?)?(?<![\d.a-z一二三四五六七八九十路街])(\d\d?|[一二三四五六七八九十]{1,3}) ?(?:号(?!线|楼|房[^租贷]|桌|门[^票诊]|店|馆|厅|院|床|口|位|车[^险贷费票]|窗|柜|仓|码头|出口|航站|站台|登机|包[间厢]|电池|公[路馆]|[汽柴]油)|日(?![元币圆游券票料用租]))/g,
     parseMatch: ([, period, day]) =>
       createDayOfMonth(parseInteger(day), period),
+  },
+  {
+    // Oct 3-5
+    pattern: new RegExp(
+      `\\b${MONTH_NAME_SOURCE} (\\d\\d?)(?:st|nd|rd|th)?(?:-| to )\\d\\d?(?:st|nd|rd|th)?\\b(?!\\.\\d)`,
+      'g',
+    ),
+    parseMatch: ([, month, day]) =>
+      createUncertainDate(parseMonthName(month), day),
+  },
+  {
+    // 3-5 Oct, and 25 Oct 12, where either number can be the day
+    pattern: new RegExp(
+      `(?<![\\d.,:])(\\d\\d?)(?:-\\d\\d? ${MONTH_NAME_SOURCE}| ${MONTH_NAME_SOURCE}(?= (?:[12]?\\d|3[01])$))`,
+      'g',
+    ),
+    parseMatch: ([, day, month, middleMonth]) =>
+      createUncertainDate(parseMonthName(month ?? middleMonth), day),
+  },
+  {
+    // 10月3-5日
+    pattern: /(?<!\d)(\d\d?)月(\d\d?)[日号]?[-~到至]\d\d?[日号]/g,
+    parseMatch: ([, month, day]) => createUncertainDate(Number(month), day),
   },
   {
     // March third, the third of March

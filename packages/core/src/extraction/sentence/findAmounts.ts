@@ -10,7 +10,7 @@ import {
   isHanToken,
   isKnownPurchase,
   isUnit,
-  matchTexts,
+  isWordOf,
   type Token,
 } from './tokens';
 import {isMultiplier} from './unitPrices';
@@ -18,9 +18,6 @@ import {isMultiplier} from './unitPrices';
 /** A leading zero, or more digits than anyone types without separators. */
 const SERIAL_NUMBER = /^(?:0\d+|\d{8,})$/;
 const MAX_CODE_PREFIX_LENGTH = 2;
-
-const isCountPrefix = matchTexts('for', 'of', 'with', 'by', 'between');
-const isRouteWord = matchTexts('to', 'from');
 
 const isLatinWord = (token: Token | undefined) =>
   token !== undefined && /^[a-z]+$/.test(token.foldedText);
@@ -39,13 +36,14 @@ function isIdentifier(
     // `amazon order 43` has a price, but `order 88213` has none.
     (label?.type === 'label' &&
       !(
-        /^(?:order|订单)$/.test(label.foldedText) &&
+        isWordOf(label, 'orderLabel') &&
         !next &&
         numberToken.text.length < 4
       )) ||
+    (label?.type === 'shortLabel' && numberToken.text.length <= 2) ||
     (label?.type === 'possibleLabel' &&
       numberToken.text.length > 1 &&
-      (isDescriptive(next) || isRouteWord(next))) ||
+      (isDescriptive(next) || isWordOf(next, 'preposition'))) ||
     // EK306, 42A, 3-day, Oct 3-5
     (isLatinWord(previous) &&
       areAdjacent(previous, numberToken) &&
@@ -126,7 +124,7 @@ function isUnlikely(
         previous?.type !== 'filler' &&
         !isKnownPurchase(previous)
     : isSmallInteger(candidate) &&
-        (isCountPrefix(previous) ||
+        (isWordOf(previous, 'headCount') ||
           (isDescriptive(next) && !isDescriptive(previous)));
 }
 

@@ -1,12 +1,13 @@
 /** The vocabulary of the tokenizer. Names of goods are in it so that no keyword or numeral is found inside one. */
+import {CATEGORIES, type Category} from '../../categories';
 import {listCurrencyTerms} from '../currency';
 import {createPhraseMatcher, type PhraseEntry} from '../phraseMatcher';
-import {CATEGORY_VOCABULARY, CHAIN_NAMES} from '../vocabulary/categories';
+import {CATEGORY_VOCABULARY} from '../vocabulary/categories';
 import {
   COMPOUND_WORDS,
   KEYWORDS,
   type KeywordType,
-  NUMERIC_CHAIN_NAMES,
+  HOMOGRAPH_CHAIN_NAMES,
 } from '../vocabulary/keywords';
 import {PLACES_BY_CURRENCY} from '../vocabulary/places';
 import {UNITS, type UnitType} from '../vocabulary/units';
@@ -24,15 +25,31 @@ function listEntriesByType<Type extends KeywordType | UnitType>(
   ]);
 }
 
+export function isJourneyCategory(category: Category | null): boolean {
+  return category === 'transport' || category === 'flights';
+}
+
+function listGoodsAndChains(): LexiconEntry[] {
+  return CATEGORIES.flatMap((category): LexiconEntry[] => {
+    const {
+      terms = '',
+      decisive = '',
+      weak = '',
+      chains = '',
+    } = CATEGORY_VOCABULARY[category] ?? {};
+    // Weak Chinese terms are fragments, and some of them contain a count.
+    const weakLatinTerms = weak.replace(/[^|\n]*[\u4e00-\u9fff][^|\n]*/g, '');
+    return [
+      [`${terms}|${decisive}|${weakLatinTerms}`, {type: 'term'}],
+      [chains, {type: 'chain', isCarrier: isJourneyCategory(category)}],
+    ];
+  });
+}
+
 export const lexicon = createPhraseMatcher<Lexeme>(() => [
   [COMPOUND_WORDS, {type: 'word'}],
-  ...Object.values(CATEGORY_VOCABULARY).map(
-    ({terms, decisive = ''}): LexiconEntry => [
-      `${terms}|${decisive}`,
-      {type: 'term'},
-    ],
-  ),
-  [`${CHAIN_NAMES}|${NUMERIC_CHAIN_NAMES}`, {type: 'chain'}],
+  ...listGoodsAndChains(),
+  [HOMOGRAPH_CHAIN_NAMES, {type: 'chain', isCarrier: false}],
   ...Object.entries(PLACES_BY_CURRENCY).map(
     ([currency, places]): LexiconEntry => [places, {type: 'place', currency}],
   ),

@@ -8,12 +8,10 @@ import {
   isDescriptive,
   isHanToken,
   isKnownPurchase,
-  matchTexts,
+  isWordOf,
   sliceBetween,
   type Token,
 } from './tokens';
-
-export const isPurposeWord = matchTexts('on', 'for');
 
 const YEAR = /^20[23]\d$/;
 
@@ -69,7 +67,13 @@ function judgeBareNumber(
     ) {
       return startsClause || looksLikePrice ? 'amount' : 'description';
     }
-    return next && endsClause && looksLikePrice ? 'rival' : 'description';
+    return next &&
+      endsClause &&
+      looksLikePrice &&
+      lastWord?.type !== 'possibleLabel' &&
+      !isWordOf(before.at(-1), 'headCount')
+      ? 'rival'
+      : 'description';
   }
   if (getLastClause(before).some(isDescriptive)) {
     const isListed =
@@ -83,7 +87,7 @@ function judgeBareNumber(
         : 'description';
   }
   // The number opens its clause: `30 on taxi, 45 on lunch`, but not `24 eggs 15 SAR`.
-  return isPurposeWord(after[0]) ||
+  return isWordOf(after[0], 'purpose') ||
     (endsClause &&
       isKnownPurchase(after[0]) &&
       !/s$/.test(after[0]?.foldedText ?? ''))

@@ -33,12 +33,15 @@ const SPACE_GROUPED_DIGITS =
 const SCALE_SUFFIX =
   /([kw])([1-9])(?![\d.])|([kwm])(?![a-z]{1,2}\b|[a-z]{4})| ?(k|hundred|thousand|grand|lakh|million|mil|crore)s?(?![a-z-])/y;
 
+const QUANTIFIER = /(?<=(half a) |(couple|couple of|few|several) )/y;
+
 const CHINESE_DIGIT = '[零〇一二两三四五六七八九壹贰叁肆伍陆柒捌玖]';
 const CHINESE_SCALE = '[十百千万亿拾佰仟]';
-/** Digits join Chinese numerals only through a scale (`1万2`), so that `张三50` stays apart. */
+/** Two digits join only through a scale (`1万2`), so that `张三50` and the `五一` of `两块五一斤` stay apart. */
 const CHINESE_NUMBER = new RegExp(
   `(?:\\d{1,12}(?:\\.\\d{1,4})?(?: ?万|多?[百千万亿](?![克米卡瓦])))+(?:\\d{1,4}|${CHINESE_DIGIT})?[多来]?|` +
-    `(?:${CHINESE_DIGIT}|[十拾]|几(?=${CHINESE_SCALE}))(?:${CHINESE_DIGIT}|多?${CHINESE_SCALE})*` +
+    `(?:${CHINESE_DIGIT}|[十拾]|几(?=${CHINESE_SCALE}))` +
+    `(?:多?${CHINESE_SCALE}|(?<=${CHINESE_SCALE}|[零〇])${CHINESE_DIGIT}|${CHINESE_DIGIT}(?=${CHINESE_SCALE}))*` +
     `(?:点${CHINESE_DIGIT}+万?|(?<=[百千万])\\d(?![\\d.]))?(?:(?<=${CHINESE_SCALE})[多来几])?|` +
     '\\d{1,12}点\\d\\d?(?!\\d)|\\d{1,11}0(?:多|来(?=块))',
   'y',
@@ -95,6 +98,27 @@ function matchDigits(
   return {start, end: start + text.length + suffix.length, value: numeral};
 }
 
+function matchNumberWords(
+  foldedText: string,
+  start: number,
+): TextMatch<Numeral> | null {
+  const match = matchEnglishNumber(
+    foldedText,
+    start,
+    findSegmentEnd(foldedText, start),
+  );
+  if (!match) {
+    return null;
+  }
+  const [, half, vagueCount] =
+    matchPatternAt(QUANTIFIER, foldedText, start) ?? [];
+  const value = half ? multiplyDecimals(match.value, '0.5') : match.value;
+  return {
+    ...match,
+    value: {value, isSpelledOut: true, isUncertain: Boolean(vagueCount)},
+  };
+}
+
 /** `start` is the start of a segment. Without `allowsSpaceGrouping`, `4 120` is two numbers. */
 export function matchNumeral(
   foldedText: string,
@@ -107,12 +131,5 @@ export function matchNumeral(
       matchDigits(foldedText, start, allowsSpaceGrouping)
     );
   }
-  const wordEnd = findSegmentEnd(foldedText, start);
-  const match = matchEnglishNumber(foldedText, start, wordEnd);
-  return (
-    match && {
-      ...match,
-      value: {value: match.value, isSpelledOut: true, isUncertain: false},
-    }
-  );
+  return matchNumberWords(foldedText, start);
 }

@@ -7,6 +7,7 @@ import {
   FLAGGABLE_FIELDS,
 } from '../types';
 import {findAmounts} from './findAmounts';
+import {isJourneyCategory} from './lexicon';
 import {resolveAmount} from './resolveAmount';
 import {
   findDetachedTerm,
@@ -96,7 +97,7 @@ export function parseSentence(
     };
     const {merchant, isPayee} = resolveMerchant(
       tokens,
-      category === 'transport' || category === 'flights',
+      isJourneyCategory(category),
     );
     const draft = {
       amount: amount.amount,

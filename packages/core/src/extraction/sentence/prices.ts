@@ -8,7 +8,7 @@ import {
   parseDecimal,
 } from '../decimals';
 import {createPhraseMatcher} from '../phraseMatcher';
-import {DOT_GROUPING_CURRENCIES} from '../vocabulary/currencyTerms';
+import {CONTINENTAL_CURRENCIES} from '../vocabulary/currencyTerms';
 import {IMPLIED_CURRENCY_TERMS} from '../vocabulary/units';
 import {attachCurrency} from './attachCurrency';
 import {
@@ -16,7 +16,7 @@ import {
   isDescriptive,
   isHanToken,
   isUnit,
-  matchTexts,
+  isWordOf,
   matchTypes,
   type NumberToken,
   type Token,
@@ -31,10 +31,10 @@ export interface Price extends TokenRange {
   isUncertain: boolean;
 }
 
+const SPACE_GROUPED = /^\d+ \d{3}/;
 const AMBIGUOUS_DOT = /^[1-9]\d{0,2}\.\d{3}$/;
 
 const isMinorUnit = matchTypes('jiao', 'cent');
-const isRangeMark = matchTexts('-', '~', 'to', 'or', '到', '至', '或');
 
 const impliedTermMatcher = createPhraseMatcher(() =>
   Object.entries(IMPLIED_CURRENCY_TERMS).map(
@@ -46,20 +46,23 @@ function findImpliedTerm(token: Token | undefined): CurrencyTerm | null {
   return impliedTermMatcher.matchAt(token?.foldedText ?? '', 0)?.value ?? null;
 }
 
-/** The currency decides whether `1.250` has a decimal point or a thousands separator. */
-function resolveAmbiguousDot(price: Price): Price {
+/** The currency decides whether `1.250` has a decimal point, and whether `4 500` is surely one number. */
+function resolveSeparators(price: Price): Price {
   const {term, numberToken} = price;
-  if (!AMBIGUOUS_DOT.test(numberToken.text)) {
+  const currency = term?.currencies[0] ?? null;
+  const isContinental =
+    currency !== null && CONTINENTAL_CURRENCIES.includes(currency);
+  if (isContinental && SPACE_GROUPED.test(numberToken.text)) {
+    return {...price, isUncertain: false};
+  }
+  if (isContinental || !AMBIGUOUS_DOT.test(numberToken.text)) {
     return price;
   }
-  const currency = term?.currencies[0] ?? null;
   if (isThreeDecimalCurrency(currency)) {
     const value = parseDecimal(numberToken.text, currency);
     return {...price, value, isUncertain: !term?.likeliest};
   }
-  if (currency && DOT_GROUPING_CURRENCIES.includes(currency)) {
-    return price;
-  }
+
   const needsThirdDecimal = term?.likeliest && !numberToken.text.endsWith('0');
   return {
     ...price,
@@ -153,12 +156,36 @@ function readSpokenPair(tokens: readonly Token[], price: Price): Price | null {
   };
 }
 
+/** True when the number may continue what precedes it: `30-40`, `一二八块`, the `12` of `25 Oct 12`. */
+function hasUncertainStart(
+  tokens: readonly Token[],
+  {firstIndex, term}: Price,
+): boolean {
+  const [before, previous] = [tokens[firstIndex - 2], tokens[firstIndex - 1]];
+  return previous?.type === 'time'
+    ? !term &&
+        previous.expression.day?.type === 'date' &&
+        Boolean(previous.expression.isUncertain)
+    : (isWordOf(previous, 'range') && before?.type === 'number') ||
+        (previous?.type === 'number' &&
+          isHanToken(previous) &&
+          isHanToken(tokens[firstIndex]) &&
+          areAdjacent(previous, tokens[firstIndex]));
+}
+
 /** A dash that touches the price is a minus sign, unless it also touches the word or number before it. */
-function readSign(tokens: readonly Token[], price: Price): Price {
+function readSign(
+  tokens: readonly Token[],
+  price: Price,
+  isFirstPrice: boolean,
+): Price {
   const markIndex = price.firstIndex - 1;
   const [before, mark] = [tokens[markIndex - 1], tokens[markIndex]];
-  if (isRangeMark(mark) && before?.type === 'number') {
+  if (hasUncertainStart(tokens, price)) {
     return {...price, isUncertain: true};
+  }
+  if (isFirstPrice && isWordOf(mark, 'negativeSign')) {
+    return {...price, firstIndex: markIndex, hasMinusSign: true};
   }
   if (mark?.text !== '-' || !areAdjacent(mark, tokens[price.firstIndex])) {
     return price;
@@ -183,7 +210,7 @@ export function readPrice(
     firstIndex < index &&
     tokens[index - 1]?.text === '-' &&
     areAdjacent(tokens[index - 1], numberToken);
-  let price = resolveAmbiguousDot({
+  let price = resolveSeparators({
     firstIndex,
     lastIndex,
     numberToken,
@@ -208,5 +235,5 @@ export function readPrice(
     price = readSpokenPair(tokens, price) ?? price;
   }
   price.term ??= impliedTerm;
-  return readSign(tokens, readMinorUnits(tokens, price));
+  return readSign(tokens, readMinorUnits(tokens, price), minIndex === 0);
 }

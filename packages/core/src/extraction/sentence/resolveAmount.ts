@@ -9,7 +9,7 @@ import {
 } from '../decimals';
 import type {AmountCandidate, AmountRole} from './amountRoles';
 import {isNegated} from './resolveKind';
-import {getFirstClause, type Token} from './tokens';
+import {getFirstClause, isWordOf, type Token} from './tokens';
 
 interface Calculation {
   value: Decimal | null;
@@ -118,7 +118,7 @@ function findRefundWord(tokens: readonly Token[]): Token | undefined {
         token.type === 'possibleRefund' ||
         // got 50 back
         (token.foldedText === 'back' &&
-          /^(?:got|received|me)$/.test(tokens[index - 2]?.foldedText ?? '') &&
+          isWordOf(tokens[index - 2], 'receipt') &&
           tokens[index - 1]?.type === 'separator')) &&
       !isNegated(tokens, index),
   );

@@ -11,6 +11,8 @@ import type {DayReference} from './timeExpressions';
 
 /** Before this time, people disagree about which day is "today". */
 const DAY_START_MS = 5 * HOUR_MS;
+/** An older date without a year may as well be in the coming weeks: `flight for Dec 20`, sent in October. */
+const MAX_CERTAIN_AGE_DAYS = 285;
 /** 1970-01-01 was a Thursday. */
 const EPOCH_WEEKDAY = 3;
 
@@ -51,7 +53,11 @@ export function resolveDay(
   clock: SenderClock,
 ): ResolvedDay {
   if (reference.type === 'date') {
-    return resolveDate(reference.date, order, clock);
+    const {epochDay, isFlagged} = resolveDate(reference.date, order, clock);
+    const mayBeUpcoming =
+      reference.date.year === null &&
+      clock.today - epochDay > MAX_CERTAIN_AGE_DAYS;
+    return {epochDay, isFlagged: isFlagged || mayBeUpcoming};
   }
   if (reference.type === 'dayOfMonth') {
     return resolveDayOfMonth(reference, clock.today);

@@ -5,7 +5,7 @@ import {
   resolveCurrency,
   type ResolvedCurrency,
 } from '../currency';
-import {isDescriptive, isHanToken, matchTexts, type Token} from './tokens';
+import {isDescriptive, isHanToken, isWordOf, type Token} from './tokens';
 
 /** The currencies of the places in a sentence. */
 export interface PlaceCurrencies {
@@ -14,9 +14,6 @@ export interface PlaceCurrencies {
   /** The locations, and places that may only describe the goods: `Tokyo hotel`. Destinations are in neither. */
   mentions: string[];
 }
-
-const isLocative = matchTexts('in', 'at', '在');
-const isDirectional = matchTexts('to', 'for', '去', '到', '飞', '回', '寄');
 
 export function findPlaces(
   tokens: readonly Token[],
@@ -28,12 +25,12 @@ export function findPlaces(
       return;
     }
     const isLocation =
-      isLocative(tokens[index - 1]) ||
+      isWordOf(tokens[index - 1], 'locative') ||
       token.currency === getLocalCurrency(timeZone);
     if (isLocation) {
       places.locations.push(token.currency);
     }
-    if (isLocation || !isDirectional(tokens[index - 1])) {
+    if (isLocation || !isWordOf(tokens[index - 1], 'destination')) {
       places.mentions.push(token.currency);
     }
   });
@@ -51,7 +48,7 @@ export function isDetachedCurrency(
     !token.term.isHomograph &&
     token.text.length >= (isHanToken(token) ? 2 : 3) &&
     !isDescriptive(tokens[index + 1]) &&
-    tokens[index - 1]?.type !== 'word'
+    (tokens[index - 1]?.type !== 'word' || token.text === token.term.likeliest)
   );
 }
 

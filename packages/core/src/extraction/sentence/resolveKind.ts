@@ -1,6 +1,9 @@
 /** Reads whether the text calls an expense business or personal. */
 import type {ExpenseKind} from '../../classification';
-import {skipTokens, type Token} from './tokens';
+import {isWordOf, matchTypes, skipTokens, type Token} from './tokens';
+
+const isKindWord = matchTypes('personal', 'business', 'businessContext');
+const isTagBoundary = matchTypes('separator', 'symbol', 'label', 'time');
 
 /** True when a negation precedes the token at `index`: `not a business expense`, `non-reimbursable`, `不用报销`. */
 export function isNegated(tokens: readonly Token[], index: number): boolean {
@@ -13,19 +16,29 @@ export function isNegated(tokens: readonly Token[], index: number): boolean {
   return tokens[negationIndex]?.type === 'negation';
 }
 
+function readKind(
+  token: Token,
+  index: number,
+  tokens: readonly Token[],
+): ExpenseKind | null {
+  if (isKindWord(token)) {
+    return (token.type === 'personal') === isNegated(tokens, index)
+      ? 'business'
+      : 'personal';
+  }
+  const isOwnClause = [tokens[index - 1], tokens[index + 1]].every(
+    neighbor => !neighbor || isTagBoundary(neighbor),
+  );
+  if (isOwnClause && isWordOf(token, 'businessTag')) {
+    return 'business';
+  }
+  return isOwnClause && isWordOf(token, 'personalTag') ? 'personal' : null;
+}
+
 /** Personal outranks business, because it states the exception: `出差 自费`, `work trip, not reimbursable`. */
 export function resolveKind(tokens: readonly Token[]): ExpenseKind | null {
-  let kind: ExpenseKind | null = null;
-  tokens.forEach(({type}, index) => {
-    if (
-      kind !== 'personal' &&
-      (type === 'personal' || type === 'business' || type === 'businessContext')
-    ) {
-      kind =
-        (type === 'personal') === isNegated(tokens, index)
-          ? 'business'
-          : 'personal';
-    }
-  });
-  return kind;
+  const kinds = tokens.map(readKind);
+  return kinds.includes('personal')
+    ? 'personal'
+    : (kinds.find(Boolean) ?? null);
 }

@@ -1,14 +1,13 @@
 /** Groups the amounts of a sentence into expenses, and gives each expense its share of the tokens. */
 import {addDecimals} from '../decimals';
 import type {AmountCandidate, AmountRole} from './amountRoles';
-import {isPurposeWord} from './listedAmounts';
 import {calculateAmount} from './resolveAmount';
 import {
   getFirstClause,
   isClauseBreak,
   isDescriptive,
   isKnownPurchase,
-  matchTexts,
+  isWordOf,
   matchTypes,
   skipTokens,
   sliceBetween,
@@ -30,7 +29,8 @@ const PRINCIPAL_ROLES: readonly AmountRole[] = [
 ];
 
 const isPrincipal = ({role}: AmountCandidate) => PRINCIPAL_ROLES.includes(role);
-const isSentenceEnd = matchTexts('\n', ';', '。', '.');
+const isSentenceEnd = ({type, text}: Token) =>
+  type === 'separator' && '\n;。.'.includes(text);
 const isAttribute = matchTypes('time', 'business', 'personal', 'negation');
 
 function startsExpense(
@@ -42,7 +42,8 @@ function startsExpense(
   const gap = sliceBetween(tokens, previous, amount);
   const before = gap.slice(gap.findIndex(isClauseBreak) + 1);
   const after = getFirstClause(sliceBetween(tokens, amount, next));
-  const hasPurpose = isPurposeWord(after[0]) && after.some(isKnownPurchase);
+  const hasPurpose =
+    isWordOf(after[0], 'purpose') && after.some(isKnownPurchase);
   switch (amount.role) {
     case 'plain':
       return (
@@ -108,9 +109,7 @@ function findBoundary(
   gap: readonly Token[],
   opening: {hasDescription: boolean; hasAttribute: boolean},
 ): number {
-  const sentenceEndIndex = gap.findIndex(
-    token => token.type === 'separator' && isSentenceEnd(token),
-  );
+  const sentenceEndIndex = gap.findIndex(isSentenceEnd);
   if (sentenceEndIndex >= 0) {
     return sentenceEndIndex;
   }

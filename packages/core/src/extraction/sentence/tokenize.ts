@@ -5,7 +5,13 @@ import {matchPatternAt, type TextMatch} from '../textMatch';
 import {findTimeExpressions} from './findTimeExpressions';
 import {lexicon, unitLexicon} from './lexicon';
 import {matchNumeral} from './numerals';
-import {type Lexeme, matchTexts, matchTypes, type Token} from './tokens';
+import {
+  type Lexeme,
+  isWordOf,
+  isDescriptive,
+  isLabel,
+  type Token,
+} from './tokens';
 
 type LexemeMatch = TextMatch<Lexeme>;
 
@@ -18,8 +24,23 @@ const SEPARATOR =
 const LETTERS = /[\p{L}\p{M}]/uy;
 const WORD_SUFFIX = /'[a-z]{1,2}(?![a-z])/y;
 
-const isLabel = matchTypes('label', 'times');
-const isCountPrefix = matchTexts('for', 'room');
+const LIST_MARKER = /(?<![^ \n])\(?(\d\d?)[.、)](?![\d\n]|$)/g;
+
+/** Replaces the markers of a numbered list, which count up from 1 at the start of a line, with line breaks. */
+function removeListMarkers(text: string): string {
+  let expectedNumber = 1;
+  return text.replace(LIST_MARKER, (marker, digits: string, index: number) => {
+    const startsLine = index === 0 || text[index - 1] === '\n';
+    if (
+      Number(digits) !== expectedNumber ||
+      (expectedNumber === 1 && !startsLine)
+    ) {
+      return marker;
+    }
+    expectedNumber++;
+    return '\n';
+  });
+}
 
 function selectLonger(
   preferred: LexemeMatch | null,
@@ -35,8 +56,10 @@ function matchNumber(
 ): LexemeMatch | null {
   const allowsSpaceGrouping =
     !isLabel(previous) &&
-    !isCountPrefix(previous) &&
-    !/[a-z]/.test(foldedText.charAt(start - 1));
+    previous?.type !== 'times' &&
+    previous?.foldedText !== 'room' &&
+    !isWordOf(previous, 'headCount') &&
+    (previous?.end !== start || !isDescriptive(previous));
   const match = matchNumeral(foldedText, start, allowsSpaceGrouping);
   return (
     match && {
@@ -66,6 +89,15 @@ function matchUnit(
   return isPlausible ? match : null;
 }
 
+function isPluralTerm(word: string): boolean {
+  return (
+    word.endsWith('s') &&
+    [word.slice(0, -1), word.replace(/es$/, '')].some(
+      singular => lexicon.matchAt(singular, 0)?.value.type === 'term',
+    )
+  );
+}
+
 function matchUnknown(foldedText: string, start: number): LexemeMatch {
   if (!matchPatternAt(LETTERS, foldedText, start)) {
     const isSeparator = matchPatternAt(SEPARATOR, foldedText, start);
@@ -77,11 +109,14 @@ function matchUnknown(foldedText: string, start: number): LexemeMatch {
   }
   const end = findSegmentEnd(foldedText, start);
   const [suffix = ''] = matchPatternAt(WORD_SUFFIX, foldedText, end) ?? [];
-  return {start, end: end + suffix.length, value: {type: 'word'}};
+  const type = isPluralTerm(foldedText.slice(start, end)) ? 'term' : 'word';
+  return {start, end: end + suffix.length, value: {type}};
 }
 
 export function tokenize(sentence: string): Token[] {
-  const text = normalizeText(sentence.replace(CLAUSE_COMMA, ', '));
+  const text = removeListMarkers(
+    normalizeText(sentence.replace(CLAUSE_COMMA, ', ')),
+  );
   const foldedText = foldText(text);
   const timeMatchByStart = new Map<number, LexemeMatch>();
   for (const {start, end, value} of findTimeExpressions(foldedText)) {

@@ -1,16 +1,20 @@
 /** The tokens of a sentence. White space is not a token: it shows as a gap between two spans. */
 import type {CurrencyTerm} from '../currency';
+import {createLazyGetter} from '../lazy';
 import {isHanAt} from '../normalize';
+import {splitPhrases} from '../phraseMatcher';
 import type {TextSpan} from '../textMatch';
 import type {KeywordType} from '../vocabulary/keywords';
 import type {UnitType} from '../vocabulary/units';
+import {WORD_CLASSES, type WordClass} from '../vocabulary/wordClasses';
 import type {Numeral} from './numerals';
 import type {TimeExpression} from './timeExpressions';
 
 /** A `term` names goods or a service, a `chain` is a known payee, and a `word` is any other word or Han character. */
 export type Lexeme =
   | {type: KeywordType | UnitType}
-  | {type: 'term' | 'chain' | 'word' | 'separator' | 'symbol'}
+  | {type: 'term' | 'word' | 'separator' | 'symbol'}
+  | {type: 'chain'; isCarrier: boolean}
   | {type: 'place'; currency: string}
   | {type: 'currency'; term: CurrencyTerm}
   | {type: 'number'; numeral: Numeral}
@@ -34,15 +38,37 @@ export function matchTypes(...types: TokenType[]): TokenPredicate {
   return token => token !== undefined && types.includes(token.type);
 }
 
-export function matchTexts(...foldedTexts: string[]): TokenPredicate {
-  return token => token !== undefined && foldedTexts.includes(token.foldedText);
+const getWordsByClass = createLazyGetter(
+  () =>
+    new Map(
+      Object.entries(WORD_CLASSES).map(([wordClass, words]) => [
+        wordClass,
+        splitPhrases(words),
+      ]),
+    ),
+);
+
+export function isWordOf(
+  token: Token | undefined,
+  wordClass: WordClass,
+): boolean {
+  return Boolean(
+    token && getWordsByClass().get(wordClass)?.includes(token.foldedText),
+  );
 }
 
 export const isClauseBreak = matchTypes('separator', 'conjunction', 'plus');
 
 export const isUnit = matchTypes('countUnit', 'measureUnit', 'percent', 'cent');
 
-export const isKnownPurchase = matchTypes('term', 'chain', 'possibleLabel');
+export const isLabel = matchTypes('label', 'shortLabel');
+
+export const isKnownPurchase = matchTypes(
+  'term',
+  'chain',
+  'possibleLabel',
+  'businessContext',
+);
 
 /** True for a token that can tell one expense from another. */
 export const isDescriptive = matchTypes(
@@ -50,6 +76,7 @@ export const isDescriptive = matchTypes(
   'term',
   'chain',
   'place',
+  'shortLabel',
   'possibleLabel',
   'businessContext',
   'refund',

@@ -4,7 +4,8 @@ import {MAX_LIKELY_COUNT} from './attachCurrency';
 import type {Price} from './prices';
 import {
   isDescriptive,
-  matchTexts,
+  isLabel,
+  isWordOf,
   skipTokens,
   type Token,
   type TokenPredicate,
@@ -18,8 +19,6 @@ interface UnitPrice extends TokenRange {
 /** How many tokens may stand between a unit price and its count. */
 const MAX_COUNT_DISTANCE = 14;
 
-const isOne = matchTexts('a', 'an', '一', '1');
-const isAt = matchTexts('at', '@');
 const isFiller: TokenPredicate = token => token?.type === 'filler';
 
 /** Returns the nearest count before `price`, or else after it. With `unit`, only a count of that unit. */
@@ -29,7 +28,11 @@ function findCount(
   unit?: Token,
 ): Decimal | undefined {
   const getCountAt = (index: number) => {
-    const [token, noun] = [tokens[index], tokens[index + 1]];
+    const [previous, token, noun] = [
+      tokens[index - 1],
+      tokens[index],
+      tokens[index + 1],
+    ];
     if (token?.type !== 'number' || token.numeral.value === '1') {
       return null;
     }
@@ -37,10 +40,11 @@ function findCount(
       ? noun?.foldedText.includes(unit.foldedText)
       : noun?.type === 'countUnit' ||
         (Number(token.numeral.value) <= MAX_LIKELY_COUNT &&
-          tokens[index - 1]?.type !== 'label' &&
+          !isLabel(previous) &&
           (isDescriptive(noun) ||
             noun?.type === 'times' ||
-            /^(?:for|x|×|\*)$/.test(tokens[index - 1]?.foldedText ?? '')));
+            previous?.type === 'times' ||
+            isWordOf(previous, 'headCount')));
     return isCount ? token.numeral.value : null;
   };
   for (const [origin, step] of [
@@ -138,10 +142,15 @@ export function readUnitPrice(
       unit &&
       unit.type !== 'number' &&
       !startsNextPrice &&
-      (per?.type === 'per' || isOne(per))
+      (per?.type === 'per' || isWordOf(per, 'one'))
     ) {
       const count = findCount(tokens, price, unit);
-      if (count || (per?.type === 'per' && per.text !== '/')) {
+      if (
+        count ||
+        (per?.type === 'per' &&
+          (per.text !== '/' ||
+            (areAdjacent(per, unit) && perIndex > lastIndex)))
+      ) {
         return {
           firstIndex: Math.min(firstIndex, perIndex),
           lastIndex: Math.max(lastIndex, perIndex + 1),
@@ -151,6 +160,7 @@ export function readUnitPrice(
     }
   }
 
-  const count = isAt(tokens[firstIndex - 1]) && findCount(tokens, price);
+  const count =
+    isWordOf(tokens[firstIndex - 1], 'rate') && findCount(tokens, price);
   return count ? {firstIndex, lastIndex, count} : null;
 }

@@ -119,6 +119,6 @@ export const HOMOGRAPH_CURRENCY_TERMS: Record<string, string> = {
 export const HOMOGRAPH_CURRENCY_CODES =
   'ALL AMD BAM BOB COP CUP DOP GEL KGS MAD MOP PEN RON RUB SOS TOP TRY';
 
-/** Currencies whose amounts have no decimals, or are written with a dot between the thousands. */
-export const DOT_GROUPING_CURRENCIES =
+/** Currencies whose amounts have no decimals, or are written with a dot or a space between the thousands. */
+export const CONTINENTAL_CURRENCIES =
   'ARS BRL CLP COP CZK DKK EUR HUF IDR IQD IRR ISK JPY KHR KRW LAK NOK PLN PYG RON RSD RUB SEK TRY UYU UZS VND XAF XOF';

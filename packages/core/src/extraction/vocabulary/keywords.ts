@@ -10,7 +10,7 @@ export const KEYWORDS = {
     to|from|with|by|via|as|near|but|both|all of it|all in all|this month|this week|@
     嗯|呃|啊|哦|噢|唉|哎|呀|吧|呢|啦|哈哈|那个|这个|就是|就|我|我们|帮我|给我|请帮我|麻烦|记一下|记一笔|记一下账|记下|记账
     记个账|记录一下|记上|补记|补一笔|补录|一下|刚|刚刚|刚才|又|才|只|了|的|是|算|都是|都|全是|全部|用|用的|在|去|去了|到|从|飞|花了|花掉
-    花费|用了|用掉|消费|消费了|支出|费用|金额|价格|要了|收了|收了我|交了|缴了|扣了|扣款|充了|买了|买的|点了|点的|吃了|吃的|喝了
+    花费|用了|用掉|消费|消费了|支出|费用|金额|价格|要了|收了|收了我|交了|交的|缴了|扣了|扣款|充了|买了|买的|点了|点的|吃了|吃的|喝了
     喝的|订了|订的|定了|叫了|坐了|住了|买了个|买了张|买了件|买了杯|买了瓶|买了双|买了本|买了台|买了条|买了点|买了些|买个|点了个
     点了份|点了杯|吃了个|吃了顿|吃了碗|吃了份|喝了杯|喝了个|订了个|订了张|叫了个|大概|大约|差不多|左右|这个月|本月|这周|本周|整`,
   conjunction: 'and|&|then|also|和|跟|还有|然后|另外|以及|接着|后来',
@@ -24,21 +24,21 @@ export const KEYWORDS = {
     company card|corporate card|company pays|on the company|reimbursable|reimburse|reimbursed|reimbursement
     not yet reimbursed|not reimbursed yet|claimable|claim|claim back|claim it back|expense it|expense this|expensed
     expensable|billable|出差|差旅|报销|可报销|可以报销|能报销|要报销|需报销|需要报销|待报销|未报销|没报销|还没报销|记得报销|走报销
-    回去报销|公司报销|找公司报销|公司报|公司出|公司付|公司承担|可报|能报|公务|公费|因公|对公|公账|商务|工作用|工作需要`,
+    回去报销|公司报销|找公司报销|公司报|公司出|公司付|公司承担|可报|能报|公务|公费|因公|对公|公账|公司账|走公司账|走公司|商务|工作用|工作需要`,
   /** States the kind and also belongs to the description: `client dinner`. */
   businessContext: `
     client|clients|customer|customers|business lunch|business dinner|business meal|business meeting|work lunch
     work dinner|客户|请客户|招待|差旅费|商务宴请`,
   personal: `
     personal|private expense|own expense|my own money|own pocket|nonreimbursable|个人|自费|私人|私用|自用|因私|自付|自理
-    自己出|自己付|自己掏|自己掏钱|自掏腰包|报销不了|报不了|不报|不能报`,
+    自己的|自己出|自己付|自己掏|自己掏钱|自掏腰包|报销不了|报不了|不报|不能报`,
   negation: `
     not|non|no|never|isn't|isnt|wasn't|wasnt|can't|cant|cannot|won't|wont|don't|dont|no need|不|非|不是|不用|不能|不可
     不可以|不要|不需|不需要|不算|不走|不给|不予|无需|无法|没法`,
 
   refund: `
     refund|refunds|refunded|reversed|reversal|chargeback|money back|credited back|退款|退货|退回|退还|退钱|退费|退税|退票
-    退了|退给我|退回来|已退|退押金|押金退|冲正`,
+    退了|退给我|退回来|已退|冲正`,
   /** Usually a refund, so the negative amount is flagged. */
   possibleRefund: `
     returned|got back|gave back|paid me back|cashback|cash back|rebate|credited|credit note|deposit back|返现|返还|返了|撤销|退`,
@@ -49,7 +49,7 @@ export const KEYWORDS = {
   paid: `
     paid|pay|payed|charged|actually paid|ended up paying|now|down to|reduced to|on sale for|final|final price
     after discount|after the discount|after coupon|after tax|with tip|with tax|my share|my part|my half|got it for
-    got them for|实付|实际|实际支付|实收|实花|付了|付的|付款|支付|只付|最后|到手|到手价|现价|折后|折后价|打折后|打完折|券后|优惠后
+    got them for|gave|给了|实付|实际|实际支付|实收|实花|付了|付的|付款|支付|只付|最后|到手|到手价|现价|折后|折后价|打折后|打完折|券后|优惠后
     用券后|我付|我出|我出了|我那份|我的那份`,
   correction: `
     no wait|wait no|wait|sorry|i mean|i meant|actually|make that|make it|不对|说错了|错了|应该是|改成|哦不`,
@@ -68,7 +68,7 @@ export const KEYWORDS = {
   /** Money that was not spent. */
   unrelated: `
     balance|left|remaining|budget|limit|saved|saving|rate|exchange rate|余额|还剩|剩|剩下|剩余|预算|额度|省了|节省|便宜了
-    贵了|涨了|汇率|满`,
+    贵了|涨了|汇率|满|income|earned|到账|收入|进账`,
   conversion: 'equivalent|equals|≈|约|约合|折合|合|相当于|约等于|换算|折算',
   each: `
     each|ea|apiece|a piece|per person|per head|a head|pp|per night|单价|人均|每人|每个人|每位|每晚|各`,
@@ -77,10 +77,12 @@ export const KEYWORDS = {
 
   /** The number after it is never an amount. */
   label: `
-    #|no.|number|num|ref|reference|id|code|pin|otp|ending|ending in|ending with|ends in|order|seat|gate|table|terminal
-    platform|floor|level|line|route|highway|exit|zone|pump|building|block|tower|unit|apt|pier|size|version|model|day
-    week|grade|year|term|chapter|iphone|ipad|galaxy|pixel|windows|playstation|ps|mate|尾号|单号|订单|订单号|编号|卡号|房号
-    房间号|桌号|座位|航班号|车次|车牌|工号|发票号|手机号|验证码|取件码|尺码|型号|第`,
+    #|no.|number|num|ref|reference|id|code|pin|otp|ending|ending in|ending with|ends in|order|route|highway|building
+    unit|apt|model|尾号|单号|订单|订单号|编号|卡号|房号|房间号|桌号|航班号|车次|车牌|工号|发票号|手机号|验证码|取件码|型号|第`,
+  /** A number of one or two digits after it is never an amount: `table 4` and `iPhone 16`, but `table 450`. */
+  shortLabel: `
+    seat|gate|table|terminal|platform|floor|level|line|exit|zone|pump|block|tower|pier|size|version|day|week|grade|year
+    term|chapter|iphone|ipad|airpods|galaxy|pixel|windows|playstation|pro|series|mate|座位|尺码`,
   /** The number after it is an amount only at the end of a clause: `bus 3`, but `bus 42 to the airport`. */
   possibleLabel:
     'room|flight|bus|train|tram|card|invoice|receipt|booking|房间|航班|发票',
@@ -99,9 +101,11 @@ export const COMPOUND_WORDS = `
   一起|一块儿|一些|一直|一般|一样|一次性|一日游|一卡通|十三香|五一|十一假期|双十一|双十二|双11|双12|零食|零钱|零件|元旦|元宵|欧洲
   剪刀|个人护理|个人所得税|私人教练|私人医院|私人诊所|商务车|商务酒店|客户端|退房|退休|退烧|退票费|退票手续费|退货运费|退改签
   下午茶|中午饭|早上好|晚上好|疯狂星期四|黑色星期五|周年|周边|日本料理|日本菜|日本豆腐|含早|含税|共享|目的|的士|用品|用餐|在线|到付
-  飞机|就餐|就医|就诊|酒吧|网吧|清吧|水吧|成都|首都|和牛|高跟|整理|调整|加班|加蛋|加急`;
+  飞机|就餐|就医|就诊|酒吧|网吧|清吧|水吧|成都|首都|和牛|高跟|整理|调整|加班|加蛋|加急|工作|公司
+  618活动|618买`;
 
-/** Payees whose names would otherwise be read as numbers or days. */
-export const NUMERIC_CHAIN_NAMES = `
+/** Payees whose names are also numbers, days or ordinary words. */
+export const HOMOGRAPH_CHAIN_NAMES = `
   7-11|7/11|7-eleven|7 eleven|seven eleven|forever 21|motel 6|super 8|99 ranch|five guys|tgi friday's|tgi fridays
-  ruby tuesday|dollar tree|dollar general|85度c|12306|九毛九|一点点|1点点|三只松鼠`;
+  ruby tuesday|dollar tree|dollar general|85度c|12306|九毛九|一点点|1点点|三只松鼠|7天酒店|七天酒店|58同城
+  noon|boots|target|subway|携程|飞猪|去哪儿|美团|大众点评`;

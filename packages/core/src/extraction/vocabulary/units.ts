@@ -4,7 +4,7 @@ export const UNITS = {
   countUnit: `
     night|nights|day|days|week|weeks|month|months|year|years|hour|hours|hr|hrs|h|people|person|persons|pax|ppl|guests
     adult|adults|kids|children|of us|ways|cup|cups|bottle|bottles|glass|glasses|can|cans|box|boxes|bag|bags|pack|packs
-    pair|pairs|piece|pieces|pc|pcs|item|items|slice|slices|dozen|times|kg|kgs|kilo|kilos|lb|lbs|l|ltr|litre|litres|liter
+    pair|pairs|piece|pieces|pc|pcs|item|items|slice|slices|page|pages|copies|sheets|dozen|times|kg|kgs|kilo|kilos|lb|lbs|l|ltr|litre|litres|liter
     liters|gal|gallon|gallons|个|个人|人|位|名|杯|瓶|罐|听|碗|份|盘|笼|串|盒|箱|包|袋|桶|件|套|双|条|只|支|把|张|本|台|部|辆|间|盆
     束|片|根|颗|粒|卷|节|顿|次|趟|场|晚|个晚上|夜|天|周|个月|年|小时|个小时|斤|公斤|千克|磅|升|道|样|大|小`,
   /** The number describes what was bought. */

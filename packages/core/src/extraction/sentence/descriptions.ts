@@ -1,0 +1,139 @@
+/** Cuts the words of an expense into phrases, and reduces a phrase to the part that describes the purchase. */
+import {PURCHASE_VERB, SHOP_SUFFIX} from '../vocabulary/wordClasses';
+import {isDetachedCurrency} from './resolveExpenseCurrency';
+import {
+  areAdjacent,
+  isDescriptive,
+  isHanToken,
+  isKnownPurchase,
+  isWordOf,
+  joinTokens,
+  matchTypes,
+  type Token,
+} from './tokens';
+
+export type Phrase = readonly Token[];
+
+/** How far after `not` or `plus` a description must follow for that word to be a part of it. */
+const MODIFIER_REACH = 3;
+
+const isPhraseBreak = matchTypes(
+  'separator',
+  'time',
+  'business',
+  'personal',
+  'paymentMethod',
+  'refund',
+  'possibleRefund',
+  'listPrice',
+);
+const isModifier = matchTypes('negation', 'plus');
+const isQuantityEnd = matchTypes('countUnit', 'times', 'currency');
+
+export const isFunctionWord = matchTypes(
+  'filler',
+  'conjunction',
+  'symbol',
+  'paid',
+  'total',
+  'correction',
+  'times',
+  'per',
+  'each',
+  'included',
+);
+
+export function isPurchaseVerb(token: Token | undefined): boolean {
+  return token !== undefined && PURCHASE_VERB.test(token.foldedText);
+}
+
+/** Chinese has no spaces between words, so a space between two characters also ends a phrase. */
+export function splitPhrases(tokens: readonly Token[]): Phrase[] {
+  const phrases: Token[][] = [[]];
+  tokens.forEach((token, index) => {
+    const previous = tokens[index - 1];
+    if (
+      isPhraseBreak(token) ||
+      '()'.includes(token.text) ||
+      isDetachedCurrency(tokens, index)
+    ) {
+      phrases.push([]);
+    } else if (
+      isHanToken(token) &&
+      isHanToken(previous) &&
+      !areAdjacent(previous, token)
+    ) {
+      phrases.push([token]);
+    } else {
+      phrases.at(-1)?.push(token);
+    }
+  });
+  return phrases.filter(phrase => phrase.length > 0);
+}
+
+function canDelimitDescription(
+  token: Token,
+  index: number,
+  phrase: Phrase,
+): boolean {
+  const [previous, next] = [phrase[index - 1], phrase[index + 1]];
+  if (token.type === 'number') {
+    const continuesName =
+      previous?.type === 'word' || previous?.type === 'shortLabel';
+    return (
+      !isQuantityEnd(next) &&
+      (continuesName ||
+        next?.type === 'measureUnit' ||
+        areAdjacent(token, next))
+    );
+  }
+  if (isModifier(token)) {
+    return (
+      token.text !== '+' &&
+      phrase.slice(index + 1, index + 1 + MODIFIER_REACH).some(isDescriptive)
+    );
+  }
+  // 花 means "to spend" after the goods, and "flower" inside a word.
+  const isSpendingVerb = token.text === '花' && isKnownPurchase(previous);
+  return (
+    !isFunctionWord(token) &&
+    !isSpendingVerb &&
+    !(isQuantityEnd(token) && previous?.type === 'number')
+  );
+}
+
+/** Drops function words and counts from both ends: `um, 2 cups of karak tea for` gives `karak tea`. */
+export function trimPhrase(phrase: Phrase): Phrase {
+  const firstIndex = phrase.findIndex(canDelimitDescription);
+  const hasCompanion =
+    isWordOf(phrase[firstIndex - 1], 'companion') &&
+    phrase[firstIndex]?.type !== 'term';
+  return firstIndex < 0
+    ? []
+    : phrase.slice(
+        firstIndex - (hasCompanion ? 1 : 0),
+        phrase.findLastIndex(canDelimitDescription) + 1,
+      );
+}
+
+/** Of a Chinese clause, keeps the shop (`五金店买螺丝刀`), or the goods (`给老婆买了条项链`, `在香港吃早茶`). */
+export function getDescription(untrimmedPhrase: Phrase): Phrase {
+  const phrase = trimPhrase(untrimmedPhrase);
+  const verbIndex = phrase.findIndex(
+    (token, index) => index > 0 && isPurchaseVerb(token),
+  );
+  if (verbIndex < 0) {
+    return phrase;
+  }
+  const subject = trimPhrase(phrase.slice(0, verbIndex));
+  const isClause =
+    phrase[verbIndex]?.type === 'filler' ||
+    untrimmedPhrase.some(token => token.text === '在');
+  if (
+    SHOP_SUFFIX.test(joinTokens(subject)) ||
+    (isClause && subject.some(token => token.type === 'term'))
+  ) {
+    return subject;
+  }
+  return isClause ? trimPhrase(phrase.slice(verbIndex)) : phrase;
+}

@@ -1,0 +1,45 @@
+/** Words that rules test by their spelling, whatever their token type. A word can be in several classes. */
+export const WORD_CLASSES = {
+  /** Before the place where money was spent. */
+  locative: 'in|at|在',
+  /** Before a payee. */
+  venue: 'at|@|from|在',
+  /** Before the end of a journey. */
+  destination: 'to|near|去|到|飞|回|寄',
+  preposition: 'to|from|at|in|near',
+  /** Between an amount and what it bought. */
+  purpose: 'on|for',
+  companion: '和|跟',
+  /** Before the number of people. */
+  headCount: 'for|of|with|by|between',
+  /** Between a count and its unit price. */
+  rate: 'at|@|x|×|*',
+  one: 'a|an|一|1',
+  range: '-|~|to|or|到|至|或',
+  negativeSign: 'minus|negative|负',
+  approximation: '(|~|=|about|around|approx|roughly|大概|大约|差不多',
+  /** Between a currency and the number after it. */
+  prefixPunctuation: '.|:|-',
+  /** Inside a proper name. */
+  nameConnector: "&|and|of|the|-|'|.",
+  /** Before an amount that is followed by `back`. */
+  receipt: 'got|received|me|us',
+  /** Labels that also name a purchase: `amazon order 43`. */
+  orderLabel: 'order|订单',
+  /** State the kind only as a clause of their own: `taxi 25, work`, but not `taxi to work`. */
+  businessTag: 'work|company|corporate|official|工作|公司',
+  personalTag: 'private|mine',
+};
+
+export type WordClass = keyof typeof WORD_CLASSES;
+
+/** The first characters of Chinese verbs of buying and consuming. */
+export const PURCHASE_VERB = /^[买吃喝点订住看加充交打剪做办修洗理请给花]/;
+
+/** The ending of a Chinese name that denotes a shop. */
+export const SHOP_SUFFIX =
+  /(?:店|馆|厅|铺|摊|超市|市场|菜场|食堂|医院|诊所|油站)$/;
+
+/** Places that are no payee. */
+export const GENERIC_PLACE =
+  /^(?:work|home|school|office|airport|mall|station|gate|terminal|机场|公司|家里?$|楼下|路边|网上|路上|外面|学校|商场|工地|车站)/;
