@@ -3,6 +3,7 @@ import type {Decimal} from '../decimals';
 import {MAX_LIKELY_COUNT} from './attachCurrency';
 import type {Price} from './prices';
 import {
+  areAdjacent,
   isDescriptive,
   isLabel,
   isWordOf,
