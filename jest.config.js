@@ -27,6 +27,10 @@ module.exports = {
       roots: ['<rootDir>/packages/core'],
     },
     {
+      displayName: 'scripts',
+      roots: ['<rootDir>/scripts'],
+    },
+    {
       displayName: 'app',
       preset: 'jest-expo',
       roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
