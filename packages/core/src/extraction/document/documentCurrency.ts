@@ -9,6 +9,8 @@ import {
   resolveCurrency,
 } from '../currency';
 import type {TextMatch} from '../textMatch';
+import {YUAN_CURRENCIES} from '../vocabulary/currencyTerms';
+import type {LabelledAmount} from './amount/labelledAmounts';
 import type {ParsedDocument} from './types';
 import {REGION_MARKERS} from './vocabulary/regionMarkers';
 
@@ -22,12 +24,13 @@ const MONETARY_PREFIX =
   /(?:\d ?\(?|\(|(?:currency|amount|total|price|\bin|币种)\W{0,3}|-)$/;
 const MONETARY_SUFFIX = /^[ :.)=-]{0,3}\d/;
 
-function findMostFrequent<T>(weightedValues: [T, number][]): T | null {
+/** Returns each distinct value with the sum of its weights, the heaviest first. */
+function tallyVotes<T>(votes: [T, number][]): [T, number][] {
   const totals = new Map<T, number>();
-  for (const [value, weight] of weightedValues) {
+  for (const [value, weight] of votes) {
     totals.set(value, (totals.get(value) ?? 0) + weight);
   }
-  return [...totals].sort((left, right) => right[1] - left[1])[0]?.[0] ?? null;
+  return [...totals].sort((left, right) => right[1] - left[1]);
 }
 
 /** Returns the currency of the country that issued a document. `timeZone` only breaks a tie. */
@@ -55,7 +58,7 @@ export function inferRegionCurrency(
   if (localVote) {
     localVote[1] += REGION_WEIGHTS.timeZone;
   }
-  return findMostFrequent(votes);
+  return tallyVotes(votes)[0]?.[0] ?? null;
 }
 
 /** Omits a word or abbreviation that the issuer's country contradicts: `SR` is also a tax code, `BHD` a legal form. */
@@ -84,43 +87,75 @@ export function findPlausibleTerms(
   });
 }
 
-/** Returns the term that the document prints most often beside a number or in a column heading. */
-export function findPrevailingTerm(
-  document: ParsedDocument,
-): CurrencyTerm | null {
-  const {foldedText} = document;
-  return findMostFrequent(
-    findPlausibleTerms(foldedText, document)
-      .filter(
-        ({start, end, value}) =>
-          value.likeliest === document.regionCurrency ||
-          MONETARY_PREFIX.test(
-            foldedText.slice(Math.max(0, start - CONTEXT_LENGTH), start),
-          ) ||
-          MONETARY_SUFFIX.test(foldedText.slice(end, end + CONTEXT_LENGTH)),
-      )
-      .map(({value}) => [value, 1]),
-  );
+function resolveTerm(
+  term: CurrencyTerm,
+  {regionCurrency, timeZone}: ParsedDocument,
+): ResolvedCurrency {
+  // In Taiwan, Hong Kong and Macao, 元 is the local currency.
+  return regionCurrency !== BASE_CURRENCY &&
+    regionCurrency &&
+    YUAN_CURRENCIES.includes(regionCurrency) &&
+    term.localCurrencies
+    ? {currency: regionCurrency, isFlagged: true}
+    : resolveCurrency(term, regionCurrency ? [regionCurrency] : [], timeZone);
 }
 
-/** `term` is the one printed with the amount, or else the prevailing one. An inferred currency is flagged. */
-export function resolveDocumentCurrency(
-  term: CurrencyTerm | null,
-  {invoiceQr, isPayment, regionCurrency, timeZone}: ParsedDocument,
+/**
+ * Returns the currency that the document prints most often beside a number or in a column heading. Flags it when
+ * another is printed at least half as often, and when it is only inferred from the issuer's country.
+ */
+export function findPrevailingCurrency(
+  document: ParsedDocument,
 ): ResolvedCurrency {
+  const {foldedText, invoiceQr, isPayment, regionCurrency} = document;
   if (invoiceQr) {
     return {currency: invoiceQr.currency, isFlagged: false};
   }
-  if (term) {
-    return resolveCurrency(
-      term,
-      regionCurrency ? [regionCurrency] : [],
-      timeZone,
-    );
+  const printedCurrencies = findPlausibleTerms(foldedText, document)
+    .filter(
+      ({start, end, value}) =>
+        (regionCurrency !== null && value.likeliest === regionCurrency) ||
+        MONETARY_PREFIX.test(
+          foldedText.slice(Math.max(0, start - CONTEXT_LENGTH), start),
+        ) ||
+        MONETARY_SUFFIX.test(foldedText.slice(end, end + CONTEXT_LENGTH)),
+    )
+    .map(({value}) => resolveTerm(value, document));
+  const [first, second] = tallyVotes(
+    printedCurrencies.map(({currency}) => [currency, 1]),
+  );
+  if (!first) {
+    return {
+      currency: regionCurrency,
+      isFlagged: !(isPayment && regionCurrency === BASE_CURRENCY),
+    };
   }
-  // Chinese wallets and banks print a symbol only for a foreign currency.
+  const [currency, count] = first;
   return {
-    currency: regionCurrency,
-    isFlagged: !(isPayment && regionCurrency === BASE_CURRENCY),
+    currency,
+    isFlagged:
+      (second?.[1] ?? 0) * 2 >= count ||
+      printedCurrencies.every(
+        printed => printed.currency !== currency || printed.isFlagged,
+      ),
   };
+}
+
+/** `amount` is the printed amount that was selected as the payment. */
+export function resolveAmountCurrency(
+  amount: LabelledAmount | null,
+  prevailing: ResolvedCurrency,
+  document: ParsedDocument,
+): ResolvedCurrency {
+  const {invoiceQr, isPayment, regionCurrency} = document;
+  if (invoiceQr || !amount) {
+    return prevailing;
+  }
+  if (amount.term) {
+    return resolveTerm(amount.term, document);
+  }
+  // A Chinese wallet prints its headline in CNY without a symbol, also above a price in a foreign currency.
+  return isPayment && regionCurrency === BASE_CURRENCY && amount.isAlone
+    ? {currency: BASE_CURRENCY, isFlagged: false}
+    : prevailing;
 }

@@ -19,6 +19,8 @@ const replaceLettersWithDigits = (text: string) =>
 
 function repairCell(foldedCell: string): string {
   const cell = foldedCell
+    // The Arabic tatweel joins a preposition to a currency code.
+    .replace(/\u0640/g, ' ')
     .replace(/[ti1][o0]ta[l1i!]|t[o0][il1]al|totl/g, 'total')
     .replace(
       /(?<=total|amount|amt|cash|change)(?=(?:r[mp]|sa?r|aed|usd|eur)(?![a-z]))/g,
@@ -32,7 +34,7 @@ function repairCell(foldedCell: string): string {
     cell
       // 1O.5O, 2O26-l2-O5
       .replace(
-        /(?<=\d[-/.,:]?)[oil]{1,3}(?=[-/.,:]?\d)|(?<=\d[.,]?)o{1,3}(?![a-z])|\b[oil](?=\d{1,3}[-/.,:]\d|[.,]\d\d\b)|(?<=\d\.\d)i\b/g,
+        /(?<=\d[-/.,:]?)[oil]{1,3}(?=[-/.,:]?\d)|(?<=\d[.,]?)o{1,3}(?![a-z])|(?:\b|(?<=\brm|sar|aed))[oil](?=\d{1,3}[-/.,:]\d|[.,]\d\d\b)|(?<=\d\.\d)i\b/g,
         replaceLettersWithDigits,
       )
       // 12. 50, 13 : 49

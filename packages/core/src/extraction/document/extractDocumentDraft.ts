@@ -1,8 +1,9 @@
 /** Reads one expense from a receipt, an invoice, a payment screen or a bank notice. docs/documents.md has the rules. */
+import type {ExpenseKind} from '../../classification';
 import {type Amount, negateAmount} from '../../money';
-import {createSenderClock} from '../calendar';
 import {getLocalCurrency} from '../currency';
 import {toAmount} from '../decimals';
+import {parseSentence} from '../sentence/parseSentence';
 import {
   type ExtractedDraft,
   type ExtractionInput,
@@ -14,9 +15,9 @@ import type {SelectedAmount} from './amount/types';
 import {resolveDocumentDate} from './date/documentDate';
 import {classifyDocumentCategory} from './documentCategory';
 import {
-  findPrevailingTerm,
+  findPrevailingCurrency,
   inferRegionCurrency,
-  resolveDocumentCurrency,
+  resolveAmountCurrency,
 } from './documentCurrency';
 import {isPaymentScreen} from './documentKind';
 import {parseDocumentText} from './documentText';
@@ -29,6 +30,8 @@ import {
   PAYMENT_REFUND_MARKERS,
   UNSETTLED_PAYMENT_MARKERS,
 } from './vocabulary/documentMarkers';
+
+const APPENDED_REMARK = /[\n.。】,] ?([a-z ]{4,14}|[\u4e00-\u9fff]{2,4})$/;
 
 function parseDocument({
   source,
@@ -76,37 +79,37 @@ function resolveSignedAmount(
   };
 }
 
+/** Reads a word that the user typed after a pasted notice. The notice's own words ("Dear client") say nothing. */
+function findAppendedKind(
+  input: ExtractionInput,
+  {foldedText}: ParsedDocument,
+): ExpenseKind | null {
+  const text =
+    input.source === 'message' && APPENDED_REMARK.exec(foldedText)?.[1];
+  return text ? (parseSentence({...input, text})[0]?.draft.kind ?? null) : null;
+}
+
 export function extractDocumentDraft(input: ExtractionInput): ExtractedDraft {
   const document = parseDocument(input);
-  const prevailingTerm = findPrevailingTerm(document);
-  const prevailingCurrency = resolveDocumentCurrency(
-    prevailingTerm,
-    document,
-  ).currency;
+  const prevailing = findPrevailingCurrency(document);
   const selected = selectDocumentAmount(
     document,
-    prevailingCurrency ?? getLocalCurrency(input.timeZone),
+    prevailing.currency ?? getLocalCurrency(input.timeZone),
   );
+  const printedAmount = selected?.source ?? null;
   const fields = {
     amount: resolveSignedAmount(selected, document),
-    currency: resolveDocumentCurrency(
-      selected?.source?.term ?? prevailingTerm,
-      document,
-    ),
-    occurredAt: resolveDocumentDate(
-      document,
-      prevailingCurrency,
-      createSenderClock(input),
-    ),
+    currency: resolveAmountCurrency(printedAmount, prevailing, document),
+    occurredAt: resolveDocumentDate(document, prevailing.currency, input),
   };
-  const merchant = findDocumentMerchant(document, selected?.source ?? null);
+  const merchant = findDocumentMerchant(document, printedAmount);
   return {
     amount: fields.amount.amount,
     currency: fields.currency.currency,
     occurredAt: fields.occurredAt.occurredAt,
     merchant,
     category: classifyDocumentCategory(document.foldedText, merchant),
-    kind: null,
+    kind: findAppendedKind(input, document),
     flaggedFields: FLAGGABLE_FIELDS.filter(field => fields[field].isFlagged),
   };
 }

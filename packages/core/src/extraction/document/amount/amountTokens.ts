@@ -1,7 +1,8 @@
 /** Finds the numbers in a row that can be amounts of money. */
 import type {CurrencyTerm} from '../../currency';
-import {findDates, findTimes} from '../../datePatterns';
+import {findTimes} from '../../datePatterns';
 import type {TextMatch, TextSpan} from '../../textMatch';
+import {findPrintedDates} from '../date/printedDates';
 
 export interface AmountToken extends TextSpan {
   /** The number as printed. The span also covers its currency term. */
@@ -21,6 +22,15 @@ export function hasSeparator({digits}: AmountToken): boolean {
   return /\D/.test(digits);
 }
 
+export function isMonetary(token: AmountToken): boolean {
+  return token.term !== null || hasSeparator(token);
+}
+
+/** A run of dashes is a leader, not a sign. */
+function isMinusSignAt(row: string, index: number): boolean {
+  return row[index] === '-' && row[index - 1] !== '-' && row[index + 1] !== '-';
+}
+
 function maskSpans(text: string, spans: TextSpan[]): string {
   let maskedText = '';
   for (const {start, end} of spans) {
@@ -31,7 +41,7 @@ function maskSpans(text: string, spans: TextSpan[]): string {
 }
 
 function maskDatesAndTimes(foldedRow: string): string {
-  const rowWithoutDates = maskSpans(foldedRow, findDates(foldedRow));
+  const rowWithoutDates = maskSpans(foldedRow, findPrintedDates(foldedRow));
   return maskSpans(rowWithoutDates, findTimes(rowWithoutDates));
 }
 
@@ -68,8 +78,11 @@ function findNumberTokens(
       end: suffix?.end ?? end,
       term: (isSuffixMoreSpecific ? suffix : prefix)?.value ?? null,
       hasMinusSign:
-        /(?<!-)-$/.test(row.slice(Math.max(0, start - 2), start)) ||
-        /(?<!-)-$/.test(row.slice(Math.max(0, tokenStart - 2), tokenStart)),
+        isMinusSignAt(row, start - 1) ||
+        isMinusSignAt(row, tokenStart - 1) ||
+        (end === row.length - 1 &&
+          isMinusSignAt(row, end) &&
+          digits.includes('.')),
     };
   });
 }
@@ -84,9 +97,7 @@ export function findAmountTokens(
 ): AmountToken[] {
   const row = maskDatesAndTimes(foldedRow);
   const tokens = findNumberTokens(row, terms);
-  const monetaryTokens = tokens.filter(
-    token => token.term !== null || hasSeparator(token),
-  );
+  const monetaryTokens = tokens.filter(isMonetary);
   return monetaryTokens.length > 0
     ? monetaryTokens
     : tokens.slice(-1).filter(

@@ -47,6 +47,10 @@ export function sumValues(amounts: LabelledAmount[]): Thousandths {
   return amounts.reduce((sum, {value}) => sum + value, 0n);
 }
 
+export function compareValues(left: Thousandths, right: Thousandths): number {
+  return Number(left - right);
+}
+
 function isWithin(
   left: Thousandths,
   right: Thousandths,

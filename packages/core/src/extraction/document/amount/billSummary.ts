@@ -1,22 +1,28 @@
 /** Separates a bill's items from its summary, and corrects the roles that a label alone gets wrong. */
 import type {DocumentRow} from '../documentText';
 import {TAX_SUMMARY_HEADINGS} from '../vocabulary/amountLabels';
-import {hasSeparator} from './amountTokens';
-import {hasRole, isTender, isTotal, sumValues} from './arithmetic';
+import {hasSeparator, isMonetary} from './amountTokens';
+import {
+  compareValues,
+  hasRole,
+  isTender,
+  isTotal,
+  sumValues,
+} from './arithmetic';
 import type {LabelledAmount, Thousandths} from './labelledAmounts';
 
 export interface BillSummary {
   /** The amounts from the first subtotal, tax or total on. */
   summary: LabelledAmount[];
   itemSum: Thousandths;
+  /** Most amounts have two decimal places. */
+  hasFractions: boolean;
 }
 
 /** Bounds the work of comparing the summary's amounts with each other. */
 const MAX_SUMMARY_LENGTH = 60;
+const MAX_TOTAL_TO_PRICE_RATIO = 30n;
 const TIP_SUGGESTION = /^\W{0,4}\d\d(?:\.\d\d?)? ?%.*\d[.,]\d\d.*\d[.,]\d\d/;
-
-const compareValues = (left: Thousandths, right: Thousandths) =>
-  Number(left - right);
 
 /** Reduces a row of several columns to the one that its label names. */
 function selectColumn(amount: LabelledAmount): LabelledAmount {
@@ -72,18 +78,36 @@ function correctRole(
     : amount;
 }
 
+/** Recognition drops decimal points: among prices such as 49.90, a total of 8245 is 82.45. */
+function restoreDecimalPoint(
+  amount: LabelledAmount,
+  largestPrice: Thousandths,
+): LabelledAmount {
+  return !hasSeparator(amount) &&
+    amount.digits.length > 2 &&
+    amount.role !== 'cash' &&
+    amount.value > largestPrice * MAX_TOTAL_TO_PRICE_RATIO
+    ? {...amount, value: amount.value / 100n}
+    : amount;
+}
+
 export function summarizeBill(
   amounts: LabelledAmount[],
   rows: DocumentRow[],
 ): BillSummary {
-  const hasFractions = amounts.filter(hasSeparator).length * 2 > amounts.length;
+  const prices = amounts.filter(({digits}) => /[.,]\d\d$/.test(digits));
+  const hasFractions = prices.length * 2 >= amounts.length;
+  const largestPrice = prices
+    .filter(price => !hasRole(price, 'cash', 'change'))
+    .map(({value}) => value)
+    .sort(compareValues)
+    .pop();
   const billAmounts = amounts
     // Among prices with fractions, a bare integer is a card number or a count.
     .filter(
       amount =>
         !hasFractions ||
-        hasSeparator(amount) ||
-        amount.term !== null ||
+        isMonetary(amount) ||
         isTotal(amount) ||
         hasRole(amount, 'cash', 'change'),
     )
@@ -91,7 +115,12 @@ export function summarizeBill(
       ({rowIndex}) =>
         !TIP_SUGGESTION.test(rows[rowIndex]?.foldedText.slice(0, 80) ?? ''),
     )
-    .map(selectColumn);
+    .map(selectColumn)
+    .map(amount =>
+      hasFractions && largestPrice
+        ? restoreDecimalPoint(amount, largestPrice)
+        : amount,
+    );
   const firstTotalIndex = billAmounts.findIndex(
     amount => isTotal(amount) || amount.role === 'subtotal',
   );

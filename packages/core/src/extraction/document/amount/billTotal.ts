@@ -3,29 +3,24 @@ import type {DocumentRow} from '../documentText';
 import type {AmountRole} from '../vocabulary/amountLabels';
 import {hasSeparator} from './amountTokens';
 import {
-  type Derivation,
-  deriveAmounts,
+  compareValues,
   hasRole,
   isRoundedFrom,
   isTender,
   isTotal,
-  listSettledValues,
 } from './arithmetic';
-import {type BillSummary, summarizeBill} from './billSummary';
+import {
+  type Bill,
+  createBill,
+  isDerived,
+  isRepeated,
+  isSuperseded,
+} from './billEvidence';
 import type {LabelledAmount, Thousandths} from './labelledAmounts';
 import type {SelectedAmount} from './types';
 
-interface Bill extends BillSummary {
-  amounts: LabelledAmount[];
-  derivations: Map<LabelledAmount, Derivation>;
-  settledValues: Thousandths[];
-  hasChange: boolean;
-  /** In how many rows each value is printed. */
-  rowCounts: Map<Thousandths, number>;
-}
-
 interface Candidate {
-  /** Differs from the value of `source` when the bill implies it without printing it. */
+  /** Differs from the value of `source` when that is a tender and change was given. */
   value: Thousandths;
   source: LabelledAmount;
   labelScore: number;
@@ -36,6 +31,7 @@ const LABEL_SCORES: Partial<Record<AmountRole, number>> = {
   total: 8,
   paid: 4,
   amount: 3,
+  balance: 2,
   subtotal: 2,
   card: 1,
   cash: 0,
@@ -48,25 +44,6 @@ const EVIDENCE_SCORES = {
   repeated: 2,
   superseded: -9,
 };
-
-function createBill(amounts: LabelledAmount[], rows: DocumentRow[]): Bill {
-  const {summary, itemSum} = summarizeBill(amounts, rows);
-  const rowCounts = new Map<Thousandths, number>();
-  for (const amount of amounts) {
-    for (const value of new Set([amount.value, ...amount.furtherValues])) {
-      rowCounts.set(value, (rowCounts.get(value) ?? 0) + 1);
-    }
-  }
-  return {
-    amounts,
-    summary,
-    itemSum,
-    rowCounts,
-    derivations: deriveAmounts(summary, itemSum),
-    settledValues: listSettledValues(summary),
-    hasChange: summary.some(({role, value}) => role === 'change' && value > 0n),
-  };
-}
 
 function listCandidates({
   summary,
@@ -84,26 +61,6 @@ function listCandidates({
   });
 }
 
-function isDerived({derivations}: Bill, value: Thousandths): boolean {
-  return [...derivations].some(
-    ([amount, {baseValues}]) => amount.value === value && baseValues.length > 0,
-  );
-}
-
-/** True when a later total or exact payment adjusts `value`. */
-function isSuperseded(
-  {derivations, hasChange}: Bill,
-  value: Thousandths,
-): boolean {
-  let result = false;
-  for (const [amount, {baseValues}] of derivations) {
-    if (isTotal(amount) || (isTender(amount) && !hasChange)) {
-      result = amount.value !== value && (result || baseValues.includes(value));
-    }
-  }
-  return result;
-}
-
 function scoreCandidate(bill: Bill, {value, labelScore}: Candidate): number {
   const isSettled = bill.settledValues.includes(value);
   return (
@@ -113,74 +70,111 @@ function scoreCandidate(bill: Bill, {value, labelScore}: Candidate): number {
       : 0) +
     (isDerived(bill, value) ? EVIDENCE_SCORES.derived : 0) +
     (value === bill.itemSum ? EVIDENCE_SCORES.itemSum : 0) +
-    ((bill.rowCounts.get(value) ?? 0) > 1 ? EVIDENCE_SCORES.repeated : 0) +
+    (isRepeated(bill, value) ? EVIDENCE_SCORES.repeated : 0) +
     (isSuperseded(bill, value) ? EVIDENCE_SCORES.superseded : 0)
   );
 }
 
-function isDoubtful(bill: Bill, {value, source}: Candidate): boolean {
-  const {summary, settledValues, hasChange} = bill;
-  const isSettled = settledValues.some(settledValue =>
-    isRoundedFrom(settledValue, value),
+/** Without a change row, cash above the total proves nothing. */
+function hasDifferentPayment({summary}: Bill, value: Thousandths): boolean {
+  return summary.some(
+    amount =>
+      isTender(amount) &&
+      amount.value > 0n &&
+      (amount.role === 'card' || amount.value < value),
   );
-  const isSum = isDerived(bill, value) || value === bill.itemSum;
-  const hasRivalTotal = summary.some(
+}
+
+function hasRivalTotal(bill: Bill, value: Thousandths): boolean {
+  return bill.summary.some(
     amount =>
       isTotal(amount) &&
       amount.value > 0n &&
-      hasSeparator(amount) === hasSeparator(source) &&
       amount.value !== value &&
+      (hasSeparator(amount) || !bill.hasFractions) &&
       !isSuperseded(bill, amount.value),
   );
+}
+
+/** True when a tip or a rounding follows the last row that states `value`. */
+function hasPendingAdjustment({summary}: Bill, value: Thousandths): boolean {
+  return summary
+    .slice(summary.map(amount => amount.value).lastIndexOf(value) + 1)
+    .slice(0, 1)
+    .some(amount => amount.value > 0n && hasRole(amount, 'tip', 'rounding'));
+}
+
+function isDoubtful(bill: Bill, {value, source}: Candidate): boolean {
+  const {summary, settledValues, hasChange, hasFractions} = bill;
+  const isSum = isDerived(bill, value) || value === bill.itemSum;
+  const isSettled = settledValues.some(
+    settled =>
+      settled === value ||
+      ((isSum || isRepeated(bill, value)) && isRoundedFrom(settled, value)),
+  );
   if (!isTotal(source)) {
-    const isOnlyLabel =
+    const isConfirmed =
+      isSettled &&
+      (isSum ||
+        (hasChange ? bill.rowCounts.has(value) : isRepeated(bill, value)));
+    const isUncontested =
       hasRole(source, 'paid', 'amount', 'card') &&
-      (isSettled || settledValues.length === 0);
-    return (
-      hasRivalTotal ||
-      !(isOnlyLabel || (isSettled && (isSum || source.role === 'subtotal')))
-    );
+      !hasChange &&
+      summary.every(
+        amount =>
+          amount.value === value ||
+          amount.value === 0n ||
+          (amount.role !== source.role &&
+            amount.value < value &&
+            (isTender(source) || amount.role !== 'charge')),
+      );
+    return hasRivalTotal(bill, value) || !(isConfirmed || isUncontested);
   }
   if (isSettled) {
     return false;
   }
-  // Without a change row, cash above the total proves nothing.
-  const isPaymentDifferent =
-    settledValues.length > 0 &&
-    (hasChange ||
-      (!isSum &&
-        summary.some(
-          amount =>
-            isTender(amount) &&
-            amount.value > 0n &&
-            (amount.role === 'card' || amount.value < value),
-        )));
+  if (
+    (hasChange && summary.some(isTender)) ||
+    hasPendingAdjustment(bill, value)
+  ) {
+    return true;
+  }
   return (
-    isPaymentDifferent ||
-    (!isSum &&
-      (hasRivalTotal || bill.derivations.get(source)?.isContradicted === true))
+    !isSum &&
+    (hasDifferentPayment(bill, value) ||
+      hasRivalTotal(bill, value) ||
+      (hasFractions && !hasSeparator(source) && !isRepeated(bill, value)) ||
+      bill.derivations.get(source)?.isContradicted === true)
   );
 }
 
-/** A ticket prints one price without a label. Among several, the largest is the likeliest total. */
+/** A ticket prints one price, or a row of fares and their sum. Otherwise the largest amount is only a guess. */
 function selectUnlabelledAmount(
   amounts: LabelledAmount[],
 ): SelectedAmount | null {
   const pricedAmounts = amounts.filter(({term}) => term !== null);
-  const [largest, ...others] = (
-    pricedAmounts.length > 0 ? pricedAmounts : amounts.filter(hasSeparator)
-  ).sort((left, right) => Number(right.value - left.value));
-  return largest
-    ? {
-        value: largest.value,
-        source: largest,
-        isFlagged:
-          largest.term === null ||
-          largest.role === 'tax' ||
-          largest.role === 'change' ||
-          others.some(({value}) => value !== largest.value),
-      }
-    : null;
+  const prices =
+    pricedAmounts.length > 0 ? pricedAmounts : amounts.filter(hasSeparator);
+  const priceRowIndexes = new Set(prices.map(({rowIndex}) => rowIndex));
+  const columns = amounts
+    .filter(({rowIndex}) => priceRowIndexes.has(rowIndex))
+    .flatMap(source =>
+      [source.value, ...source.furtherValues].map(value => ({value, source})),
+    )
+    .sort((left, right) => compareValues(left.value, right.value));
+  const largest = columns.pop();
+  if (!largest) {
+    return null;
+  }
+  const isSum =
+    columns.length > 1 &&
+    priceRowIndexes.size === 1 &&
+    columns.reduce((sum, {value}) => sum + value, 0n) === largest.value;
+  const isOnlyPrice =
+    largest.source.term !== null &&
+    largest.source.role === null &&
+    columns.every(({value}) => value === largest.value);
+  return {...largest, isFlagged: !isSum && !isOnlyPrice};
 }
 
 export function selectBillTotal(

@@ -86,9 +86,7 @@ export function selectDocumentAmount(
   currency: string | null,
 ): SelectedAmount | null {
   const {rows, foldedText, isPayment, invoiceQr} = document;
-  const amounts = findLabelledAmounts(document, currency).filter(
-    ({role}) => role !== 'unrelated',
-  );
+  const amounts = findLabelledAmounts(document, currency);
   const selected = checkAmountInWords(
     isPayment ? selectPaymentAmount(amounts) : selectBillTotal(amounts, rows),
     amounts,

@@ -3,12 +3,9 @@ import {toFraction} from '../../../money';
 import {createDecimal, type Decimal, parseDecimal} from '../../decimals';
 import {findPlausibleTerms} from '../documentCurrency';
 import type {ParsedDocument} from '../types';
-import {
-  AMOUNT_LABELS,
-  type AmountRole,
-  ITEM_COUNTS,
-} from '../vocabulary/amountLabels';
-import {type AmountToken, findAmountTokens, hasSeparator} from './amountTokens';
+import type {AmountRole} from '../vocabulary/amountLabels';
+import {type AmountToken, findAmountTokens, isMonetary} from './amountTokens';
+import {classifyLabel, classifyLabelAbove, MAX_LABEL_LENGTH} from './labelRole';
 
 /** An unsigned count of thousandths, the smallest minor unit of any currency. */
 export type Thousandths = bigint;
@@ -24,7 +21,7 @@ export interface LabelledAmount extends AmountToken {
   furtherValues: Thousandths[];
 }
 
-const MAX_LABEL_LENGTH = 48;
+const MAX_COLUMN_COUNT = 8;
 const WORD = /\p{L}{2}|[\u4e00-\u9fff]/u;
 
 export function toThousandths(decimal: Decimal): Thousandths {
@@ -37,23 +34,49 @@ export function fromThousandths(value: Thousandths): Decimal {
   return createDecimal(digits.slice(0, -3), digits.slice(-3));
 }
 
-function classifyLabel(text: string): AmountRole | null {
-  const clause =
-    text
-      .slice(-MAX_LABEL_LENGTH)
-      .split(/[,;。!](?=.*\p{L})/u)
-      .pop() ?? '';
-  const itemCount = ITEM_COUNTS.findFirst(clause)?.[0];
-  const label = clause
-    .replace(itemCount ?? '', '')
-    .replace(/^\P{L}+|\P{L}+$/gu, '');
-  if (label === '') {
-    return null;
+const getFractionLength = ({digits}: AmountToken) =>
+  /[.,](\d+)$/.exec(digits)?.[1]?.length;
+
+/** Adds the next column of a row to the amount under the same label. A second currency only restates that amount. */
+function addColumn(
+  amount: LabelledAmount,
+  token: AmountToken,
+  value: Thousandths,
+): LabelledAmount {
+  if (
+    token.term &&
+    amount.term &&
+    token.term.likeliest !== amount.term.likeliest
+  ) {
+    return amount;
   }
-  // The sum of the item column precedes discounts and rounding.
-  return itemCount && /^tot(?:al)?$/.test(label)
-    ? 'subtotal'
-    : (AMOUNT_LABELS.find(([keywords]) => keywords.test(label))?.[1] ?? null);
+  const isAfterQuantity =
+    amount.term === null &&
+    getFractionLength(amount) !== getFractionLength(token);
+  return isAfterQuantity
+    ? {...amount, ...token, value, furtherValues: []}
+    : {
+        ...amount,
+        furtherValues: [
+          ...amount.furtherValues.slice(-MAX_COLUMN_COUNT),
+          value,
+        ],
+      };
+}
+
+function classifyToken(
+  precedingText: string,
+  followingText: string,
+): AmountRole | null {
+  if (
+    /^ ?(?:bal|limit|available|remaining)\w*(?:[.,(]| \(|$)/.test(followingText)
+  ) {
+    return 'unrelated';
+  }
+  // Right-to-left layouts put the label after the amount.
+  return classifyLabel(
+    WORD.test(precedingText) ? precedingText : followingText,
+  );
 }
 
 function findRowAmounts(
@@ -66,47 +89,34 @@ function findRowAmounts(
     ? findAmountTokens(row, findPlausibleTerms(row, document))
     : [];
   const amounts: LabelledAmount[] = [];
-  tokens.forEach((token, index) => {
+  for (const [index, token] of tokens.entries()) {
     const decimal = parseDecimal(
       token.digits,
       token.term?.likeliest ?? currency,
     );
     if (decimal === null) {
-      return;
+      continue;
     }
     const value = toThousandths(decimal);
     const precedingText = row.slice(tokens[index - 1]?.end ?? 0, token.start);
-    const previousAmount = amounts[amounts.length - 1];
-    if (previousAmount && !WORD.test(precedingText)) {
-      // A second currency restates the amount.
-      if (
-        !token.term ||
-        !previousAmount.term ||
-        token.term.likeliest === previousAmount.term.likeliest
-      ) {
-        previousAmount.furtherValues.push(value);
-      }
-      return;
+    const previousAmount = WORD.test(precedingText) ? undefined : amounts.pop();
+    if (previousAmount) {
+      amounts.push(addColumn(previousAmount, token, value));
+      continue;
     }
-    // Right-to-left layouts put the label after the amount.
-    const label = WORD.test(precedingText)
-      ? precedingText
-      : row
-          .slice(token.end, tokens[index + 1]?.start)
-          .slice(0, MAX_LABEL_LENGTH);
-    const hasLabel = WORD.test(label);
-    amounts.push({
-      ...token,
-      value,
-      role:
-        hasLabel && (label === precedingText || tokens.length === 1)
-          ? classifyLabel(label)
-          : null,
-      rowIndex,
-      isAlone: !hasLabel,
-      furtherValues: [],
-    });
-  });
+    const followingText =
+      index === tokens.length - 1
+        ? row.slice(token.end, token.end + MAX_LABEL_LENGTH)
+        : '';
+    const isAlone =
+      !WORD.test(precedingText) &&
+      !WORD.test(followingText) &&
+      tokens.length === 1;
+    const role = isAlone
+      ? classifyLabelAbove(document.rows, rowIndex, currency)
+      : classifyToken(precedingText, followingText);
+    amounts.push({...token, value, role, rowIndex, isAlone, furtherValues: []});
+  }
   return amounts;
 }
 
@@ -115,22 +125,11 @@ export function findLabelledAmounts(
   document: ParsedDocument,
   currency: string | null,
 ): LabelledAmount[] {
-  const amountsByRow = document.rows.map((_row, rowIndex) =>
-    findRowAmounts(document, rowIndex, currency),
-  );
-  const classifyLabelRow = (rowIndex: number) =>
-    amountsByRow[rowIndex]?.length === 0
-      ? classifyLabel(document.rows[rowIndex]?.foldedText ?? '')
-      : null;
-  return amountsByRow
-    .flat()
-    .map(amount =>
-      amount.isAlone
-        ? {...amount, role: classifyLabelRow(amount.rowIndex - 1)}
-        : amount,
-    )
+  return document.rows
+    .flatMap((_row, rowIndex) => findRowAmounts(document, rowIndex, currency))
     .filter(
       amount =>
-        amount.role !== null || amount.term !== null || hasSeparator(amount),
+        amount.role !== 'unrelated' &&
+        (amount.role !== null || isMonetary(amount)),
     );
 }

@@ -1,6 +1,6 @@
 /** Selects the amount of a bank notice or a payment screen. */
 import type {AmountRole} from '../vocabulary/amountLabels';
-import {hasSeparator} from './amountTokens';
+import {isMonetary} from './amountTokens';
 import type {LabelledAmount} from './labelledAmounts';
 import type {SelectedAmount} from './types';
 
@@ -16,10 +16,10 @@ const RANK_BY_ROLE: Partial<Record<AmountRole, number>> = {
 };
 
 function rankAmount(amount: LabelledAmount, isFirst: boolean): number {
-  const {role, term, isAlone, hasMinusSign} = amount;
+  const {role, isAlone, hasMinusSign} = amount;
   const rank =
     role === null ? RANKS.unlabelled : (RANK_BY_ROLE[role] ?? RANKS.adjustment);
-  if (term === null && !hasSeparator(amount)) {
+  if (!isMonetary(amount)) {
     return rank >= RANKS.total ? RANKS.unlabelled : RANKS.bareInteger;
   }
   // A screen opens with the amount in a row of its own, under the payee's name.
@@ -32,11 +32,9 @@ function rankAmount(amount: LabelledAmount, isFirst: boolean): number {
 export function selectPaymentAmount(
   amounts: LabelledAmount[],
 ): SelectedAmount | null {
-  const firstAmount = amounts.find(
-    amount => amount.term !== null || hasSeparator(amount),
-  );
+  const firstAmount = amounts.find(isMonetary);
   const [best, ...others] = amounts
-    .filter(({value}) => value > 0n)
+    .filter(({role, value}) => value > 0n && role !== 'balance')
     .map(amount => ({amount, rank: rankAmount(amount, amount === firstAmount)}))
     .filter(({rank}) => rank > RANKS.bareInteger)
     .sort((left, right) => right.rank - left.rank);
@@ -50,5 +48,14 @@ export function selectPaymentAmount(
       amount.value !== value &&
       (!term || !amount.term || amount.term.likeliest === term.likeliest),
   );
-  return {value, source: best.amount, isFlagged: hasRival};
+  const isList =
+    amounts.filter(({role, hasMinusSign}) => hasMinusSign && role === null)
+      .length > 1;
+  const restatedTerm =
+    amounts.find(amount => amount.value === value && amount.term)?.term ?? null;
+  return {
+    value,
+    source: {...best.amount, term: term ?? restatedTerm},
+    isFlagged: hasRival || isList,
+  };
 }

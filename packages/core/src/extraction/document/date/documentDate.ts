@@ -1,163 +1,25 @@
-/** Selects the transaction or issue date of a document, and the time that belongs to it. */
+/** Combines a document's printed date with the one in its QR code. */
 import {type Instant, toInstant} from '../../../dates';
-import {
-  DAY_MS,
-  type DateOrder,
-  getDateOrder,
-  HOUR_MS,
-  type SenderClock,
-  toOccurredAt,
-} from '../../calendar';
-import {type CalendarDate, findTimes} from '../../datePatterns';
-import {type DocumentRow, parseDocumentText} from '../documentText';
+import {createSenderClock, DAY_MS, HOUR_MS, toOccurredAt} from '../../calendar';
+import {parseSentence} from '../../sentence/parseSentence';
+import type {ExtractionInput} from '../../types';
+import {parseDocumentText} from '../documentText';
 import type {InvoiceQr} from '../invoiceQr';
 import type {ParsedDocument} from '../types';
-import {
-  DATE_LABEL_SCORES,
-  TIME_LABELS,
-  TIME_RANGES,
-  UNRELATED_DATE_LABELS,
-} from '../vocabulary/dateLabels';
-import {type DateConvention, resolvePrintedDate} from './dateOrder';
-import {findPrintedDates} from './printedDates';
+import {findPrintedDateTime, type LocalDateTime} from './printedDateTime';
 
-export interface ResolvedOccurredAt {
+interface ResolvedInstant {
   occurredAt: Instant;
   isFlagged: boolean;
 }
 
-interface DateCandidate {
-  date: CalendarDate;
-  dateText: string;
-  rowIndex: number;
-  score: number;
-}
-
-interface LocalDateTime {
-  epochDay: number;
-  timeOfDayMs: number | null;
-  isFlagged: boolean;
-}
-
-const LABEL_LENGTH = 24;
-const SCORES = {hasTime: 3, hasYear: 4};
 const RECENT_DAY_COUNTS = {payment: 31, bill: 7};
-const YEAR_FIRST_CURRENCIES = ['CNY', 'JPY', 'KRW', 'TWD'];
 const SAUDI_UTC_OFFSET_MS = 3 * HOUR_MS;
 
-function findTimeOfDay(foldedRow = ''): number | null {
-  const [time] = findTimes(
-    foldedRow.replace(/(?<=:\d\d ?[ap])\b/, 'm').replace(/(?<=\dh\d\d)m/, ' '),
-  );
-  if (!time) {
-    return null;
-  }
-  const {timeOfDayMs} = time.value;
-  const isAfternoon =
-    timeOfDayMs < DAY_MS / 2 &&
-    /(?:下午|晚上) ?$/.test(foldedRow.slice(0, time.start));
-  return timeOfDayMs + (isAfternoon ? DAY_MS / 2 : 0);
-}
-
-function listDateCandidates(
-  rows: DocumentRow[],
-  clock: SenderClock,
-): DateCandidate[] {
-  return rows.flatMap(({foldedText: row}, rowIndex) =>
-    findPrintedDates(row, clock).flatMap(
-      ({start, end, value: date}, index, matches) => {
-        const previousRow = rows[rowIndex - 1]?.foldedText ?? '';
-        const label =
-          start === 0 &&
-          previousRow.length <= LABEL_LENGTH &&
-          !/\d/.test(previousRow)
-            ? previousRow
-            : row.slice(
-                Math.max(matches[index - 1]?.end ?? 0, start - LABEL_LENGTH),
-                start,
-              );
-        const score =
-          (DATE_LABEL_SCORES.find(([keywords]) => keywords.test(label))?.[1] ??
-            0) +
-          (/\d[:时h]\d\d/.test(
-            row.slice(Math.max(0, start - LABEL_LENGTH), end + LABEL_LENGTH),
-          )
-            ? SCORES.hasTime
-            : 0) +
-          (date.year === null ? 0 : SCORES.hasYear);
-        return UNRELATED_DATE_LABELS.test(label)
-          ? []
-          : [{date, dateText: row.slice(start, end), rowIndex, score}];
-      },
-    ),
-  );
-}
-
-/** A date such as `12/28/2026` shows the order of the document's other dates. */
-function findEvidentOrder(candidates: DateCandidate[]): DateOrder | null {
-  const evidence = candidates.find(
-    ({date, dateText}) =>
-      date.day > 12 && /^\d\d?[-/.]\d\d?[-/.]\d/.test(dateText),
-  );
-  if (!evidence) {
-    return null;
-  }
-  return parseInt(evidence.dateText, 10) === evidence.date.day
-    ? 'dayFirst'
-    : 'monthFirst';
-}
-
-/** Looks in the date's row, then in a row labelled as the time, then in the neighbouring rows. */
-function findTimeForDate(
-  rows: DocumentRow[],
-  {rowIndex, dateText}: DateCandidate,
-): number | null {
-  const [textBefore, textAfter] =
-    rows[rowIndex]?.foldedText.split(dateText) ?? [];
-  const otherRows = [
-    ...rows.filter(
-      row =>
-        TIME_LABELS.test(row.foldedText) &&
-        !/\d[-/月]\d+[-/日]/.test(row.foldedText),
-    ),
-    // The first row of a screenshot is the status bar.
-    ...[
-      rows[rowIndex + 1],
-      rowIndex > 1 ? rows[rowIndex - 1] : undefined,
-    ].filter(
-      row =>
-        row &&
-        !TIME_RANGES.test(row.foldedText) &&
-        !/\d[-/月]\d+[-/日]/.test(row.foldedText),
-    ),
-  ];
-  return (
-    [textAfter, textBefore, ...otherRows.map(row => row?.foldedText)]
-      .map(findTimeOfDay)
-      .find(time => time !== null) ?? null
-  );
-}
-
-function findDateTime(
-  rows: DocumentRow[],
-  convention: DateConvention,
-  clock: SenderClock,
-): LocalDateTime | null {
-  const candidates = listDateCandidates(rows, clock);
-  const order = findEvidentOrder(candidates) ?? convention.order;
-  const [best] = candidates.sort((left, right) => right.score - left.score);
-  return best
-    ? {
-        ...resolvePrintedDate(
-          best.date,
-          best.dateText,
-          {...convention, order},
-          clock,
-        ),
-        timeOfDayMs: findTimeForDate(rows, best),
-      }
-    : null;
-}
+/** `Yesterday, 8:31 AM`, `19日19时10分`, `at 14:05`. A time without a word before it can be the status bar's. */
+const RELATIVE_TIME =
+  /(?:(?:to|yester|mon|tues|wednes|thurs|fri|satur|sun)day|[今昨前][天日]|(?:星期|周)[一二三四五六日]|\d\d?日|\bat|(?<=于|time|时间))[,: ]{0,3}(?:at |[上下中]午 ?)?\d\d?(?::\d\d(?::\d\d)?|时\d\d?分)(?: ?[ap]m)?|\byesterday\b|昨[天日]/;
+const UNREADABLE_DATE = /\d[-/]\d\d?[-/]\d|\d年|\d月\d/;
 
 /** The printed time wins where the days agree, because it is certain to be local. */
 function mergeQrDateTime(
@@ -187,26 +49,42 @@ function mergeQrDateTime(
     : encoded;
 }
 
+/** Every bill has a date, so a missing one was unreadable. A notice without one has just arrived. */
+function resolveUndated(
+  {foldedText, isPayment}: ParsedDocument,
+  input: ExtractionInput,
+): ResolvedInstant {
+  const text = isPayment && RELATIVE_TIME.exec(foldedText)?.[0];
+  const draft = text ? parseSentence({...input, text})[0]?.draft : null;
+  return {
+    occurredAt: draft?.occurredAt ?? toInstant(Date.parse(input.sentAt)),
+    isFlagged:
+      !isPayment ||
+      UNREADABLE_DATE.test(foldedText) ||
+      draft?.flaggedFields.includes('occurredAt') === true,
+  };
+}
+
+/** `currency` is the document's prevailing one. */
 export function resolveDocumentDate(
   document: ParsedDocument,
   currency: string | null,
-  clock: SenderClock,
-): ResolvedOccurredAt {
+  input: ExtractionInput,
+): ResolvedInstant {
   const {rows, isPayment, invoiceQr, regionCurrency} = document;
-  const issuerCurrency = regionCurrency ?? currency;
-  const convention: DateConvention = {
-    order: getDateOrder(issuerCurrency),
-    isYearFirst: YEAR_FIRST_CURRENCIES.includes(issuerCurrency ?? ''),
+  const clock = createSenderClock(input);
+  const context = {
+    clock,
+    issuerCurrency: regionCurrency ?? currency,
     recentDayCount: RECENT_DAY_COUNTS[isPayment ? 'payment' : 'bill'],
   };
-  const printed = findDateTime(rows, convention, clock);
+  const printed = findPrintedDateTime(rows, context);
   const encoded =
     invoiceQr &&
-    findDateTime(parseDocumentText(invoiceQr.issuedAt).rows, convention, clock);
+    findPrintedDateTime(parseDocumentText(invoiceQr.issuedAt).rows, context);
   const dateTime = encoded
     ? mergeQrDateTime(printed, encoded, invoiceQr)
     : printed;
-  // Every bill has a date, so a missing one was unreadable. A notice without one has just arrived.
   return dateTime
     ? {
         occurredAt: toOccurredAt(
@@ -216,5 +94,5 @@ export function resolveDocumentDate(
         ),
         isFlagged: dateTime.isFlagged,
       }
-    : {occurredAt: toInstant(clock.sentAtMs), isFlagged: !isPayment};
+    : resolveUndated(document, input);
 }

@@ -1,5 +1,4 @@
 /** Finds the dates of a row, including the forms that only tills and banks print. */
-import {DAY_MS, type SenderClock} from '../../calendar';
 import {
   type CalendarDate,
   createCalendarDate,
@@ -34,7 +33,13 @@ function createNamedDate(
   return month ? createCalendarDate(year, month, Number(day)) : null;
 }
 
-const BILL_DATE_RULES: PatternRule<CalendarDate>[] = [
+/** Reads a pattern whose alternatives each capture two numbers and, optionally, a year. */
+function parseNumericMatch(match: RegExpExecArray): CalendarDate | null {
+  const [first, second, year] = match.slice(1).filter(Boolean);
+  return createNumericDate(year, Number(first), Number(second));
+}
+
+const PRINTED_DATE_RULES: PatternRule<CalendarDate>[] = [
   {
     // 5 de março de 2026, 14. Okt. 2026, 24 MAR 26
     pattern:
@@ -59,10 +64,7 @@ const BILL_DATE_RULES: PatternRule<CalendarDate>[] = [
     // 25032026 13:11, 25 / 03 / 2026, 25/03/20268:13
     pattern:
       /(?<!\d)(\d\d)(\d\d)(20\d\d)(?= \d\d?:)|(?<!\d)(\d\d?) ?[-/.] ?(\d\d?) ?[-/.] ?(20\d\d)/g,
-    parseMatch: match => {
-      const [first, second, year] = match.slice(1).filter(Boolean);
-      return createNumericDate(year, Number(first), Number(second));
-    },
+    parseMatch: parseNumericMatch,
   },
   {
     // 令和8年11月8日, 民国115年11月8日
@@ -84,50 +86,25 @@ const BILL_DATE_RULES: PatternRule<CalendarDate>[] = [
         Number(day),
       ),
   },
+  {
+    // 26/6/9, which has too few digits to end in a year
+    pattern: /(?<![\d/.-])(\d\d)([-/])(\d\d?)\2(\d)(?=,? \d\d?:\d\d)/g,
+    parseMatch: ([, year, , month, day]) =>
+      createCalendarDate(year, Number(month), Number(day)),
+  },
+  {
+    // on 11/27, 11-27 12:17
+    pattern:
+      /(?<=\bon:? ?|于)(\d\d?)[-/](\d\d?)(?![-/.]?\d)|(?<![\d/.-])(\d\d?)[-/](\d\d?)(?=,? (?:at )?\d\d?:\d\d)/g,
+    parseMatch: parseNumericMatch,
+  },
 ];
 
-function createNoticeDateRules({
-  today,
-}: SenderClock): PatternRule<CalendarDate>[] {
-  return [
-    {
-      // on 11/27, 11-27 12:17
-      pattern:
-        /(?<=\bon:? ?|于)(\d\d?)[-/](\d\d?)(?![-/.]?\d)|(?<![\d/.-])(\d\d?)[-/](\d\d?)(?=,? (?:at )?\d\d?:\d\d)/g,
-      parseMatch: match => {
-        const [first, second] = match.slice(1).filter(Boolean);
-        return createNumericDate(undefined, Number(first), Number(second));
-      },
-    },
-    {
-      // 19日19时10分
-      pattern: /(?<![\d月])(\d\d?)日(?= ?\d\d?[时:])/g,
-      parseMatch: ([, dayText]) => {
-        const date = new Date(today * DAY_MS);
-        if (Number(dayText) > date.getUTCDate()) {
-          date.setUTCDate(0);
-        }
-        return createCalendarDate(
-          undefined,
-          date.getUTCMonth() + 1,
-          Number(dayText),
-        );
-      },
-    },
-  ];
-}
-
-export function findPrintedDates(
-  foldedRow: string,
-  clock: SenderClock,
-): TextMatch<CalendarDate>[] {
+export function findPrintedDates(foldedRow: string): TextMatch<CalendarDate>[] {
   return /\d/.test(foldedRow)
     ? removeOverlaps([
         ...findDates(foldedRow),
-        ...findPatternMatches(foldedRow, [
-          ...BILL_DATE_RULES,
-          ...createNoticeDateRules(clock),
-        ]),
+        ...findPatternMatches(foldedRow, PRINTED_DATE_RULES),
       ])
     : [];
 }

@@ -54,18 +54,23 @@ function findFapiaoSeller({rows, foldedText}: ParsedDocument): string | null {
 }
 
 function findPaymentMerchant(
-  {rows}: ParsedDocument,
+  {rows, foldedText}: ParsedDocument,
   amount: LabelledAmount | null,
 ): string | null {
+  const headlinePayee = amount?.isAlone
+    ? findHeadlinePayee(rows, amount.rowIndex)
+    : null;
+  // A wallet's message names the payee under the wallet's own name.
+  const senderPayee = /^(?:微信支付|支付宝)\n[^¥\n]+\n/.test(foldedText)
+    ? findHeadlinePayee(rows, 0)
+    : null;
   return (
-    (amount?.isAlone ? findHeadlinePayee(rows, amount.rowIndex) : null) ??
+    // A wallet's signed headline is under the trade name, which says more than the legal name in the fields.
+    (amount?.hasMinusSign ? headlinePayee : null) ??
     findLabelledName(rows, [...MERCHANT_LABELS, ...PAYMENT_MERCHANT_LABELS]) ??
+    headlinePayee ??
     findProsePayee(rows) ??
-    // A wallet's message names the payee under the wallet's own name.
-    (/^(?:微信支付|支付宝)$/.test(rows[0]?.foldedText ?? '') &&
-    !/\d\.\d/.test(rows[1]?.foldedText ?? '')
-      ? findHeadlinePayee(rows, 0)
-      : null)
+    senderPayee
   );
 }
 

@@ -1,16 +1,23 @@
 /** Selects the merchant's name among the first rows of a bill. */
 import {findDominantCategory} from '../../classifyCategory';
 import {foldText} from '../../normalize';
+import {findPrintedDates} from '../date/printedDates';
 import type {DocumentRow} from '../documentText';
 import {
   ADDRESS_WORDS,
   BUSINESS_WORDS,
   BUYER_LABELS,
-  GREETING_PREFIXES,
   HEADER_BOILERPLATE,
   LEGAL_FORMS,
+  NAME_CONTINUATIONS,
+  NAME_PREFIXES,
+  NAME_SUFFIXES,
 } from '../vocabulary/merchantLabels';
-import {cleanMerchantName, getTextAfter} from './merchantName';
+import {
+  cleanMerchantName,
+  getTextAfter,
+  repairMerchantName,
+} from './merchantName';
 
 export interface HeaderName {
   name: string;
@@ -18,79 +25,95 @@ export interface HeaderName {
   isBusiness: boolean;
 }
 
-const HEADER_ROW_COUNT = 12;
+const HEADER_ROW_COUNT = 14;
 const MAX_ROW_LENGTH = 100;
 const SCORES = {
   legalForm: 7,
-  businessWord: 3,
-  repeatsEarlierName: 3,
-  fragment: -5,
+  business: 3,
+  beforeRegistration: 3,
+  extendsEarlierName: 3,
   perEarlierName: -2,
+  arabicOnly: -3,
+  fragment: -5,
   afterAddress: -5,
 };
 
-/** Registration, branch and telephone numbers that share the name's row. */
-const IDENTIFIERS =
-  /^#\d+ |\s?\((?:co\W|no\W|[a-z]{0,3} ?\d{5}).*|\s?(?:#\s?\d|\b[a-z]{0,2}\d{5,}-?[a-z]\b|\b(?:tel|phone)\b).*|(?<=bhd\.?)\s?\d.*/gi;
-/** A row that cannot be a name without the row above. */
-const CONTINUATION =
-  /^(?:&|\(\w{1,9}\) ?s|(?:co\W{0,2})?(?:\(m\) ?)?(?:sdn\W{0,2})?bhd|(?:\w+ )?(?:sdn\W{0,2}bhd|l\.?l\.?c)\W*$(?<=^(?:enterprise|trading|marketing|holdings|services?|restaurants?|s|l).{0,10})|(?:enterprise|trading|restaurant|tavern|cafe|grill|hotel|supermarket|hypermarket|bar ?& ?grill|有限公司)$)/i;
+const REGISTRATION_NUMBER =
+  /^\W{0,3}(?:(?:co|company|reg|roc)\D{0,14})?[a-z]{0,3} ?\d{5,10} ?-? ?[a-z]\b/;
 
-function readName({cells}: DocumentRow): string | null {
+/** Returns the row without the columns and numbers that share it with a name. */
+function readNameText({cells}: DocumentRow): string {
   const text = cells
-    .filter(
-      (cell, index) => index === 0 || !HEADER_BOILERPLATE.test(foldText(cell)),
-    )
+    .filter(cell => {
+      const foldedCell = foldText(cell);
+      return (
+        cells.length === 1 ||
+        !(
+          HEADER_BOILERPLATE.test(foldedCell) ||
+          findPrintedDates(foldedCell).length > 0
+        )
+      );
+    })
     .join(' ')
-    .slice(0, MAX_ROW_LENGTH)
-    .replace(IDENTIFIERS, '')
-    .replace(
-      /^(?:(?:owned|operated|managed) by|dimiliki(?: oleh)?|de(?=:))\W*/i,
-      '',
-    );
-  const name = cleanMerchantName(getTextAfter(text, GREETING_PREFIXES) ?? text);
-  const foldedName = foldText(name ?? '');
-  const isField = /:|\d[.,/:-]\d\d|\d{5}/.test(foldedName);
-  const isExcluded =
-    isField ||
-    HEADER_BOILERPLATE.test(foldedName) ||
-    (ADDRESS_WORDS.test(foldedName) && !LEGAL_FORMS.test(foldedName));
-  return isExcluded ? null : name;
+    .slice(0, MAX_ROW_LENGTH);
+  const name = getTextAfter(text, NAME_PREFIXES) ?? text;
+  return name.slice(0, NAME_SUFFIXES.findFirst(foldText(name))?.index).trim();
+}
+
+function isName(text: string): boolean {
+  const foldedText = foldText(text);
+  return !(
+    cleanMerchantName(text) === null ||
+    /:|\d[.,/:-]\d\d|\d{5}/.test(foldedText) ||
+    findPrintedDates(foldedText).length > 0 ||
+    HEADER_BOILERPLATE.test(foldedText) ||
+    (ADDRESS_WORDS.test(foldedText) && !LEGAL_FORMS.test(foldedText))
+  );
+}
+
+/** Returns the text of each row above the buyer and the items, with a name that wraps joined into one. */
+function listHeaderTexts(
+  rows: DocumentRow[],
+): {text: string; row: DocumentRow}[] {
+  const headerTexts: {text: string; row: DocumentRow}[] = [];
+  for (const row of rows.slice(0, HEADER_ROW_COUNT)) {
+    const isBody =
+      BUYER_LABELS.test(row.foldedText) ||
+      /(?:^|[ $])\d{1,5}[.,]\d\d$/.test(row.foldedText);
+    if (isBody && headerTexts.some(({text}) => isName(text))) {
+      break;
+    }
+    const text = repairMerchantName(readNameText(row));
+    const previous = headerTexts[headerTexts.length - 1];
+    const continuesName =
+      previous &&
+      isName(previous.text) &&
+      isName(text) &&
+      (NAME_CONTINUATIONS.test(foldText(text)) ||
+        /^[A-Z]+\n[A-Z]+$|(?:&|\bSDN\.?)\n/.test(`${previous.text}\n${text}`));
+    if (continuesName) {
+      previous.text += ` ${text}`;
+    } else {
+      headerTexts.push({text, row});
+    }
+  }
+  return headerTexts;
 }
 
 const toComparable = (name: string) =>
   foldText(name).replace(/[^\p{L}\p{N}]/gu, '');
 
 export function findHeaderName(rows: DocumentRow[]): HeaderName | null {
-  const candidates: (HeaderName & {score: number; rowIndex: number})[] = [];
+  const headerTexts = listHeaderTexts(rows);
+  const candidates: (HeaderName & {score: number})[] = [];
+  let positionScore = 0;
   let isAfterAddress = false;
-  for (const [rowIndex, row] of rows.slice(0, HEADER_ROW_COUNT).entries()) {
-    if (
-      candidates.length > 0 &&
-      (BUYER_LABELS.test(row.foldedText) ||
-        /\d[.,]\d\d(?:$| )/.test(row.foldedText))
-    ) {
-      break;
-    }
-    let name = readName(row);
+  for (const [index, {text, row}] of headerTexts.entries()) {
+    const name = isName(text) ? cleanMerchantName(text) : null;
     if (name === null) {
       isAfterAddress ||=
         candidates.length > 0 && ADDRESS_WORDS.test(row.foldedText);
       continue;
-    }
-    const previous = candidates[candidates.length - 1];
-    if (
-      previous?.rowIndex === rowIndex - 1 &&
-      (CONTINUATION.test(row.cells.join(' ').replace(IDENTIFIERS, '')) ||
-        rows[rowIndex - 1]?.foldedText.endsWith('&'))
-    ) {
-      name =
-        cleanMerchantName(
-          [...(rows[rowIndex - 1]?.cells ?? []), ...row.cells]
-            .join(' ')
-            .replace(IDENTIFIERS, ''),
-        ) ?? name;
-      candidates.pop();
     }
     const foldedName = foldText(name);
     const comparableName = toComparable(name);
@@ -99,20 +122,27 @@ export function findHeaderName(rows: DocumentRow[]): HeaderName | null {
       hasLegalForm ||
       BUSINESS_WORDS.test(foldedName) ||
       findDominantCategory(foldedName) !== null;
+    // Logos, handwriting and Arabic are misread as a few letters, or as words in lower case.
+    const isFragment =
+      /^[a-z\d]{0,2}$/.test(comparableName) ||
+      (!isBusiness && /^[a-z]+ [^A-Z]+$/.test(name));
     const score =
+      positionScore +
       (hasLegalForm ? SCORES.legalForm : 0) +
-      (isBusiness ? SCORES.businessWord : 0) +
+      (isBusiness ? SCORES.business : 0) +
+      (REGISTRATION_NUMBER.test(headerTexts[index + 1]?.row.foldedText ?? '')
+        ? SCORES.beforeRegistration
+        : 0) +
       (candidates.some(earlier =>
         comparableName.startsWith(toComparable(earlier.name)),
       )
-        ? SCORES.repeatsEarlierName
+        ? SCORES.extendsEarlierName
         : 0) +
-      (!isBusiness && /^[a-z\d]{0,2}$/.test(comparableName)
-        ? SCORES.fragment
-        : 0) +
-      candidates.length * SCORES.perEarlierName +
+      (/^[\u0621-\u064a]+$/.test(comparableName) ? SCORES.arabicOnly : 0) +
+      (isFragment ? SCORES.fragment : 0) +
       (isAfterAddress ? SCORES.afterAddress : 0);
-    candidates.push({name, isBusiness, score, rowIndex});
+    candidates.push({name, isBusiness, score});
+    positionScore += isFragment ? 0 : SCORES.perEarlierName;
   }
   return candidates.sort((left, right) => right.score - left.score)[0] ?? null;
 }

@@ -21,9 +21,26 @@ export function cleanMerchantName(text: string): string | null {
   return /\p{L}.*[\p{L}\p{N}]|\d\p{L}/u.test(name) ? name : null;
 }
 
+/** Corrects digits that were read in place of letters, and a misread Malaysian legal form. */
+export function repairMerchantName(text: string): string {
+  return text
+    .replace(
+      /(?<=[A-Z])0{1,2}(?=[A-Z])|(?<=[A-Z]{3})0\b|\b0(?=[A-Z]{3})/g,
+      zeros => 'O'.repeat(zeros.length),
+    )
+    .replace(/(?<=[A-Z])1(?=[A-Z])/g, 'I')
+    .replace(/(?<=[A-Za-z])[01]{1,2}(?=[a-z])/g, digits =>
+      digits.replace(/0/g, 'o').replace(/1/g, 'l'),
+    )
+    .replace(
+      /(?!SDN\W{0,2}BHD)S[DO0][NH][ .,]{0,2}[B8E][HK][DO0]?\b/,
+      'SDN BHD',
+    );
+}
+
 /** Cleans the value of a field, which can also be a prompt or a card number. */
 export function cleanPayeeName(text: string): string | null {
-  const value = text.replace(/^[\s:]+/, '');
+  const value = text.replace(/^[\s:【[]+/, '');
   const name = cleanMerchantName(
     getTextAfter(value, PROCESSOR_PREFIXES) ?? value,
   );

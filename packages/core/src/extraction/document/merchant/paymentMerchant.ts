@@ -8,7 +8,7 @@ const PAYEE_PATTERNS = [
   /[向在给](?!线)([^,。;:]{2,40}?)(?:支出|消费|支付(?![宝-])|付款|转账|成功|发生|完成|快捷|扣款|刷卡|进行|使用|通过|有一笔)/g,
   /(?:消费|支出|退款|退货|支付|扣款)\(([^)]{2,40})\)/g,
   /(?:付款给|转账?给)-?(.{2,40})/g,
-  /\b(?:to|towards|transaction with|from) (?!(?:end|opt|stop|block|report|view|avoid|enjoy|acc|dispute|cancel|unsubscribe|be)\b)(?:vpa )?(?=(.{2,80}))/gi,
+  /\b(?:to|towards|transaction with|from|by) (?!(?:end|opt|stop|block|report|view|avoid|enjoy|acc|dispute|cancel|unsubscribe|be)\b)(?:vpa )?(?=(.{2,80}))/gi,
   /\b(?:on|for) (?=([A-Z][A-Z*.]{3}.{0,76}))/g,
 ];
 
@@ -60,7 +60,10 @@ export function findHeadlinePayee(
       )
       .map(({cells}) =>
         cleanPayeeName(
-          cells.join('').replace(/^.{0,6}(?:付款|转账)-(?:转?给)?/, ''),
+          trimDescriptor(cells.join('')).replace(
+            /^.{0,6}(?:付款|转账)-(?:转?给)?/,
+            '',
+          ),
         ),
       )
       .find(Boolean) ?? null

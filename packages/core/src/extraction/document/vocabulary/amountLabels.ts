@@ -3,6 +3,8 @@ import {defineKeywords, type Keywords} from '../keywords';
 export type AmountRole =
   /** Not a part of the payment: a balance, a count, a rate or an identifier. */
   | 'unrelated'
+  /** An account's balance in a payment, but what is due on a bill. */
+  | 'balance'
   | 'subtotal'
   | 'tax'
   | 'charge'
@@ -28,8 +30,8 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     defineKeywords`
       \b(?:avl|avbl|avail|available|remaining|outstanding|opening|closing|previous|current|new|card|account|award) (?:cr |credit )?(?:bal|limit|lmt|amount)|\blimit\b|available (?:credit|funds)
       points?\b(?! of sale)|pontos|\bqty|quantit|^total (?:items?|pcs|units?)\b(?! disc)|item count|items? sold|\b(?:no|number) of\b|^items?\b(?! (?:total|disc|sub))|total de (?:pecas|artigos)
-      (?:exchange|fx|conversion) rate|unit price|cap(?:ital)? soc|suggest|you save|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
-      余额|额度|积分|汇率|单价|(?:件数|数量|点数|人数|号|码)$|累计|رصيد|الحد|عدد|رقم`,
+      (?:exchange|fx|conversion) rate|unit price|cap(?:ital)? soc|suggest|(?:exceed(?:s|ed|ing)?|above|\bover|(?:more|greater) than)(?: your| the)?$|you save|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
+      余额|额度|积分|汇率|单价|(?:件数|数量|点数|人数|号|码|满|[低高]于)$|累计|رصيد|الحد|عدد|رقم`,
     'unrelated',
   ],
   [
@@ -47,7 +49,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   [
     defineKeywords`
       sub (?:total|ttl|tot)|\bs/total|\bsbtl|sous total|zwischensumme|subtotaal|ara toplam|excl|\bex (?:gst|vat|tax)|(?:before|without|w/o|pre|b4) (?:gst|vat|tax|disc|round)|after disc|taxable|vatable|\bgross
-      items? total|merchandise|\bh t$|\bnetto|imponi[bv]|incidencia|\bs(?:/|em|in) iva|iliquido|(?:original|list) price|order amount|base fare
+      items? total|merchandise|\bh t$|\bnetto|imponi[bv]|incidencia|total liq|\bs(?:/|em|in) iva|iliquido|(?:original|list) price|order amount|base fare
       小计|原价|商品(?:总[额价]|金额|合计)|订单金额|不含税|税前|税抜|[对対]象|قبل الضريبة|غير شامل|الخاضع|الفرعي`,
     'subtotal',
   ],
@@ -58,7 +60,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   [
     defineKeywords`
       (?:total|amount|amt|due|payable|pagar|sales).{0,16}(?:inc|\bwith|\bw/|after|\+|c/)|(?:gst|vat|tax) incl.{0,8}total|grand (?:total|ttl)|\bg total|\bttc\b
-      价税合计|小写|含税(?:总|合计|金额)|税込|شامل`,
+      价税合计|小写|含税(?:总|合计|金额)|税込|شامل|(?:مع|بعد) الضريبة`,
     'grandTotal',
   ],
   [
@@ -85,8 +87,8 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   ],
   [
     defineKeywords`
-      \bpaid|paid\b|payment|received|charged|debited|\bspent|purchase|used for|refund|transaction (?:amount|of|for)|bayar|\bpago\b|pagamento|pagato|thanh toan
-      实[付收退]|实际支付|已支?付|(?:支付|付款|交易|消费|扣款|扣费|退款|转账|缴费)金额|(?:消费|支出|支取|扣款|付款|退款)$|결제|المدفوع`,
+      \bpaid|paid\b|payment|received|charged|debited|\bspent|purchase|used for|refund|transaction (?:amount|of|for)|total credit|accepted|bayar|\bpago\b|pagamento|pagato|thanh toan
+      实[付收退]|付款合计|实际支付|已支?付|(?:支付|付款|交易|消费|扣款|扣费|退款|转账|缴费)金额|(?:消费|支出|支取|扣款|付款|退款)$|결제|المدفوع`,
     'paid',
   ],
   [
@@ -104,10 +106,10 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     'card',
   ],
   [
-    defineKeywords`amount|\bamt\b|\bfare\b|^price$|^balance$|^sale$|betrag|montant|import[eo]\b|\bvalor\b|金 额|票价|车费|费用|收费|금액|مبلغ|بقيمة`,
+    defineKeywords`amount|\bamt\b|\bfare\b|^price$|^sale$|betrag|montant|import[eo]\b|\bvalor\b|金 额|票价|车费|费用|收费|금액|مبلغ|بقيمة`,
     'amount',
   ],
-  [defineKeywords`\bbal(?:ance)?\b`, 'unrelated'],
+  [defineKeywords`\bbal(?:ance)?\b`, 'balance'],
 ];
 
 /** The heading of a table that splits the total by tax rate. Its own totals leave out the tax or the rounding. */

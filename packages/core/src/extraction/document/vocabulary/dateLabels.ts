@@ -24,7 +24,7 @@ export const DATE_LABEL_SCORES: readonly [Keywords, number][] = [
   ],
 ];
 
-export const TIME_LABELS = defineKeywords`time|\bhora|\bheure|\bora\b|zeit|\bjam\b|\bmasa\b|时间|上车|وقت`;
+export const TIME_LABELS = defineKeywords`time|\bhora|\bheure|\bora\b|zeit|\bjam\b|\bmasa\b|\bsaat\b|(?<!营业)时间|上车|وقت`;
 
 /** Opening hours and other ranges. */
 export const TIME_RANGES = defineKeywords`\d (?:[ap]m)?\s?(?:-|~|to)\s?\d\d?[:.]\d\d|hours|营业`;

@@ -15,13 +15,13 @@ export const NOTICE_TRAITS: readonly Keywords[] = [
   // A masked card or account number
   defineKeywords`
     \bending (?:in |with )?[:(]? [*x]{0,12}\d{3}|[*•]\d{4}\b|\b\d{4}\*|xx\d{3}|\bx\d{4}\b|\.\.\.\d{4}|尾[号数]为?\d{3}|(?:卡|账户)\d{4}(?![\d.元块])
-    \b(?:card|account|acct|a/c) (?:no|number)?[:#(]? \(?\d{4}\b|^by: \d{4}`,
+    \b(?:card|account|acct|a/c) (?:no|number)?[:#(]? \(?[a-z]{0,2}\d{4}\b|^by: \d{4}`,
   // The form of address
   defineKeywords`\byour\b.{0,40}\b(?:card|account|acct|a/c|wallet|payment|purchase|transaction|order|receipt)|\byou(?:'ve|\shave)? (?:just )?(?:made|paid|sent|spent|authori[sz]ed)|thank you for using|您`,
   // A bank's verbs
   defineKeywords`
     \bdebited|\b(?:was|been|is) (?:successfully )?(?:used|made|approved|authori[sz]ed|declined|processed|credited|charged|reversed|refunded|completed)
-    \b(?:purchase|transaction|trx|txn|payment|charge|refund) (?:of|for|amount)\b|\b(?:pos|online|internet|card|international|local) (?:purchase|transaction)
+    \b(?:purchase|transaction|trx|txn|payment|charge|refund) (?:of|for|amount)\b|\b(?:pos|online|internet|card|international|local) (?:purchase|transaction|withdrawal)
     (?:payment|transaction|transfer) (?:is |was )?(?:successful|completed)|(?:支付|付款|交易|消费|扣款|扣费|退款|缴费)成功|(?:消费|支出|支取)(?:人民币|rmb)|快捷支付|شراء|سداد`,
   // A labelled field
   defineKeywords`\b(?:amount|amt) :|金额:|مبلغ`,
@@ -32,8 +32,8 @@ export const NOTICE_TRAITS: readonly Keywords[] = [
 ];
 
 export const PAYMENT_SCREEN_MARKERS = defineKeywords`
-  (?:账单|交易|消费|支付|订单|转账|退款)详情|当前状态|(?:交易|订单)状态|(?:支付|付款|交易|扣款|扣费|退款|转账|缴费|充值)成功|已支付|收单机构|商户全称|商家订单号|转账单号|^微信支付$|通知$
-  (?:payment|transaction|transfer|refund) (?:was )?(?:successful|success|complete|sent)|(?:transaction|transfer|bill) details|\bpaid to\b|\byou (?:paid|sent)|\bacquirer|upi transaction`;
+  (?:账单|交易|消费|支付|订单|转账|退款)详情|当前状态|(?:交易|订单)状态|(?:支付|付款|交易|扣款|扣费|退款|转账|缴费|充值)成功|已支付|收单机构|商户全称|商家订单号|转账单号|^微信支付$|通知$|全部账单|订单已完成|再来一单
+  (?:payment|transaction|transfer|refund) (?:was )?(?:successful|success|complete|sent)|(?:transaction|transfer|bill) details|\bpaid to\b|\byou (?:paid|sent)|\bacquirer|^status\W{1,3}(?:approved|completed|pending|paid)|upi transaction`;
 
 /** Wording of a printed bill, which can also say that a payment succeeded. */
 export const BILL_MARKERS = defineKeywords`
@@ -53,7 +53,7 @@ export const PAYMENT_REFUND_MARKERS = defineKeywords`
 
 /** A bill's footer states its refund policy, so only a title or a labelled amount counts. */
 export const BILL_REFUND_MARKERS = defineKeywords`
-  ^\W{0,9}(?:(?:sales? |tax |customer )?(?:refund|credit note)|sales? return|return(?= (?:receipt|invoice|slip)))(?: (?:receipt|invoice|slip|voucher|transaction))?(?:[^a-z\n]{0,30}$| (?:no\b|#))
+  ^\W{0,9}(?:(?:sales? |tax |customer )?(?:refund|credit note)|(?:sales? )?return)(?: (?:receipt|invoice|slip|voucher|transaction))?(?:[^a-z\n]{0,30}$| (?:no\b|#))
   ^(?:total refund(?:ed)?|refund(?:ed)?(?: (?:total|amount|due|to\s[a-z\s]{3,16}))?|amount refunded)[^a-z\d\n]{0,6}(?:[a-z]{2,3}[\s-]{0,2})?(?:0[.,]0?)?[1-9]
   nota de credito|退[款货]单|退[款货]小票|退款成功|^(?:实退|应退|退款金额)|红字发票|销项负数|\(负数\)|红冲|اشعار دائن|إشعار دائن`;
 

@@ -1,0 +1,89 @@
+/** Collects what a bill's own arithmetic says for and against each of its amounts. */
+import type {DocumentRow} from '../documentText';
+import {
+  type Derivation,
+  deriveAmounts,
+  isTender,
+  isTotal,
+  listSettledValues,
+} from './arithmetic';
+import {type BillSummary, summarizeBill} from './billSummary';
+import type {LabelledAmount, Thousandths} from './labelledAmounts';
+
+export interface Bill extends BillSummary {
+  derivations: Map<LabelledAmount, Derivation>;
+  /** What the tenders can have paid after change. */
+  settledValues: Thousandths[];
+  hasChange: boolean;
+  /** In how many rows each value is printed. */
+  rowCounts: Map<Thousandths, number>;
+}
+
+/** Some tills print the rounding but not the rounded total, which then shows only as tendered − change. */
+function addRoundedTotal(
+  summary: LabelledAmount[],
+  settledValues: Thousandths[],
+): LabelledAmount[] {
+  const total = summary.filter(isTotal).pop();
+  const rounding = summary.find(
+    ({role, value}) => role === 'rounding' && value > 0n,
+  );
+  if (!total || !rounding || settledValues.includes(total.value)) {
+    return summary;
+  }
+  const value = settledValues.find(
+    settled =>
+      settled === total.value + rounding.value ||
+      settled === total.value - rounding.value,
+  );
+  return value ? [...summary, {...total, value}] : summary;
+}
+
+export function createBill(
+  amounts: LabelledAmount[],
+  rows: DocumentRow[],
+): Bill {
+  const billSummary = summarizeBill(amounts, rows);
+  const settledValues = listSettledValues(billSummary.summary);
+  const summary = addRoundedTotal(billSummary.summary, settledValues);
+  const rowCounts = new Map<Thousandths, number>();
+  for (const amount of amounts) {
+    for (const value of new Set([amount.value, ...amount.furtherValues])) {
+      rowCounts.set(value, (rowCounts.get(value) ?? 0) + 1);
+    }
+  }
+  return {
+    ...billSummary,
+    summary,
+    settledValues,
+    rowCounts,
+    derivations: deriveAmounts(summary, billSummary.itemSum),
+    hasChange: summary.some(({role, value}) => role === 'change' && value > 0n),
+  };
+}
+
+/** True when `value` is an earlier subtotal or total after adjustments. */
+export function isDerived({derivations}: Bill, value: Thousandths): boolean {
+  return [...derivations].some(
+    ([amount, {baseValues}]) => amount.value === value && baseValues.length > 0,
+  );
+}
+
+/** True when a later total or exact payment adjusts `value`, and nothing after that restates `value`. */
+export function isSuperseded(
+  {derivations, hasChange}: Bill,
+  value: Thousandths,
+): boolean {
+  let isAdjusted = false;
+  for (const [amount, {baseValues}] of derivations) {
+    if (isTotal(amount) || (isTender(amount) && !hasChange)) {
+      isAdjusted =
+        amount.value !== value && (isAdjusted || baseValues.includes(value));
+    }
+  }
+  return isAdjusted;
+}
+
+export function isRepeated({rowCounts}: Bill, value: Thousandths): boolean {
+  return (rowCounts.get(value) ?? 0) > 1;
+}

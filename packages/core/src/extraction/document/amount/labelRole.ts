@@ -1,0 +1,55 @@
+/** Reads the role of an amount from the words beside it or above it. */
+import type {DocumentRow} from '../documentText';
+import {
+  AMOUNT_LABELS,
+  type AmountRole,
+  ITEM_COUNTS,
+} from '../vocabulary/amountLabels';
+
+export const MAX_LABEL_LENGTH = 64;
+
+const MASKED_CARD_NUMBER = /^[a-z ]{0,8}[*x•]{1,16} ?\d{4}[ :(]*$/;
+/** Countries whose bills print each label in English and in Arabic. */
+const BILINGUAL_CURRENCIES = ['AED', 'BHD', 'KWD', 'OMR', 'QAR', 'SAR'];
+
+/** Only the last clause of `foldedLabel` counts, because a notice has prose before its amounts. */
+export function classifyLabel(foldedLabel: string): AmountRole | null {
+  const clause =
+    foldedLabel
+      .slice(-MAX_LABEL_LENGTH)
+      .split(/[,;。!](?=.*\p{L})(?! ?(?:in|ex)c)/u)
+      .pop() ?? '';
+  if (MASKED_CARD_NUMBER.test(clause)) {
+    return 'card';
+  }
+  const itemCount = ITEM_COUNTS.findFirst(clause)?.[0];
+  const label = clause
+    .replace(itemCount ?? '', '')
+    .replace(/^\P{L}+|\P{L}+$/gu, '');
+  if (label === '') {
+    return null;
+  }
+  // The sum of the item column precedes discounts and rounding.
+  return itemCount && /^tot(?:al)?$/.test(label)
+    ? 'subtotal'
+    : (AMOUNT_LABELS.find(([keywords]) => keywords.test(label))?.[1] ?? null);
+}
+
+/** Returns the role that the row above gives an amount that is alone in the row `rowIndex`. */
+export function classifyLabelAbove(
+  rows: DocumentRow[],
+  rowIndex: number,
+  currency: string | null,
+): AmountRole | null {
+  const labelRowCount = BILINGUAL_CURRENCIES.includes(currency ?? '') ? 2 : 1;
+  for (const {foldedText} of rows
+    .slice(Math.max(0, rowIndex - labelRowCount), rowIndex)
+    .reverse()) {
+    const hasOwnValue = /\d{3}|\d[.,]\d\d(?! ?%)|\d$/.test(foldedText);
+    const role = hasOwnValue ? null : classifyLabel(foldedText);
+    if (hasOwnValue || role) {
+      return role;
+    }
+  }
+  return null;
+}
