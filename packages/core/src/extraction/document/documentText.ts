@@ -34,7 +34,7 @@ function repairCell(foldedCell: string): string {
     cell
       // 1O.5O, 2O26-l2-O5
       .replace(
-        /(?<=\d[-/.,:]?)[oil]{1,3}(?=[-/.,:]?\d)|(?<=\d[.,]?)o{1,3}(?![a-z])|(?:\b|(?<=\brm|sar|aed))[oil](?=\d{1,3}[-/.,:]\d|[.,]\d\d\b)|(?<=\d\.\d)i\b/g,
+        /(?<=\d[-/.,:年月]?)[oil]{1,3}(?=[-/.,:]?\d|[年月日])|(?<=\d[.,]?)o{1,3}(?![a-z])|(?:\b|(?<=\brm|sar|aed))[oil](?=\d{1,3}[-/.,:][\doil]|[.,]\d\d\b)|(?<=\d\.\d)i\b/g,
         replaceLettersWithDigits,
       )
       // 12. 50, 13 : 49

@@ -96,13 +96,16 @@ export function findAmountTokens(
   terms: TextMatch<CurrencyTerm>[],
 ): AmountToken[] {
   const row = maskDatesAndTimes(foldedRow);
-  const tokens = findNumberTokens(row, terms);
+  // A longer run of digits is an identifier, even after a currency code.
+  const tokens = findNumberTokens(row, terms).filter(
+    token =>
+      hasSeparator(token) || token.digits.length <= MAX_BARE_INTEGER_LENGTH,
+  );
   const monetaryTokens = tokens.filter(isMonetary);
   return monetaryTokens.length > 0
     ? monetaryTokens
     : tokens.slice(-1).filter(
         ({digits, start, end}) =>
-          digits.length <= MAX_BARE_INTEGER_LENGTH &&
           !/^0\d/.test(digits) &&
           !/[#*/(]$|\w-$/.test(row.slice(Math.max(0, start - 2), start)) &&
           // The recognition model reads 円 as 月.

@@ -5,8 +5,9 @@ import type {LabelledAmount, Thousandths} from './labelledAmounts';
 export interface Derivation {
   /** Earlier subtotals and totals that give this amount after at least one adjustment. */
   baseValues: Thousandths[];
-  /** A subtotal precedes this amount, and no choice of the adjustments leads from it to this amount. */
-  isContradicted: boolean;
+  /** Items or subtotals precede this amount, and no choice of the adjustments leads from them to it. */
+  isUnexplained: boolean;
+  hasSubtotal: boolean;
 }
 
 interface PartialSum {
@@ -17,6 +18,7 @@ interface PartialSum {
 /** A tax can be included and a discount already applied, so each adjustment is optional. */
 const SIGNS_BY_ROLE: Partial<Record<AmountRole, bigint[]>> = {
   tax: [1n],
+  includedTax: [1n],
   charge: [1n],
   tip: [1n],
   discount: [-1n],
@@ -105,8 +107,9 @@ export function deriveAmounts(
             isWithin(sum.value, value, SUM_TOLERANCE),
         )
         .map(sum => sum.baseValue),
-      isContradicted:
-        hasSubtotal &&
+      hasSubtotal,
+      isUnexplained:
+        partialSums.some(sum => sum.baseValue > 0n) &&
         !partialSums.some(sum => isRoundedFrom(value, sum.value)),
     });
     partialSums.push(...applyAdjustment(partialSums, amount));

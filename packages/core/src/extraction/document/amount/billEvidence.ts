@@ -19,22 +19,22 @@ export interface Bill extends BillSummary {
   rowCounts: Map<Thousandths, number>;
 }
 
-/** Some tills print the rounding but not the rounded total, which then shows only as tendered − change. */
+/** The rounded total can be missing or misread, and then shows only as tendered − change. */
 function addRoundedTotal(
   summary: LabelledAmount[],
   settledValues: Thousandths[],
 ): LabelledAmount[] {
-  const total = summary.filter(isTotal).pop();
-  const rounding = summary.find(
+  const roundingIndex = summary.findIndex(
     ({role, value}) => role === 'rounding' && value > 0n,
   );
+  const rounding = summary[roundingIndex]?.value;
+  const total = summary.slice(0, roundingIndex).filter(isTotal).pop();
   if (!total || !rounding || settledValues.includes(total.value)) {
     return summary;
   }
   const value = settledValues.find(
     settled =>
-      settled === total.value + rounding.value ||
-      settled === total.value - rounding.value,
+      settled === total.value + rounding || settled === total.value - rounding,
   );
   return value ? [...summary, {...total, value}] : summary;
 }

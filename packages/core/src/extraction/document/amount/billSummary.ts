@@ -144,6 +144,7 @@ export function summarizeBill(
   }
   return {
     summary,
+    hasFractions,
     itemSum:
       sumValues(items) -
       2n *

@@ -96,12 +96,40 @@ function hasRivalTotal(bill: Bill, value: Thousandths): boolean {
   );
 }
 
-/** True when a tip or a rounding follows the last row that states `value`. */
-function hasPendingAdjustment({summary}: Bill, value: Thousandths): boolean {
-  return summary
-    .slice(summary.map(amount => amount.value).lastIndexOf(value) + 1)
-    .slice(0, 1)
-    .some(amount => amount.value > 0n && hasRole(amount, 'tip', 'rounding'));
+/** True when a tip, or a rounding that the payment does not reflect, follows the last row that states `value`. */
+function hasPendingAdjustment(
+  {summary, settledValues}: Bill,
+  value: Thousandths,
+): boolean {
+  const next =
+    summary[summary.map(amount => amount.value).lastIndexOf(value) + 1];
+  return (
+    next !== undefined &&
+    next.value > 0n &&
+    (next.role === 'tip' ||
+      (next.role === 'rounding' && !settledValues.includes(value)))
+  );
+}
+
+/** True when nothing else in a bill without a total row can be the payment or add to it. */
+function isUncontested(
+  {summary, hasChange}: Bill,
+  source: LabelledAmount,
+): boolean {
+  const sourceIndex = summary.indexOf(source);
+  return (
+    hasRole(source, 'paid', 'amount', 'card') &&
+    !hasChange &&
+    summary.every(
+      (amount, index) =>
+        amount.value === source.value ||
+        amount.value === 0n ||
+        (amount.role !== source.role &&
+          (index < sourceIndex
+            ? source.role === 'paid' || amount.value < source.value
+            : amount.role === 'includedTax')),
+    )
+  );
 }
 
 function isDoubtful(bill: Bill, {value, source}: Candidate): boolean {
@@ -112,39 +140,34 @@ function isDoubtful(bill: Bill, {value, source}: Candidate): boolean {
       settled === value ||
       ((isSum || isRepeated(bill, value)) && isRoundedFrom(settled, value)),
   );
+  if (hasPendingAdjustment(bill, value)) {
+    return true;
+  }
   if (!isTotal(source)) {
     const isConfirmed =
       isSettled &&
       (isSum ||
         (hasChange ? bill.rowCounts.has(value) : isRepeated(bill, value)));
-    const isUncontested =
-      hasRole(source, 'paid', 'amount', 'card') &&
-      !hasChange &&
-      summary.every(
-        amount =>
-          amount.value === value ||
-          amount.value === 0n ||
-          (amount.role !== source.role &&
-            amount.value < value &&
-            (isTender(source) || amount.role !== 'charge')),
-      );
-    return hasRivalTotal(bill, value) || !(isConfirmed || isUncontested);
+    return (
+      hasRivalTotal(bill, value) ||
+      !(isConfirmed || isUncontested(bill, source))
+    );
   }
   if (isSettled) {
     return false;
   }
-  if (
-    (hasChange && summary.some(isTender)) ||
-    hasPendingAdjustment(bill, value)
-  ) {
+  if (hasChange && summary.some(isTender)) {
     return true;
   }
+  const derivation = bill.derivations.get(source);
   return (
     !isSum &&
     (hasDifferentPayment(bill, value) ||
       hasRivalTotal(bill, value) ||
-      (hasFractions && !hasSeparator(source) && !isRepeated(bill, value)) ||
-      bill.derivations.get(source)?.isContradicted === true)
+      (!isRepeated(bill, value) &&
+        ((hasFractions && !hasSeparator(source)) ||
+          derivation?.isUnexplained === true)) ||
+      (derivation?.isUnexplained === true && derivation.hasSubtotal))
   );
 }
 

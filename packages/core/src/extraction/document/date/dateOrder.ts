@@ -104,6 +104,7 @@ export function resolvePrintedDate(
         ...conventionalDay,
         isFlagged:
           conventionalDay.isFlagged ||
-          (age > STALE_DAY_COUNT && latestDay === yearFirstDay),
+          (age > STALE_DAY_COUNT &&
+            [latestDay, conventionalDay].some(day => day === yearFirstDay)),
       };
 }

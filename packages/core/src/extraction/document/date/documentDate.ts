@@ -75,7 +75,8 @@ export function resolveDocumentDate(
   const clock = createSenderClock(input);
   const context = {
     clock,
-    issuerCurrency: regionCurrency ?? currency,
+    // A bank reports purchases in any currency, and a bill can name its customer's country.
+    issuerCurrency: (isPayment ? regionCurrency : null) ?? currency,
     recentDayCount: RECENT_DAY_COUNTS[isPayment ? 'payment' : 'bill'],
   };
   const printed = findPrintedDateTime(rows, context);

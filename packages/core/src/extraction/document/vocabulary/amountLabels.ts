@@ -7,6 +7,7 @@ export type AmountRole =
   | 'balance'
   | 'subtotal'
   | 'tax'
+  | 'includedTax'
   | 'charge'
   | 'tip'
   | 'discount'
@@ -54,8 +55,8 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     'subtotal',
   ],
   [
-    defineKeywords`total includes|(?:gst|vat|tax).{0,12}(?:included|incl) in|\b(?:of which|dont|davon|di cui)\b|^incl|内消费税|其中`,
-    'tax',
+    defineKeywords`total includes|(?:gst|vat|tax).{0,12}(?:included|incl) in|\b(?:of which|dont|davon|di cui)\b|^incl|^(?:gst|vat|tax|iva) incl(?!.*total)|内消费税|其中`,
+    'includedTax',
   ],
   [
     defineKeywords`
