@@ -1,3 +1,5 @@
+import {EXPENSE_INDEXES_SCHEMA} from './expenseIndexes';
+
 /** The synced records. There are no foreign keys, because a child can arrive before its parent. */
 export const RECORDS_SCHEMA = `
 CREATE TABLE ledgers (
@@ -42,42 +44,15 @@ CREATE TABLE expenses (
   created_by TEXT NOT NULL,
   created_at TEXT NOT NULL,
   timestamps TEXT NOT NULL,
+  search_text TEXT NOT NULL DEFAULT '',
   PRIMARY KEY (ledger_id, id)
 ) STRICT;
 -- Orders the timeline, and covers every total.
 CREATE INDEX expenses_by_date ON expenses (ledger_id, local_date, occurred_at, id, kind, status, category, cny_amount);
+CREATE INDEX expenses_by_status ON expenses (ledger_id, status, local_date, occurred_at, id, kind, category, cny_amount)
+  WHERE status IS NOT NULL;
 CREATE INDEX expenses_by_creation ON expenses (ledger_id, created_at, id);
 CREATE INDEX expenses_by_merchant ON expenses (merchant COLLATE NOCASE, created_at);
-
--- An index of expenses.tags, maintained by triggers.
-CREATE TABLE expense_tags (
-  ledger_id TEXT NOT NULL,
-  tag TEXT NOT NULL,
-  local_date TEXT NOT NULL,
-  occurred_at TEXT NOT NULL,
-  expense_id TEXT NOT NULL,
-  PRIMARY KEY (ledger_id, tag, local_date, occurred_at, expense_id)
-) STRICT, WITHOUT ROWID;
-
-CREATE TRIGGER insert_expense_tags AFTER INSERT ON expenses BEGIN
-  INSERT INTO expense_tags
-  SELECT DISTINCT new.ledger_id, value, new.local_date, new.occurred_at, new.id FROM json_each(new.tags);
-END;
-
-CREATE TRIGGER update_expense_tags AFTER UPDATE ON expenses
-WHEN (old.tags, old.local_date, old.occurred_at) != (new.tags, new.local_date, new.occurred_at) BEGIN
-  DELETE FROM expense_tags
-  WHERE ledger_id = old.ledger_id AND tag IN (SELECT value FROM json_each(old.tags))
-    AND local_date = old.local_date AND occurred_at = old.occurred_at AND expense_id = old.id;
-  INSERT INTO expense_tags
-  SELECT DISTINCT new.ledger_id, value, new.local_date, new.occurred_at, new.id FROM json_each(new.tags);
-END;
-
-CREATE TRIGGER delete_expense_tags AFTER DELETE ON expenses BEGIN
-  DELETE FROM expense_tags
-  WHERE ledger_id = old.ledger_id AND tag IN (SELECT value FROM json_each(old.tags))
-    AND local_date = old.local_date AND occurred_at = old.occurred_at AND expense_id = old.id;
-END;
 
 CREATE TABLE attachments (
   ledger_id TEXT NOT NULL,
@@ -91,6 +66,7 @@ CREATE TABLE attachments (
   created_at TEXT NOT NULL,
   timestamps TEXT NOT NULL,
   ocr_text TEXT NOT NULL,
+  search_text TEXT NOT NULL DEFAULT '',
   PRIMARY KEY (ledger_id, id)
 ) STRICT;
 CREATE INDEX attachments_by_expense ON attachments (ledger_id, expense_id, kind);
@@ -119,4 +95,4 @@ CREATE TABLE likes (
   PRIMARY KEY (ledger_id, id)
 ) STRICT;
 CREATE INDEX likes_by_expense ON likes (ledger_id, expense_id);
-`;
+${EXPENSE_INDEXES_SCHEMA}`;
