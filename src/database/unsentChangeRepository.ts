@@ -1,0 +1,118 @@
+import type {Attachment, RecordKey} from '@tallygoose/core';
+import sql, {empty} from 'sql-template-tag';
+import type {
+  UnsentChange,
+  UnsentChangeCursor,
+  UnsentExpense,
+} from '../types/sync';
+import type {Queryable, Transaction} from './database';
+import {attachmentTable} from './recordTables';
+import {defineTable, selectKeys, selectValues} from './table';
+
+interface UnsentAttachment extends RecordKey {
+  expenseId: string;
+  attachment: Attachment;
+}
+
+/** Deleting a row also deletes its attachments. */
+export const unsentExpenseTable = defineTable<UnsentExpense>({
+  name: 'unsent_expenses',
+  fields: {
+    ledgerName: 'plain',
+    reason: 'plain',
+    expense: 'json',
+    comments: 'json',
+    createdAt: 'plain',
+  },
+});
+
+export const unsentAttachmentTable = defineTable<UnsentAttachment>({
+  name: 'unsent_attachments',
+  fields: {expenseId: 'plain', attachment: 'json'},
+});
+
+async function addAttachments(
+  queryable: Queryable,
+  expenses: UnsentExpense[],
+): Promise<UnsentChange[]> {
+  const rows = await unsentAttachmentTable.selectRows(
+    queryable,
+    sql`WHERE (ledger_id, expense_id) IN ${selectKeys(expenses)} ORDER BY attachment ->> 'createdAt', id`,
+  );
+  return expenses.map(expense => ({
+    ...expense,
+    attachments: rows
+      .filter(
+        row =>
+          row.ledgerId === expense.ledgerId && row.expenseId === expense.id,
+      )
+      .map(row => row.attachment),
+  }));
+}
+
+export async function findUnsentChanges(
+  queryable: Queryable,
+  keys: readonly RecordKey[],
+): Promise<UnsentChange[]> {
+  return addAttachments(
+    queryable,
+    await unsentExpenseTable.findRows(queryable, keys),
+  );
+}
+
+/** Returns the changes that precede `cursor`, newest first. */
+export async function listUnsentChanges(
+  queryable: Queryable,
+  cursor: UnsentChangeCursor | null,
+  limit: number,
+): Promise<UnsentChange[]> {
+  const expenses = await unsentExpenseTable.selectRows(
+    queryable,
+    sql`
+      ${cursor ? sql`WHERE (created_at, id) < (${cursor.createdAt}, ${cursor.id})` : empty}
+      ORDER BY created_at DESC, id DESC LIMIT ${limit}`,
+  );
+  return addAttachments(queryable, expenses);
+}
+
+export function listUnsentChangeKeys(
+  queryable: Queryable,
+): Promise<RecordKey[]> {
+  return queryable.queryRows(
+    sql`SELECT ledger_id AS ledgerId, id FROM unsent_expenses ORDER BY created_at, id`,
+  );
+}
+
+/** Returns the attachments of expenses that are still in their ledger. */
+export function listExpenseAttachments(
+  queryable: Queryable,
+  expenseKeys: readonly RecordKey[],
+): Promise<Attachment[]> {
+  return attachmentTable.selectRows(
+    queryable,
+    sql`WHERE (ledger_id, expense_id) IN ${selectKeys(expenseKeys)}`,
+  );
+}
+
+/** Removes attachments from changes whose reason is `restored`, and returns the ids of their expenses. */
+export async function deleteRestoredAttachments(
+  transaction: Transaction,
+  ledgerId: string,
+  attachmentIds: readonly string[],
+): Promise<string[]> {
+  const rows = await transaction.queryRows<{expenseId: string}>(sql`
+    DELETE FROM unsent_attachments WHERE ledger_id = ${ledgerId} AND id IN ${selectValues(attachmentIds)}
+      AND expense_id IN (SELECT id FROM unsent_expenses WHERE ledger_id = ${ledgerId} AND reason = 'restored')
+    RETURNING expense_id AS expenseId`);
+  return rows.map(row => row.expenseId);
+}
+
+export async function hasRestoredChanges(
+  queryable: Queryable,
+  ledgerId: string,
+): Promise<boolean> {
+  const rows = await queryable.queryRows(
+    sql`SELECT 1 FROM unsent_expenses WHERE ledger_id = ${ledgerId} AND reason = 'restored' LIMIT 1`,
+  );
+  return rows.length > 0;
+}

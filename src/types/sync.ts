@@ -1,0 +1,74 @@
+import type {Attachment, Expense, Instant, RecordKey} from '@tallygoose/core';
+
+export type SyncProblem =
+  | 'offline'
+  /** No answer, a server error, a rate limit, or an answer from something other than our server. */
+  | 'unreachable'
+  | 'needs_sign_in'
+  | 'needs_update'
+  /** Storing the server's answer failed, as it does on a full disk. */
+  | 'storage_failed';
+
+export interface SyncProgress {
+  completedCount: number;
+  /** An upper bound that each round refines. */
+  totalCount: number;
+}
+
+export interface SyncStatus {
+  isSyncing: boolean;
+  /** Set only while a sync has more than one request's worth of records left. */
+  progress: SyncProgress | null;
+  lastSyncedAt: Instant | null;
+  /** Why the last attempt failed. It is cleared by the next success. */
+  problem: SyncProblem | null;
+}
+
+/** Why the server takes nothing of a ledger, or for `storage_limit`, none of its receipts. */
+export type LedgerProblem = 'unavailable' | 'ledger_limit' | 'storage_limit';
+
+/** What the server does not have yet. */
+export interface SyncBacklog {
+  changeCount: number;
+  uploadCount: number;
+  unsentChangeCount: number;
+  ledgerProblems: {ledgerId: string; problem: LedgerProblem}[];
+}
+
+/** What turning on sync uploads. */
+export interface DataInventory {
+  ledgerCount: number;
+  expenseCount: number;
+  attachmentCount: number;
+  attachmentByteCount: number;
+}
+
+export type UnsentReason =
+  /** The user's role no longer allows the change. */
+  | 'forbidden'
+  | 'revoked'
+  | 'ledger_deleted'
+  | 'expense_deleted'
+  | 'attachment_limit'
+  | 'invalid'
+  /** A restored backup lacks this version, and the user's role may not push it. It resolves when another member does. */
+  | 'restored';
+
+/** An expense as this device had it when the server refused it. The key is the expense's. */
+export interface UnsentExpense extends RecordKey {
+  ledgerName: string;
+  reason: UnsentReason;
+  expense: Expense;
+  /** The bodies of the user's unsent comments. */
+  comments: string[];
+  createdAt: Instant;
+}
+
+export interface UnsentChange extends UnsentExpense {
+  /** Only those whose files are on this device. */
+  attachments: Attachment[];
+}
+
+export type UnsentChangeCursor = Pick<UnsentExpense, 'createdAt' | 'id'>;
+
+export type UnsentChangeSelection = RecordKey | 'all';
