@@ -1,4 +1,4 @@
-import {type PropsWithChildren, useEffect, useState} from 'react';
+import {Fragment, type PropsWithChildren, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Provider} from 'react-redux';
 import {ErrorState} from '../components/common/QueryState';
@@ -6,6 +6,8 @@ import {usePlatform} from '../contexts/PlatformContext';
 import {i18n} from '../i18n';
 import {resolveLocale} from '../i18n/resolveLocale';
 import {DatabaseInUseError} from '../platform/sqlite';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {runSyncClient} from '../store/runSyncClient';
 import {type AppStore, openStore} from '../store/store';
 import {type LocalizedMessage, UserError} from '../utils/userError';
 
@@ -20,8 +22,42 @@ function getFailureKey(error: unknown): LocalizedMessage['key'] {
   return 'errors.startFailed';
 }
 
+/** Runs sync, and remounts its children when a profile leaves with its account. Signing in leaves them mounted. */
+function ProfileScope({
+  children,
+  onFailure,
+}: PropsWithChildren<{onFailure(): void}>) {
+  const dispatch = useAppDispatch();
+  const profileGeneration = useAppSelector(
+    state => state.account.profileGeneration,
+  );
+  const hasProfileFailed = useAppSelector(
+    state => state.account.hasProfileFailed,
+  );
+
+  useEffect(() => {
+    const stopSync = dispatch(runSyncClient);
+    return () => {
+      stopSync();
+    };
+  }, [dispatch]);
+
+  useEffect(() => {
+    if (hasProfileFailed) {
+      onFailure();
+    }
+  }, [hasProfileFailed, onFailure]);
+
+  return (
+    !hasProfileFailed && <Fragment key={profileGeneration}>{children}</Fragment>
+  );
+}
+
 /** Opens the store, and renders nothing until it is open. */
-export function StoreContainer({children, onFailure}: PropsWithChildren<{onFailure?(): void}>) {
+export function StoreContainer({
+  children,
+  onFailure,
+}: PropsWithChildren<{onFailure?(): void}>) {
   const {t} = useTranslation();
   const platform = usePlatform();
   const [store, setStore] = useState<AppStore>();
@@ -50,5 +86,13 @@ export function StoreContainer({children, onFailure}: PropsWithChildren<{onFailu
       />
     );
   }
-  return store && <Provider store={store}>{children}</Provider>;
+  return (
+    store && (
+      <Provider store={store}>
+        <ProfileScope onFailure={() => setStore(undefined)}>
+          {children}
+        </ProfileScope>
+      </Provider>
+    )
+  );
 }

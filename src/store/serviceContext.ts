@@ -1,16 +1,19 @@
 import type {Dispatch} from '@reduxjs/toolkit';
 import type {PlatformServices} from '../platform';
+import type {AccountManager} from '../services/account/accountManager';
 import type {Api} from '../services/api/api';
-import type {Profile} from '../services/profile';
 import type {ServiceContext} from '../services/serviceContext';
+import type {SyncClient} from '../services/sync/syncClient';
 import {localApi} from './localApi';
+import {showNotice} from './notices';
 import type {RootState} from './store';
 
 /** The extra argument of every thunk and listener. */
 export interface StoreDependencies {
   platform: PlatformServices;
   api: Api;
-  profile: Profile;
+  accountManager: AccountManager;
+  syncClient: SyncClient;
 }
 
 /** RTK Query passes `extra` and the state untyped. */
@@ -25,14 +28,14 @@ export function getServiceContext({
   getState,
   dispatch,
 }: ThunkApi): ServiceContext {
-  const {platform, api, profile} = extra as StoreDependencies;
+  const dependencies = extra as StoreDependencies;
   const {settings, rates} = getState() as RootState;
   return {
-    ...profile,
-    platform,
-    api,
+    ...dependencies,
+    ...dependencies.accountManager.getProfile(),
     settings,
     rateSet: rates.rateSet,
     invalidateQueries: tags => dispatch(localApi.util.invalidateTags(tags)),
+    showNotice: message => dispatch(showNotice(message)),
   };
 }

@@ -6,21 +6,49 @@ import {
   type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import {findProfile} from '../database/profileRepository';
 import type {PlatformServices} from '../platform';
+import {openAccountManager} from '../services/account/accountManager';
 import type {Api} from '../services/api/api';
 import {createHttpApi} from '../services/api/httpApi';
 import {loadPreferences} from '../services/preferences';
-import {openProfile} from '../services/profile';
+import {SyncClient} from '../services/sync/syncClient';
+import {accountSlice, setAccountState} from './accountSlice';
 import {localApi} from './localApi';
 import {addPreferenceListeners} from './preferenceListeners';
 import {ratesSlice} from './ratesSlice';
-import type {StoreDependencies} from './serviceContext';
+import {getServiceContext, type StoreDependencies} from './serviceContext';
 import {settingsSlice} from './settingsSlice';
+import {addSyncListeners} from './syncListeners';
+import {syncSlice, updateSyncStatus} from './syncSlice';
 import {taskApi} from './taskApi';
 
-const rootReducer = combineSlices(localApi, taskApi, ratesSlice, settingsSlice);
+const combinedReducer = combineSlices(
+  localApi,
+  taskApi,
+  accountSlice,
+  ratesSlice,
+  settingsSlice,
+  syncSlice,
+);
 
-export type RootState = ReturnType<typeof rootReducer>;
+/** When a profile leaves with its account, only the device's own state stays. */
+function rootReducer(
+  state: Partial<RootState> | undefined,
+  action: UnknownAction,
+) {
+  const isProfileReplaced =
+    setAccountState.match(action) &&
+    action.payload.profileGeneration !== state?.account?.profileGeneration;
+  return combinedReducer(
+    isProfileReplaced
+      ? {rates: state?.rates, settings: state?.settings}
+      : state,
+    action,
+  );
+}
+
+export type RootState = ReturnType<typeof combinedReducer>;
 export type AppDispatch = ThunkDispatch<
   RootState,
   StoreDependencies,
@@ -39,8 +67,13 @@ export async function openStore(
   api: Api = createHttpApi(platform),
 ) {
   const {settings, rateSet} = await loadPreferences(platform.keyValueStorage);
-  const profile = await openProfile(platform, settings.storageId);
-  const extra: StoreDependencies = {platform, api, profile};
+  const accountManager = await openAccountManager(platform);
+  const profileRow = await findProfile(accountManager.getProfile().database);
+  const syncClient: SyncClient = new SyncClient({
+    getContext: () => getServiceContext({...store, extra}),
+    updateStatus: status => store.dispatch(updateSyncStatus(status)),
+  });
+  const extra: StoreDependencies = {platform, api, accountManager, syncClient};
 
   const listeners = createListenerMiddleware<
     RootState,
@@ -48,13 +81,26 @@ export async function openStore(
     StoreDependencies
   >({extra});
   addPreferenceListeners(listeners.startListening);
+  addSyncListeners(listeners.startListening);
 
-  return configureStore({
+  const store = configureStore({
     reducer: rootReducer,
-    preloadedState: {settings, rates: {rateSet, isFetching: false}},
+    preloadedState: {
+      account: accountManager.getState(),
+      rates: {rateSet, isFetching: false},
+      settings,
+      sync: {
+        ...syncSlice.getInitialState(),
+        lastSyncedAt: profileRow?.lastSyncedAt ?? null,
+      },
+    },
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({thunk: {extraArgument: extra}})
         .prepend(listeners.middleware)
         .concat(localApi.middleware, taskApi.middleware),
   });
+  accountManager.setStateListener(state =>
+    store.dispatch(setAccountState(state)),
+  );
+  return store;
 }

@@ -1,25 +1,179 @@
 import {rateSetSchema} from '@tallygoose/core';
-import axios, {AxiosError} from 'axios';
+import {
+  accountDeletionSchema,
+  accountSchema,
+  createdInviteSchema,
+  inviteAcceptanceSchema,
+  inviteListSchema,
+  invitePreviewSchema,
+  LONG_POLL_TIMEOUT_MS,
+  nonceResponseSchema,
+  sessionResponseSchema,
+  syncResponseSchema,
+  waitResponseSchema,
+} from '@tallygoose/core/protocol';
+import {z} from 'zod';
 import type {PlatformServices} from '../../platform';
-import type {Api} from './api';
+import type {Api, AttachmentFile, ParticipantKey} from './api';
+import {createHttpClient, type SendRequest} from './httpClient';
+import {createAuthorizer, type SessionPlatform} from './session';
 
 const RATES_TIMEOUT_MS = 8_000;
+const SYNC_TIMEOUT_MS = 60_000;
+const LONG_POLL_MARGIN_MS = 10_000;
+const FILE_BASE_TIMEOUT_MS = 30_000;
+/** The slowest connection on which a file transfer still completes. */
+const MIN_BYTES_PER_MS = 8;
 
-export function createHttpApi({
-  apiUrl,
-  network,
-}: Pick<PlatformServices, 'apiUrl' | 'network'>): Api {
-  const client = axios.create({baseURL: apiUrl});
-  client.interceptors.request.use(config => {
-    if (!network.isConnected()) {
-      throw new AxiosError('The device is offline', AxiosError.ERR_NETWORK);
-    }
-    return config;
-  });
+const noContentSchema = z.undefined();
+
+const getFileConfig = ({ledgerId, id, byteSize}: AttachmentFile) => ({
+  url: `/attachments/${id}`,
+  params: {ledgerId},
+  timeout: FILE_BASE_TIMEOUT_MS + Math.ceil(byteSize / MIN_BYTES_PER_MS),
+});
+
+const createFileSchema = ({byteSize}: AttachmentFile) =>
+  z
+    .custom<ArrayBuffer>()
+    .transform(buffer => new Uint8Array(buffer))
+    .refine(bytes => bytes.length === byteSize);
+
+const getInvitesUrl = (ledgerId: string) => `/ledgers/${ledgerId}/invites`;
+
+const getParticipantUrl = ({ledgerId, userId}: ParticipantKey) =>
+  `/ledgers/${ledgerId}/participants/${userId}`;
+
+export function createHttpApi(
+  platform: Pick<PlatformServices, 'apiUrl' | 'network'> & SessionPlatform,
+): Api {
+  const sendRequest = createHttpClient(platform);
+  const openApi = {
+    getRates: () =>
+      sendRequest({
+        url: '/rates',
+        schema: rateSetSchema,
+        timeout: RATES_TIMEOUT_MS,
+      }),
+    createNonce: () =>
+      sendRequest({
+        method: 'POST',
+        url: '/auth/nonce',
+        data: {},
+        schema: nonceResponseSchema,
+      }),
+    createSession: data =>
+      sendRequest({
+        method: 'POST',
+        url: '/auth/session',
+        data,
+        schema: sessionResponseSchema,
+      }),
+    deleteSession: sessionToken =>
+      sendRequest({
+        method: 'DELETE',
+        url: '/auth/session',
+        sessionToken,
+        schema: noContentSchema,
+      }),
+    previewInvite: token =>
+      sendRequest({
+        method: 'POST',
+        url: '/invites/preview',
+        data: {token},
+        schema: invitePreviewSchema,
+      }),
+  } satisfies Partial<Api>;
+
+  const authorizeRequest = createAuthorizer(platform, openApi);
+  const sendAuthorized: SendRequest = request =>
+    authorizeRequest(sessionToken => sendRequest({...request, sessionToken}));
+
   return {
-    async getRates() {
-      const response = await client.get('/rates', {timeout: RATES_TIMEOUT_MS});
-      return rateSetSchema.parse(response.data);
-    },
+    ...openApi,
+    getAccount: () => sendAuthorized({url: '/account', schema: accountSchema}),
+    updateAccount: data =>
+      sendAuthorized({
+        method: 'PATCH',
+        url: '/account',
+        data,
+        schema: accountSchema,
+      }),
+    deleteAccount: () =>
+      sendAuthorized({
+        method: 'DELETE',
+        url: '/account',
+        schema: accountDeletionSchema,
+        timeout: SYNC_TIMEOUT_MS,
+      }),
+    syncLedgers: (data, signal) =>
+      sendAuthorized({
+        method: 'POST',
+        url: '/sync',
+        data,
+        schema: syncResponseSchema,
+        timeout: SYNC_TIMEOUT_MS,
+        signal,
+      }),
+    waitForChanges: (data, signal) =>
+      sendAuthorized({
+        method: 'POST',
+        url: '/sync/wait',
+        data,
+        schema: waitResponseSchema,
+        timeout: LONG_POLL_TIMEOUT_MS + LONG_POLL_MARGIN_MS,
+        signal,
+      }),
+    uploadAttachment: (file, bytes, signal) =>
+      sendAuthorized({
+        ...getFileConfig(file),
+        method: 'PUT',
+        headers: {'Content-Type': file.mimeType},
+        // axios sends the whole buffer of a typed array, so the bytes are copied into one of their exact length.
+        data: new Uint8Array(bytes).buffer,
+        schema: noContentSchema,
+        signal,
+      }),
+    downloadAttachment: file =>
+      sendAuthorized({
+        ...getFileConfig(file),
+        responseType: 'arraybuffer',
+        schema: createFileSchema(file),
+      }),
+    createInvite: (ledgerId, role) =>
+      sendAuthorized({
+        method: 'POST',
+        url: getInvitesUrl(ledgerId),
+        data: {role},
+        schema: createdInviteSchema,
+      }),
+    listInvites: ledgerId =>
+      sendAuthorized({url: getInvitesUrl(ledgerId), schema: inviteListSchema}),
+    cancelInvite: (ledgerId, inviteId) =>
+      sendAuthorized({
+        method: 'DELETE',
+        url: `${getInvitesUrl(ledgerId)}/${inviteId}`,
+        schema: noContentSchema,
+      }),
+    acceptInvite: token =>
+      sendAuthorized({
+        method: 'POST',
+        url: '/invites/accept',
+        data: {token},
+        schema: inviteAcceptanceSchema,
+      }),
+    changeRole: (participant, role) =>
+      sendAuthorized({
+        method: 'PATCH',
+        url: getParticipantUrl(participant),
+        data: {role},
+        schema: noContentSchema,
+      }),
+    removeParticipant: participant =>
+      sendAuthorized({
+        method: 'DELETE',
+        url: getParticipantUrl(participant),
+        schema: noContentSchema,
+      }),
   };
 }

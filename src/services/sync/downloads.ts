@@ -1,0 +1,72 @@
+import type {Attachment} from '@tallygoose/core';
+import {Semaphore} from 'async-mutex';
+import {attachmentTable} from '../../database/recordTables';
+import {UserError} from '../../utils/userError';
+import {callApi} from '../api/callApi';
+import {
+  type AttachmentLocation,
+  getOriginalPath,
+  getThumbnailPath,
+} from '../attachmentPaths';
+import {derivePreviews, ImportError} from '../import';
+import type {ServiceContext} from '../serviceContext';
+import {assertExists} from '../validation';
+
+/** Bounds the memory that files and their decoded images take while a list scrolls. */
+const downloadSemaphore = new Semaphore(3);
+const runningDownloads = new Map<string, Promise<void>>();
+let requestCount = 0;
+
+async function downloadFiles(
+  context: ServiceContext,
+  location: AttachmentLocation,
+) {
+  const {database, platform} = context;
+  const key = {ledgerId: location.ledgerId, id: location.attachmentId};
+  const attachment = await attachmentTable.findRow(database, key);
+  assertExists(attachment);
+  const originalPath = getOriginalPath(location, attachment.mimeType);
+  if (!(await platform.fileStorage.hasFile(originalPath))) {
+    const bytes = await callApi(
+      context,
+      api => api.downloadAttachment(attachment),
+      {
+        not_found: {key: 'sync.errors.receiptNotUploaded'},
+      },
+    );
+    // Nothing would ever delete the files of an attachment that left the device during the download.
+    assertExists(await attachmentTable.findRow(database, key));
+    await platform.fileStorage.writeFile(originalPath, bytes);
+  }
+  try {
+    await derivePreviews(platform, location, attachment);
+  } catch (error) {
+    throw error instanceof ImportError
+      ? new UserError('sync.errors.receiptUnreadable')
+      : error;
+  }
+  context.invalidateQueries(['attachmentFile']);
+}
+
+/**
+ * Resolves once the original, the page images and the thumbnail are on the device, where they then stay. Rejects with a
+ * `UserError` that says why they cannot be had now.
+ */
+export async function ensureAttachmentFiles(
+  context: ServiceContext,
+  {ledgerId, id}: Pick<Attachment, 'ledgerId' | 'id'>,
+): Promise<void> {
+  const location = {storageId: context.storageId, ledgerId, attachmentId: id};
+  const thumbnailPath = getThumbnailPath(location);
+  if (await context.platform.fileStorage.hasFile(thumbnailPath)) {
+    return;
+  }
+  // The latest request has the highest priority: earlier ones have probably scrolled out of view.
+  const download =
+    runningDownloads.get(thumbnailPath) ??
+    downloadSemaphore
+      .runExclusive(() => downloadFiles(context, location), 1, ++requestCount)
+      .finally(() => runningDownloads.delete(thumbnailPath));
+  runningDownloads.set(thumbnailPath, download);
+  await download;
+}

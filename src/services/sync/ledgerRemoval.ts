@@ -1,0 +1,33 @@
+import {createTombstone} from '@tallygoose/core';
+import {deleteLedgerRows} from '../../database/recordRepository';
+import {ledgerTable} from '../../database/recordTables';
+import {insertTombstones} from '../../database/tombstoneRepository';
+import type {LocalizedMessage} from '../../utils/userError';
+import {
+  type LedgerScope,
+  preserveDeletedWork,
+  preserveRevokedWork,
+} from './preserveWork';
+
+/** Takes a ledger off the device, except for the user's unsent work. Returns what to tell the user. */
+export async function removeLedger(
+  scope: LedgerScope,
+  cause: 'revoked' | 'deleted',
+): Promise<LocalizedMessage | undefined> {
+  const {transaction, ledgerId, userId} = scope;
+  const ledger = await ledgerTable.findRow(transaction, {
+    ledgerId,
+    id: ledgerId,
+  });
+  await (cause === 'revoked'
+    ? preserveRevokedWork(scope)
+    : preserveDeletedWork(scope, 'ledger_deleted'));
+  await deleteLedgerRows(transaction, ledgerId);
+  // The owner's devices keep the tombstone, to delete the ledger again if a restored backup brings it back.
+  if (cause === 'deleted' && ledger?.ownerId === userId) {
+    await insertTombstones(transaction, [createTombstone('ledger', ledger)]);
+  }
+  return (
+    ledger && {key: `sync.ledgerRemoved.${cause}`, values: {name: ledger.name}}
+  );
+}

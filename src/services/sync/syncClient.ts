@@ -1,0 +1,188 @@
+/** Decides when to sync. One loop pushes, pulls and holds the long poll, so one sync is in flight; a second uploads. */
+import {toInstant} from '@tallygoose/core';
+import {ApiError} from '@tallygoose/core/protocol';
+import {findLatestRevision} from '../../database/outboxRepository';
+import {saveLastSyncTime} from '../../database/profileRepository';
+import {makeUploadsDue} from '../../database/uploadRepository';
+import type {SyncProblem, SyncStatus} from '../../types/sync';
+import {hasErrorCode, TransportError} from '../api/errors';
+import type {ServiceContext} from '../serviceContext';
+import {pollForChanges} from './longPoll';
+import {
+  type LoopSignals,
+  type RetryLoop,
+  startRetryLoop,
+  waitForAbort,
+} from './retryLoop';
+import {syncRecords} from './syncRecords';
+import {uploadNextFile} from './uploads';
+
+/** Limits the request rate when long polls return at once without changes, as they do while a server shuts down. */
+const MIN_POLL_INTERVAL_MS = 1_000;
+
+function getSyncProblem(error: unknown): SyncProblem {
+  if (error instanceof TransportError) {
+    return error.reason;
+  }
+  if (!(error instanceof ApiError)) {
+    console.error('Sync failed', error);
+    return 'storage_failed';
+  }
+  if (error.code === 'unauthorized') {
+    return 'needs_sign_in';
+  }
+  return error.code === 'upgrade_required' ? 'needs_update' : 'unreachable';
+}
+
+interface SyncHost {
+  getContext(): ServiceContext;
+  updateStatus(status: Partial<SyncStatus>): void;
+}
+
+export class SyncClient {
+  private readonly host: SyncHost;
+  private running?: {
+    recordLoop: RetryLoop;
+    uploadLoop: RetryLoop;
+    unsubscribeFromNetwork(): void;
+  };
+  private isForeground = true;
+  /** Uploads that failed on the previous connection are tried again without their backoff. */
+  private hasNewConnection = true;
+  private latestRevision = 0;
+  private waiters: {resolve(): void; reject(error: unknown): void}[] = [];
+
+  constructor(host: SyncHost) {
+    this.host = host;
+  }
+
+  /** Starts syncing the open profile, if sync is turned on for it. */
+  startSync(): void {
+    const {accountManager, platform} = this.host.getContext();
+    const {isSyncEnabled, hasProfileFailed} = accountManager.getState();
+    if (this.running || !isSyncEnabled || hasProfileFailed) {
+      return;
+    }
+    this.host.updateStatus({problem: null});
+    this.hasNewConnection = true;
+    this.latestRevision = 0;
+    this.running = {
+      recordLoop: startRetryLoop(signals => this.runRecordIteration(signals)),
+      uploadLoop: startRetryLoop(async ({stopSignal, wakeSignal}) =>
+        waitForAbort(
+          wakeSignal,
+          await uploadNextFile(this.host.getContext(), stopSignal),
+        ),
+      ),
+      unsubscribeFromNetwork: platform.network.subscribe(() => {
+        this.hasNewConnection = true;
+        this.requestSync();
+      }),
+    };
+  }
+
+  /** Cancels the requests in flight, and resolves when the client no longer uses the profile. */
+  async stopSync(): Promise<void> {
+    const {running} = this;
+    this.running = undefined;
+    running?.unsubscribeFromNetwork();
+    await Promise.all([
+      running?.recordLoop.stopLoop(),
+      running?.uploadLoop.stopLoop(),
+    ]);
+    for (const {reject} of this.waiters.splice(0)) {
+      reject(new TransportError('unreachable', 'sync was stopped'));
+    }
+  }
+
+  requestSync(): void {
+    this.running?.recordLoop.wakeLoop();
+  }
+
+  /** Settles with a complete sync that starts after this call. */
+  syncNow(): Promise<void> {
+    return new Promise((resolve, reject) => {
+      if (!this.running) {
+        throw new ApiError('unauthorized', 'sync is turned off');
+      }
+      this.waiters.push({resolve, reject});
+      this.requestSync();
+    });
+  }
+
+  /** Syncs if anything was enqueued since the last call. */
+  async checkOutbox(): Promise<void> {
+    if (!this.running) {
+      return;
+    }
+    const {database, invalidateQueries} = this.host.getContext();
+    const revision = await findLatestRevision(database);
+    if (revision > this.latestRevision) {
+      this.latestRevision = revision;
+      invalidateQueries(['outbox']);
+      this.requestSync();
+    }
+  }
+
+  /** The long poll is held only in the foreground. */
+  setForeground(isForeground: boolean): void {
+    if (isForeground !== this.isForeground) {
+      this.isForeground = isForeground;
+      this.requestSync();
+    }
+  }
+
+  private async runRecordIteration({stopSignal, wakeSignal}: LoopSignals) {
+    const context = this.host.getContext();
+    const waiters = this.waiters.splice(0);
+    const sync = this.runSync(context, stopSignal);
+    waiters.forEach(({resolve, reject}) => sync.then(resolve, reject));
+    await sync;
+    // A failed long poll is not a problem of the sync. Its backoff turns the loop into periodic syncing.
+    while (this.isForeground && !wakeSignal.aborted) {
+      const pollTime = Date.now();
+      if (await pollForChanges(context, wakeSignal)) {
+        return;
+      }
+      this.host.updateStatus({
+        lastSyncedAt: toInstant(context.platform.clock.getTime()),
+      });
+      if (Date.now() - pollTime < MIN_POLL_INTERVAL_MS) {
+        await waitForAbort(wakeSignal, MIN_POLL_INTERVAL_MS);
+      }
+    }
+    await waitForAbort(wakeSignal);
+  }
+
+  private async runSync(context: ServiceContext, signal: AbortSignal) {
+    const {accountManager, database, platform} = context;
+    const {updateStatus} = this.host;
+    const idleStatus = {isSyncing: false, progress: null};
+    updateStatus({isSyncing: platform.network.isConnected()});
+    try {
+      await syncRecords(context, {
+        signal,
+        reportProgress: progress => updateStatus({progress, problem: null}),
+      });
+      const lastSyncedAt = toInstant(platform.clock.getTime());
+      await database.runTransaction(async transaction => {
+        await saveLastSyncTime(transaction, lastSyncedAt);
+        if (this.hasNewConnection) {
+          this.hasNewConnection = false;
+          await makeUploadsDue(transaction);
+        }
+      });
+      updateStatus({...idleStatus, lastSyncedAt, problem: null});
+      this.running?.uploadLoop.wakeLoop();
+    } catch (error) {
+      updateStatus({
+        ...idleStatus,
+        problem: signal.aborted ? null : getSyncProblem(error),
+      });
+      if (hasErrorCode(error, 'unauthorized')) {
+        await accountManager.checkSession();
+      }
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,55 @@
+import {LIMITS} from '@tallygoose/core';
+import type {DataTag} from '../../types/dataTags';
+import type {SyncProgress} from '../../types/sync';
+import type {ServiceContext} from '../serviceContext';
+import {runSyncRound} from './syncRound';
+
+/** During a long sync, screens refresh at this interval instead of after every page. */
+const INVALIDATION_INTERVAL_MS = 2_000;
+
+interface SyncOptions {
+  signal?: AbortSignal;
+  reportProgress?(progress: SyncProgress): void;
+}
+
+/** Runs rounds until nothing is left to push or pull. */
+export async function syncRecords(
+  context: ServiceContext,
+  {signal, reportProgress}: SyncOptions = {},
+): Promise<void> {
+  const {clock} = context.platform;
+  const staleTags = new Set<DataTag>();
+  let invalidationTime = clock.getTime();
+  let completedCount = 0;
+
+  function flushInvalidations() {
+    invalidationTime = clock.getTime();
+    if (staleTags.size > 0) {
+      context.invalidateQueries([...staleTags]);
+      staleTags.clear();
+    }
+  }
+
+  try {
+    while (true) {
+      const {hasMore, transferredCount, remainingCount} = await runSyncRound(
+        context,
+        tags => tags.forEach(tag => staleTags.add(tag)),
+        signal,
+      );
+      completedCount += transferredCount;
+      if (!hasMore) {
+        return;
+      }
+      const totalCount = completedCount + remainingCount;
+      if (totalCount > LIMITS.changesPerSyncRequest) {
+        reportProgress?.({completedCount, totalCount});
+      }
+      if (clock.getTime() - invalidationTime >= INVALIDATION_INTERVAL_MS) {
+        flushInvalidations();
+      }
+    }
+  } finally {
+    flushInvalidations();
+  }
+}

@@ -1,0 +1,57 @@
+import {
+  hasDeviceOnlyData,
+  readDataInventory,
+} from '../database/backlogRepository';
+import {
+  deleteAccount,
+  refreshAccount,
+  signIn,
+  signOut,
+  updateDisplayName,
+} from '../services/account/accounts';
+import {createQueryFn} from './createQueryFn';
+import {localApi} from './localApi';
+import {taskApi} from './taskApi';
+
+export const {useGetDataInventoryQuery, useHasDeviceOnlyDataQuery} =
+  localApi.injectEndpoints({
+    endpoints: build => ({
+      getDataInventory: build.query({
+        queryFn: createQueryFn(({database}, _: void) =>
+          readDataInventory(database),
+        ),
+        providesTags: ['ledger', 'expense', 'attachment'],
+      }),
+      // Tells whether signing out keeps the account's data on the device or deletes it.
+      hasDeviceOnlyData: build.query({
+        queryFn: createQueryFn(({database}, _: void) =>
+          hasDeviceOnlyData(database),
+        ),
+        providesTags: ['outbox', 'unsentChange', 'draft'],
+      }),
+    }),
+  });
+
+/** Signing out of a syncing account, and deleting one, reset the store, so their own results never arrive. */
+export const {
+  useSignInMutation,
+  useSignOutMutation,
+  useDeleteAccountMutation,
+  useUpdateDisplayNameMutation,
+  useRefreshAccountQuery,
+} = taskApi.injectEndpoints({
+  endpoints: build => ({
+    signIn: build.mutation({queryFn: createQueryFn(signIn)}),
+    signOut: build.mutation({queryFn: createQueryFn<void>(signOut)}),
+    deleteAccount: build.mutation({
+      queryFn: createQueryFn<void>(deleteAccount),
+    }),
+    updateDisplayName: build.mutation({
+      queryFn: createQueryFn(updateDisplayName),
+    }),
+    refreshAccount: build.query({
+      queryFn: createQueryFn<void>(refreshAccount),
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});
