@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {ApiError, formatValidationError} from '@tallygoose/core/protocol';
 import type {FastifyInstance} from 'fastify';
 import {z} from 'zod';
@@ -6,7 +7,7 @@ import type {FakeIntegrations} from './fakeIntegrations';
 /** The routes through which the browser's stand-ins reach the server's. */
 export function registerDevRoutes(
   fastify: FastifyInstance,
-  {identityProviders}: FakeIntegrations,
+  {identityProviders, appStore}: FakeIntegrations,
 ): void {
   function addRoute<Body>(
     path: string,
@@ -38,5 +39,21 @@ export function registerDevRoutes(
         ...claims,
       }),
     }),
+  );
+  addRoute('store/purchases', z.object({}), async () => {
+    const transactionId = randomUUID();
+    return {transactionId, receipt: await appStore.signReceipt(transactionId)};
+  });
+  addRoute(
+    'store/refunds',
+    z.object({transactionId: z.uuid()}),
+    async ({transactionId}) => {
+      const {statusCode} = await fastify.inject({
+        method: 'POST',
+        url: '/app-store/notifications',
+        body: await appStore.signRefundNotification(transactionId),
+      });
+      return {notificationStatus: statusCode};
+    },
   );
 }

@@ -1,8 +1,10 @@
 /** The server's development entry: the production application with stand-ins for the outside parties. */
+import path from 'node:path';
 import {systemClock} from '../../server/src/clock';
 import {parseConfig} from '../../server/src/config';
 import {createApp} from '../../server/src/createApp';
 import {createLogger} from '../../server/src/logger';
+import {loadCertificateChain} from './certificateChain';
 import {registerDevRoutes} from './devRoutes';
 import {createFakeIntegrations} from './fakeIntegrations';
 import {
@@ -33,7 +35,12 @@ async function startDevServer(): Promise<void> {
     ...process.env,
     DATABASE_URL: getDevDatabaseUrl(),
   });
-  const integrations = await createFakeIntegrations(systemClock);
+  const integrations = await createFakeIntegrations(
+    systemClock,
+    await loadCertificateChain(
+      path.join(import.meta.dirname, 'storeChain.json'),
+    ),
+  );
   const app = await createApp({
     config,
     integrations,

@@ -1,6 +1,7 @@
 import {type DynamicModule, Module} from '@nestjs/common';
 import type {Logger} from 'pino';
 import {AccountsModule} from './accounts/accounts.module';
+import {AiModule} from './ai/ai.module';
 import {AttachmentsModule} from './attachments/attachments.module';
 import {AuthModule} from './auth/auth.module';
 import {Clock} from './clock';
@@ -11,6 +12,7 @@ import {Integrations} from './integrations';
 import {InvitesModule} from './invites/invites.module';
 import {LOGGER} from './logger';
 import {ParticipantsModule} from './participants/participants.module';
+import {PurchasesModule} from './purchases/purchases.module';
 import {RatesModule} from './rates/rates.module';
 import {SyncModule} from './sync/sync.module';
 import {WebModule} from './web/web.module';
@@ -26,10 +28,12 @@ export interface AppDependencies {
 @Module({
   imports: [
     AccountsModule,
+    AiModule,
     AttachmentsModule,
     AuthModule,
     InvitesModule,
     ParticipantsModule,
+    PurchasesModule,
     RatesModule,
     SyncModule,
     WebModule,

@@ -66,7 +66,7 @@ const variablesSchema = z.object({
     .pipe(z.array(z.string().regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/)))
     .optional(),
 
-  PRO_PRODUCT_ID: optionalTextSchema,
+  PRO_PRODUCT_ID: z.string().default('pro'),
   PLAY_LICENSE_KEY: createParsedSchema(
     key =>
       createPublicKey({
@@ -97,7 +97,6 @@ const PREREQUISITES: [keyof Config, (keyof Config)[]][] = [
     'PLAY_LICENSE_KEY',
     [
       'ANDROID_PACKAGE_NAME',
-      'PRO_PRODUCT_ID',
       'PLAY_SERVICE_ACCOUNT_EMAIL',
       'PLAY_SERVICE_ACCOUNT_KEY',
     ],

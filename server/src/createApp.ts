@@ -23,7 +23,7 @@ export async function createApp(
   const app = await NestFactory.create<NestFastifyApplication>(
     AppModule.forRoot(dependencies),
     createHttpAdapter(config, logger),
-    {logger: createNestLogger(logger), abortOnError: false, bodyParser: false},
+    {logger: createNestLogger(logger), abortOnError: false},
   );
   app.useGlobalFilters(new ErrorFilter());
   app.useGlobalPipes(
@@ -32,7 +32,6 @@ export async function createApp(
         new ApiError('invalid_request', formatValidationError({issues})),
     }),
   );
-  app.useBodyParser('application/json');
   app.useBodyParser(UPLOAD_TYPES);
   await app.register(helmet);
   await app.register(compress, {

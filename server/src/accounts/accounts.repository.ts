@@ -4,16 +4,25 @@ import type {Transaction} from '../database/database';
 
 @Injectable()
 export class AccountsRepository {
-  /** Keeps the stored refresh token when `appleRefreshToken` is null. */
-  async upsertAccount(
+  /** Does nothing if the account exists. */
+  async insertAccount(
     transaction: Transaction,
     {id, provider}: Pick<Account, 'id' | 'provider'>,
-    appleRefreshToken: string | null,
   ): Promise<void> {
     await transaction.queryRows(
-      `INSERT INTO accounts (id, provider, apple_refresh_token) VALUES ($1, $2, $3)
-       ON CONFLICT (id) DO UPDATE SET apple_refresh_token = coalesce($3, accounts.apple_refresh_token)`,
-      [id, provider, appleRefreshToken],
+      'INSERT INTO accounts (id, provider) VALUES ($1, $2) ON CONFLICT DO NOTHING',
+      [id, provider],
+    );
+  }
+
+  async updateAppleRefreshToken(
+    transaction: Transaction,
+    accountId: string,
+    token: string,
+  ): Promise<void> {
+    await transaction.queryRows(
+      'UPDATE accounts SET apple_refresh_token = $2 WHERE id = $1',
+      [accountId, token],
     );
   }
 

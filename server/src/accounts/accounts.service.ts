@@ -28,6 +28,7 @@ interface VerifiedIdentity {
   subject: string;
   name?: string;
   authorizationCode?: string;
+  isRenewal?: boolean;
 }
 
 @Injectable()
@@ -41,7 +42,7 @@ export class AccountsService {
     @Inject(LOGGER) private readonly logger: Logger,
   ) {}
 
-  /** Returns the identity's account, creating it on first use. `name` applies only while the account has none. */
+  /** Returns the identity's account, creating it unless `isRenewal`. `name` applies only while the account has none. */
   async registerAccount(identity: VerifiedIdentity): Promise<Account> {
     const {provider, subject, name = ''} = identity;
     const id = createNameBasedUuid(
@@ -54,12 +55,17 @@ export class AccountsService {
     );
     const appleRefreshToken = await this.exchangeAppleCode(identity);
     return this.database.runInTransaction(async transaction => {
-      await this.accounts.upsertAccount(
-        transaction,
-        {id, provider},
-        appleRefreshToken,
-      );
+      if (!identity.isRenewal) {
+        await this.accounts.insertAccount(transaction, {id, provider});
+      }
       const account = await lockCallerAccount(transaction, id);
+      if (appleRefreshToken) {
+        await this.accounts.updateAppleRefreshToken(
+          transaction,
+          id,
+          appleRefreshToken,
+        );
+      }
       return displayName && !account.displayName
         ? this.saveDisplayName(transaction, {...account, displayName})
         : account;

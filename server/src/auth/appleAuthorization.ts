@@ -1,13 +1,11 @@
-import {addMinutes} from 'date-fns/addMinutes';
-import {SignJWT} from 'jose';
 import {z} from 'zod';
 import type {Clock} from '../clock';
 import type {Config} from '../config';
 import {fetchText} from '../http/fetchText';
+import {signAssertion} from '../http/signAssertion';
 import {APPLE_ISSUER} from './identityProviders';
 
 const REQUEST_TIMEOUT_MS = 5_000;
-const CLIENT_SECRET_LIFETIME_MINUTES = 5;
 
 const tokenResponseSchema = z.object({refresh_token: z.string()});
 
@@ -27,16 +25,12 @@ export function createAppleAuthorization(
     return undefined;
   }
   const postForm = async (path: string, fields: Record<string, string>) => {
-    const now = new Date(clock.getTime());
-    const clientSecret = await new SignJWT({
-      iss: APPLE_TEAM_ID,
-      sub: APPLE_BUNDLE_ID,
-      aud: APPLE_ISSUER,
-    })
-      .setProtectedHeader({alg: 'ES256', kid: APPLE_KEY_ID})
-      .setIssuedAt(now)
-      .setExpirationTime(addMinutes(now, CLIENT_SECRET_LIFETIME_MINUTES))
-      .sign(APPLE_PRIVATE_KEY);
+    const clientSecret = await signAssertion(
+      {alg: 'ES256', kid: APPLE_KEY_ID},
+      {iss: APPLE_TEAM_ID, sub: APPLE_BUNDLE_ID, aud: APPLE_ISSUER},
+      APPLE_PRIVATE_KEY,
+      clock,
+    );
     return fetchText(baseUrl + path, {
       method: 'POST',
       body: new URLSearchParams({

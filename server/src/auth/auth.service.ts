@@ -12,7 +12,7 @@ import {
 } from 'date-fns/constants';
 import {AccountsService} from '../accounts/accounts.service';
 import {Clock} from '../clock';
-import {Integrations} from '../integrations';
+import {Integrations, requireIntegration} from '../integrations';
 import {generateToken} from '../tokens';
 import {AuthRepository} from './auth.repository';
 import {verifyIdentityToken} from './verifyIdentityToken';
@@ -48,14 +48,12 @@ export class AuthService {
     identityToken,
     displayName,
     authorizationCode,
+    isRenewal,
   }: SessionRequest): Promise<SessionResponse> {
-    const identityProvider = this.integrations.identityProviders[provider];
-    if (!identityProvider) {
-      throw new ApiError(
-        'not_configured',
-        `provider ${provider} is not configured`,
-      );
-    }
+    const identityProvider = requireIntegration(
+      this.integrations.identityProviders,
+      provider,
+    );
     const now = this.clock.getTime();
     const claims = await verifyIdentityToken(
       identityToken,
@@ -73,6 +71,7 @@ export class AuthService {
       subject: claims.sub,
       name: displayName || claims.name,
       authorizationCode,
+      isRenewal,
     });
     const sessionToken = generateToken(TOKEN_BYTES);
     await this.repository.insertSession(

@@ -9,17 +9,10 @@ export async function fetchText(
   });
   const text = await response.text();
   if (!response.ok) {
-    throw new UpstreamStatusError(new URL(url).host, response.status);
+    // The path and the body are omitted, because they can hold tokens or the user's content.
+    throw new Error(
+      `${new URL(url).host} responded with status ${response.status}`,
+    );
   }
   return text;
-}
-
-/** Omits the path and the body, which can hold tokens or the user's content. */
-export class UpstreamStatusError extends Error {
-  constructor(
-    host: string,
-    readonly status: number,
-  ) {
-    super(`${host} responded with status ${status}`);
-  }
 }

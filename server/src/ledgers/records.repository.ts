@@ -23,6 +23,14 @@ export interface PageQuery {
   maxByteCount: number;
 }
 
+export interface PageRow {
+  version: number;
+  /** The size of the page up to and including this record. */
+  byteCount: number;
+  body: SyncRecord;
+  isUploaded: true | null;
+}
+
 async function queryBodies<Body extends SyncRecord>(
   queryable: Queryable,
   sql: string,
@@ -91,14 +99,15 @@ export class RecordsRepository {
     );
   }
 
-  readPage(queryable: Queryable, query: PageQuery) {
-    return queryable.queryRows<{
-      version: number;
-      byteCount: number;
-      body: SyncRecord;
-    }>(
-      `SELECT version, byte_count AS "byteCount", body FROM (
-         SELECT version, body, body_bytes, sum(body_bytes) OVER (ORDER BY version ROWS UNBOUNDED PRECEDING) AS byte_count
+  /** `isUploaded` is read in the records' snapshot, so it never reports an upload that is later than `endVersion`. */
+  readPage(queryable: Queryable, query: PageQuery): Promise<PageRow[]> {
+    return queryable.queryRows(
+      `SELECT version, byte_count AS "byteCount", body,
+         CASE WHEN type = 'attachment' THEN
+           (SELECT true FROM attachment_files WHERE ledger_id = $1 AND id = page.id::uuid) END AS "isUploaded"
+       FROM (
+         SELECT version, type, id, body, body_bytes,
+           sum(body_bytes) OVER (ORDER BY version ROWS UNBOUNDED PRECEDING) AS byte_count
          FROM records WHERE ledger_id = $1 AND version > 0 AND version > $2 AND version <= $3
          ORDER BY version LIMIT $4
        ) AS page WHERE byte_count - body_bytes < $5 ORDER BY version`,

@@ -16,7 +16,11 @@ import {
   type LedgerState,
 } from '../ledgers/ledgers.repository';
 import {MembershipsRepository} from '../ledgers/memberships.repository';
-import {type PageQuery, RecordsRepository} from '../ledgers/records.repository';
+import {
+  type PageQuery,
+  type PageRow,
+  RecordsRepository,
+} from '../ledgers/records.repository';
 import {type PushResult, PushService} from './push.service';
 
 /** Bounds a page of attachments, whose recognized text can reach 80 kB each. */
@@ -118,31 +122,32 @@ export class SyncService {
     {ledgerId, head}: LedgerState,
     cursor: string | null,
     budget: PageBudget,
-  ): Promise<Pick<LedgerPage, 'records' | 'cursor' | 'hasMore'>> {
-    const startVersion = parseCursor(cursor).version;
-    const getPosition = (version: number) => ({
-      cursor: formatCursor({version, nonce: head.nonce}),
-      hasMore: version < head.version,
-    });
+  ): Promise<Omit<LedgerPage, 'ledgerId' | 'status' | 'role' | 'rejections'>> {
+    let {version} = parseCursor(cursor);
+    let rows: PageRow[] = [];
     if (
-      startVersion === head.version ||
-      budget.maxRecordCount <= 0 ||
-      budget.maxByteCount <= 0
+      version < head.version &&
+      budget.maxRecordCount > 0 &&
+      budget.maxByteCount > 0
     ) {
-      return {records: [], ...getPosition(startVersion)};
+      rows = await this.records.readPage(this.database, {
+        ledgerId,
+        startVersion: version,
+        endVersion: head.version,
+        ...budget,
+      });
+      version = rows.at(-1)?.version ?? head.version;
+      budget.maxRecordCount -= rows.length;
+      budget.maxByteCount -= rows.at(-1)?.byteCount ?? 0;
     }
-    const rows = await this.records.readPage(this.database, {
-      ledgerId,
-      startVersion,
-      endVersion: head.version,
-      ...budget,
-    });
-    const lastRow = rows.at(-1);
-    budget.maxRecordCount -= rows.length;
-    budget.maxByteCount -= lastRow?.byteCount ?? 0;
     return {
       records: rows.map(({body}) => body),
-      ...getPosition(lastRow?.version ?? head.version),
+      uploadedAttachmentIds: rows
+        .filter(({isUploaded}) => isUploaded)
+        .map(({body}) => body.id),
+      cursor: formatCursor({version, nonce: head.nonce}),
+      hasMore: version < head.version,
+      remainingCount: head.version - version,
     };
   }
 

@@ -1,6 +1,7 @@
 /** Starts the real server in this process, on a temporary database, with the stand-ins of dev/server. */
 import {randomUUID} from 'node:crypto';
 import type {SessionResponse} from '@tallygoose/core/protocol';
+import {createCertificateChain} from '../../../dev/server/certificateChain';
 import {createFakeIntegrations} from '../../../dev/server/fakeIntegrations';
 import {executeSql} from '../../../dev/server/postgres';
 import {createTemporaryDatabase} from '../../../dev/server/temporaryDatabase';
@@ -28,6 +29,12 @@ export interface TestServerOptions {
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type TestUser = Awaited<ReturnType<TestServer['signIn']>>;
 
+function disableSynchronousCommit(databaseUrl: string): string {
+  const url = new URL(databaseUrl);
+  url.searchParams.set('options', '-c synchronous_commit=off');
+  return url.href;
+}
+
 export async function startTestServer({
   clock = systemClock,
   environment = {},
@@ -37,13 +44,17 @@ export async function startTestServer({
     ? undefined
     : await createTemporaryDatabase();
   const config = parseConfig({
-    DATABASE_URL: temporaryDatabase?.url,
+    DATABASE_URL:
+      temporaryDatabase && disableSynchronousCommit(temporaryDatabase.url),
     DATABASE_POOL_SIZE: '4',
     PUBLIC_URL: 'https://tallygoose.test',
     REQUESTS_PER_MINUTE: '1000000',
     ...environment,
   });
-  const fakes = await createFakeIntegrations(clock);
+  const fakes = await createFakeIntegrations(
+    clock,
+    await createCertificateChain(),
+  );
   const logLines: string[] = [];
   const app = await createApp({
     config,

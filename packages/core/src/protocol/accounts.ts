@@ -24,6 +24,8 @@ export const sessionRequestSchema = z.object({
   displayName: displayNameSchema.optional(),
   /** Apple's single-use code, with which the server can revoke the app's access when the account is deleted. */
   authorizationCode: z.string().min(1).max(1024).optional(),
+  /** Marks the silent re-exchange, which answers `unauthorized` instead of re-creating a deleted account. */
+  isRenewal: z.boolean().optional(),
 });
 
 export const sessionResponseSchema = z.object({

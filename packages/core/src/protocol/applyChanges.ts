@@ -48,8 +48,8 @@ export function getInitialRecords(
     isActive: true,
     joinedAt: ledger.createdAt,
   } as const;
-  // Timestamp 0 yields to the version that devices hold when a ledger is re-created after a restore.
-  return [ledger, createRecord('participant', ownerFields, 0)];
+  // Timestamp 1 beats a device's nameless placeholder, at 0, and yields to any edit that a device restores.
+  return [ledger, createRecord('participant', ownerFields, 1)];
 }
 
 /**

@@ -5,6 +5,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   /** The session token is missing, unknown or expired. */
   unauthorized: 401,
   invalid_identity_token: 401,
+  pro_required: 402,
   /** The caller's role lacks the permission. */
   forbidden: 403,
   /** The caller was removed from the ledger, or left it. */
@@ -21,14 +22,23 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   participant_limit: 409,
   invite_limit: 409,
   storage_limit: 409,
+  /** The purchase is bound to another account. */
+  receipt_in_use: 409,
   invite_expired: 410,
   invite_used: 410,
+  purchase_refunded: 410,
   payload_too_large: 413,
   /** The body's type is not accepted, or an attachment's bytes do not match its record. */
   invalid_content: 415,
+  /** The receipt is forged, unpaid, or for another app or product. */
+  invalid_receipt: 422,
   upgrade_required: 426,
   rate_limited: 429,
+  /** The daily quota of AI requests is used up. */
+  ai_limit: 429,
   internal_error: 500,
+  /** The AI endpoint failed, timed out, refused, or gave no valid answer. */
+  ai_failed: 502,
   /** The database or an outside service is unreachable; retry later. */
   service_unavailable: 503,
 } as const;

@@ -80,8 +80,12 @@ const ledgerPageSchema = z.object({
   /** Every change that is not listed here was accepted. */
   rejections: z.array(rejectionSchema),
   records: z.array(syncRecordSchema),
+  /** The attachments among `records` whose bytes the server holds, as of `cursor`. */
+  uploadedAttachmentIds: z.array(uuidSchema),
   cursor: z.string(),
   hasMore: z.boolean(),
+  /** An upper bound of the records after `cursor`, for showing progress. */
+  remainingCount: z.int(),
 });
 
 /** None of the ledger's changes counts as accepted. */
