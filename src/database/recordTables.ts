@@ -3,6 +3,7 @@ import {
   type Comment,
   type Expense,
   getLocalDate,
+  isBuiltInTag,
   type Ledger,
   type Like,
   type LiveRecord,
@@ -10,6 +11,7 @@ import {
   type RecordType,
 } from '@tallygoose/core';
 import type {ExpenseFields} from '../types/draft';
+import {createSearchText} from './searchText';
 import {defineTable, type Table} from './table';
 
 const AUTHORED_RECORD_FIELDS = {
@@ -71,7 +73,15 @@ export const expenseTable = defineTable<Expense>({
     status: 'plain',
     ...AUTHORED_RECORD_FIELDS,
   },
-  derivedColumns: LOCAL_DATE_COLUMN,
+  derivedColumns: {
+    ...LOCAL_DATE_COLUMN,
+    search_text: ({merchant, note, tags}) =>
+      createSearchText(
+        merchant,
+        note,
+        ...tags.filter(tag => !isBuiltInTag(tag)),
+      ),
+  },
 });
 
 export const attachmentTable = defineTable<Attachment>({
@@ -86,6 +96,7 @@ export const attachmentTable = defineTable<Attachment>({
     ocrText: 'plain',
     ...AUTHORED_RECORD_FIELDS,
   },
+  derivedColumns: {search_text: ({ocrText}) => createSearchText(ocrText)},
 });
 
 export const commentTable = defineTable<Comment>({
