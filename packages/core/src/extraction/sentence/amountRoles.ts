@@ -47,6 +47,8 @@ const isTrailingCue = matchTypes(
 );
 /** These cues can be the whole description: `tip 5 USD`. */
 const isNounCue = matchTypes('surcharge', 'discount', 'change', 'unrelated');
+/** These cues reach across other keywords: `balance is now 63`, `不对，是18`. */
+const isDistantCue = matchTypes('correction', 'unrelated');
 const isPriceStart = matchTypes('number', 'currency');
 
 const isTransparent = (token: Token | undefined) =>
@@ -81,11 +83,11 @@ function findDependentRole(
   ) {
     return 'conversion';
   }
-  if (
-    precedingTokens.some(token => token.type === 'correction') &&
-    !precedingTokens.some(isDescriptive)
-  ) {
-    return 'correction';
+  const distantCue = precedingTokens.findLast(
+    token => isDescriptive(token) || isDistantCue(token),
+  );
+  if (isDistantCue(distantCue)) {
+    return distantCue?.type as Cue;
   }
   if (last?.type === 'negation') {
     return last.foldedText === 'no' ? 'correction' : 'unrelated';
@@ -134,12 +136,14 @@ export function assignRole(
     ) &&
     !(
       isHanToken(trailingCue) &&
-      following?.type === 'word' &&
+      (following?.type === 'word' || following?.type === 'conjunction') &&
       areAdjacent(trailingCue, following)
     );
   const dependentRole =
     previous &&
-    findDependentRole(tokens.slice(minIndex, firstIndex), price, previous);
+    (trailingCue?.foldedText === 'included' && !isDescriptive(following)
+      ? 'included'
+      : findDependentRole(tokens.slice(minIndex, firstIndex), price, previous));
   if (dependentRole || hasTrailingCue) {
     const consumesCue =
       hasTrailingCue && (previous !== undefined || !isNounCue(trailingCue));
@@ -155,7 +159,7 @@ export function assignRole(
   const endsHanWord =
     cue?.text.length === 1 &&
     cue.type !== 'total' &&
-    tokens[cueIndex - 1]?.type === 'word' &&
+    isDescriptive(tokens[cueIndex - 1]) &&
     areAdjacent(tokens[cueIndex - 1], cue);
   const needsPrevious =
     cue?.type === 'conversion' || cue?.type === 'correction';

@@ -101,10 +101,15 @@ export function attachCurrency(
   index: number,
   minIndex: number,
 ): TokenRange & {term: CurrencyTerm | null} {
-  const suffix = getSuffix(tokens, index + 1);
+  const isLinked =
+    (isWordOf(tokens[index + 1], 'suffixLink') ||
+      tokens[index + 1]?.type === 'place') &&
+    tokens[index + 2]?.text.length !== 1;
+  const suffixIndex = index + (isLinked ? 2 : 1);
+  const suffix = getSuffix(tokens, suffixIndex);
   const secondSuffix =
-    suffix && !isSpecific(suffix) && tokens[index + 3]?.type !== 'number'
-      ? getSuffix(tokens, index + 2)
+    suffix && !isSpecific(suffix) && tokens[suffixIndex + 2]?.type !== 'number'
+      ? getSuffix(tokens, suffixIndex + 1)
       : null;
   const prefixIndex =
     index - (isWordOf(tokens[index - 1], 'prefixPunctuation') ? 2 : 1);
@@ -119,7 +124,7 @@ export function attachCurrency(
   );
   return {
     firstIndex: prefix ? prefixIndex : index,
-    lastIndex: index + (secondSuffix ? 2 : suffix ? 1 : 0),
+    lastIndex: suffix ? suffixIndex + (secondSuffix ? 1 : 0) : index,
     term: (currencyTokens.find(isSpecific) ?? currencyTokens[0])?.term ?? null,
   };
 }

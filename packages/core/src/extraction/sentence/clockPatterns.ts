@@ -10,6 +10,9 @@ const MINUTES_BY_WORD: Partial<Record<string, number>> = {
   半: 30,
   一刻: 15,
   三刻: 45,
+  'half past': 30,
+  'quarter past': 15,
+  'quarter to': 45,
 };
 
 const MINUTE_WORD_SOURCE = `ten|fifteen|(?:twenty|thirty|forty|fifty)(?:[ -]five)?`;
@@ -64,9 +67,21 @@ export const CLOCK_RULES: PatternRule<TimeExpression>[] = [
       ),
   },
   {
+    // half past six, quarter to 9
+    pattern: new RegExp(
+      `\\b(half past|quarter past|quarter to) (${HOUR_WORD_SOURCE}|\\d\\d?)\\b`,
+      'g',
+    ),
+    parseMatch: ([, fraction = '', hour]) =>
+      createSpokenTime(
+        String(parseCount(hour) - (fraction.endsWith('to') ? 1 : 0) || 12),
+        MINUTES_BY_WORD[fraction] ?? 0,
+      ),
+  },
+  {
     // at 8, where no noun or price follows
     pattern: new RegExp(
-      `\\bat (${HOUR_WORD_SOURCE}|1[0-2]|[1-9])(?=$|, | [\\d#$€£]| (?:in the|at night|this|last|yesterday|today|tonight|on|for|to|with)\\b)`,
+      `\\b(?:at|(?:around|about)(?= \\w+ (?:last night|this|tonight|in the)\\D{1,20}[\\d#])) (${HOUR_WORD_SOURCE}|1[0-2]|[1-9])(?=$|, | [\\d#$€£]| (?:in the|at night|this|last|yesterday|today|tonight|on|for|to|with)\\b)`,
       'g',
     ),
     parseMatch: ([, hour]) => createSpokenTime(String(parseCount(hour)), 0),

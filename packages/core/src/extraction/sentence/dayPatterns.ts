@@ -46,6 +46,13 @@ function createDayOfMonth(day: number, period = ''): TimeExpression | null {
     : null;
 }
 
+function createPastMonth(monthCount: number): TimeExpression {
+  return {
+    day: {type: 'dayOfMonth', day: null, monthOffset: -monthCount},
+    isUncertain: true,
+  };
+}
+
 function parseEnglishWeekday(match: RegExpExecArray): TimeExpression | null {
   const [text, leadingWeek, modifier = '', name = '', trailingWeek] = match;
   const followingText = match.input.slice(match.index + text.length);
@@ -59,11 +66,9 @@ function parseEnglishWeekday(match: RegExpExecArray): TimeExpression | null {
   const isWeekend = name === 'weekend';
   const week =
     PERIOD_OFFSETS[leadingWeek ?? trailingWeek ?? ''] ??
-    (modifier === 'next'
-      ? 1
-      : /ast$/.test(modifier)
-        ? 'beforeToday'
-        : 'latest');
+    (modifier.endsWith('ast')
+      ? 'beforeToday'
+      : (PERIOD_OFFSETS[modifier] ?? 'latest'));
   const weekday = isWeekend
     ? SATURDAY
     : ENGLISH_WEEKDAYS.indexOf(name.slice(0, 3));
@@ -154,7 +159,7 @@ export const DAY_RULES: PatternRule<TimeExpression>[] = [
   {
     // on the 15th, the 3rd of last month, but not on the 2nd floor
     pattern: new RegExp(
-      `\\b(?:on the |on (?=\\d)|the (?=\\d))${ORDINAL_SOURCE}(?: (?:of )?(last|this|next) month|(?! (?:floor|ave|avenue|st|street|day|night|time|try|leg|birthday|anniversary)\\b))`,
+      `\\b(?:on the |on (?=\\d)|the (?=\\d))${ORDINAL_SOURCE}(?: (?:of )?(last|this|next) month|(?! (?:of|floor|ave|avenue|st|street|day|night|time|try|leg|birthday|anniversary)\\b))`,
       'g',
     ),
     parseMatch: ([, day, period]) =>
@@ -163,11 +168,23 @@ export const DAY_RULES: PatternRule<TimeExpression>[] = [
   {
     // last month, but not the period of a bill: last month's rent, 上个月电费
     pattern:
-      /(?<!for )\b(?:last month|a month ago)(?!'?s)|上个?月(?!的?[^\d ]{0,3}[费租贷单])|一个月前/g,
-    parseMatch: () => ({
-      day: {type: 'dayOfMonth', day: null, monthOffset: -1},
-      isUncertain: true,
-    }),
+      /(?<!for )\blast month(?!'?s)|上个?月(?!的?[^\d ]{0,3}[费租贷单])/g,
+    parseMatch: () => createPastMonth(1),
+  },
+  {
+    pattern: new RegExp(
+      `${COUNT_SOURCE} ?(?:months? ago\\b|个月[之以]?前)`,
+      'g',
+    ),
+    parseMatch: ([, count]) => createPastMonth(parseCount(count)),
+  },
+  {
+    // in March, 月初, 3月份买的: no day can be derived
+    pattern: new RegExp(
+      `\\bin ${MONTH_NAME_SOURCE}(?! \\d\\d?\\b)|(?<!\\d)\\d{0,2}月(?:[初底末]|份?(?=[买交订付办]的))`,
+      'g',
+    ),
+    parseMatch: () => ({isUncertain: true}),
   },
   {
     // 12月28, 12.28号
@@ -190,6 +207,26 @@ export const DAY_RULES: PatternRule<TimeExpression>[] = [
       toDateExpression(
         createCalendarDate(undefined, Number(month), Number(day)),
       ),
+  },
+  {
+    // 12.10. or 12-10 at the start of a line
+    pattern: /^(\d\d?)(?:\.(\d\d?)\.|-(\d\d?))(?= [a-z][^\d\n]{0,60}[\d#])/gm,
+    parseMatch: ([, first, second, dashedSecond]) => {
+      const expression = toDateExpression(
+        createNumericDate(
+          undefined,
+          Number(first),
+          Number(second ?? dashedSecond),
+        ),
+      );
+      return expression && {...expression, isUncertain: !second};
+    },
+  },
+  {
+    // 20261012 at the start of a line
+    pattern: /^(20[23]\d)(\d\d)(\d\d)(?!\d)/gm,
+    parseMatch: ([, year, month, day]) =>
+      toDateExpression(createCalendarDate(year, Number(month), Number(day))),
   },
   {
     // 15/3, but not 1/2 kg

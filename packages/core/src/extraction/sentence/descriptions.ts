@@ -93,6 +93,9 @@ function canDelimitDescription(
       phrase.slice(index + 1, index + 1 + MODIFIER_REACH).some(isDescriptive)
     );
   }
+  if (token.type === 'per') {
+    return isHanToken(token) && next !== undefined;
+  }
   // 花 means "to spend" after the goods, and "flower" inside a word.
   const isSpendingVerb = token.text === '花' && isKnownPurchase(previous);
   return (

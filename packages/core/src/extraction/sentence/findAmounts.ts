@@ -1,5 +1,4 @@
 /** Finds the numbers of a sentence that are money, and leaves out counts, measures and identifiers. */
-import {MEASURING_CURRENCY_TERMS} from '../vocabulary/units';
 import {type AmountCandidate, assignRole} from './amountRoles';
 import {MAX_LIKELY_COUNT} from './attachCurrency';
 import {selectListedAmounts} from './listedAmounts';
@@ -108,14 +107,16 @@ function isUnlikely(
     return false;
   }
   if (term) {
+    const following = tokens[lastIndex + 2];
+    const precedesPrice =
+      next?.type === 'number' && (!following || following.type === 'currency');
     const precedesNoun =
       next?.foldedText === 'of' ||
       (isDescriptive(next) && (areAdjacent(last, next) || !isHanToken(last)));
     return (
       isSmallInteger(candidate) &&
-      MEASURING_CURRENCY_TERMS.includes(last?.foldedText ?? '') &&
-      precedesNoun &&
-      !isKnownPurchase(previous)
+      isWordOf(last, 'measuringCurrency') &&
+      ((precedesNoun && !isKnownPurchase(previous)) || precedesPrice)
     );
   }
   return isHanToken(numberToken)

@@ -1,6 +1,10 @@
 /** The vocabulary of the tokenizer. Names of goods are in it so that no keyword or numeral is found inside one. */
 import {CATEGORIES, type Category} from '../../categories';
-import {listCurrencyTerms} from '../currency';
+import {
+  type CurrencyTerm,
+  findCurrencyTerms,
+  listCurrencyTerms,
+} from '../currency';
 import {createPhraseMatcher, type PhraseEntry} from '../phraseMatcher';
 import {CATEGORY_VOCABULARY} from '../vocabulary/categories';
 import {
@@ -10,7 +14,12 @@ import {
   HOMOGRAPH_CHAIN_NAMES,
 } from '../vocabulary/keywords';
 import {PLACES_BY_CURRENCY} from '../vocabulary/places';
-import {UNITS, type UnitType} from '../vocabulary/units';
+import {
+  CURRENCY_HOMOPHONES,
+  IMPLIED_CURRENCY_TERMS,
+  UNITS,
+  type UnitType,
+} from '../vocabulary/units';
 import {listTimePhrases} from './timeExpressions';
 import type {Lexeme} from './tokens';
 
@@ -46,6 +55,14 @@ function listGoodsAndChains(): LexiconEntry[] {
   });
 }
 
+function listTermAliases(
+  aliasesByTerm: Record<string, string>,
+): PhraseEntry<CurrencyTerm>[] {
+  return Object.entries(aliasesByTerm).flatMap(([term, aliases]) =>
+    findCurrencyTerms(term).map(({value}) => [aliases, value] as const),
+  );
+}
+
 export const lexicon = createPhraseMatcher<Lexeme>(() => [
   [COMPOUND_WORDS, {type: 'word'}],
   ...listGoodsAndChains(),
@@ -53,10 +70,9 @@ export const lexicon = createPhraseMatcher<Lexeme>(() => [
   ...Object.entries(PLACES_BY_CURRENCY).map(
     ([currency, places]): LexiconEntry => [places, {type: 'place', currency}],
   ),
-  ...listCurrencyTerms().map(([phrases, term]): LexiconEntry => [
-    phrases,
-    {type: 'currency', term},
-  ]),
+  ...[...listCurrencyTerms(), ...listTermAliases(CURRENCY_HOMOPHONES)].map(
+    ([phrases, term]): LexiconEntry => [phrases, {type: 'currency', term}],
+  ),
   ...listTimePhrases().map(([phrases, expression]): LexiconEntry => [
     phrases,
     {type: 'time', expression},
@@ -65,3 +81,7 @@ export const lexicon = createPhraseMatcher<Lexeme>(() => [
 ]);
 
 export const unitLexicon = createPhraseMatcher(() => listEntriesByType(UNITS));
+
+export const impliedTermLexicon = createPhraseMatcher(() =>
+  listTermAliases(IMPLIED_CURRENCY_TERMS),
+);

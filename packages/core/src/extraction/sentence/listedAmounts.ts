@@ -31,10 +31,11 @@ function judgeBareNumber(
     token => token.type !== 'filler' && token.type !== 'symbol',
   );
   const {numberToken} = candidate;
+  const hasDecimals = /\.\d/.test(numberToken.text);
   const followsPurchase = isKnownPurchase(lastWord);
   const looksLikePrice =
     followsPurchase ||
-    /\.\d/.test(numberToken.text) ||
+    hasDecimals ||
     (isHanToken(lastWord) &&
       !(isDescriptive(after[0]) && areAdjacent(numberToken, after[0])));
   const startsClause = !previous || before.some(isClauseBreak);
@@ -68,7 +69,7 @@ function judgeBareNumber(
       return startsClause || looksLikePrice ? 'amount' : 'description';
     }
     return next &&
-      endsClause &&
+      (endsClause || hasDecimals) &&
       looksLikePrice &&
       lastWord?.type !== 'possibleLabel' &&
       !isWordOf(before.at(-1), 'headCount')

@@ -1,5 +1,5 @@
 /** Reads a number together with its currency, minor units and sign: `-$20 USD`, `十八块五`, `4 dollars and 50 cents`. */
-import {type CurrencyTerm, findCurrencyTerms} from '../currency';
+import type {CurrencyTerm} from '../currency';
 import {
   addDecimals,
   type Decimal,
@@ -7,10 +7,9 @@ import {
   multiplyDecimals,
   parseDecimal,
 } from '../decimals';
-import {createPhraseMatcher} from '../phraseMatcher';
 import {CONTINENTAL_CURRENCIES} from '../vocabulary/currencyTerms';
-import {IMPLIED_CURRENCY_TERMS} from '../vocabulary/units';
 import {attachCurrency} from './attachCurrency';
+import {impliedTermLexicon} from './lexicon';
 import {
   areAdjacent,
   isDescriptive,
@@ -36,14 +35,8 @@ const AMBIGUOUS_DOT = /^[1-9]\d{0,2}\.\d{3}$/;
 
 const isMinorUnit = matchTypes('jiao', 'cent');
 
-const impliedTermMatcher = createPhraseMatcher(() =>
-  Object.entries(IMPLIED_CURRENCY_TERMS).map(
-    ([term, words]) => [words, findCurrencyTerms(term)[0]?.value] as const,
-  ),
-);
-
 function findImpliedTerm(token: Token | undefined): CurrencyTerm | null {
-  return impliedTermMatcher.matchAt(token?.foldedText ?? '', 0)?.value ?? null;
+  return impliedTermLexicon.matchAt(token?.foldedText ?? '', 0)?.value ?? null;
 }
 
 /** The currency decides whether `1.250` has a decimal point, and whether `4 500` is surely one number. */

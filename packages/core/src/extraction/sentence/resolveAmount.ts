@@ -8,8 +8,8 @@ import {
   toAmount,
 } from '../decimals';
 import type {AmountCandidate, AmountRole} from './amountRoles';
-import {isNegated} from './resolveKind';
-import {getFirstClause, isWordOf, type Token} from './tokens';
+import {resolveSign} from './resolveSign';
+import {getFirstClause, type Token} from './tokens';
 
 interface Calculation {
   value: Decimal | null;
@@ -111,20 +111,6 @@ function hasUnpricedSurcharge(tokens: readonly Token[]): boolean {
   );
 }
 
-function findRefundWord(tokens: readonly Token[]): Token | undefined {
-  const refundWords = tokens.filter(
-    (token, index) =>
-      (token.type === 'refund' ||
-        token.type === 'possibleRefund' ||
-        // got 50 back
-        (token.foldedText === 'back' &&
-          isWordOf(tokens[index - 2], 'receipt') &&
-          tokens[index - 1]?.type === 'separator')) &&
-      !isNegated(tokens, index),
-  );
-  return refundWords.find(token => token.type === 'refund') ?? refundWords[0];
-}
-
 export function resolveAmount(
   amounts: readonly AmountCandidate[],
   tokens: readonly Token[],
@@ -134,16 +120,13 @@ export function resolveAmount(
   if (!amount || !source) {
     return {amount: null, isFlagged: true, source};
   }
-  const refundWord = findRefundWord(tokens);
-  const isNegative = refundWord !== undefined || source.hasMinusSign;
-  // Some people write every expense with a minus sign, so only a refund word settles the sign.
-  const isSignUncertain = isNegative && refundWord?.type !== 'refund';
+  const sign = resolveSign(source, tokens);
   const isIncomplete = hasUnpricedSurcharge(
     tokens.filter(token => token.start > source.numberToken.start),
   );
   return {
-    amount: isNegative ? negateAmount(amount) : amount,
-    isFlagged: isFlagged || isSignUncertain || isIncomplete,
+    amount: sign.isNegative ? negateAmount(amount) : amount,
+    isFlagged: isFlagged || sign.isFlagged || isIncomplete,
     source,
   };
 }

@@ -47,6 +47,20 @@ function resolveDayOfMonth(
   };
 }
 
+export function applyYearOffset(
+  reference: DayReference,
+  yearOffset: number | undefined,
+  {today}: SenderClock,
+): DayReference {
+  if (reference.type !== 'date' || yearOffset === undefined) {
+    return reference;
+  }
+  const year =
+    reference.date.year ??
+    new Date(today * DAY_MS).getUTCFullYear() + yearOffset;
+  return {type: 'date', date: {...reference.date, year}};
+}
+
 export function resolveDay(
   reference: DayReference,
   order: DateOrder | null,

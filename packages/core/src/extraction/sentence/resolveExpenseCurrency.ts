@@ -26,6 +26,8 @@ export function findPlaces(
     }
     const isLocation =
       isWordOf(tokens[index - 1], 'locative') ||
+      (tokens[index - 1]?.type === 'number' &&
+        tokens[index + 1]?.type === 'currency') ||
       token.currency === getLocalCurrency(timeZone);
     if (isLocation) {
       places.locations.push(token.currency);

@@ -1,7 +1,7 @@
 /** Finds the payee that an expense names, or else the short description that the user gave. */
 import {LIMITS} from '../../limits';
 import {sanitizeText, truncateText} from '../../text';
-import {GENERIC_PLACE} from '../vocabulary/wordClasses';
+import {GENERIC_PLACE, SHOP_SUFFIX} from '../vocabulary/wordClasses';
 import {
   getDescription,
   isFunctionWord,
@@ -65,7 +65,10 @@ function findVenue(phrase: Phrase, isJourney: boolean): Phrase | null {
   const isProperName = venue.some(
     token => isName(token) || (token.type === 'term' && isCapitalized(token)),
   );
-  return isProperName && !GENERIC_PLACE.test(joinTokens(venue)) ? venue : null;
+  const name = joinTokens(venue);
+  return (isProperName || SHOP_SUFFIX.test(name)) && !GENERIC_PLACE.test(name)
+    ? venue
+    : null;
 }
 
 /** A known chain is the payee, unless a journey merely starts or ends there: `taxi to IKEA`. */

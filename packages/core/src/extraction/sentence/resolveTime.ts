@@ -12,7 +12,7 @@ import type {ClockTime} from '../datePatterns';
 import {foldText} from '../normalize';
 import {createPhraseMatcher} from '../phraseMatcher';
 import {DAY_PARTS, type DayPart, MEALS} from '../vocabulary/timeWords';
-import {resolveDay} from './resolveDay';
+import {applyYearOffset, resolveDay} from './resolveDay';
 import type {TimeExpression} from './timeExpressions';
 
 export interface ResolvedTime {
@@ -106,7 +106,11 @@ function selectDay(
   order: DateOrder | null,
   clock: SenderClock,
 ): ResolvedDay | undefined {
-  const references = expressions.flatMap(({day}) => day ?? []);
+  const {yearOffset} =
+    expressions.find(expression => 'yearOffset' in expression) ?? {};
+  const references = expressions.flatMap(({day}) =>
+    day ? applyYearOffset(day, yearOffset, clock) : [],
+  );
   const hasDate = references.some(({type}) => type === 'date');
   const days = references
     // The weekday of `Friday, 3 May` repeats the date.
@@ -157,7 +161,9 @@ export function resolveTime(
   } else {
     return {
       occurredAt: toInstant(clock.sentAtMs - (expressions[0]?.elapsedMs ?? 0)),
-      isFlagged: false,
+      isFlagged: expressions.some(
+        ({yearOffset, isUncertain}) => yearOffset || isUncertain,
+      ),
     };
   }
   return {

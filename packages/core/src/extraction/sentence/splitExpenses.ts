@@ -31,6 +31,13 @@ const PRINCIPAL_ROLES: readonly AmountRole[] = [
 const isPrincipal = ({role}: AmountCandidate) => PRINCIPAL_ROLES.includes(role);
 const isSentenceEnd = ({type, text}: Token) =>
   type === 'separator' && '\n;。.'.includes(text);
+const isRelationalCue = matchTypes(
+  'total',
+  'correction',
+  'listPrice',
+  'conversion',
+  'unrelated',
+);
 const isAttribute = matchTypes('time', 'business', 'personal', 'negation');
 
 function startsExpense(
@@ -61,7 +68,6 @@ function startsExpense(
     case 'listPrice':
       return before.some(isDescriptive);
     case 'surcharge':
-    case 'conversion':
       return before.some(isKnownPurchase) || hasPurpose;
     default:
       return false;
@@ -84,7 +90,11 @@ function groupAmounts(
       (isComplete &&
         startsExpense(tokens, amount, previous, amounts[index + 1]))
     ) {
-      groups.push([amount]);
+      // A cue that no amount took suggests a relation between the two that is not understood.
+      const hasStrayCue =
+        previous &&
+        sliceBetween(tokens, previous, amount).some(isRelationalCue);
+      groups.push([hasStrayCue ? {...amount, isUncertain: true} : amount]);
       hasPrincipal = false;
     } else if (amount.role === 'total' && groups.length - openIndex > 1) {
       const parts = groups.splice(openIndex);

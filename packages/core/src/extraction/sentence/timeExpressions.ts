@@ -5,6 +5,7 @@ import {
   DAY_PARTS,
   type DayPart,
   RELATIVE_DAYS,
+  RELATIVE_YEARS,
   VAGUE_DAYS,
 } from '../vocabulary/timeWords';
 
@@ -23,6 +24,8 @@ export interface TimeExpression {
   /** `clockTime` is in a spoken form (`at 8`, `八点`), which is as likely after noon as before. */
   isSpokenTime?: boolean;
   elapsedMs?: number;
+  /** The year of a date that states none, relative to the current year. */
+  yearOffset?: number;
   isUncertain?: boolean;
 }
 
@@ -40,6 +43,9 @@ export function listTimePhrases(): PhraseEntry<TimeExpression>[] {
     ...RELATIVE_DAYS.map(
       ([phrases, dayOffset, dayPart]) =>
         [phrases, {...createRelativeDay(dayOffset), dayPart}] as const,
+    ),
+    ...RELATIVE_YEARS.map(
+      ([phrases, yearOffset]) => [phrases, {yearOffset}] as const,
     ),
     ...VAGUE_DAYS.map(
       ([phrases, dayOffset]) =>

@@ -18,6 +18,7 @@ type LexemeMatch = TextMatch<Lexeme>;
 /** A full-width comma between digits ends a clause, unless it groups thousands. NFKC would make it a decimal comma. */
 const CLAUSE_COMMA =
   /(?<=\d)，(?!\d{3}(?!\d))(?=\d)|(?<=\d{4}|\.\d\d?)，(?=\d)/g;
+const IDEOGRAPHIC_DECIMAL_POINT = /(?<=\d)。(?=\d\d?(?:[ 元块]|$))/g;
 /** A full stop ends a clause unless it is inside a name or follows an abbreviation. */
 const SEPARATOR =
   /[,;!?\n。、|،]|(?<!\b(?:[a-z]|dr|mr|st|rs|rp|dhs?|sr|kr|incl?|approx))\.(?![a-z])/y;
@@ -115,7 +116,11 @@ function matchUnknown(foldedText: string, start: number): LexemeMatch {
 
 export function tokenize(sentence: string): Token[] {
   const text = removeListMarkers(
-    normalizeText(sentence.replace(CLAUSE_COMMA, ', ')),
+    normalizeText(
+      sentence
+        .replace(CLAUSE_COMMA, ', ')
+        .replace(IDEOGRAPHIC_DECIMAL_POINT, '.'),
+    ),
   );
   const foldedText = foldText(text);
   const timeMatchByStart = new Map<number, LexemeMatch>();

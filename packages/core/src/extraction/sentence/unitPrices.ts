@@ -43,7 +43,7 @@ function findCount(
         (Number(token.numeral.value) <= MAX_LIKELY_COUNT &&
           !isLabel(previous) &&
           (isDescriptive(noun) ||
-            noun?.type === 'times' ||
+            isWordOf(noun, 'rate') ||
             previous?.type === 'times' ||
             isWordOf(previous, 'headCount')));
     return isCount ? token.numeral.value : null;

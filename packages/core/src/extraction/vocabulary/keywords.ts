@@ -12,7 +12,7 @@ export const KEYWORDS = {
     记个账|记录一下|记上|补记|补一笔|补录|一下|刚|刚刚|刚才|又|才|只|了|的|是|算|都是|都|全是|全部|用|用的|在|去|去了|到|从|飞|花了|花掉
     花费|用了|用掉|消费|消费了|支出|费用|金额|价格|要了|收了|收了我|交了|交的|缴了|扣了|扣款|充了|买了|买的|点了|点的|吃了|吃的|喝了
     喝的|订了|订的|定了|叫了|坐了|住了|买了个|买了张|买了件|买了杯|买了瓶|买了双|买了本|买了台|买了条|买了点|买了些|买个|点了个
-    点了份|点了杯|吃了个|吃了顿|吃了碗|吃了份|喝了杯|喝了个|订了个|订了张|叫了个|大概|大约|差不多|左右|这个月|本月|这周|本周|整`,
+    点了份|点了杯|吃了个|吃了顿|吃了碗|吃了份|喝了杯|喝了个|订了个|订了张|叫了个|大概|大约|约|差不多|左右|这个月|本月|这周|本周|整`,
   conjunction: 'and|&|then|also|和|跟|还有|然后|另外|以及|接着|后来',
   paymentMethod: `
     cash|in cash|by card|on card|with card|on my card|on the card|credit card|debit card|by visa|with visa|on visa
@@ -31,7 +31,7 @@ export const KEYWORDS = {
     work dinner|客户|请客户|招待|差旅费|商务宴请`,
   personal: `
     personal|private expense|own expense|my own money|own pocket|nonreimbursable|个人|自费|私人|私用|自用|因私|自付|自理
-    自己的|自己出|自己付|自己掏|自己掏钱|自掏腰包|报销不了|报不了|不报|不能报`,
+    自己的|自己出|自己付|自己掏|自己掏钱|自掏腰包|报销不了|报不了|不报|不能报|不给报|不用报`,
   negation: `
     not|non|no|never|isn't|isnt|wasn't|wasnt|can't|cant|cannot|won't|wont|don't|dont|no need|不|非|不是|不用|不能|不可
     不可以|不要|不需|不需要|不算|不走|不给|不予|无需|无法|没法`,
@@ -41,7 +41,7 @@ export const KEYWORDS = {
     退了|退给我|退回来|已退|冲正`,
   /** Usually a refund, so the negative amount is flagged. */
   possibleRefund: `
-    returned|got back|gave back|paid me back|cashback|cash back|rebate|credited|credit note|deposit back|返现|返还|返了|撤销|退`,
+    returned|gave back|paid me back|cashback|cash back|rebate|credited|credit note|返现|返还|返了|撤销|退`,
 
   total: `
     total|totals|totaled|totalled|totaling|totalling|in total|grand total|altogether|all together|all in|came to
@@ -49,13 +49,13 @@ export const KEYWORDS = {
   paid: `
     paid|pay|payed|charged|actually paid|ended up paying|now|down to|reduced to|on sale for|final|final price
     after discount|after the discount|after coupon|after tax|with tip|with tax|my share|my part|my half|got it for
-    got them for|gave|给了|实付|实际|实际支付|实收|实花|付了|付的|付款|支付|只付|最后|到手|到手价|现价|折后|折后价|打折后|打完折|券后|优惠后
+    got them for|gave|settled on|settled for|haggled to|给了|砍到|砍价到|讲到|还价到|成交|实付|实际|实际支付|实收|实花|付了|付的|付款|支付|只付|最后|到手|到手价|现价|折后|折后价|打折后|打完折|券后|优惠后
     用券后|我付|我出|我出了|我那份|我的那份`,
   correction: `
     no wait|wait no|wait|sorry|i mean|i meant|actually|make that|make it|不对|说错了|错了|应该是|改成|哦不`,
   listPrice: `
     list price|original price|originally|regular price|full price|normally|usually|rrp|subtotal|instead of|down from
-    reduced from|原价|标价|吊牌价|小计|本来|原来|要价|开价`,
+    reduced from|asked for|asking price|quoted|原价|标价|吊牌价|小计|本来|原来|要价|开价`,
   discount: `
     discount|off|coupon|voucher|promo|minus|优惠|优惠了|优惠券|折扣|减|减了|立减|满减|抵扣|抵了|券`,
   surcharge: `
@@ -63,13 +63,13 @@ export const KEYWORDS = {
     运费|打包费|包装费|餐盒费`,
   plus: 'plus|+|加|加上|外加|另加|再加',
   included:
-    'incl|inc|including|includes|included|of which|含|包含|包括|其中|内含',
+    'incl|inc|including|includes|included|of which|average|含|包含|包括|其中|内含|平均',
   change: 'change|找了|找零|找回|找我',
   /** Money that was not spent. */
   unrelated: `
     balance|left|remaining|budget|limit|saved|saving|rate|exchange rate|余额|还剩|剩|剩下|剩余|预算|额度|省了|节省|便宜了
     贵了|涨了|汇率|满|income|earned|到账|收入|进账`,
-  conversion: 'equivalent|equals|≈|约|约合|折合|合|相当于|约等于|换算|折算',
+  conversion: 'equivalent|equals|≈|约合|折合|合|相当于|约等于|换算|折算',
   each: `
     each|ea|apiece|a piece|per person|per head|a head|pp|per night|单价|人均|每人|每个人|每位|每晚|各`,
   per: 'per|/|每',
@@ -102,7 +102,7 @@ export const COMPOUND_WORDS = `
   剪刀|个人护理|个人所得税|私人教练|私人医院|私人诊所|商务车|商务酒店|客户端|退房|退休|退烧|退票费|退票手续费|退货运费|退改签
   下午茶|中午饭|早上好|晚上好|疯狂星期四|黑色星期五|周年|周边|日本料理|日本菜|日本豆腐|含早|含税|共享|目的|的士|用品|用餐|在线|到付
   飞机|就餐|就医|就诊|酒吧|网吧|清吧|水吧|成都|首都|和牛|高跟|整理|调整|加班|加蛋|加急|工作|公司
-  618活动|618买`;
+  约会|预约|合约|大寿|618活动|618买`;
 
 /** Payees whose names are also numbers, days or ordinary words. */
 export const HOMOGRAPH_CHAIN_NAMES = `

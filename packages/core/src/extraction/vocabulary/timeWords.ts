@@ -59,6 +59,13 @@ export const VAGUE_DAYS: readonly [phrases: string, dayOffset: number][] = [
   ['next week|下周|下星期|下个星期', 7],
 ];
 
+export const RELATIVE_YEARS: readonly [phrases: string, yearOffset: number][] =
+  [
+    ['this year|今年', 0],
+    ['last year|去年', -1],
+    ['前年', -2],
+  ];
+
 /** A meal sets no time, but tells which half of the day a 12-hour time is in. */
 export const MEALS: readonly [phrases: string, dayPart: DayPart][] = [
   ['breakfast|早餐|早饭|早点|早茶', 'morning'],

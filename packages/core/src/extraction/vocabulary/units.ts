@@ -6,7 +6,7 @@ export const UNITS = {
     adult|adults|kids|children|of us|ways|cup|cups|bottle|bottles|glass|glasses|can|cans|box|boxes|bag|bags|pack|packs
     pair|pairs|piece|pieces|pc|pcs|item|items|slice|slices|page|pages|copies|sheets|dozen|times|kg|kgs|kilo|kilos|lb|lbs|l|ltr|litre|litres|liter
     liters|gal|gallon|gallons|个|个人|人|位|名|杯|瓶|罐|听|碗|份|盘|笼|串|盒|箱|包|袋|桶|件|套|双|条|只|支|把|张|本|台|部|辆|间|盆
-    束|片|根|颗|粒|卷|节|顿|次|趟|场|晚|个晚上|夜|天|周|个月|年|小时|个小时|斤|公斤|千克|磅|升|道|样|大|小`,
+    束|片|根|颗|粒|卷|节|顿|次|趟|场|晚|个晚上|夜|天|周|个月|年|小时|个小时|斤|公斤|千克|升|道|样|大|小`,
   /** The number describes what was bought. */
   measureUnit: `
     st|nd|rd|th|min|mins|minute|minutes|km|kms|mile|miles|mi|cm|mm|inch|inches|g|gram|grams|mg|oz|ml|gb|tb|mb|mbps|kwh
@@ -31,5 +31,5 @@ export const IMPLIED_CURRENCY_TERMS: Record<string, string> = {
   eur: '欧分',
 };
 
-/** Currency terms that also measure goods: `一块蛋糕`, `2 pounds of apples`. */
-export const MEASURING_CURRENCY_TERMS = ['块', '刀', 'pound', 'pounds'];
+/** What keyboards and dictation write for a currency term. */
+export const CURRENCY_HOMOPHONES: Record<string, string> = {块: '快', 镑: '磅'};

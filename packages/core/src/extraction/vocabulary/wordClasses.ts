@@ -17,13 +17,17 @@ export const WORD_CLASSES = {
   one: 'a|an|一|1',
   range: '-|~|to|or|到|至|或',
   negativeSign: 'minus|negative|负',
-  approximation: '(|~|=|about|around|approx|roughly|大概|大约|差不多',
+  approximation: '(|~|=|about|around|approx|roughly|大概|大约|约|差不多',
   /** Between a currency and the number after it. */
   prefixPunctuation: '.|:|-',
+  /** Currency terms that also measure goods: `一块蛋糕`, `2 pounds of apples`. */
+  measuringCurrency: '块|刀|磅|pound|pounds',
+  /** Between a number and the currency after it: `2个里亚尔`. */
+  suffixLink: '个|)',
   /** Inside a proper name. */
   nameConnector: "&|and|of|the|-|'|.",
-  /** Before an amount that is followed by `back`. */
-  receipt: 'got|received|me|us',
+  /** With `back`, these state a refund. */
+  receiving: 'got|received|gave|sent',
   /** Labels that also name a purchase: `amazon order 43`. */
   orderLabel: 'order|订单',
   /** State the kind only as a clause of their own: `taxi 25, work`, but not `taxi to work`. */
@@ -42,4 +46,4 @@ export const SHOP_SUFFIX =
 
 /** Places that are no payee. */
 export const GENERIC_PLACE =
-  /^(?:work|home|school|office|airport|mall|station|gate|terminal|机场|公司|家里?$|楼下|路边|网上|路上|外面|学校|商场|工地|车站)/;
+  /^(?:work|home|school|office|airport|mall|station|gate|terminal|机场|公司|家里?$|楼下|路边|网上|路上|外面|学校|商场|工地|车站|一起|一块)/;

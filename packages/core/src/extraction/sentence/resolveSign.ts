@@ -1,0 +1,38 @@
+/** Decides whether an amount is a refund. */
+import type {AmountCandidate} from './amountRoles';
+import {isNegated} from './resolveKind';
+import {isWordOf, matchTypes, type Token} from './tokens';
+
+/** A refund word further after the amount may be a remark: `will ask for a refund`. */
+const MAX_CERTAIN_DISTANCE = 4;
+const MAX_BACK_DISTANCE = 2;
+
+const isRefundWord = matchTypes('refund', 'possibleRefund');
+
+/** `tokens` are those of one expense, in which a separator stands for `source`. */
+export function resolveSign(
+  source: AmountCandidate,
+  tokens: readonly Token[],
+): {isNegative: boolean; isFlagged: boolean} {
+  const amountIndex = tokens.findIndex(
+    ({start}) => start === source.numberToken.start,
+  );
+  const refundWords = tokens.filter(
+    (token, index) => isRefundWord(token) && !isNegated(tokens, index),
+  );
+  const isReceivedBack =
+    tokens.slice(0, amountIndex).some(token => isWordOf(token, 'receiving')) &&
+    tokens
+      .slice(amountIndex - 1, amountIndex + 1 + MAX_BACK_DISTANCE)
+      .some(({foldedText}) => foldedText === 'back');
+  const isNegative =
+    refundWords.length > 0 || isReceivedBack || source.hasMinusSign;
+
+  const certainEnd =
+    tokens[amountIndex + MAX_CERTAIN_DISTANCE]?.end ?? Infinity;
+  // Some people write every expense with a minus sign, so only a refund word settles the sign.
+  const isCertain =
+    source.role !== 'paid' &&
+    refundWords.some(({type, end}) => type === 'refund' && end <= certainEnd);
+  return {isNegative, isFlagged: isNegative && !isCertain};
+}
