@@ -1,4 +1,4 @@
-export {getLocalCurrency} from './currency';
+export {findCurrencyTerms, getLocalCurrency} from './currency';
 export {classifyAttachmentKind} from './document';
 export {extractDrafts} from './extractDrafts';
 export * from './types';
