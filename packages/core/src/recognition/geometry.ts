@@ -3,6 +3,15 @@ import type {Point, RotatedBox, Size} from './types';
 /** Below this ratio of width to height, a box is too short to show the direction of its line. */
 const MIN_LINE_ASPECT_RATIO = 3;
 
+export function getDistance(first: Point, second: Point): number {
+  return Math.hypot(second.x - first.x, second.y - first.y);
+}
+
+/** Returns the angle of the vector from `start` to `end`. */
+export function getDirection(start: Point, end: Point): number {
+  return Math.atan2(end.y - start.y, end.x - start.x);
+}
+
 export function rotatePoint({x, y}: Point, angle: number): Point {
   const cos = Math.cos(angle);
   const sin = Math.sin(angle);

@@ -1,4 +1,10 @@
-export {fitBox, getArea, getScaleForArea, scaleSize} from './geometry';
+export {
+  fitBox,
+  getArea,
+  getDirection,
+  getScaleForArea,
+  scaleSize,
+} from './geometry';
 export {loadModels, type OnnxRuntime, type RecognitionModels} from './models';
 export {recognizeImage} from './recognizeImage';
 export {formatRows} from './rows';

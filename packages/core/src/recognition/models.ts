@@ -14,6 +14,7 @@ export interface LineStep {
   character: string;
   probability: number;
   spaceProbability: number;
+  pointProbability: number;
 }
 
 export interface RecognitionModels {
@@ -71,11 +72,12 @@ export async function loadModels<Tensor>(
     async recognizeLine(image) {
       const output = await recognition.run(createFeeds(image));
       const scores = output.scores?.data as Float32Array;
-      const spaceScores = output.space_scores?.data as Float32Array;
+      const separatorScores = output.separator_scores?.data as Float32Array;
       return Array.from(output.indices?.data as Int32Array, (index, step) => ({
         character: dictionary[index] ?? '',
         probability: scores[step] ?? 0,
-        spaceProbability: spaceScores[step] ?? 0,
+        spaceProbability: separatorScores[2 * step] ?? 0,
+        pointProbability: separatorScores[2 * step + 1] ?? 0,
       }));
     },
 

@@ -4,7 +4,7 @@ import {type DecodedLine, decodeLine} from './lineDecoding';
 import type {RecognitionModels} from './models';
 import {decodeQrCodes} from './qrCodes';
 import {formatRows} from './rows';
-import {getMean, getMedian} from './statistics';
+import {clamp, getMean, getMedian} from './statistics';
 import type {
   ImageSource,
   RecognizedContent,
@@ -17,7 +17,8 @@ const LINE_HEIGHT = 48;
 const STEP_WIDTH = 8;
 const MIN_STEP_COUNT = 2;
 const MAX_STEP_COUNT = 300;
-const MIN_CONFIDENCE = 0.5;
+/** Logos, handwriting and scripts that the model lacks mostly score below this. */
+const MIN_CONFIDENCE = 0.7;
 
 const ORIENTATION_SAMPLE_COUNT = 3;
 const UPRIGHT_CONFIDENCE = 0.9;
@@ -37,9 +38,7 @@ async function readLines(
     const stepCount = Math.round(
       (LINE_HEIGHT * box.width) / box.height / STEP_WIDTH,
     );
-    const width =
-      STEP_WIDTH *
-      Math.min(Math.max(stepCount, MIN_STEP_COUNT), MAX_STEP_COUNT);
+    const width = STEP_WIDTH * clamp(stepCount, MIN_STEP_COUNT, MAX_STEP_COUNT);
     const image = source.renderRegion(box, {width, height: LINE_HEIGHT});
     const steps = await models.recognizeLine(image);
     lines.push({box, ...decodeLine(steps)});
