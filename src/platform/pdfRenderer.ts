@@ -5,8 +5,12 @@ export interface PdfDocument {
   pageCount: number;
   /** Returns the size in points, after the page's own rotation. */
   getPageSize(pageIndex: number): Promise<Size>;
-  /** Returns the page on white as a JPEG of `size` pixels. */
-  renderPage(pageIndex: number, size: Size): Promise<Uint8Array>;
+  /** Returns the page on white as a JPEG of `size` pixels. `quality` is from 0 to 1. */
+  renderPage(
+    pageIndex: number,
+    size: Size,
+    quality: number,
+  ): Promise<Uint8Array>;
   close(): Promise<void>;
 }
 

@@ -14,7 +14,7 @@ import {
 import {createFailureHandler} from './importError';
 import type {ImageFile} from './inspectFile';
 
-const JPEG_QUALITY = 0.85;
+export const JPEG_QUALITY = 0.85;
 /** An A4 page at 250 dpi, which keeps small print and QR codes legible. */
 const TARGET_PIXEL_COUNT = 6_000_000;
 /** A long screenshot exceeds the target pixel count instead of becoming narrower than this. */

@@ -9,6 +9,7 @@ import {
   type PdfDocument,
   type PdfRenderer,
 } from '../../platform/pdfRenderer';
+import {JPEG_QUALITY} from './imageEncoding';
 import {
   assertWithinLimit,
   createFailureHandler,
@@ -29,6 +30,7 @@ async function renderPage(
   return document.renderPage(
     pageIndex,
     scaleSize(size, getScaleForArea(size, PAGE_PIXEL_COUNT)),
+    JPEG_QUALITY,
   );
 }
 
