@@ -1,6 +1,7 @@
 import {StatusBar} from 'react-native';
 import {Layer} from './src/components/common/Layer';
 import {AppContainer} from './src/containers/AppContainer';
+import {AppLockContainer} from './src/containers/AppLockContainer';
 import {StoreContainer} from './src/containers/StoreContainer';
 import {AppProviders} from './src/contexts/AppProviders';
 import {AppNavigator} from './src/navigation/AppNavigator';
@@ -17,13 +18,15 @@ export function App({platformServices, onReady}: AppProps) {
   return (
     <AppProviders platform={platformServices}>
       <StatusBar barStyle="light-content" />
-      <Layer isRoot style={layout.fill}>
-        <StoreContainer onFailure={onReady}>
-          <AppContainer onReady={onReady}>
-            <AppNavigator />
-          </AppContainer>
-        </StoreContainer>
-      </Layer>
+      <StoreContainer onFailure={onReady}>
+        <AppLockContainer>
+          <Layer isRoot style={layout.fill}>
+            <AppContainer onReady={onReady}>
+              <AppNavigator />
+            </AppContainer>
+          </Layer>
+        </AppLockContainer>
+      </StoreContainer>
     </AppProviders>
   );
 }

@@ -1,4 +1,5 @@
 import {registerRootComponent} from 'expo';
+import {Linking} from 'react-native';
 import {App} from '../App';
 import {i18n} from '../src/i18n';
 import {DevPanel} from './panel/DevPanel';
@@ -7,8 +8,10 @@ import {loadSampleData} from './sampleData/loadSampleData';
 
 export async function mountApp(): Promise<void> {
   const platformServices = createBrowserServices();
-  if (new URLSearchParams(location.search).has('sample')) {
-    history.replaceState(null, '', '/');
+  // As on a phone, a link applies to one start of the app.
+  const initialUrl = await Linking.getInitialURL();
+  history.replaceState(null, '', '/');
+  if (initialUrl?.endsWith('?sample')) {
     await loadSampleData(platformServices);
   }
   // The language selects the Chinese forms of Han characters, and the screen reader's voice.

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {DeviceControls} from './DeviceControls';
 import {PermissionControls} from './PermissionControls';
+import {WidgetPreview} from './WidgetPreview';
 
 /** Controls the stand-ins. It has no content while it is collapsed, so that the page's text is the app's alone. */
 export function DevPanel() {
@@ -14,6 +15,7 @@ export function DevPanel() {
         <>
           <DeviceControls />
           <PermissionControls />
+          <WidgetPreview />
         </>
       )}
     </details>

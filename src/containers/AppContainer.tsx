@@ -5,16 +5,21 @@ import {RateSourceContext} from '../contexts/RateSourceContext';
 import {useLanguageSetting} from '../hooks/useLanguageSetting';
 import {useRateRefresh} from '../hooks/useRateRefresh';
 import {useStoreNotices} from '../hooks/useStoreNotices';
+import {useWidgetUpdates} from '../hooks/useWidgetUpdates';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {useListLedgersQuery} from '../store/ledgerEndpoints';
 import {saveManualRate} from '../store/settingsSlice';
 import type {RateSource} from '../types/rates';
 
 /** Runs the app-wide effects, and provides the data that every screen needs. */
-export function AppContainer({children, onReady}: PropsWithChildren<{onReady?(): void}>) {
+export function AppContainer({
+  children,
+  onReady,
+}: PropsWithChildren<{onReady?(): void}>) {
   useLanguageSetting();
   useStoreNotices();
   useRateRefresh();
+  useWidgetUpdates();
 
   const dispatch = useAppDispatch();
   const ledgersQuery = useListLedgersQuery();

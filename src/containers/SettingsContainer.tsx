@@ -7,6 +7,7 @@ import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {showNotice} from '../store/notices';
 import {refreshRates} from '../store/ratesSlice';
 import {updateSettings} from '../store/settingsSlice';
+import {DeviceSettingsContainer} from './DeviceSettingsContainer';
 
 export function SettingsContainer() {
   const navigation = useNavigation();
@@ -30,6 +31,7 @@ export function SettingsContainer() {
         }
       />
       <RatesSection status={rateStatus} onRefresh={forceRateRefresh} />
+      <DeviceSettingsContainer />
     </SettingsScreen>
   );
 }

@@ -20,12 +20,12 @@ export function LayerStackProvider({children}: PropsWithChildren) {
 }
 
 /** Keeps the calling component on the stack while it is mounted. */
-export function useIsTopLayer(): boolean {
+export function useIsTopLayer(isRoot: boolean): boolean {
   const layerId = useId();
   const [layerIds, setLayerIds] = useLayerStack();
   useLayoutEffect(() => {
-    setLayerIds(ids => [...ids, layerId]);
+    setLayerIds(ids => (isRoot ? [layerId, ...ids] : [...ids, layerId]));
     return () => setLayerIds(ids => ids.filter(id => id !== layerId));
-  }, [layerId, setLayerIds]);
+  }, [isRoot, layerId, setLayerIds]);
   return layerIds.at(-1) === layerId || !layerIds.includes(layerId);
 }

@@ -11,12 +11,12 @@ import {
 import {format} from 'date-fns/format';
 import {enUS} from 'date-fns/locale/en-US';
 import {zhCN} from 'date-fns/locale/zh-CN';
+import type {dates} from './resources';
 import {i18n} from '.';
 
 const DATE_LOCALES = {en: enUS, zh: zhCN};
 
-type PatternName =
-  'day' | 'dayWithYear' | 'weekday' | 'month' | 'monthWithYear' | 'year';
+type PatternName = keyof typeof dates.en.patterns;
 
 export type DateFormat = ReturnType<typeof createDateFormat>;
 

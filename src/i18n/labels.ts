@@ -1,7 +1,14 @@
-import {type Category, isBuiltInTag} from '@tallygoose/core';
+import {type Category, isBuiltInTag, type Locale} from '@tallygoose/core';
 import type {TFunction} from 'i18next';
 import type {LedgerSummary} from '../types/ledger';
+import type {Option} from '../types/option';
 import type {LocalizedMessage} from '../utils/userError';
+
+/** Each language is named in itself, so that it can be found from the other. */
+export const LANGUAGE_OPTIONS: Option<Locale>[] = [
+  {value: 'zh', label: '简体中文'},
+  {value: 'en', label: 'English'},
+];
 
 export function translateMessage(
   t: TFunction,

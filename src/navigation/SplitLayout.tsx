@@ -16,6 +16,7 @@ import {layout} from '../styles/layout';
 import {useBreakpoints} from '../styles/useBreakpoints';
 import {createThemedStyles} from '../styles/useTheme';
 import {ScreenErrorBoundary} from './ScreenErrorBoundary';
+import {useIncomingLinks} from './useIncomingLinks';
 
 interface SplitLayoutProps {
   state: StackNavigationState<ParamListBase>;
@@ -32,6 +33,7 @@ function getVisibleRouteName({routes}: SplitLayoutProps['state']): string {
 
 /** On a tablet, puts the sidebar before the stack and Expense detail after it. */
 export function SplitLayout({state, children}: SplitLayoutProps) {
+  useIncomingLinks();
   const styles = useStyles();
   const navigation = useNavigation();
   const {isTablet, isWide} = useBreakpoints();

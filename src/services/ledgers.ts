@@ -1,11 +1,9 @@
 import {
   createRecord,
   createTombstone,
-  type ExpenseKind,
   getPeriodRange,
   LIMITS,
   type LocalDate,
-  sumAmounts,
   toInstant,
   updateRecord,
 } from '@tallygoose/core';
@@ -14,6 +12,7 @@ import {listLedgers, listLedgerTotals} from '../database/ledgerRepository';
 import {saveLocalChanges} from '../database/recordRepository';
 import {ledgerTable} from '../database/recordTables';
 import type {MonthTotals} from '../types/ledger';
+import {sumTotals, sumTotalsByKind} from '../utils/sumTotals';
 import {UserError} from '../utils/userError';
 import type {Profile} from './profile';
 import type {ServiceContext} from './serviceContext';
@@ -103,20 +102,13 @@ export async function getMonthTotals(
   today: LocalDate,
 ): Promise<MonthTotals> {
   const rows = await listLedgerTotals(database, getPeriodRange(today, 'month'));
-  const sumRows = (predicate: (row: (typeof rows)[number]) => boolean) =>
-    sumAmounts(rows.filter(predicate).map(row => row.total));
-  const sumOwnedRows = (kind: ExpenseKind) =>
-    sumRows(row => row.ownerId === userId && row.kind === kind);
   return {
     byLedgerId: Object.fromEntries(
       rows.map(({ledgerId}) => [
         ledgerId,
-        sumRows(row => row.ledgerId === ledgerId),
+        sumTotals(rows.filter(row => row.ledgerId === ledgerId)),
       ]),
     ),
-    owned: {
-      personal: sumOwnedRows('personal'),
-      business: sumOwnedRows('business'),
-    },
+    owned: sumTotalsByKind(rows.filter(row => row.ownerId === userId)),
   };
 }

@@ -27,3 +27,21 @@ export const CATEGORY_STYLES: Record<
   office: {icon: 'briefcase', hue: 'teal'},
   other: {icon: 'ellipsis-horizontal', hue: 'slate'},
 };
+
+/** Categories share hues, but the slices of a pie must differ. Earlier rows keep their category's hue. */
+export function assignDistinctHues<Row extends {category: Category}>(
+  rows: readonly Row[],
+): (Row & {hue: HueName})[] {
+  const unusedHues = new Set(
+    Object.values(CATEGORY_STYLES)
+      .map(({hue}) => hue)
+      .reverse(),
+  );
+  return rows.map(row => {
+    const ownHue = CATEGORY_STYLES[row.category].hue;
+    const [substituteHue = ownHue] = unusedHues;
+    const hue = unusedHues.has(ownHue) ? ownHue : substituteHue;
+    unusedHues.delete(hue);
+    return {...row, hue};
+  });
+}

@@ -14,6 +14,7 @@ export const layout = StyleSheet.create({
     columnGap: spacing.sm,
   },
   stack: {gap: spacing.sm},
+  fullWidth: {maxWidth: '100%'},
   /** One centred column with the screen's side margins. */
   column: {
     width: '100%',

@@ -13,6 +13,9 @@ export const settingsSchema = z.object({
   locale: z.enum(LOCALES).nullable().catch(null),
   defaultCategory: z.enum(CATEGORIES).catch('other'),
   lastLedgerId: z.string().nullable().catch(null),
+  /** Null follows `lastLedgerId`. */
+  widgetLedgerId: z.string().nullable().catch(null),
+  isAppLockOn: z.boolean().catch(false),
   lastRateFetchDay: localDateSchema.nullable().catch(null),
   manualRates: z.record(currencySchema, rateSchema).catch({}),
   /** Names the open database and attachment directory. */

@@ -131,3 +131,19 @@ export function getPeriodRange(
     endDate: addPeriods(addPeriods(startDate, period, 1), 'day', -1),
   };
 }
+
+/** Returns `startDate` and each later date of the range that is a whole number of periods from it. */
+export function listPeriodStarts(
+  {startDate, endDate}: DateRange,
+  period: Period,
+): LocalDate[] {
+  const dates: LocalDate[] = [];
+  for (
+    let date = startDate;
+    date <= endDate;
+    date = addPeriods(startDate, period, dates.length)
+  ) {
+    dates.push(date);
+  }
+  return dates;
+}

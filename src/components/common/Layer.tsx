@@ -1,18 +1,37 @@
-import {View, type ViewProps} from 'react-native';
+import {useContext} from 'react';
+import {StyleSheet, View, type ViewProps} from 'react-native';
+import {AppLockContext} from '../../contexts/AppLockContext';
 import {useIsTopLayer} from '../../contexts/LayerStackContext';
+import {layout} from '../../styles/layout';
+import {LockOverlay} from './LockOverlay';
 import {Toast} from './Toast';
 
-/** The app's root, or the content of a modal. Only the top layer is read by screen readers, and it shows the toast. */
+/**
+ * The app's root, or the content of a modal. Only the top layer is read by screen readers, and it shows the toast.
+ * Each layer applies the app lock itself, because on iOS nothing can be shown above a modal from outside it.
+ */
 export function Layer({
-  isRoot,
+  isRoot = false,
   children,
   ...props
 }: ViewProps & {isRoot?: boolean}) {
-  const isTopLayer = useIsTopLayer();
+  const isTopLayer = useIsTopLayer(isRoot);
+  const appLock = useContext(AppLockContext);
   return (
     <View {...props} aria-hidden={!isTopLayer}>
-      {children}
-      {isTopLayer && <Toast isBelowHeader={isRoot} />}
+      <View
+        style={[
+          isRoot ? layout.fill : layout.shrink,
+          appLock?.state === 'locked' && styles.hidden,
+        ]}>
+        {children}
+        {isTopLayer && <Toast isBelowHeader={isRoot} />}
+      </View>
+      {appLock && appLock.state !== 'unlocked' && <LockOverlay {...appLock} />}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  hidden: {display: 'none'},
+});

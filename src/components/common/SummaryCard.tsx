@@ -14,9 +14,16 @@ interface SummaryFigureProps {
   label: string;
   value: string;
   isPrimary?: boolean;
+  /** For a figure that is not aligned with a primary one. */
+  isCompact?: boolean;
 }
 
-export function SummaryFigure({label, value, isPrimary}: SummaryFigureProps) {
+export function SummaryFigure({
+  label,
+  value,
+  isPrimary,
+  isCompact,
+}: SummaryFigureProps) {
   const styles = useStyles();
   return (
     <View role="group" aria-label={label} style={styles.figure}>
@@ -27,7 +34,7 @@ export function SummaryFigure({label, value, isPrimary}: SummaryFigureProps) {
         isTabular
         variant={isPrimary ? 'figure' : 'body'}
         color="onPrimary"
-        style={styles.value}>
+        style={!isCompact && styles.value}>
         {value}
       </AppText>
     </View>

@@ -1,3 +1,4 @@
+export * as appLock from './appLock';
 export * as categories from './categories';
 export * as chat from './chat';
 export * as common from './common';
@@ -10,4 +11,6 @@ export * as ledgers from './ledgers';
 export * as native from './native';
 export * as rates from './rates';
 export * as settings from './settings';
+export * as statistics from './statistics';
 export * as tags from './tags';
+export * as widgets from './widgets';

@@ -3,6 +3,7 @@ import type {Translation} from '../translation';
 export const en = {
   title: 'Settings',
   general: 'General',
+  device: 'This device',
   language: 'Language',
   deviceLanguage: 'Same as device',
   defaultCategory: 'Default category',
@@ -11,6 +12,7 @@ export const en = {
 export const zh: Translation<typeof en> = {
   title: '设置',
   general: '通用',
+  device: '本机',
   language: '语言',
   deviceLanguage: '跟随系统',
   defaultCategory: '默认分类',

@@ -1,0 +1,95 @@
+import {formatCny, type Period} from '@tallygoose/core';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useDateFormat} from '../../contexts/TodayContext';
+import type {DateFormat} from '../../i18n/dateFormat';
+import {layout} from '../../styles/layout';
+import type {Statistics} from '../../types/statistics';
+import {joinDetails} from '../../utils/joinDetails';
+import {AppText} from '../common/AppText';
+import {Card} from '../common/Card';
+import {type ChartBar, TrendChart} from './TrendChart';
+
+const AXIS_LABEL_INTERVALS: Record<Period, number> = {
+  day: 6,
+  week: 1,
+  month: 7,
+  year: 2,
+};
+
+function formatBarStart(
+  {formatDate, formatPattern}: DateFormat,
+  period: Period,
+  start: string,
+) {
+  switch (period) {
+    case 'day':
+      return {name: start, axisLabel: start};
+    case 'week':
+      return {
+        name: formatDate(start),
+        axisLabel: formatPattern(start, 'weekday'),
+      };
+    case 'month':
+      return {
+        name: formatDate(start),
+        axisLabel: formatPattern(start, 'dayOfMonth'),
+      };
+    case 'year':
+      return {
+        name: formatPattern(start, 'month'),
+        axisLabel: formatPattern(start, 'shortMonth'),
+      };
+  }
+}
+
+export function TrendCard({
+  statistics: {selection, bars, dailyAverage},
+}: {
+  statistics: Statistics;
+}) {
+  const {t} = useTranslation();
+  const dateFormat = useDateFormat();
+  const [tappedStart, setTappedStart] = useState<string>();
+  const {period} = selection;
+
+  const chartBars = bars.map(({start, total}, index): ChartBar => {
+    const {name, axisLabel} = formatBarStart(dateFormat, period, start);
+    return {
+      value: Number(total),
+      label: joinDetails(name, formatCny(total)),
+      axisLabel: index % AXIS_LABEL_INTERVALS[period] === 0 ? axisLabel : null,
+    };
+  });
+
+  // Until a bar is tapped, the value of the tallest one gives the chart its scale.
+  const values = chartBars.map(bar => Math.abs(bar.value));
+  const tappedIndex = bars.findIndex(bar => bar.start === tappedStart);
+  const selectedIndex =
+    tappedIndex < 0 ? values.indexOf(Math.max(...values)) : tappedIndex;
+
+  return (
+    <Card>
+      <View style={layout.wrap}>
+        <AppText role="heading" variant="subheading" style={layout.grow}>
+          {t('statistics.trend')}
+        </AppText>
+        {period !== 'day' && (
+          <AppText variant="caption" color="textSecondary">
+            {t('statistics.dailyAverage', {amount: formatCny(dailyAverage)})}
+          </AppText>
+        )}
+      </View>
+      <AppText isTabular variant="label" color="accent">
+        {chartBars[selectedIndex]?.label}
+      </AppText>
+      <TrendChart
+        label={t('statistics.trend')}
+        bars={chartBars}
+        selectedIndex={selectedIndex}
+        onSelect={index => setTappedStart(bars[index]?.start)}
+      />
+    </Card>
+  );
+}

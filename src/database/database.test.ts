@@ -1,0 +1,47 @@
+import sql from 'sql-template-tag';
+import {createTestPlatform} from '../../test/support/testPlatform';
+import {createDatabase} from './database';
+
+async function createTestDatabase() {
+  const driver = await createTestPlatform().sqlite.openDatabase('test.db');
+  await driver.executeScript(
+    'CREATE TABLE items (value TEXT); PRAGMA max_page_count = 4',
+  );
+  return createDatabase(driver);
+}
+
+const insertItem = (transaction, value) =>
+  transaction.executeStatement(sql`INSERT INTO items VALUES (${value})`);
+
+it('rolls back a failed transaction without affecting concurrent calls', async () => {
+  const database = await createTestDatabase();
+  const [failure, , rows] = await Promise.allSettled([
+    database.runTransaction(async transaction => {
+      await insertItem(transaction, 'rolled back');
+      throw new Error('Expected failure');
+    }),
+    database.runTransaction(transaction =>
+      insertItem(transaction, 'committed'),
+    ),
+    database.queryRows(sql`SELECT value FROM items`),
+  ]);
+  expect(failure.reason.message).toBe('Expected failure');
+  expect(rows.value).toEqual([{value: 'committed'}]);
+});
+
+it('reports a full disk and stays usable', async () => {
+  const database = await createTestDatabase();
+  await expect(
+    database.runTransaction(transaction =>
+      insertItem(transaction, 'x'.repeat(100_000)),
+    ),
+  ).rejects.toMatchObject({
+    message: expect.stringContaining('full'),
+  });
+  await database.runTransaction(transaction =>
+    insertItem(transaction, 'small'),
+  );
+  expect(await database.queryRows(sql`SELECT value FROM items`)).toEqual([
+    {value: 'small'},
+  ]);
+});

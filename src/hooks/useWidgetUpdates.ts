@@ -1,0 +1,45 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import {useEffect} from 'react';
+import {useLedgers} from '../contexts/LedgerContext';
+import {usePlatform} from '../contexts/PlatformContext';
+import {useToday} from '../contexts/TodayContext';
+import {useLocale} from '../i18n/useLocale';
+import {useAppSelector} from '../store/hooks';
+import {useGetWidgetSnapshotQuery} from '../store/statisticsEndpoints';
+import {useLastLedger} from './useLastLedger';
+
+/** Publishes a new snapshot whenever the widgets' ledger, its expenses, the day or a setting changes. */
+export function useWidgetUpdates(): void {
+  const {widgets} = usePlatform();
+  const today = useToday();
+  const locale = useLocale();
+  const ledgers = useLedgers();
+  const lastLedger = useLastLedger();
+  const widgetLedgerId = useAppSelector(
+    ({settings}) => settings.widgetLedgerId,
+  );
+  const hidesAmounts = useAppSelector(({settings}) => settings.isAppLockOn);
+  const ledger =
+    ledgers.find(({id}) => id === widgetLedgerId) ?? lastLedger ?? ledgers[0];
+  const {currentData} = useGetWidgetSnapshotQuery(
+    ledger
+      ? {
+          ledgerId: ledger.id,
+          ledgerName: ledger.name,
+          today,
+          locale,
+          hidesAmounts,
+        }
+      : skipToken,
+  );
+  const snapshot = ledger ? currentData : null;
+  useEffect(() => {
+    if (snapshot !== undefined) {
+      widgets
+        .publishSnapshot(snapshot)
+        .catch(error =>
+          console.error('Publishing the widget snapshot failed', error),
+        );
+    }
+  }, [widgets, snapshot]);
+}

@@ -1,0 +1,23 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {Linking} from 'react-native';
+
+const CHAT_LINK_PATTERN = /\/chat\/([\da-f-]{36})$/;
+
+/** Opens the screen that a widget or another app links to. */
+export function useIncomingLinks(): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    function openLink(url: string) {
+      const ledgerId = CHAT_LINK_PATTERN.exec(url)?.[1];
+      if (ledgerId) {
+        navigation.navigate('Ledger', {ledgerId, screen: 'Chat'}, {pop: true});
+      }
+    }
+    Linking.getInitialURL().then(url => url && openLink(url));
+    const subscription = Linking.addEventListener('url', ({url}) =>
+      openLink(url),
+    );
+    return () => subscription.remove();
+  }, [navigation]);
+}
