@@ -1,9 +1,9 @@
 import {saveLocalChanges} from '../../src/database/recordRepository';
 import {resolveLocale} from '../../src/i18n/resolveLocale';
 import type {PlatformServices} from '../../src/platform';
+import {openAccountManager} from '../../src/services/account/accountManager';
 import {createLedger} from '../../src/services/ledgers';
 import {loadPreferences} from '../../src/services/preferences';
-import {openProfile} from '../../src/services/profile';
 import {createSampleExpenses} from './sampleExpenses';
 import {SAMPLE_LEDGERS} from './sampleLedgers';
 
@@ -13,7 +13,7 @@ export async function loadSampleData(
 ): Promise<void> {
   const {settings} = await loadPreferences(platform.keyValueStorage);
   const locale = resolveLocale(settings.locale, platform.languageTag);
-  const profile = await openProfile(platform, settings.storageId);
+  const profile = (await openAccountManager(platform)).getProfile();
   for (const ledger of SAMPLE_LEDGERS) {
     const ledgerId = await createLedger(profile, ledger.names[locale]);
     const expenses = createSampleExpenses(

@@ -61,7 +61,8 @@ export function createLedger(
           isActive: true,
           joinedAt: createdAt,
         },
-        timestamp,
+        // Timestamp 0 yields to the server's version, which has the account's name.
+        0,
       ),
     ]);
     return ledgerId;

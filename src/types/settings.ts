@@ -18,8 +18,6 @@ export const settingsSchema = z.object({
   isAppLockOn: z.boolean().catch(false),
   lastRateFetchDay: localDateSchema.nullable().catch(null),
   manualRates: z.record(currencySchema, rateSchema).catch({}),
-  /** Names the open database and attachment directory. */
-  storageId: z.string().catch('primary'),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

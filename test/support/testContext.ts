@@ -23,7 +23,7 @@ export async function createTestContext({
 } = {}) {
   const settings = settingsSchema.parse({});
   const context = {
-    ...(await openProfile(platform, settings.storageId)),
+    ...(await openProfile(platform, 'primary')),
     platform,
     settings,
     rateSet: createTestRateSet(),

@@ -12,5 +12,6 @@ export * as native from './native';
 export * as rates from './rates';
 export * as settings from './settings';
 export * as statistics from './statistics';
+export * as sync from './sync';
 export * as tags from './tags';
 export * as widgets from './widgets';
