@@ -1,4 +1,5 @@
 /** In-memory platform services. A test passes the others that it needs as overrides. */
+import {createImportServices} from './importServices';
 import {createSqlJsProvider} from './sqlJsProvider';
 
 /** Starts at 09:30 on 7 January 2027 in Riyadh, and moves only when a test assigns its fields. */
@@ -58,12 +59,14 @@ function createTestFileStorage() {
 export function createTestPlatform(overrides = {}) {
   const items = new Map<string, string>();
   const secrets = new Map<string, string>();
+  const fileStorage = createTestFileStorage();
   return {
     apiUrl: 'http://127.0.0.1:0',
     languageTag: 'en-US',
     clock: createTestClock(),
     network: createTestNetwork(),
-    fileStorage: createTestFileStorage(),
+    fileStorage,
+    ...createImportServices(fileStorage),
     // test/jestEnvironment.js defines the global.
     sqlite: createSqlJsProvider(Reflect.get(globalThis, 'SqlJs')),
     keyValueStorage: {
