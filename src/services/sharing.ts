@@ -16,8 +16,6 @@ import {removeLedger} from './sync/ledgerRemoval';
 
 const INVITE_MESSAGES: MessagesByCode = {
   not_found: {key: 'sync.errors.inviteNotFound'},
-  invalid_request: {key: 'sync.errors.inviteLinkInvalid'},
-  revoked: {key: 'sync.errors.inviteBeforeRemoval'},
 };
 
 const PARTICIPANT_MESSAGES: MessagesByCode = {
@@ -62,9 +60,7 @@ export function cancelInvite(
   context: ServiceContext,
   {ledgerId, inviteId}: {ledgerId: string; inviteId: string},
 ): Promise<void> {
-  return callApi(context, api => api.cancelInvite(ledgerId, inviteId), {
-    not_found: {key: 'sync.errors.inviteNotPending'},
-  });
+  return callApi(context, api => api.cancelInvite(ledgerId, inviteId));
 }
 
 /** `link` is a bare token, or any text that contains an invite link. */

@@ -37,11 +37,8 @@ export const en = {
     inviteLinkInvalid:
       'This is not a Tallygoose invite. Copy the whole link, then paste it again.',
     inviteNotFound: 'This invite is no longer valid. Ask for a new one.',
-    inviteNotPending: 'This invite has already been used or cancelled.',
     inviteExpired: 'This invite has expired. Ask for a new one.',
     inviteUsed: 'This invite has already been used. Ask for a new one.',
-    inviteBeforeRemoval:
-      'This invite dates from before your membership ended. Ask for a new one.',
     receiptNotUploaded:
       'This receipt has not been uploaded yet. It will appear once the device that added it is online.',
     receiptUnreadable: 'This receipt’s file is damaged and cannot be shown.',
@@ -78,10 +75,8 @@ export const zh: Translation<typeof en> = {
     inviteLimit: '每个账本最多有 {{limit}} 个待接受的邀请，请先取消一个。',
     inviteLinkInvalid: '这不是鸿雁账的邀请链接，请复制完整链接后重新粘贴。',
     inviteNotFound: '邀请已失效，请让对方重新邀请。',
-    inviteNotPending: '这个邀请已被使用或取消。',
     inviteExpired: '邀请已过期，请让对方重新邀请。',
     inviteUsed: '邀请已被使用，请让对方重新邀请。',
-    inviteBeforeRemoval: '这是你退出账本之前的邀请，请让对方重新邀请。',
     receiptNotUploaded: '这张票据还没有上传，添加它的设备联网后就能看到。',
     receiptUnreadable: '这张票据的文件已损坏，无法显示。',
   },

@@ -1,0 +1,80 @@
+/** What the server or a device holds at one moment, in one form. */
+import {createTombstone, isTombstone, RECORD_TYPES} from '@tallygoose/core';
+import {formatReference} from '../../../src/database/recordReferences';
+import {listUnsentChanges} from '../../../src/database/unsentChangeRepository';
+import {
+  getReceiptBytes,
+  getReceiptPath,
+  listRecords,
+} from '../../support/deviceRecords';
+
+const indexRecords = records =>
+  new Map(records.map(record => [formatReference(record), record]));
+
+const isReceiptContent = (bytes, attachment) =>
+  bytes !== undefined && Buffer.from(bytes).equals(getReceiptBytes(attachment));
+
+/** Reads PostgreSQL directly, so that a fault in pulling cannot hide itself. */
+export async function readServerSnapshot({database}) {
+  const rows = await database.queryRows('SELECT body FROM records');
+  const deletedLedgers = await database.queryRows(
+    'SELECT id FROM ledgers WHERE is_deleted',
+  );
+  const files = await database.queryRows(
+    'SELECT id, content FROM attachment_files',
+  );
+  const deletedIds = deletedLedgers.map(({id}) => id);
+  const records = [
+    ...rows
+      .map(({body}) => body)
+      .filter(({ledgerId}) => !deletedIds.includes(ledgerId)),
+    ...deletedIds.map(id => createTombstone('ledger', {ledgerId: id, id})),
+  ];
+  const recordsByReference = indexRecords(records);
+  return {
+    records: recordsByReference,
+    tombstones: records.filter(isTombstone),
+    hasFile: attachment =>
+      isReceiptContent(
+        files.find(({id}) => id === attachment.id)?.content,
+        attachment,
+      ),
+    isMember: (ledgerId, id) =>
+      recordsByReference.get(
+        formatReference({type: 'participant', ledgerId, id}),
+      )?.isActive === true,
+  };
+}
+
+export async function readDeviceSnapshot(device) {
+  const records = [];
+  for (const type of RECORD_TYPES) {
+    records.push(...(await listRecords(device, type)));
+  }
+  const unsentChanges = await listUnsentChanges(
+    device.context.database,
+    null,
+    1_000,
+  );
+  const hasFile = attachment =>
+    isReceiptContent(
+      device.platform.fileStorage.files.get(getReceiptPath(device, attachment)),
+      attachment,
+    );
+  return {
+    device,
+    records: indexRecords(records),
+    hasFile,
+    ledgers: await device.listLedgers(),
+    unsent: {
+      records: indexRecords(
+        unsentChanges.flatMap(({expense, attachments}) => [
+          expense,
+          ...attachments,
+        ]),
+      ),
+      commentBodies: unsentChanges.flatMap(({comments}) => comments),
+      hasFile,
+    },
+  };
+}
