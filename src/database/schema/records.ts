@@ -44,7 +44,7 @@ CREATE TABLE expenses (
   created_by TEXT NOT NULL,
   created_at TEXT NOT NULL,
   timestamps TEXT NOT NULL,
-  search_text TEXT NOT NULL DEFAULT '',
+  search_text TEXT NOT NULL,
   PRIMARY KEY (ledger_id, id)
 ) STRICT;
 -- Orders the timeline, and covers every total.
@@ -66,7 +66,7 @@ CREATE TABLE attachments (
   created_at TEXT NOT NULL,
   timestamps TEXT NOT NULL,
   ocr_text TEXT NOT NULL,
-  search_text TEXT NOT NULL DEFAULT '',
+  search_text TEXT NOT NULL,
   PRIMARY KEY (ledger_id, id)
 ) STRICT;
 CREATE INDEX attachments_by_expense ON attachments (ledger_id, expense_id, kind);
