@@ -1,5 +1,6 @@
+import assert from 'node:assert';
 import {readFileSync} from 'node:fs';
-import {SourceMap} from 'node:module';
+import {SourceMap, type SourceMapping} from 'node:module';
 import {join} from 'node:path';
 import {type Platform, runExpo} from './project';
 
@@ -18,51 +19,62 @@ export interface Bundle {
 
 const toProjectPath = (source: string) => source.replace(/^\//, '');
 
-export function parseBundle(code: string, sourceMapJson: string): Bundle {
-  const sourceMap = new SourceMap(JSON.parse(sourceMapJson));
-  let endLineIndex = -1;
+/** Returns the source of the last mapped line in the range. JSON and assets have no mapped line. */
+function findSource(
+  sourceMap: SourceMap,
+  startLineIndex: number,
+  lineCount: number,
+): string | undefined {
+  for (
+    let index = startLineIndex + lineCount - 1;
+    index >= startLineIndex;
+    index--
+  ) {
+    const entry: Partial<SourceMapping> = sourceMap.findEntry(index, Infinity);
+    if (entry.generatedLine === index && entry.originalSource) {
+      return entry.originalSource;
+    }
+  }
+}
+
+export function readBundle(bundlePath: string): Bundle {
+  const bundleCode = readFileSync(bundlePath, 'utf8');
+  const sourceMap = new SourceMap(
+    JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')),
+  );
+  let lineIndex = 0;
   // Metro starts each module on a new line, with a call of `__d`.
-  const modules = code.split(/\n(?=__d\()/).map(moduleCode => {
-    endLineIndex += moduleCode.split('\n').length;
-    const entry = sourceMap.findEntry(endLineIndex, Infinity);
-    return {
-      path:
-        'originalSource' in entry ? toProjectPath(entry.originalSource) : '',
-      code: moduleCode,
-    };
+  const modules = bundleCode.split(/\n(?=__d\()/).flatMap(code => {
+    const lineCount = code.split('\n').length;
+    const source = findSource(sourceMap, lineIndex, lineCount);
+    lineIndex += lineCount;
+    return source ? {path: toProjectPath(source), code} : [];
   });
+  // A change of Metro's output format must not let the checks pass on nothing.
+  assert(
+    modules.some(({path}) => path === 'App.tsx'),
+    'The parsed bundle has no module with path App.tsx',
+  );
   return {paths: sourceMap.payload.sources.map(toProjectPath), modules};
 }
 
-/** Builds the release bundle of `platform` as readable JavaScript. */
+/** Builds the release bundle of `platform` as JavaScript, with a source map beside it, and returns its path. */
 export function buildBundle(
   platform: Platform,
   outputDirectory: string,
-): Bundle {
-  runExpo(
+): string {
+  runExpo([
     'export',
-    '--platform',
-    platform,
-    '--output-dir',
-    outputDirectory,
+    `--platform=${platform}`,
+    `--output-dir=${outputDirectory}`,
     '--no-bytecode',
     '--no-minify',
     '--source-maps',
+  ]);
+  const metadata = JSON.parse(
+    readFileSync(join(outputDirectory, 'metadata.json'), 'utf8'),
   );
-  const readOutput = (path: string) =>
-    readFileSync(join(outputDirectory, path), 'utf8');
-  const bundlePath = JSON.parse(readOutput('metadata.json')).fileMetadata[
-    platform
-  ].bundle;
-  return parseBundle(readOutput(bundlePath), readOutput(`${bundlePath}.map`));
-}
-
-/** Throws if the Hermes compiler rejects the bundle, as it does for unsupported syntax or regular expression flags. */
-export function compileBytecode(
-  platform: Platform,
-  outputDirectory: string,
-): void {
-  runExpo('export', '--platform', platform, '--output-dir', outputDirectory);
+  return join(outputDirectory, metadata.fileMetadata[platform].bundle);
 }
 
 export function findDevelopmentFiles({paths}: Bundle): string[] {

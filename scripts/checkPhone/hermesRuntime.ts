@@ -76,5 +76,12 @@ export const POLYFILLS: Record<string, string> = {
   'Intl.PluralRules': 'intl-pluralrules',
 };
 
-/** Missing APIs that a package tests for before use, or uses in a browser only. Read its code before adding one. */
-export const GUARDED_APIS: Record<string, string[]> = {};
+/** Missing APIs that a package tests for, or needs only for a feature that the app does not use. */
+export const GUARDED_APIS: Record<string, string[]> = {
+  buffer: ['SharedArrayBuffer'],
+  // Its `list` and `relativetime` formats would throw.
+  i18next: ['Intl.ListFormat', 'Intl.Locale', 'Intl.RelativeTimeFormat'],
+  'onnxruntime-common': ['SharedArrayBuffer'],
+  uuid: ['crypto.randomUUID'],
+  'whatwg-url-minimum': ['Iterator'],
+};

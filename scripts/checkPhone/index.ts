@@ -3,8 +3,9 @@ import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {findUnlinkedModules} from './autolinking';
-import {buildBundle, compileBytecode, findDevelopmentFiles} from './bundles';
+import {buildBundle, findDevelopmentFiles, readBundle} from './bundles';
 import {findMissingApis} from './hermesApis';
+import {findCompilerErrors, HAS_HERMES_COMPILER} from './hermesCompiler';
 import {findOutdatedFiles} from './nativeProjects';
 import {PLATFORMS} from './project';
 
@@ -23,13 +24,13 @@ try {
     findOutdatedFiles(join(outputDirectory, 'prebuild')),
   );
   for (const platform of PLATFORMS) {
-    const bundleDirectory = join(outputDirectory, platform);
     reportCheck(
       `${platform}: autolinking finds every native module`,
       findUnlinkedModules(platform),
     );
 
-    const bundle = buildBundle(platform, bundleDirectory);
+    const bundlePath = buildBundle(platform, join(outputDirectory, platform));
+    const bundle = readBundle(bundlePath);
     reportCheck(
       `${platform}: the bundle has no development files`,
       findDevelopmentFiles(bundle),
@@ -39,11 +40,13 @@ try {
       findMissingApis(bundle),
     );
 
-    if (process.platform === 'linux' && process.arch !== 'x64') {
-      console.log(`SKIP ${platform}: the Hermes compiler for Linux needs x64`);
+    if (HAS_HERMES_COMPILER) {
+      reportCheck(
+        `${platform}: Hermes compiles the bundle`,
+        findCompilerErrors(bundlePath),
+      );
     } else {
-      compileBytecode(platform, bundleDirectory);
-      reportCheck(`${platform}: Hermes compiles the bundle`, []);
+      console.log(`SKIP ${platform}: the Hermes compiler for Linux needs x64`);
     }
   }
 } finally {

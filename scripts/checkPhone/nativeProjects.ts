@@ -53,7 +53,7 @@ export function findOutdatedFiles(outputDirectory: string): string[] {
     join(outputDirectory, 'node_modules'),
     'junction',
   );
-  runExpo('prebuild', outputDirectory, '--no-install');
+  runExpo(['prebuild', '--no-install'], outputDirectory);
 
   const generatedPaths = PREBUILD_OUTPUTS.flatMap(directory =>
     readdirSync(join(outputDirectory, directory), {

@@ -11,14 +11,19 @@ export type Platform = (typeof PLATFORMS)[number];
 export function runCommand(
   command: string,
   commandArguments: string[],
+  cwd = PROJECT_DIRECTORY,
 ): string {
   return execFileSync(command, commandArguments, {
-    cwd: PROJECT_DIRECTORY,
+    cwd,
     encoding: 'utf8',
     stdio: 'pipe',
   });
 }
 
-export function runExpo(...expoArguments: string[]): void {
-  runCommand(process.execPath, ['scripts/runExpo.js', ...expoArguments]);
+export function runExpo(expoArguments: string[], cwd?: string): void {
+  runCommand(
+    process.execPath,
+    [join(PROJECT_DIRECTORY, 'scripts/runExpo.js'), ...expoArguments],
+    cwd,
+  );
 }
