@@ -1,6 +1,6 @@
 /** Reads one extraction input per line of standard input, as JSON, and writes one array of drafts per line. */
 import {createInterface} from 'node:readline';
-import {extractDrafts, type ExtractionInput} from '@tallygoose/core/extraction';
+import type {ExtractionInput} from '@tallygoose/core/extraction';
 
 interface ImageInput extends Omit<ExtractionInput, 'source' | 'text'> {
   source: 'image';
@@ -14,15 +14,29 @@ async function recognizeInput(input: ImageInput): Promise<ExtractionInput> {
   return {...input, ...content, source: 'ocr'};
 }
 
+/** The lines of one turn of the event loop share a system call. */
+function writeLine(line: string): void {
+  if (!process.stdout.writableCorked) {
+    process.stdout.cork();
+    setImmediate(() => process.stdout.uncork());
+  }
+  process.stdout.write(`${line}\n`);
+}
+
 async function extractLines(): Promise<void> {
+  // A static import would convert core to CommonJS, where every call between modules goes through a getter.
+  const {extractDrafts} = await import('@tallygoose/core/extraction');
   for await (const line of createInterface({input: process.stdin})) {
     const json = line.trim();
     if (json) {
       const input: ExtractionInput | ImageInput = JSON.parse(json);
-      const drafts = extractDrafts(
-        input.source === 'image' ? await recognizeInput(input) : input,
+      writeLine(
+        JSON.stringify(
+          extractDrafts(
+            input.source === 'image' ? await recognizeInput(input) : input,
+          ),
+        ),
       );
-      process.stdout.write(`${JSON.stringify(drafts)}\n`);
     }
   }
 }

@@ -87,6 +87,10 @@ export function resolveDate(
   };
 }
 
+function getZoneOffsetMinutes(timeZone: string, epochMs: number): number {
+  return tzOffset(timeZone, new Date(epochMs));
+}
+
 /**
  * Converts a local day and time to an instant. `timeZone` corrects for daylight saving only where it reproduces the
  * offset of `sentAt`, because Hermes rejects some zones (`tzOffset` returns NaN) and misreads others.
@@ -99,14 +103,15 @@ export function toOccurredAt(
   const {sentAtMs, utcOffsetMinutes, timeZone} = clock;
   const wallClockMs = epochDay * DAY_MS + timeOfDayMs;
   const fixedOffsetMs = wallClockMs - utcOffsetMinutes * MINUTE_MS;
-  const getOffsetMinutes = (epochMs: number) =>
-    tzOffset(timeZone, new Date(epochMs));
+  const zoneOffsetMinutes = getZoneOffsetMinutes(timeZone, fixedOffsetMs);
   if (
-    fixedOffsetMs === sentAtMs ||
-    getOffsetMinutes(sentAtMs) !== utcOffsetMinutes
+    zoneOffsetMinutes === utcOffsetMinutes ||
+    getZoneOffsetMinutes(timeZone, sentAtMs) !== utcOffsetMinutes
   ) {
     return toInstant(fixedOffsetMs);
   }
-  const estimatedMs = wallClockMs - getOffsetMinutes(fixedOffsetMs) * MINUTE_MS;
-  return toInstant(wallClockMs - getOffsetMinutes(estimatedMs) * MINUTE_MS);
+  const estimatedMs = wallClockMs - zoneOffsetMinutes * MINUTE_MS;
+  return toInstant(
+    wallClockMs - getZoneOffsetMinutes(timeZone, estimatedMs) * MINUTE_MS,
+  );
 }

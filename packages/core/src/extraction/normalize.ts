@@ -6,7 +6,8 @@ import {CHARACTER_VARIANT_PAIRS} from './vocabulary/characterVariants';
 /** Soft hyphen, zero-width characters, bidirectional controls and the byte order mark. */
 const INVISIBLE_CHARACTERS =
   /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
-const FOLDABLE_CHARACTERS = /[\u00c0-\u024f\u1e00-\u1eff\u4e00-\u9fff]/g;
+/** Anything but printable ASCII, line feeds and common Han characters, with single spaces. */
+const UNNORMALIZED_TEXT = /[^ -~\n\u4e00-\u9fff]| {2}/;
 
 const getSimplifiedCharacters = createLazyGetter(
   () =>
@@ -18,8 +19,16 @@ const getSimplifiedCharacters = createLazyGetter(
     ),
 );
 
+const getFoldableCharacters = createLazyGetter(() => {
+  const variants = [...getSimplifiedCharacters().keys()].join('');
+  return new RegExp(`[\\u00c0-\\u024f\\u1e00-\\u1eff${variants}]`, 'g');
+});
+
 /** Returns text that is fit for display: NFKC, ASCII digits, dashes and quotes, single spaces and `\n` line ends. */
 export function normalizeText(text: string): string {
+  if (!UNNORMALIZED_TEXT.test(text)) {
+    return text.trim();
+  }
   return normalizeArabicDigits(
     sanitizeText(text).replace(INVISIBLE_CHARACTERS, '').normalize('NFKC'),
   )
@@ -31,9 +40,10 @@ export function normalizeText(text: string): string {
 }
 
 function foldCharacter(character: string): string {
-  return isHanAt(character, 0)
-    ? (getSimplifiedCharacters().get(character) ?? character)
-    : character.normalize('NFD').charAt(0);
+  return (
+    getSimplifiedCharacters().get(character) ??
+    character.normalize('NFD').charAt(0)
+  );
 }
 
 /** Lower case, no accents, simplified Chinese. The length is unchanged, so an index applies to both strings. */
@@ -42,7 +52,7 @@ export function foldText(normalizedText: string): string {
   return normalizedText
     .replace(/İ/g, 'i')
     .toLowerCase()
-    .replace(FOLDABLE_CHARACTERS, foldCharacter);
+    .replace(getFoldableCharacters(), foldCharacter);
 }
 
 export function isDigitAt(text: string, index: number): boolean {

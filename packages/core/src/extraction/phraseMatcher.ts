@@ -14,7 +14,7 @@ export interface PhraseMatcher<T> {
 }
 
 interface TrieNode<T> {
-  children?: Map<string, TrieNode<T>>;
+  children?: Map<string | number, TrieNode<T>>;
   terminal?: {value: T};
 }
 
@@ -39,6 +39,15 @@ export function findSegmentEnd(foldedText: string, start: number): number {
   return end;
 }
 
+/** Most segments are one character, whose code needs no allocation or hashing. */
+function getSegmentKey(
+  text: string,
+  start: number,
+  end: number,
+): string | number {
+  return end - start === 1 ? text.charCodeAt(start) : text.slice(start, end);
+}
+
 function buildTrie<T>(entries: Iterable<PhraseEntry<T>>): TrieNode<T> {
   const root: TrieNode<T> = {};
   for (const [phrases, value] of entries) {
@@ -46,12 +55,13 @@ function buildTrie<T>(entries: Iterable<PhraseEntry<T>>): TrieNode<T> {
     for (const phrase of splitPhrases(foldText(phrases))) {
       let node = root;
       for (let start = 0; start < phrase.length;) {
-        const segment = phrase.slice(start, findSegmentEnd(phrase, start));
+        const end = findSegmentEnd(phrase, start);
+        const key = getSegmentKey(phrase, start, end);
         node.children ??= new Map();
-        const child = node.children.get(segment) ?? {};
-        node.children.set(segment, child);
+        const child = node.children.get(key) ?? {};
+        node.children.set(key, child);
         node = child;
-        start += segment.length;
+        start = end;
       }
       node.terminal = terminal;
     }
@@ -70,7 +80,7 @@ export function createPhraseMatcher<T>(
     let node: TrieNode<T> | undefined = getRoot();
     for (let index = start; node?.children && index < foldedText.length;) {
       const end = findSegmentEnd(foldedText, index);
-      node = node.children.get(foldedText.slice(index, end));
+      node = node.children.get(getSegmentKey(foldedText, index, end));
       if (node?.terminal) {
         longestMatch = {start, end, value: node.terminal.value};
       }

@@ -6,21 +6,21 @@ import {
   type ExtractionInput,
   FLAGGABLE_FIELDS,
 } from '../types';
-import {findAmounts} from './findAmounts';
-import {isJourneyCategory} from './lexicon';
-import {resolveAmount} from './resolveAmount';
+import {findAmounts} from './candidates/findAmounts';
+import {resolveAmount} from './resolve/resolveAmount';
 import {
   findDetachedTerm,
   findPlaces,
   resolveExpenseCurrency,
-} from './resolveExpenseCurrency';
-import {resolveKind} from './resolveKind';
-import {resolveMerchant} from './resolveMerchant';
-import {resolveTime} from './resolveTime';
-import {shareValues} from './shareValues';
-import {splitExpenses} from './splitExpenses';
+} from './resolve/resolveExpenseCurrency';
+import {resolveKind} from './resolve/resolveKind';
+import {resolveMerchant} from './resolve/resolveMerchant';
+import {resolveTime} from './resolve/resolveTime';
+import {shareValues} from './resolve/shareValues';
+import {splitExpenses} from './resolve/splitExpenses';
 import type {TimeExpression} from './timeExpressions';
-import {tokenize} from './tokenize';
+import {isJourneyCategory} from './tokenize/lexicon';
+import {tokenize} from './tokenize/tokenize';
 import {isHanToken, joinTokens, matchTypes, type Token} from './tokens';
 
 export interface ParsedExpense {

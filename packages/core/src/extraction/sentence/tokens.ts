@@ -7,8 +7,8 @@ import type {TextSpan} from '../textMatch';
 import type {KeywordType} from '../vocabulary/keywords';
 import type {UnitType} from '../vocabulary/units';
 import {WORD_CLASSES, type WordClass} from '../vocabulary/wordClasses';
-import type {Numeral} from './numerals';
 import type {TimeExpression} from './timeExpressions';
+import type {Numeral} from './tokenize/numerals';
 
 /** A `term` names goods or a service, a `chain` is a known payee, and a `word` is any other word or Han character. */
 export type Lexeme =
@@ -85,6 +85,18 @@ export const isDescriptive = matchTypes(
 
 export function isHanToken(token: Token | undefined): boolean {
   return token !== undefined && isHanAt(token.foldedText, 0);
+}
+
+/** True for a number that is more likely a count than a price when a noun follows it. */
+export function isSmallInteger(token: Token | undefined): boolean {
+  return (
+    token?.type === 'number' &&
+    /^(?:\d|1[0-2])$/.test(token.numeral.value ?? '')
+  );
+}
+
+export function isPluralNoun(token: Token | undefined): boolean {
+  return isDescriptive(token) && /[^su]s$/.test(token?.foldedText ?? '');
 }
 
 export function areAdjacent(

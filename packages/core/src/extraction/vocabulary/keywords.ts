@@ -5,12 +5,12 @@ export const KEYWORDS = {
     um|umm|uh|uhh|er|erm|hmm|oh|ah|ok|okay|so|well|like|yeah|hey|hi|please|pls|thanks|lol|ugh|ouch|btw|just|just now
     earlier|again|only|about|around|approx|approximately|roughly|maybe|i think|i|i've|i'm|we|we've|me|us|my|our|it|it's
     its|this|that|that's|which|the|a|an|some|another|is|was|were|are|be|been|have|has|had|had to|got|get|took|grabbed
-    went|went to|went for|picked up|ordered|booked|bought|buy|purchased|spent|spend|cost|costs|costing|price|amount
+    went|went to|went for|picked up|ordered|booked|bought|buy|purchased|spent|dropped|blew|spend|cost|costs|costing|price|amount
     worth|add|log|record|put|put down|mark|mark as|expense|expenses|forgot to add|forgot to log|can you|at|in|on|for|of
     to|from|with|by|via|as|near|but|both|all of it|all in all|this month|this week|@
     嗯|呃|啊|哦|噢|唉|哎|呀|吧|呢|啦|哈哈|那个|这个|就是|就|我|我们|帮我|给我|请帮我|麻烦|记一下|记一笔|记一下账|记下|记账
     记个账|记录一下|记上|补记|补一笔|补录|一下|刚|刚刚|刚才|又|才|只|了|的|是|算|都是|都|全是|全部|用|用的|在|去|去了|到|从|飞|花了|花掉
-    花费|用了|用掉|消费|消费了|支出|费用|金额|价格|要了|收了|收了我|交了|交的|缴了|扣了|扣款|充了|买了|买的|点了|点的|吃了|吃的|喝了
+    花费|用了|用掉|消费|消费了|支出|费用|金额|价格|要了|收了|收了我|交了|随了|转了|还了|交的|缴了|扣了|扣款|充了|买了|买的|点了|点的|吃了|吃的|喝了
     喝的|订了|订的|定了|叫了|坐了|住了|买了个|买了张|买了件|买了杯|买了瓶|买了双|买了本|买了台|买了条|买了点|买了些|买个|点了个
     点了份|点了杯|吃了个|吃了顿|吃了碗|吃了份|喝了杯|喝了个|订了个|订了张|叫了个|大概|大约|约|差不多|左右|这个月|本月|这周|本周|整`,
   conjunction: 'and|&|then|also|和|跟|还有|然后|另外|以及|接着|后来',
@@ -107,5 +107,5 @@ export const COMPOUND_WORDS = `
 /** Payees whose names are also numbers, days or ordinary words. */
 export const HOMOGRAPH_CHAIN_NAMES = `
   7-11|7/11|7-eleven|7 eleven|seven eleven|forever 21|motel 6|super 8|99 ranch|five guys|tgi friday's|tgi fridays
-  ruby tuesday|dollar tree|dollar general|85度c|12306|九毛九|一点点|1点点|三只松鼠|7天酒店|七天酒店|58同城
+  ruby tuesday|dollar tree|dollar general|85度c|12306|九毛九|一点点|1点点|三只松鼠|7天酒店|七天酒店|58同城|今日头条
   noon|boots|target|subway|携程|飞猪|去哪儿|美团|大众点评`;

@@ -1,7 +1,6 @@
 /** Groups the amounts of a sentence into expenses, and gives each expense its share of the tokens. */
-import {addDecimals} from '../decimals';
-import type {AmountCandidate, AmountRole} from './amountRoles';
-import {calculateAmount} from './resolveAmount';
+import {addDecimals} from '../../decimals';
+import type {AmountCandidate, AmountRole} from '../candidates/types';
 import {
   getFirstClause,
   isClauseBreak,
@@ -12,7 +11,8 @@ import {
   skipTokens,
   sliceBetween,
   type Token,
-} from './tokens';
+} from '../tokens';
+import {calculateAmount} from './resolveAmount';
 
 export interface ExpensePhrase {
   amounts: AmountCandidate[];

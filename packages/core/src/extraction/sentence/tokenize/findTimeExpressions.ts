@@ -1,18 +1,27 @@
 /** Finds the dates and times of a sentence before its numbers are read, so that none of them becomes an amount. */
-import {findCurrencyTerms} from '../currency';
-import {findDates, findTimes} from '../datePatterns';
-import {isHanAt} from '../normalize';
-import {findPatternMatches, removeOverlaps, type TextMatch} from '../textMatch';
+import {findCurrencyTerms} from '../../currency';
+import {findDates, findTimes} from '../../datePatterns';
+import {isHanAt} from '../../normalize';
+import {
+  findPatternMatches,
+  removeOverlaps,
+  type TextMatch,
+} from '../../textMatch';
+import type {TimeExpression} from '../timeExpressions';
 import {CLOCK_RULES} from './clockPatterns';
 import {DAY_RULES} from './dayPatterns';
-import type {TimeExpression} from './timeExpressions';
+import {SHORT_DATE_RULES} from './shortDatePatterns';
 
 const CONTEXT_LENGTH = 16;
 const TRAILING_NUMBER = /(?<![\d:/.])\d+(?:\.\d+)? ?$/;
 const LEADING_NUMBER = /^ ?\d+/;
 const MAX_PREFIX_TERM_LENGTH = 3;
 
-const CONVERSATIONAL_RULES = [...DAY_RULES, ...CLOCK_RULES];
+const CONVERSATIONAL_RULES = [
+  ...SHORT_DATE_RULES,
+  ...DAY_RULES,
+  ...CLOCK_RULES,
+];
 
 /** Replaces the digits of the only number beside a currency with `#`: `June 15 USD` and `$15 May 3` have no 15th. */
 function maskPrices(foldedText: string): string {

@@ -1,6 +1,6 @@
 /** Reads whether the text calls an expense business or personal. */
-import type {ExpenseKind} from '../../classification';
-import {isWordOf, matchTypes, skipTokens, type Token} from './tokens';
+import type {ExpenseKind} from '../../../classification';
+import {isWordOf, matchTypes, skipTokens, type Token} from '../tokens';
 
 const isKindWord = matchTypes('personal', 'business', 'businessContext');
 const isTagBoundary = matchTypes('separator', 'symbol', 'label', 'time');

@@ -1,6 +1,5 @@
 /** Cuts the words of an expense into phrases, and reduces a phrase to the part that describes the purchase. */
-import {PURCHASE_VERB, SHOP_SUFFIX} from '../vocabulary/wordClasses';
-import {isDetachedCurrency} from './resolveExpenseCurrency';
+import {PURCHASE_VERB, SHOP_SUFFIX} from '../../vocabulary/wordClasses';
 import {
   areAdjacent,
   isDescriptive,
@@ -10,7 +9,8 @@ import {
   joinTokens,
   matchTypes,
   type Token,
-} from './tokens';
+} from '../tokens';
+import {isDetachedCurrency} from './resolveExpenseCurrency';
 
 export type Phrase = readonly Token[];
 

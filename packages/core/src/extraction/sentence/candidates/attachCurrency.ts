@@ -1,19 +1,18 @@
 /** Decides which of the currency tokens around a number belong to it. */
-import type {CurrencyTerm} from '../currency';
+import type {CurrencyTerm} from '../../currency';
 import {
   areAdjacent,
   isDescriptive,
   isHanToken,
+  isSmallInteger,
   isUnit,
   isWordOf,
   type Token,
   type TokenRange,
-} from './tokens';
+} from '../tokens';
 
 type CurrencyToken = Extract<Token, {type: 'currency'}>;
 
-/** The largest number that is more likely a count than a price when a noun follows it. */
-export const MAX_LIKELY_COUNT = 12;
 const MAX_CODE_LENGTH = 3;
 
 const isUpperCase = ({text}: Token) => text === text.toUpperCase();
@@ -37,9 +36,7 @@ function startsNextPrice(
     return false;
   }
   const isCount =
-    isUnit(following) ||
-    (isDescriptive(following) &&
-      Number(number.numeral.value) <= MAX_LIKELY_COUNT);
+    isUnit(following) || (isDescriptive(following) && isSmallInteger(number));
   return (
     areAdjacent(token, number) ||
     !(isCount || following?.type === 'currency' || following?.type === 'times')
@@ -58,19 +55,21 @@ function getSuffix(
   if (token?.type !== 'currency' || startsNextPrice(tokens, token, index)) {
     return null;
   }
-  const isOrdinaryWord = token.term.isHomograph
-    ? !isUpperCase(token) &&
-      (previous?.type !== 'number' ||
-        (Number(previous.numeral.value) <= MAX_LIKELY_COUNT &&
-          next !== undefined) ||
-        (token.foldedText === 'all' && next !== undefined))
-    : token.text.length === 1 &&
-      isHanToken(token) &&
-      !token.term.localCurrencies &&
-      !areAdjacent(previous, token) &&
-      next?.type === 'word' &&
-      areAdjacent(token, next);
-  return isOrdinaryWord ? null : token;
+  if (token.term.isHomograph) {
+    // `1 cup of tea`, `48 all told`, but `kebab 250 try`
+    const isOrdinaryWord =
+      previous?.type !== 'number' ||
+      (next && (isSmallInteger(previous) || token.foldedText === 'all'));
+    return isOrdinaryWord && !isUpperCase(token) ? null : token;
+  }
+  // `199 欧莱雅`
+  const startsWord =
+    token.text.length === 1 &&
+    isHanToken(token) &&
+    !areAdjacent(previous, token) &&
+    next?.type === 'word' &&
+    areAdjacent(token, next);
+  return startsWord && !token.term.localCurrencies ? null : token;
 }
 
 function getPrefix(

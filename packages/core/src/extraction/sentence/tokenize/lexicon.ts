@@ -1,27 +1,27 @@
 /** The vocabulary of the tokenizer. Names of goods are in it so that no keyword or numeral is found inside one. */
-import {CATEGORIES, type Category} from '../../categories';
+import {CATEGORIES, type Category} from '../../../categories';
 import {
   type CurrencyTerm,
   findCurrencyTerms,
   listCurrencyTerms,
-} from '../currency';
-import {createPhraseMatcher, type PhraseEntry} from '../phraseMatcher';
-import {CATEGORY_VOCABULARY} from '../vocabulary/categories';
+} from '../../currency';
+import {createPhraseMatcher, type PhraseEntry} from '../../phraseMatcher';
+import {CATEGORY_VOCABULARY} from '../../vocabulary/categories';
 import {
   COMPOUND_WORDS,
   KEYWORDS,
   type KeywordType,
   HOMOGRAPH_CHAIN_NAMES,
-} from '../vocabulary/keywords';
-import {PLACES_BY_CURRENCY} from '../vocabulary/places';
+} from '../../vocabulary/keywords';
+import {PLACES_BY_CURRENCY} from '../../vocabulary/places';
 import {
   CURRENCY_HOMOPHONES,
   IMPLIED_CURRENCY_TERMS,
   UNITS,
   type UnitType,
-} from '../vocabulary/units';
-import {listTimePhrases} from './timeExpressions';
-import type {Lexeme} from './tokens';
+} from '../../vocabulary/units';
+import {listTimePhrases} from '../timeExpressions';
+import type {Lexeme} from '../tokens';
 
 type LexiconEntry = PhraseEntry<Lexeme>;
 

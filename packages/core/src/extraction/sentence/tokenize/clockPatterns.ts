@@ -1,10 +1,10 @@
 /** The conversational ways to name a time of day: `三点半`, `at 8`, `2 hours ago`, `Friday night`. */
-import {HOUR_MS, MINUTE_MS} from '../calendar';
-import {createClockTime, parseInteger} from '../datePatterns';
-import type {PatternRule} from '../textMatch';
-import type {DayPart} from '../vocabulary/timeWords';
+import {HOUR_MS, MINUTE_MS} from '../../calendar';
+import {createClockTime, parseInteger} from '../../datePatterns';
+import type {PatternRule} from '../../textMatch';
+import type {DayPart} from '../../vocabulary/timeWords';
+import type {TimeExpression} from '../timeExpressions';
 import {COUNT_SOURCE, HOUR_WORD_SOURCE, parseCount} from './counts';
-import type {TimeExpression} from './timeExpressions';
 
 const MINUTES_BY_WORD: Partial<Record<string, number>> = {
   半: 30,

@@ -1,15 +1,7 @@
 /** Finds the payee that an expense names, or else the short description that the user gave. */
-import {LIMITS} from '../../limits';
-import {sanitizeText, truncateText} from '../../text';
-import {GENERIC_PLACE, SHOP_SUFFIX} from '../vocabulary/wordClasses';
-import {
-  getDescription,
-  isFunctionWord,
-  isPurchaseVerb,
-  type Phrase,
-  splitPhrases,
-  trimPhrase,
-} from './descriptions';
+import {LIMITS} from '../../../limits';
+import {sanitizeText, truncateText} from '../../../text';
+import {GENERIC_PLACE, SHOP_SUFFIX} from '../../vocabulary/wordClasses';
 import {
   areAdjacent,
   isDescriptive,
@@ -19,7 +11,15 @@ import {
   matchTypes,
   skipTokens,
   type Token,
-} from './tokens';
+} from '../tokens';
+import {
+  getDescription,
+  isFunctionWord,
+  isPurchaseVerb,
+  type Phrase,
+  splitPhrases,
+  trimPhrase,
+} from './descriptions';
 
 export interface ResolvedMerchant {
   merchant: string | null;
@@ -76,13 +76,26 @@ function findChain(phrase: Phrase, isJourney: boolean): Phrase | null {
   const routeIndex = phrase.findIndex(
     token => isWordOf(token, 'destination') || isWordOf(token, 'venue'),
   );
-  const chain = phrase.find(
+  const chainIndex = phrase.findIndex(
     (token, index) =>
       token.type === 'chain' &&
       (token.isCarrier ||
         !(isJourney && routeIndex >= 0 && index > routeIndex)),
   );
-  return chain ? [chain] : null;
+  if (chainIndex < 0) {
+    return null;
+  }
+  // `Holiday Inn Express`, but not `Starbucks Latte`
+  const hasLongerName =
+    isCapitalized(phrase[chainIndex]) &&
+    phrase[chainIndex + 1]?.type === 'word';
+  const endIndex = skipTokens(
+    phrase,
+    chainIndex + 1,
+    1,
+    token => hasLongerName && isCapitalized(token) && !isFunctionWord(token),
+  );
+  return phrase.slice(chainIndex, endIndex);
 }
 
 /** A Latin name that opens a Chinese clause: `Grab打车`. */

@@ -1,19 +1,15 @@
-/** The conversational ways to name a day: weekdays, `3 days ago`, `15号`, `3/15`. */
-import {
-  type CalendarDate,
-  createCalendarDate,
-  createNumericDate,
-  MONTH_NAME_SOURCE,
-  parseInteger,
-  parseMonthName,
-} from '../datePatterns';
-import type {PatternRule} from '../textMatch';
+/** The conversational ways to name a day: weekdays, `3 days ago`, `15号`. */
+import {MONTH_NAME_SOURCE, parseInteger} from '../../datePatterns';
+import {matchPatternAt, type PatternRule} from '../../textMatch';
+import {createRelativeDay, type TimeExpression} from '../timeExpressions';
 import {COUNT_SOURCE, ORDINAL_SOURCE, parseCount, parseOrdinal} from './counts';
-import {createRelativeDay, type TimeExpression} from './timeExpressions';
 
 const ENGLISH_WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 const CHINESE_WEEKDAYS = ['一1', '二2', '三3', '四4', '五5', '六6末', '日天'];
 const SATURDAY = 5;
+/** `sun cream`, `sat nav` */
+const WEEKDAY_HOMOGRAPH =
+  /(?:sat|sun)[ -](?!morn|aftern|even|night|last)[a-z]/y;
 const PERIOD_OFFSETS: Partial<Record<string, number>> = {
   上上: -2,
   上: -1,
@@ -24,20 +20,6 @@ const PERIOD_OFFSETS: Partial<Record<string, number>> = {
   下: 1,
   next: 1,
 };
-
-export function toDateExpression(
-  date: CalendarDate | null,
-): TimeExpression | null {
-  return date && {day: {type: 'date', date}};
-}
-
-function createUncertainDate(
-  month: number,
-  dayText = '',
-): TimeExpression | null {
-  const date = createCalendarDate(undefined, month, Number(dayText));
-  return date && {...toDateExpression(date), isUncertain: true};
-}
 
 function createDayOfMonth(day: number, period = ''): TimeExpression | null {
   const monthOffset = PERIOD_OFFSETS[period] ?? null;
@@ -54,13 +36,8 @@ function createPastMonth(monthCount: number): TimeExpression {
 }
 
 function parseEnglishWeekday(match: RegExpExecArray): TimeExpression | null {
-  const [text, leadingWeek, modifier = '', name = '', trailingWeek] = match;
-  const followingText = match.input.slice(match.index + text.length);
-  // `sun cream`, `sat nav`
-  if (
-    /^s..$/.test(text) &&
-    /^[ -](?!morn|aftern|even|night)[a-z]/.test(followingText)
-  ) {
+  const [, leadingWeek, modifier = '', name = '', trailingWeek] = match;
+  if (matchPatternAt(WEEKDAY_HOMOGRAPH, match.input, match.index)) {
     return null;
   }
   const isWeekend = name === 'weekend';
@@ -119,44 +96,6 @@ export const DAY_RULES: PatternRule<TimeExpression>[] = [
       createDayOfMonth(parseInteger(day), period),
   },
   {
-    // Oct 3-5
-    pattern: new RegExp(
-      `\\b${MONTH_NAME_SOURCE} (\\d\\d?)(?:st|nd|rd|th)?(?:-| to )\\d\\d?(?:st|nd|rd|th)?\\b(?!\\.\\d)`,
-      'g',
-    ),
-    parseMatch: ([, month, day]) =>
-      createUncertainDate(parseMonthName(month), day),
-  },
-  {
-    // 3-5 Oct, and 25 Oct 12, where either number can be the day
-    pattern: new RegExp(
-      `(?<![\\d.,:])(\\d\\d?)(?:-\\d\\d? ${MONTH_NAME_SOURCE}| ${MONTH_NAME_SOURCE}(?= (?:[12]?\\d|3[01])$))`,
-      'g',
-    ),
-    parseMatch: ([, day, month, middleMonth]) =>
-      createUncertainDate(parseMonthName(month ?? middleMonth), day),
-  },
-  {
-    // 10月3-5日
-    pattern: /(?<!\d)(\d\d?)月(\d\d?)[日号]?[-~到至]\d\d?[日号]/g,
-    parseMatch: ([, month, day]) => createUncertainDate(Number(month), day),
-  },
-  {
-    // March third, the third of March
-    pattern: new RegExp(
-      `\\b(?:${MONTH_NAME_SOURCE} (?:the )?${ORDINAL_SOURCE}|${ORDINAL_SOURCE} of ${MONTH_NAME_SOURCE})`,
-      'g',
-    ),
-    parseMatch: ([, month, day, leadingDay, trailingMonth]) =>
-      toDateExpression(
-        createCalendarDate(
-          undefined,
-          parseMonthName(month ?? trailingMonth),
-          parseOrdinal(day ?? leadingDay),
-        ),
-      ),
-  },
-  {
     // on the 15th, the 3rd of last month, but not on the 2nd floor
     pattern: new RegExp(
       `\\b(?:on the |on (?=\\d)|the (?=\\d))${ORDINAL_SOURCE}(?: (?:of )?(last|this|next) month|(?! (?:of|floor|ave|avenue|st|street|day|night|time|try|leg|birthday|anniversary)\\b))`,
@@ -185,56 +124,5 @@ export const DAY_RULES: PatternRule<TimeExpression>[] = [
       'g',
     ),
     parseMatch: () => ({isUncertain: true}),
-  },
-  {
-    // 12月28, 12.28号
-    pattern:
-      /(?<![\d.])(\d\d?|十[一二]?|[一二三四五六七八九])(?:月(\d\d?|[一二三四五六七八九十]{1,3})(?=[ ,]|[买吃打交去在的])|[-./](\d\d?)(?:号|日(?![元币圆])))/g,
-    parseMatch: ([, month, day, numericDay]) =>
-      toDateExpression(
-        createCalendarDate(
-          undefined,
-          parseInteger(month),
-          parseInteger(day ?? numericDay),
-        ),
-      ),
-  },
-  {
-    // 12.28 午饭 35: a Chinese line that opens with a date and has its amount later
-    pattern:
-      /^(\d\d?)[-.](\d\d?)(?=[ ,\n]{0,2}[\u4e00-\u9fff][^\d\n]{0,30}[\d#][\d#.,]{0,15} ?(?:$|[ a-z,元块美欧里迪日港英泰韩]))/gm,
-    parseMatch: ([, month, day]) =>
-      toDateExpression(
-        createCalendarDate(undefined, Number(month), Number(day)),
-      ),
-  },
-  {
-    // 12.10. or 12-10 at the start of a line
-    pattern: /^(\d\d?)(?:\.(\d\d?)\.|-(\d\d?))(?= [a-z][^\d\n]{0,60}[\d#])/gm,
-    parseMatch: ([, first, second, dashedSecond]) => {
-      const expression = toDateExpression(
-        createNumericDate(
-          undefined,
-          Number(first),
-          Number(second ?? dashedSecond),
-        ),
-      );
-      return expression && {...expression, isUncertain: !second};
-    },
-  },
-  {
-    // 20261012 at the start of a line
-    pattern: /^(20[23]\d)(\d\d)(\d\d)(?!\d)/gm,
-    parseMatch: ([, year, month, day]) =>
-      toDateExpression(createCalendarDate(year, Number(month), Number(day))),
-  },
-  {
-    // 15/3, but not 1/2 kg
-    pattern:
-      /(?<![\d/.])(?!1\/[24] ?(?:kg|kilo|lb|pound|price|off|day|tank|chicken|斤|只|份))(\d\d?)\/(\d\d?)(?![\d/]|\.\d)/g,
-    parseMatch: ([, first, second]) =>
-      toDateExpression(
-        createNumericDate(undefined, Number(first), Number(second)),
-      ),
   },
 ];

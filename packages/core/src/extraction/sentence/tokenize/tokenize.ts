@@ -1,17 +1,17 @@
 /** Splits a sentence into typed tokens in one pass. At each position, the longest reading wins. */
-import {foldText, isHanAt, normalizeText} from '../normalize';
-import {findSegmentEnd} from '../phraseMatcher';
-import {matchPatternAt, type TextMatch} from '../textMatch';
-import {findTimeExpressions} from './findTimeExpressions';
-import {lexicon, unitLexicon} from './lexicon';
-import {matchNumeral} from './numerals';
+import {foldText, isHanAt, normalizeText} from '../../normalize';
+import {findSegmentEnd} from '../../phraseMatcher';
+import {matchPatternAt, type TextMatch} from '../../textMatch';
 import {
   type Lexeme,
   isWordOf,
   isDescriptive,
   isLabel,
   type Token,
-} from './tokens';
+} from '../tokens';
+import {findTimeExpressions} from './findTimeExpressions';
+import {lexicon, unitLexicon} from './lexicon';
+import {matchNumeral} from './numerals';
 
 type LexemeMatch = TextMatch<Lexeme>;
 
@@ -135,11 +135,13 @@ export function tokenize(sentence: string): Token[] {
   const tokens: Token[] = [];
   for (let start = 0; start < text.length;) {
     const previous = tokens.at(-1);
+    const timeMatch = timeMatchByStart.get(start) ?? null;
     const {end, value} =
       [
+        timeMatch,
         matchUnit(foldedText, start, previous),
         lexicon.matchAt(foldedText, start),
-        timeMatchByStart.get(start) ?? matchNumber(foldedText, start, previous),
+        timeMatch ? null : matchNumber(foldedText, start, previous),
       ].reduce(selectLonger) ?? matchUnknown(foldedText, start);
     tokens.push({
       start,

@@ -1,9 +1,9 @@
 /** Reads one number at a position, in digits, Chinese numerals or English words. */
-import {parseChineseNumber} from '../chineseNumerals';
-import {type Decimal, multiplyDecimals, parseDecimal} from '../decimals';
-import {isDigitAt, isLetterAt} from '../normalize';
-import {findSegmentEnd} from '../phraseMatcher';
-import {matchPatternAt, type TextMatch} from '../textMatch';
+import {parseChineseNumber} from '../../chineseNumerals';
+import {type Decimal, multiplyDecimals, parseDecimal} from '../../decimals';
+import {isDigitAt, isLetterAt} from '../../normalize';
+import {findSegmentEnd} from '../../phraseMatcher';
+import {matchPatternAt, type TextMatch} from '../../textMatch';
 import {matchEnglishNumber} from './englishNumerals';
 
 export interface Numeral {

@@ -6,8 +6,8 @@ import {
   resolveDate,
   type ResolvedDay,
   type SenderClock,
-} from '../calendar';
-import type {DayReference} from './timeExpressions';
+} from '../../calendar';
+import type {DayReference} from '../timeExpressions';
 
 /** Before this time, people disagree about which day is "today". */
 const DAY_START_MS = 5 * HOUR_MS;

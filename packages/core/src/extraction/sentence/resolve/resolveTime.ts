@@ -1,5 +1,5 @@
 /** Combines the time expressions of one expense into an instant. docs/extraction.md lists the rules. */
-import {type Instant, toInstant} from '../../dates';
+import {type Instant, toInstant} from '../../../dates';
 import {
   type DateOrder,
   DAY_MS,
@@ -7,13 +7,13 @@ import {
   type ResolvedDay,
   type SenderClock,
   toOccurredAt,
-} from '../calendar';
-import type {ClockTime} from '../datePatterns';
-import {foldText} from '../normalize';
-import {createPhraseMatcher} from '../phraseMatcher';
-import {DAY_PARTS, type DayPart, MEALS} from '../vocabulary/timeWords';
+} from '../../calendar';
+import type {ClockTime} from '../../datePatterns';
+import {foldText} from '../../normalize';
+import {createPhraseMatcher} from '../../phraseMatcher';
+import {DAY_PARTS, type DayPart, MEALS} from '../../vocabulary/timeWords';
+import type {TimeExpression} from '../timeExpressions';
 import {applyYearOffset, resolveDay} from './resolveDay';
-import type {TimeExpression} from './timeExpressions';
 
 export interface ResolvedTime {
   occurredAt: Instant;

@@ -1,7 +1,7 @@
 /** English number words: `forty five`, `a hundred and twenty`, `two and a half grand`, `nine point five`. */
-import {createDecimal, type Decimal, multiplyDecimals} from '../decimals';
-import {createLazyGetter} from '../lazy';
-import type {TextMatch} from '../textMatch';
+import {createDecimal, type Decimal, multiplyDecimals} from '../../decimals';
+import {createLazyGetter} from '../../lazy';
+import type {TextMatch} from '../../textMatch';
 
 const SMALL_NUMBERS =
   'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen';

@@ -1,15 +1,15 @@
 /** Decides what one expense cost. A stated sum is used as it is; a calculated or contested one is flagged. */
-import {type Amount, negateAmount} from '../../money';
+import {type Amount, negateAmount} from '../../../money';
 import {
   addDecimals,
   type Decimal,
   multiplyDecimals,
   subtractDecimals,
   toAmount,
-} from '../decimals';
-import type {AmountCandidate, AmountRole} from './amountRoles';
+} from '../../decimals';
+import type {AmountCandidate, AmountRole} from '../candidates/types';
+import {getFirstClause, type Token} from '../tokens';
 import {resolveSign} from './resolveSign';
-import {getFirstClause, type Token} from './tokens';
 
 interface Calculation {
   value: Decimal | null;

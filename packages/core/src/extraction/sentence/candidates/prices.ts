@@ -1,39 +1,25 @@
 /** Reads a number together with its currency, minor units and sign: `-$20 USD`, `十八块五`, `4 dollars and 50 cents`. */
-import type {CurrencyTerm} from '../currency';
+import type {CurrencyTerm} from '../../currency';
 import {
-  addDecimals,
-  type Decimal,
   isThreeDecimalCurrency,
   multiplyDecimals,
   parseDecimal,
-} from '../decimals';
-import {CONTINENTAL_CURRENCIES} from '../vocabulary/currencyTerms';
-import {attachCurrency} from './attachCurrency';
-import {impliedTermLexicon} from './lexicon';
+} from '../../decimals';
+import {CONTINENTAL_CURRENCIES} from '../../vocabulary/currencyTerms';
+import {impliedTermLexicon} from '../tokenize/lexicon';
 import {
   areAdjacent,
-  isDescriptive,
   isHanToken,
-  isUnit,
   isWordOf,
-  matchTypes,
   type NumberToken,
   type Token,
-  type TokenRange,
-} from './tokens';
-
-export interface Price extends TokenRange {
-  numberToken: NumberToken;
-  value: Decimal | null;
-  term: CurrencyTerm | null;
-  hasMinusSign: boolean;
-  isUncertain: boolean;
-}
+} from '../tokens';
+import {attachCurrency} from './attachCurrency';
+import {getMinorUnitScale, readMinorUnits} from './minorUnits';
+import type {Price} from './types';
 
 const SPACE_GROUPED = /^\d+ \d{3}/;
 const AMBIGUOUS_DOT = /^[1-9]\d{0,2}\.\d{3}$/;
-
-const isMinorUnit = matchTypes('jiao', 'cent');
 
 function findImpliedTerm(token: Token | undefined): CurrencyTerm | null {
   return impliedTermLexicon.matchAt(token?.foldedText ?? '', 0)?.value ?? null;
@@ -64,64 +50,6 @@ function resolveSeparators(price: Price): Price {
   };
 }
 
-function addFraction(
-  price: Price,
-  fraction: Decimal,
-  lastIndex: number,
-): Price {
-  return {
-    ...price,
-    value: price.value && addDecimals(price.value, fraction),
-    lastIndex,
-  };
-}
-
-/** Adds the numbers after the price that are its tenths and hundredths: `六毛五`, `and 50 cents`, the `5` of `7块5`. */
-function readMinorUnits(tokens: readonly Token[], price: Price): Price {
-  const last = tokens[price.lastIndex];
-  const next = tokens[price.lastIndex + 1];
-  const index = price.lastIndex + (next?.foldedText === 'and' ? 2 : 1);
-  const [token, unit] = [tokens[index], tokens[index + 1]];
-  if (
-    next?.foldedText === '半' &&
-    last?.type === 'currency' &&
-    areAdjacent(last, next)
-  ) {
-    return addFraction(price, '0.5', index);
-  }
-  const value = token?.type === 'number' ? token.numeral.value : null;
-  if (!token || !value || !/^\d\d?$/.test(value) || last?.type === 'cent') {
-    return price;
-  }
-  if (isMinorUnit(unit)) {
-    const fraction = multiplyDecimals(
-      value,
-      unit?.type === 'jiao' ? '0.1' : '0.01',
-    );
-    return last?.type === unit?.type || !price.term
-      ? price
-      : readMinorUnits(tokens, addFraction(price, fraction, index + 1));
-  }
-  const isTenths = token.text.length === 1 && last?.type === 'currency';
-  const isImplied =
-    token === next &&
-    last?.type !== 'number' &&
-    !isUnit(unit) &&
-    (areAdjacent(last, token)
-      ? unit?.type !== 'currency' || unit.text.length > 2
-      : /^[a-z]{4,}$/.test(last?.foldedText ?? '') &&
-        value.length === 2 &&
-        unit?.type !== 'currency' &&
-        !isDescriptive(unit));
-  return isImplied
-    ? addFraction(
-        price,
-        multiplyDecimals(value, isTenths ? '0.1' : '0.01'),
-        index,
-      )
-    : price;
-}
-
 /** `twelve fifty` is 12.50 or 1250. One digit before a currency name more often gives hundreds: `two fifty riyals`. */
 function readSpokenPair(tokens: readonly Token[], price: Price): Price | null {
   const index = price.lastIndex + 1;
@@ -149,21 +77,30 @@ function readSpokenPair(tokens: readonly Token[], price: Price): Price | null {
   };
 }
 
-/** True when the number may continue what precedes it: `30-40`, `一二八块`, the `12` of `25 Oct 12`. */
+/** True when the number may continue what precedes it: `30-40`, `1o5`, `一二八块`, the `12` of `25 Oct 12`. */
 function hasUncertainStart(
   tokens: readonly Token[],
   {firstIndex, term}: Price,
 ): boolean {
   const [before, previous] = [tokens[firstIndex - 2], tokens[firstIndex - 1]];
-  return previous?.type === 'time'
-    ? !term &&
-        previous.expression.day?.type === 'date' &&
-        Boolean(previous.expression.isUncertain)
-    : (isWordOf(previous, 'range') && before?.type === 'number') ||
-        (previous?.type === 'number' &&
-          isHanToken(previous) &&
-          isHanToken(tokens[firstIndex]) &&
-          areAdjacent(previous, tokens[firstIndex]));
+  const first = tokens[firstIndex];
+  if (previous?.type === 'time') {
+    const {day, isUncertain = false} = previous.expression;
+    return !term && day?.type === 'date' && isUncertain;
+  }
+  if (previous?.type === 'number') {
+    return (
+      isHanToken(previous) && isHanToken(first) && areAdjacent(previous, first)
+    );
+  }
+  const isMistyped =
+    /^[a-wyz.]$/.test(previous?.foldedText ?? '') &&
+    areAdjacent(before, previous) &&
+    areAdjacent(previous, first);
+  return (
+    (before?.type === 'number' || before?.text === '.') &&
+    (isMistyped || isWordOf(previous, 'range'))
+  );
 }
 
 /** A dash that touches the price is a minus sign, unless it also touches the word or number before it. */
@@ -214,11 +151,9 @@ export function readPrice(
   });
 
   const unit = tokens[index + 1];
-  const impliedTerm = term
-    ? null
-    : findImpliedTerm(isMinorUnit(unit) ? unit : numberToken);
-  if (impliedTerm && isMinorUnit(unit)) {
-    const scale = unit?.type === 'jiao' ? '0.1' : '0.01';
+  const scale = getMinorUnitScale(unit);
+  const impliedTerm = term ? null : findImpliedTerm(scale ? unit : numberToken);
+  if (impliedTerm && scale) {
     price = {
       ...price,
       value: value && multiplyDecimals(value, scale),

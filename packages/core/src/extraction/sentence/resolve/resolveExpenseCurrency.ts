@@ -4,8 +4,8 @@ import {
   getLocalCurrency,
   resolveCurrency,
   type ResolvedCurrency,
-} from '../currency';
-import {isDescriptive, isHanToken, isWordOf, type Token} from './tokens';
+} from '../../currency';
+import {isDescriptive, isHanToken, isWordOf, type Token} from '../tokens';
 
 /** The currencies of the places in a sentence. */
 export interface PlaceCurrencies {
