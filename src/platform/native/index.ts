@@ -10,6 +10,7 @@ import {type BuildConfig, getBuildConfig} from './buildConfig';
 import {createClock} from './clock';
 import {AndroidDateTimeInput, IosDateTimeInput} from './DateTimeInput';
 import {deviceAuthentication} from './deviceAuthentication';
+import {externalFiles} from './externalFiles';
 import {filePicker} from './filePicker';
 import {fileStorage} from './fileStorage';
 import {createGoogleIdentity} from './googleIdentity';
@@ -18,11 +19,13 @@ import {
   createIosIncomingShares,
 } from './incomingShares';
 import {createNetworkMonitor} from './network';
+import {createPdfRenderer} from './pdfRenderer';
 import {createAndroidPermissions, iosPermissions} from './permissions';
 import {createPlayBilling} from './playBilling';
 import {createSecureStorage} from './secureStorage';
 import {shareSheet} from './shareSheet';
 import {createSpeechRecognizer} from './speech';
+import {createTextRecognizer} from './textRecognizer';
 import {createAndroidWidgets} from './widgets/androidWidgets';
 import {createIosWidgets} from './widgets/iosWidgets';
 
@@ -34,13 +37,16 @@ function createCommonServices({apiUrl}: BuildConfig) {
     languageTag: getLocales()[0].languageTag,
     clock: createClock(requireNativeModule('DeviceTimeZone')),
     deviceAuthentication,
+    externalFiles,
     filePicker,
     fileStorage,
     keyValueStorage: AsyncStorage,
     network: createNetworkMonitor(),
+    pdfRenderer: createPdfRenderer(requireNativeModule('PdfRenderer')),
     secureStorage: createSecureStorage(AsyncStorage),
     shareSheet,
     sqlite: expoSqliteProvider,
+    textRecognizer: createTextRecognizer(),
   };
 }
 
