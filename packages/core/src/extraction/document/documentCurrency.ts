@@ -22,6 +22,7 @@ const UNMISTAKABLE_TERM =
 const CONTEXT_LENGTH = 12;
 const MONETARY_PREFIX =
   /(?:\d ?\(?|\(|(?:currency|amount|total|price|\bin|币种)\W{0,3}|-)$/;
+const CURRENCY_FIELD = /(?:^currency|交易币种|^币种)[ :]{0,3}(.{1,20})/m;
 const MONETARY_SUFFIX = /^[ :.)=-]{0,3}\d/;
 
 /** Returns each distinct value with the sum of its weights, the heaviest first. */
@@ -153,6 +154,13 @@ export function resolveAmountCurrency(
   }
   if (amount.term) {
     return resolveTerm(amount.term, document);
+  }
+  const [declaredTerm] = findPlausibleTerms(
+    CURRENCY_FIELD.exec(document.foldedText)?.[1] ?? '',
+    document,
+  );
+  if (declaredTerm) {
+    return resolveTerm(declaredTerm.value, document);
   }
   // A Chinese wallet prints its headline in CNY without a symbol, also above a price in a foreign currency.
   return isPayment && regionCurrency === BASE_CURRENCY && amount.isAlone

@@ -13,6 +13,7 @@ import {
   TILL_MARKERS,
 } from './vocabulary/documentMarkers';
 
+const BILL_MARKER_WEIGHT = 2;
 const MIN_NOTICE_TRAIT_COUNT = 2;
 
 function hasNoticeWording(foldedText: string): boolean {
@@ -30,9 +31,12 @@ export function isPaymentNotice(text: string): boolean {
 
 /** True for the recognized text of a wallet screen, a banking app or a bank's message. */
 export function isPaymentScreen(foldedText: string): boolean {
+  const screenMarkerCount =
+    PAYMENT_SCREEN_MARKERS.countDistinct(foldedText) +
+    Number(hasNoticeWording(foldedText));
   return (
-    !BILL_MARKERS.test(foldedText) &&
-    (PAYMENT_SCREEN_MARKERS.test(foldedText) || hasNoticeWording(foldedText))
+    screenMarkerCount >
+    BILL_MARKER_WEIGHT * BILL_MARKERS.countDistinct(foldedText)
   );
 }
 

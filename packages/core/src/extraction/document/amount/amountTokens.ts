@@ -13,7 +13,7 @@ export interface AmountToken extends TextSpan {
 
 /** Not a percentage, a measure or a masked card number. */
 const NUMBER =
-  /(?<!\d|\d[.,']|[*#x]{2})(?:\d{1,13}(?:[.,']\d{1,4}){0,5}|(?<![^\s$(-])\.\d\d)(?![.,']?\d| ?%|(?:kg|km|ml|g|l)\b)/g;
+  /(?<!\d|\d[.,']|[*#x]{2})(?:\d{1,13}(?:[.,']\d{1,4}){0,5}|(?<![^\s$(-])\.\d\d)(?![.,']?\d| ?%|(?: ?(?:kg|km|ml|ltr)|g|l)\b| ?(?:公里|折|积分))/g;
 const PREFIX_GAP = /^[ :.)=-]{0,4}$/;
 const SUFFIX_GAP = /^ ?\(?$/;
 const MAX_BARE_INTEGER_LENGTH = 7;

@@ -15,7 +15,7 @@ export interface Bill extends BillSummary {
   /** What the tenders can have paid after change. */
   settledValues: Thousandths[];
   hasChange: boolean;
-  /** In how many rows each value is printed. */
+  /** In how many rows each value is printed, whole or as a net and a tax column. */
   rowCounts: Map<Thousandths, number>;
 }
 
@@ -29,7 +29,14 @@ function addRoundedTotal(
   );
   const rounding = summary[roundingIndex]?.value;
   const total = summary.slice(0, roundingIndex).filter(isTotal).pop();
-  if (!total || !rounding || settledValues.includes(total.value)) {
+  // A rounding below the tender adjusts the coins of the change, not the bill.
+  const isAfterTender = summary.slice(0, roundingIndex).some(isTender);
+  if (
+    !total ||
+    !rounding ||
+    isAfterTender ||
+    settledValues.includes(total.value)
+  ) {
     return summary;
   }
   const value = settledValues.find(
@@ -39,16 +46,42 @@ function addRoundedTotal(
   return value ? [...summary, {...total, value}] : summary;
 }
 
+/** On a bill without a legible total label, the total is the unlabelled amount that the subtotal adds up to. */
+function labelIllegibleTotal({
+  summary,
+  itemSum,
+}: BillSummary): LabelledAmount[] {
+  if (summary.some(isTotal)) {
+    return summary;
+  }
+  return Array.from(
+    deriveAmounts(summary, itemSum),
+    ([amount, {baseValues, hasSubtotal}]) =>
+      amount.role === null &&
+      hasSubtotal &&
+      baseValues.some(base => amount.value < 2n * base)
+        ? {...amount, role: 'total'}
+        : amount,
+  );
+}
+
 export function createBill(
   amounts: LabelledAmount[],
   rows: DocumentRow[],
 ): Bill {
   const billSummary = summarizeBill(amounts, rows);
   const settledValues = listSettledValues(billSummary.summary);
-  const summary = addRoundedTotal(billSummary.summary, settledValues);
+  const summary = addRoundedTotal(
+    labelIllegibleTotal(billSummary),
+    settledValues,
+  );
   const rowCounts = new Map<Thousandths, number>();
   for (const amount of amounts) {
-    for (const value of new Set([amount.value, ...amount.furtherValues])) {
+    const columns = [amount.value, ...amount.furtherValues];
+    const isTaxRow =
+      columns.length > 1 && amount.rowIndex >= (summary[0]?.rowIndex ?? 0);
+    const [net = 0n, tax = 0n] = isTaxRow ? columns.slice(-2) : [];
+    for (const value of new Set([...columns, net + tax])) {
       rowCounts.set(value, (rowCounts.get(value) ?? 0) + 1);
     }
   }

@@ -10,11 +10,14 @@ import {
   sumValues,
 } from './arithmetic';
 import type {LabelledAmount, Thousandths} from './labelledAmounts';
+import {MAX_LABEL_LENGTH} from './labelRole';
 
 export interface BillSummary {
   /** The amounts from the first subtotal, tax or total on. */
   summary: LabelledAmount[];
   itemSum: Thousandths;
+  /** No item row has a unit price that could be mistaken for the item's amount. */
+  isItemSumReliable: boolean;
   /** Most amounts have two decimal places. */
   hasFractions: boolean;
 }
@@ -22,6 +25,7 @@ export interface BillSummary {
 /** Bounds the work of comparing the summary's amounts with each other. */
 const MAX_SUMMARY_LENGTH = 60;
 const MAX_TOTAL_TO_PRICE_RATIO = 30n;
+const UNIT_PRICE = /\d ?[x*] ?\d|@/;
 const TIP_SUGGESTION = /^\W{0,4}\d\d(?:\.\d\d?)? ?%.*\d[.,]\d\d.*\d[.,]\d\d/;
 
 /** Reduces a row of several columns to the one that its label names. */
@@ -71,6 +75,13 @@ function correctRole(
   ) {
     return {...amount, role: 'subtotal'};
   }
+  // "Total included GST", below the change, is the tax.
+  if (
+    amount.value * 4n < lastTotal.value &&
+    earlierAmounts.some(({role}) => role === 'change')
+  ) {
+    return {...amount, role: 'includedTax'};
+  }
   // What is due after a deposit is the second part of the payment.
   const prepaidValue = sumValues(earlierAmounts.filter(isTender));
   return prepaidValue > 0n && prepaidValue + amount.value === lastTotal.value
@@ -95,6 +106,8 @@ export function summarizeBill(
   amounts: LabelledAmount[],
   rows: DocumentRow[],
 ): BillSummary {
+  const getRowStart = ({rowIndex}: LabelledAmount) =>
+    rows[rowIndex]?.foldedText.slice(0, MAX_LABEL_LENGTH) ?? '';
   const prices = amounts.filter(({digits}) => /[.,]\d\d$/.test(digits));
   const hasFractions = prices.length * 2 >= amounts.length;
   const largestPrice = prices
@@ -111,10 +124,7 @@ export function summarizeBill(
         isTotal(amount) ||
         hasRole(amount, 'cash', 'change'),
     )
-    .filter(
-      ({rowIndex}) =>
-        !TIP_SUGGESTION.test(rows[rowIndex]?.foldedText.slice(0, 80) ?? ''),
-    )
+    .filter(amount => !TIP_SUGGESTION.test(getRowStart(amount)))
     .map(selectColumn)
     .map(amount =>
       hasFractions && largestPrice
@@ -145,6 +155,12 @@ export function summarizeBill(
   return {
     summary,
     hasFractions,
+    isItemSumReliable: items.every(
+      item =>
+        item.furtherValues.length === 0 &&
+        !item.isAlone &&
+        !UNIT_PRICE.test(getRowStart(item)),
+    ),
     itemSum:
       sumValues(items) -
       2n *

@@ -36,6 +36,7 @@ const LABEL_SCORES: Partial<Record<AmountRole, number>> = {
   card: 1,
   cash: 0,
 };
+const MAX_TENDER_COUNT = 4;
 const EVIDENCE_SCORES = {
   settledWithChange: 7,
   settled: 4,
@@ -56,7 +57,10 @@ function listCandidates({
       return [];
     }
     return isTender(source) && hasChange
-      ? settledValues.slice(0, 1).map(value => ({value, source, labelScore: 0}))
+      ? settledValues
+          .slice(0, MAX_TENDER_COUNT)
+          .reverse()
+          .map(value => ({value, source, labelScore: 0}))
       : [{value: source.value, source, labelScore}];
   });
 }
@@ -166,7 +170,7 @@ function isDoubtful(bill: Bill, {value, source}: Candidate): boolean {
       hasRivalTotal(bill, value) ||
       (!isRepeated(bill, value) &&
         ((hasFractions && !hasSeparator(source)) ||
-          derivation?.isUnexplained === true)) ||
+          (derivation?.isUnexplained === true && bill.isItemSumReliable))) ||
       (derivation?.isUnexplained === true && derivation.hasSubtotal))
   );
 }

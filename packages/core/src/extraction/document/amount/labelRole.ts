@@ -8,7 +8,8 @@ import {
 
 export const MAX_LABEL_LENGTH = 64;
 
-const MASKED_CARD_NUMBER = /^[a-z ]{0,8}[*x•]{1,16} ?\d{4}[ :(]*$/;
+const MASKED_CARD_NUMBER =
+  /^[\d/. -]{0,12}[a-z ]{0,8}[*x•]{1,16} ?\d{4}[ :(]*$/;
 /** Countries whose bills print each label in English and in Arabic. */
 const BILINGUAL_CURRENCIES = ['AED', 'BHD', 'KWD', 'OMR', 'QAR', 'SAR'];
 
@@ -30,7 +31,7 @@ export function classifyLabel(foldedLabel: string): AmountRole | null {
     return null;
   }
   // The sum of the item column precedes discounts and rounding.
-  return itemCount && /^tot(?:al)?$/.test(label)
+  return itemCount && !/^\d/.test(itemCount) && /^tot(?:al)?$/.test(label)
     ? 'subtotal'
     : (AMOUNT_LABELS.find(([keywords]) => keywords.test(label))?.[1] ?? null);
 }

@@ -121,11 +121,17 @@ export function findPrintedDateTime(
   const candidates = listDateCandidates(rows).sort(
     (left, right) => scoreCandidate(right) - scoreCandidate(left),
   );
-  const [best] = candidates;
+  const order = findEvidentOrder(candidates);
+  // A ticket's day of travel can follow the day of payment.
+  const best =
+    candidates.find(
+      candidate =>
+        resolvePrintedDate(candidate, order, context).epochDay <=
+        context.clock.today + 1,
+    ) ?? candidates[0];
   if (!best) {
     return null;
   }
-  const order = findEvidentOrder(candidates);
   const {epochDay, isFlagged} = resolvePrintedDate(best, order, context);
   // One time printed with two different dates means that one of them is misread.
   const isContradicted =
@@ -140,6 +146,6 @@ export function findPrintedDateTime(
   return {
     epochDay,
     timeOfDayMs: best.timeOfDayMs ?? findSeparateTime(rows, best.rowIndex),
-    isFlagged: isFlagged || isContradicted,
+    isFlagged: isFlagged || isContradicted || best !== candidates[0],
   };
 }

@@ -56,7 +56,7 @@ const PRINTED_DATE_RULES: PatternRule<CalendarDate>[] = [
   {
     // Date: 20261108, 2026. 11. 08, 2026年11月08
     pattern:
-      /(?:(?<=(?:date|time|日期|时间)\W{0,4})|(?<!\d)(?=\d{8} \d\d:|\d{4}(?:\. |年)))(20\d\d)(?:\. |年| )?(\d\d)(?:\. |月| )?(\d\d)/g,
+      /(?:(?<=(?:date|time|日期|时间|于)\W{0,4})|(?<!\d)(?=\d{8} \d\d:|\d{4}(?:\. |年)))(20\d\d)(?:\. |年| )?(\d\d)(?:\. |月| )?(\d\d)/g,
     parseMatch: ([, year, month, day]) =>
       createCalendarDate(year, Number(month), Number(day)),
   },
@@ -78,7 +78,7 @@ const PRINTED_DATE_RULES: PatternRule<CalendarDate>[] = [
   },
   {
     // 08/11/2569 in Thailand
-    pattern: /(?<!\d)(\d\d?)\/(\d\d?)\/(25[5-9]\d)(?!\d)/g,
+    pattern: /(?<!\d)(\d\d?)\/(\d\d?)\/(25[5-9]\d)/g,
     parseMatch: ([, day, month, year]) =>
       createCalendarDate(
         String(Number(year) + ERA_OFFSETS.buddhist),

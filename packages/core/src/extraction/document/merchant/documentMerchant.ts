@@ -61,16 +61,23 @@ function findPaymentMerchant(
     ? findHeadlinePayee(rows, amount.rowIndex)
     : null;
   // A wallet's message names the payee under the wallet's own name.
-  const senderPayee = /^(?:微信支付|支付宝)\n[^¥\n]+\n/.test(foldedText)
-    ? findHeadlinePayee(rows, 0)
-    : null;
+  const senderPayee =
+    /^(?:微信支付|支付宝|we(?:ixin|chat) pay)\n[^¥\n]+\n/.test(foldedText)
+      ? findHeadlinePayee(rows, 0)
+      : null;
   return (
     // A wallet's signed headline is under the trade name, which says more than the legal name in the fields.
     (amount?.hasMinusSign ? headlinePayee : null) ??
     findLabelledName(rows, [...MERCHANT_LABELS, ...PAYMENT_MERCHANT_LABELS]) ??
     headlinePayee ??
     findProsePayee(rows) ??
-    senderPayee
+    senderPayee ??
+    // An order page names the shop with its branch.
+    cleanMerchantName(
+      rows
+        .map(({cells}) => cells.join(' '))
+        .find(text => /^[^:]{2,30}店\)[ >]{0,2}$/.test(text)) ?? '',
+    )
   );
 }
 

@@ -9,12 +9,12 @@ const PAYEE_PATTERNS = [
   /(?:消费|支出|退款|退货|支付|扣款)\(([^)]{2,40})\)/g,
   /(?:付款给|转账?给)-?(.{2,40})/g,
   /\b(?:to|towards|transaction with|from|by) (?!(?:end|opt|stop|block|report|view|avoid|enjoy|acc|dispute|cancel|unsubscribe|be)\b)(?:vpa )?(?=(.{2,80}))/gi,
-  /\b(?:on|for) (?=([A-Z][A-Z*.]{3}.{0,76}))/g,
+  /(?:\bon|\bfor|\d,) (?=([A-Z][A-Z*.]{3}.{0,76}))/g,
 ];
 
 /** Where the sentence goes on after the payee. */
 const PAYEE_END =
-  / (?:on|at|for|with|using|via|from|was|is|has|in the amount|dated|ref|Ref|On|Avl|Available|Bal|Balance|by|through|exceed\w*)\b| (?:ON|AT) \d| [A-Z]{3} ?\d+\.\d|[,;!]|\.(?: |$|(?=[A-Z][a-z]))| \(/;
+  / (?:on|at|for|with|using|via|from|was|is|and (?:the|your)|has|in the amount|dated|ref|Ref|On|Avl|Available|Bal|Balance|by|through|exceed\w*)\b| (?:ON|AT) \d| [A-Z]{3} ?\d+\.\d|[,;!]|\.(?: |$|(?=[A-Z][a-z]))| \(/;
 /** The country code that ends a card network's merchant descriptor. */
 const COUNTRY_SUFFIX =
   / (?:AE|SA|QA|KW|BH|OM|US|GB|CN|HK|SG|NL|IE|FR|ARE|SAU|USA)$/;
@@ -54,13 +54,15 @@ export function findHeadlinePayee(
   ];
   return (
     nearbyRows
+      // Several cells are a label and its value, unless they are a card network's descriptor in capitals.
       .filter(
         ({cells, foldedText}) =>
-          cells.length === 1 && !foldedText.includes(':'),
+          (cells.length === 1 || !/[a-z\u4e00-\u9fff]/.test(cells.join(''))) &&
+          !foldedText.includes(':'),
       )
       .map(({cells}) =>
         cleanPayeeName(
-          trimDescriptor(cells.join('')).replace(
+          trimDescriptor(cells[0] ?? '').replace(
             /^.{0,6}(?:付款|转账)-(?:转?给)?/,
             '',
           ),

@@ -26,17 +26,19 @@ export type AmountRole =
 
 /** The first entry that matches a label gives its role, so a specific label precedes the words that it contains. */
 export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
+  // Cash drawn with a card purchase is a part of the tender, like change.
+  [defineKeywords`^cash\sback$`, 'change'],
   [defineKeywords`(?:paid|pay) (?:by|with) balance|余额宝|余额支付`, 'card'],
   [
     defineKeywords`
-      \b(?:avl|avbl|avail|available|remaining|outstanding|opening|closing|previous|current|new|card|account|award) (?:cr |credit )?(?:bal|limit|lmt|amount)|\blimit\b|available (?:credit|funds)
+      \b(?:avl|avbl|avail|available|remaining|outstanding|opening|closing|previous|current|new|card|account|award) (?:cr |credit )?(?:bal|limit|lmt)|\blimit\b|(?:available|remaining) (?:credit|funds|amount)
       points?\b(?! of sale)|pontos|\bqty|quantit|^total (?:items?|pcs|units?)\b(?! disc)|item count|items? sold|\b(?:no|number) of\b|^items?\b(?! (?:total|disc|sub))|total de (?:pecas|artigos)
-      (?:exchange|fx|conversion) rate|unit price|cap(?:ital)? soc|suggest|(?:exceed(?:s|ed|ing)?|above|\bover|(?:more|greater) than)(?: your| the)?$|you save|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
+      (?:exchange|fx|conversion) rate|unit price|cap(?:ital)? soc|suggest|spent (?:today|this|at)|[领返送]$|(?:exceed(?:s|ed|ing)?|above|\bover|(?:more|greater) than)(?: your| the)?$|you save|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
       余额|额度|积分|汇率|单价|(?:件数|数量|点数|人数|号|码|满|[低高]于)$|累计|رصيد|الحد|عدد|رقم`,
     'unrelated',
   ],
   [
-    defineKeywords`(?<!ex)chang(?:e|$)|\bchg due|^cg$|kembali|\bbaki\b|troco|\brendu|ruckgeld|zuruck|\bcambio|\bresto\b|wisselgeld|para ustu|tien thua|找零|找回|找[续赎贖]|釣|钓$|거스름|เงินทอน|сдача|الباقي|المتبقي`,
+    defineKeywords`(?<!ex)chang(?:e|$)|\bchg due|^cg$|kembali|\bbaki\b|troco|\brendu|ruckgeld|zuruck|\bcambio|^resto\b|wisselgeld|para ustu|tien thua|找零|找回|找[续赎贖]|釣|钓$|거스름|เงินทอน|сдача|الباقي|المتبقي`,
     'change',
   ],
   [
@@ -65,11 +67,11 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     'grandTotal',
   ],
   [
-    defineKeywords`gst|\b[hpsq]st\b|\bvat|vat\b|tax(?!i)|\b(?:iva|tva|ust|btw|kdv|ppn|pb|tps|tvq|moms|mva)\b|mwst|topkdv|pajak|cukai|(?<!退)税|부가세|ضريبة`,
+    defineKeywords`gst|\b[hpsq]st\b|\bvat|vat\b|tax(?!i)|\b(?:i v a|t v a|v a t|p rest[o]?|ust|btw|kdv|ppn|pb|tps|tvq|moms|mva)\b|mwst|topkdv|pajak|cukai|(?<!退)税|부가세|ضريبة`,
     'tax',
   ],
   [
-    defineKeywords`\bdisc(?!over)|discount|diskon|saving|\bsaved|promo|coupon|rebate|cashback|descont|descuento|\bdesc$|remise|rabatt|sconto|korting|potongan|hemat|优惠(?!后)|折扣|[立满已]减|减免|抵扣|红包$|券|[值値割]引|할인|(?<!تم )خصم`,
+    defineKeywords`\bdisc(?!over)|discount|diskon|saving|\bsaved|promo|coupon|rebate|cashback|descont|descuento|\bdesc$|remise|rabatt|sconto|korting|potongan|hemat|poupanca|优惠(?!后)|折扣|[立满已]减|减免|抵扣|红包$|券|[值値割]引|할인|(?<!تم )خصم`,
     'discount',
   ],
   [
@@ -78,7 +80,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   ],
   [
     defineKeywords`
-      (?:total|amount|amt|balance|bal|payment) (?:due|to be paid)|payable|\bto pay\b|\bnett? (?:total|amount|amt)|total nett?\b|^nett$|^due$|final (?:total|amount)|\ba pagar|\ba payer|zu zahlen|te betalen|da pagare|totale complessivo|att betala|genel toplam|jumlah (?:besar|bersih)
+      (?:total|amount|amt|balance|bal|payment) (?:due|to be paid)|payable|\bto pay\b|\bnett? (?:total|amount|amt)|total nett?\b|^nett$|^due$|final (?:total|amount)|\ba pagar|\ba payer|zu zahlen|te betalen|da pagare|totale complessivo|att betala|genel toplam|jumlah (?:besar|bersih)|total (?:belanja|tagihan)
       应[付收缴]|优惠后|折后|请求[金额]|المستحق|الصافي|к оплате`,
     'grandTotal',
   ],
@@ -88,7 +90,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   ],
   [
     defineKeywords`
-      \bpaid|paid\b|payment|received|charged|debited|\bspent|purchase|used for|refund|transaction (?:amount|of|for)|total credit|accepted|bayar|\bpago\b|pagamento|pagato|thanh toan
+      \bpaid|paid\b|^pay\b|^compra$|payment|received|charged|debited|\bspent|purchase|used for|refund|transaction (?:amount|of|for)|total credit|accepted|bayar|\bpago\b|pagamento|pagato|thanh toan
       实[付收退]|付款合计|实际支付|已支?付|(?:支付|付款|交易|消费|扣款|扣费|退款|转账|缴费)金额|(?:消费|支出|支取|扣款|付款|退款)$|결제|المدفوع`,
     'paid',
   ],
@@ -97,7 +99,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     'charge',
   ],
   [
-    defineKeywords`total|\b(?:ttl|tot|tl)\b|^.?otal|^tota|totaal|jumlah|\bsumm[ea]|gesamt|toplam|\bsuma\b|razem|celkem|tong (?:cong|tien)|合 计|总[计额价]|总金额|总费用|共计|합 계|รวม|итог|جمالي|مجموع`,
+    defineKeywords`total|\b(?:ttl|tot|tl)\b|^.?otal|^tota|totaal|jumlah|\bsumm[ea]|gesamt|toplam|\bsuma\b|razem|celkem|tong (?:cong|tien)|合 计|总[计额价数]|总金额|总费用|共计|합 계|รวม|итог|جمالي|مجموع`,
     'total',
   ],
   [

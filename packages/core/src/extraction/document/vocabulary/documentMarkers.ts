@@ -4,10 +4,10 @@ import {defineKeywords, type Keywords} from '../keywords';
 
 /** Wording that only a bank or a wallet writes. */
 export const DECISIVE_NOTICE_MARKERS = defineKeywords`
-  [【[][^】\]\n]{0,10}(?:银行|农信|农商|农金|信用社|信用卡|银联|云闪付|支付宝|微信支付)[^】\]\n]{0,4}[】\]]
-  [您贵].{0,16}(?:尾号|尾数|末四位|账户|账号|卡号|信用卡|借记卡|储蓄卡|银行卡|贷记卡)|本次(?:消费|交易|扣款|支付)(?:金额)?:
-  (?:交易|扣款|扣费|动账|消费|付款|支付|退款)(?:成功|结果|完成|到账)?(?:提醒|通知|凭证)|交易(?:金额|单号|时间)|商户单号|可用(?:余额|额度)|你有一笔
-  \b(?:avl|avbl|avail|available) (?:cr |credit )?(?:bal|limit|lmt)|\b(?:reply|txt|text) stop\b|\bdear (?:customer|card ?(?:holder|member))
+  [【[][^】\]\n]{0,10}(?:银行|农信|农商|农金|信用社|信用卡|银联|云闪付|支付宝|微信支付|月付|白条|花呗)[^】\]\n]{0,4}[】\]]
+  (?:您|贵(?=[账卡])|閣下).{0,16}(?:尾号|尾数|末四位|账户|账号|卡号|信用卡|借记卡|储蓄卡|银行卡|贷记卡)|本次(?:消费|交易|扣款|支付)(?:金额)?:
+  (?:交易|扣款|扣费|动账|消费|付款|支付|退款)(?:成功|结果|完成|到账)?(?:提醒|通知|凭证)|交易(?:金额|单号|时间)|商户单号|可用(?:余额|额度)|[你您].{0,20}有一笔\d|^微信支付\n
+  \b(?:avl|avbl|avail|available) (?:cr |credit )?(?:bal|limit|lmt)|\b(?:reply|txt|text) stop\b|\bstop to (?:end|opt|cancel)|\bdear (?:customer|card ?(?:holder|member))
   \b(?:transaction|purchase|card|account) alert|\bupi ref|الرصيد المتاح|عملية شراء|نقاط (?:ال)?بيع`;
 
 /** A typed sentence can have one of these traits. A notice has several. */
@@ -21,18 +21,18 @@ export const NOTICE_TRAITS: readonly Keywords[] = [
   // A bank's verbs
   defineKeywords`
     \bdebited|\b(?:was|been|is) (?:successfully )?(?:used|made|approved|authori[sz]ed|declined|processed|credited|charged|reversed|refunded|completed)
-    \b(?:purchase|transaction|trx|txn|payment|charge|refund) (?:of|for|amount)\b|\b(?:pos|online|internet|card|international|local) (?:purchase|transaction|withdrawal)
-    (?:payment|transaction|transfer) (?:is |was )?(?:successful|completed)|(?:支付|付款|交易|消费|扣款|扣费|退款|缴费)成功|(?:消费|支出|支取)(?:人民币|rmb)|快捷支付|شراء|سداد`,
+    \b(?:purchase|transaction|trx|txn|payment|charge|refund) (?:of|for|amount)\b|\b(?:pos|online|internet|card|international|local) (?:purchase|transaction|withdrawal|charge)
+    (?:payment|transaction|transfer) (?:is |was )?(?:successful|completed)|(?:支付|付款|交易|消费|扣款|扣费|退款|缴费)成功|(?:消费|支出|支取)(?:人民币|rmb)|快捷支付|成功(?:支付|扣款)|已支付¥|\bspent today|شراء|سداد`,
   // A labelled field
   defineKeywords`\b(?:amount|amt) :|金额:|مبلغ`,
   defineKeywords`^(?:at|from|by|via|merchant|biller|card) :|商户|收款方|(?:支付|付款)(?:方式|时间)|لدى|بطاقة`,
   // A balance, or a sender
   defineKeywords`\bbal(?:ance)? (?:is|:)|\b(?:remaining|current|new) (?:balance|limit)|余额[为:]?(?:人民币)?\d|\bnot you\b|\bref (?:no|#|:)`,
-  defineKeywords`^[a-z\s.]{0,20}(?:bank|alert|amex|chase|citi|paypal|venmo|revolut|capital one|wells fargo|discover)[a-z\s]{0,16}:`,
+  defineKeywords`^[a-z\s.]{0,20}(?:bank|alert|amex|chase|citi|bofa|paypal|venmo|revolut|capital one|wells fargo|discover)[a-z\s]{0,16}:`,
 ];
 
 export const PAYMENT_SCREEN_MARKERS = defineKeywords`
-  (?:账单|交易|消费|支付|订单|转账|退款)详情|当前状态|(?:交易|订单)状态|(?:支付|付款|交易|扣款|扣费|退款|转账|缴费|充值)成功|已支付|收单机构|商户全称|商家订单号|转账单号|^微信支付$|通知$|全部账单|订单已完成|再来一单
+  (?:账单|交易|消费|支付|订单|转账|退款)详情|当前状态|(?:交易|订单)状态|(?:支付|付款|交易|扣款|扣费|退款|转账|缴费|充值)成功|已支付|收单机构|商户全称|商家订单号|转账单号|^微信支付$|通知$|提醒$|^we(?:ixin|chat) pay$|全部账单|订单已完成|再来一单
   (?:payment|transaction|transfer|refund) (?:was )?(?:successful|success|complete|sent)|(?:transaction|transfer|bill) details|\bpaid to\b|\byou (?:paid|sent)|\bacquirer|^status\W{1,3}(?:approved|completed|pending|paid)|upi transaction`;
 
 /** Wording of a printed bill, which can also say that a payment succeeded. */
@@ -45,11 +45,11 @@ export const INVOICE_MARKERS = defineKeywords`
   发票(?:号码|代码|联)|(?:普通|专用|定额|机打|统一)发票|^电子发票|价税合计|客票行程单|\bfolio\b|information invoice`;
 export const INVOICE_TITLES = defineKeywords`invoice|rechnung|facture|fac?tura|fattura|فاتورة|请求书`;
 export const TILL_MARKERS = defineKeywords`
-  simplifi|مبسطة|cashier|\bchange\b|\btable\b|\bserver\b|\btill\b|\bpos\b|\bcash\b|come again|troco|\bmesa\b`;
+  simplifi|مبسطة|cashier|\bchange\b|\btable\b|\bserver\b|\btill\b|\bpos\b|\bcash\b|come again|troco|recibo|\bmesa\b`;
 
 export const PAYMENT_REFUND_MARKERS = defineKeywords`
   (?<!申请|发起|可|支持|不|如需|极速)(?:退款|退货)(?!规则|政策|/售后|包运费|宝)|退回|冲正|消费撤销
-  (?<!(?:request|no|for|get) (?:a )?)refund(?!able| policy)|\brevers(?:al|ed)|استرداد|استرجاع|مرتجع`;
+  (?<!(?:request|no|for|get) (?:a )?)refund(?!able| policy)|\brevers(?:al|e)|استرداد|استرجاع|مرتجع`;
 
 /** A bill's footer states its refund policy, so only a title or a labelled amount counts. */
 export const BILL_REFUND_MARKERS = defineKeywords`

@@ -3,13 +3,13 @@ import {defineKeywords, type Keywords} from '../keywords';
 /** Labels that start a cell and precede the payee, the most specific first. */
 export const MERCHANT_LABELS: readonly Keywords[] = [
   defineKeywords`
-    (?:销售?方(?:信息)? 名称|销售方(?=:)|商户(?:名称|全称|简称|名)|(?:交易|服务|消费|收款)商户|收款(?:方全称|方(?!式|备注|服务|账)|单位)|交易对[象方]|对方户名|填开单位|(?:商家|门店|店铺|酒店)名称|商[户家](?=:|$)|店名)(?:\(merchant name\))?
+    (?:销售?方(?:信息)? 名称|销售方(?=:)|商户(?:名称|全称|简称|名)|(?:交易|服务|消费|收款)(?:商户|商家|门店)|收款(?:方全称|方(?!式|备注|服务|账)|单位)|交易对[象方]|对方户名|填开单位|(?:商家|门店|店铺|酒店)名称|商[户家](?=:|$)|店名)(?:\(merchant name\))?
     \b(?:merchant|seller|supplier|vendor|payee|biller|beneficiary|recipient|trading partner|counterparty)(?: name)? (?=:|$)|^(?:paid to|sold by|payment to)\b|^at (?=:)|^(?:لدى|التاجر|اسم (?:التاجر|المورد|البائع))`,
 ];
 
 /** Labels that name the payee only in a payment. */
 export const PAYMENT_MERCHANT_LABELS: readonly Keywords[] = [
-  defineKeywords`^at\b|^(?:to|location|where|store) (?=:|$)|支付场景|交易地点|消费(?:门店|地点)|收款人|^(?:من|عند)(?=:|\s)`,
+  defineKeywords`^at\b|^(?:to|location|where|store) (?=:|$)|支付场景|交易地点|消费(?:门店|地点)|收款人|^(?:من|عند|إلى|الى)(?=:|\s)`,
   defineKeywords`交易(?:说明|摘要)|\b(?:description|info) (?=:)|^from (?=:)`,
 ];
 
@@ -20,7 +20,7 @@ export const PLACEHOLDER_NAMES = defineKeywords`
 
 /** Payment processors that banks print before the payee: `支付宝-某某公司`, `SQ *BLUE DOOR`. */
 export const PROCESSOR_PREFIXES = defineKeywords`
-  ^(?:(?:消费|支付宝|财付通|微信支付|美团支付|京东支付|抖音支付|网银在线|银联|云闪付)(?:\([^)]{1,8}\))?[-,]|美团app|消费(?=支付宝|财付通))+|^(?:sq|tst|pp|paypal|sumup|zettle) \*\s?`;
+  ^(?:(?:消费|支付宝|财付通|微信支付|美团支付|京东支付|抖音支付|网银在线|银联|云闪付)(?:\([^)]{1,8}\))?[-,]|美团app|消费(?=支付宝|财付通))+|^(?:sq|tst|pp|paypal|sumup|zettle) \*\s?|^\d{6,24}\s`;
 
 /** Legal forms of countries where a bill is issued in the company's name. */
 export const LEGAL_FORMS = defineKeywords`
@@ -34,7 +34,7 @@ export const BUSINESS_WORDS = defineKeywords`
 /** Greetings and labels that lead into the name. */
 export const NAME_PREFIXES = defineKeywords`
   ^\W{0,9}(?:welcome to|thanks? (?:you )?for (?:shopping|dining|choosing|visiting|riding|staying|flying)(?: (?:at|with))?|willkommen (?:bei|im)|bienvenue (?:chez|au?)\b|bem vindo ao?\b|(?:your )?receipt from|欢迎光临|欢迎惠顾)
-  ^(?:(?:owned|operated|managed) by|dimiliki(?: oleh)?|de(?=:))\W*|^#\d+\s`;
+  ^(?:(?:own(?:ed)?|operated|managed) by|dimiliki(?: oleh)?|de(?=:))\W*|^#\d+\s`;
 
 /** Registration, branch and telephone numbers and titles that follow the name in its row. */
 export const NAME_SUFFIXES = defineKeywords`
@@ -42,12 +42,12 @@ export const NAME_SUFFIXES = defineKeywords`
 
 /** Rows that are a name only together with the row above. */
 export const NAME_CONTINUATIONS = defineKeywords`
-  ^&|^(?:co )?(?:\([a-z\s.]{1,16}\) |(?:enterprise|trading|marketing|holdings|services?|restaurants?|centre) )?(?:sdn bhd|bhd|s/b|l l c|pte ltd|ltd)\W*$
+  ^&|^(?:of|and|enterprise|trading)\b|^[^(]*\)|^(?:co )?(?:\([a-z\s.]{1,16}\) |(?:enterprise|trading|marketing|holdings|services?|restaurants?|centre) )?(?:sdn bhd|bhd|s/b|l l c|pte ltd|ltd)\W*$
   ^(?:enterprise|trading|restaurant|tavern|cafe|grill|hotel|supermarket|hypermarket|(?:bar|restaurant) (?:&|and) (?:grill|bar)|有限公司)$`;
 
 /** Titles, greetings and fields in the head of a bill. */
 export const HEADER_BOILERPLATE = defineKeywords`
-  invoice|receipt|\bfolio\b|\bcopy\W*$|reprint|duplica|^\W*original\W*$|^\W*(?:cash|sales?|bill|cash (?:sales?|bill)|guest check|posted|paid|refund|credit note|us|logo)\W*$|\blogo$|welcome|thank|\btq\b|come again|please|goods sold|returnable|formerly|licensee
+  invoice|receipt|\bfolio\b|\bcopy\W*$|reprint|duplica|^\W*original\W*$|^\W*(?:cash|sales?|bill|cash (?:sales?|bill)|guest check|posted|paid|refund|credit note|us|logo)\W*$|\blogo$|welcome|thank|\btq\b|come again|please|goods sold|returnable|formerly|bill to|buy one|survey|tell us|^w/|expires|licensee
   \b(?:dine|eat) in\b|^\W*(?:take (?:away|out)|to go)|\byour\b|\b(?:order|check|table|guest|store|ticket|bill|room|queue) (?:#|:|no\b|number|\d)|cashier|server|^\W*(?:date|time)\b|\b(?:tel|fax|ph|trn|nif|gstin|abn)\b|\b(?:gst|vat|tax|co|company|br|roc|cr) (?:id|no|reg|#|number)|www\.|@\w+\.|https?:
   fac?tura|rechnung|quittung|kassenbon|\bbeleg|documento|contribuinte|^\W*(?:销售|购物|收银|消费|结账|结算|预结|宾客)?(?:小票|单|账单|凭证|收据)\W*$|发票|领[収收]|签购单|存根|行程单|税务|监制|电话|单号|فاتورة`;
 
