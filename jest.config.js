@@ -18,6 +18,9 @@ const UNTRANSPILED_PACKAGES = [
   'image-dimensions',
   'sql-template-tag',
 ];
+const transformIgnorePatterns = [
+  `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+];
 
 module.exports = {
   testTimeout: 60_000,
@@ -25,6 +28,7 @@ module.exports = {
     {
       displayName: 'core',
       roots: ['<rootDir>/packages/core'],
+      transformIgnorePatterns,
     },
     {
       displayName: 'scripts',
@@ -44,9 +48,7 @@ module.exports = {
       ],
       testEnvironment: '<rootDir>/test/jestEnvironment.js',
       transform: {'\\.mjs$': 'babel-jest'},
-      transformIgnorePatterns: [
-        `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
-      ],
+      transformIgnorePatterns,
     },
   ],
 };
