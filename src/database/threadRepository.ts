@@ -3,6 +3,10 @@ import sql, {empty} from 'sql-template-tag';
 import type {Draft} from '../types/draft';
 import type {Page} from '../types/page';
 import type {DraftItem, ThreadCursor, ThreadItem} from '../types/thread';
+import {
+  includeAttachments,
+  includeDraftAttachments,
+} from './attachmentRepository';
 import {draftTable, messageTable} from './chatTables';
 import type {Queryable, Transaction} from './database';
 import {expenseTable} from './recordTables';
@@ -26,7 +30,7 @@ async function toDraftItems(
     SELECT drafts.id AS draftId, expenses.id AS expenseId
     FROM drafts CROSS JOIN expenses USING (ledger_id, local_date, amount, currency)
     WHERE (drafts.ledger_id, drafts.id) IN ${selectKeys(drafts)}`);
-  return drafts.map(draft => ({
+  return (await includeDraftAttachments(queryable, drafts)).map(draft => ({
     ...draft,
     type: 'draft',
     duplicateExpenseId:
@@ -46,10 +50,11 @@ export async function readThreadPage(
     ORDER BY created_at DESC, id DESC LIMIT ${PAGE_SIZE}`;
   const messages = await messageTable.selectRows(queryable, clauses);
   const drafts = await draftTable.selectRows(queryable, clauses);
+  const expenses = await expenseTable.selectRows(queryable, clauses);
   const items: ThreadItem[] = [
     ...messages.map(message => ({...message, type: 'message' as const})),
     ...(await toDraftItems(queryable, drafts)),
-    ...(await expenseTable.selectRows(queryable, clauses)),
+    ...(await includeAttachments(queryable, expenses)),
   ].sort((left, right) => (getSortKey(left) < getSortKey(right) ? 1 : -1));
   const lastItem = items[PAGE_SIZE - 1];
   return {
@@ -60,13 +65,16 @@ export async function readThreadPage(
   };
 }
 
+/** Returns the creation time of the ledger's latest message or draft. */
 export async function findLastMessageTime(
   queryable: Queryable,
   ledgerId: string,
 ): Promise<Instant | null> {
-  const [row] = await queryable.queryRows<{createdAt: Instant | null}>(
-    sql`SELECT MAX(created_at) AS createdAt FROM messages WHERE ledger_id = ${ledgerId}`,
-  );
+  const [row] = await queryable.queryRows<{createdAt: Instant | null}>(sql`
+    SELECT MAX(created_at) AS createdAt FROM messages WHERE ledger_id = ${ledgerId}
+    UNION ALL
+    SELECT MAX(created_at) FROM drafts WHERE ledger_id = ${ledgerId}
+    ORDER BY createdAt DESC`);
   return row?.createdAt ?? null;
 }
 
@@ -77,4 +85,24 @@ export function deleteMessageWithoutDrafts(
   return transaction.executeStatement(sql`
     DELETE FROM messages WHERE ledger_id = ${ledgerId} AND id = ${id}
       AND NOT EXISTS (SELECT 1 FROM drafts WHERE ledger_id = ${ledgerId} AND source_message_id = ${id})`);
+}
+
+export async function findComposerText(
+  queryable: Queryable,
+  ledgerId: string,
+): Promise<string> {
+  const [row] = await queryable.queryRows<{text: string}>(
+    sql`SELECT text FROM composer_texts WHERE ledger_id = ${ledgerId}`,
+  );
+  return row?.text ?? '';
+}
+
+export function saveComposerText(
+  transaction: Transaction,
+  {ledgerId, text}: {ledgerId: string; text: string},
+): Promise<void> {
+  // The composer saves when it unmounts, which also happens after its ledger was deleted.
+  return transaction.executeStatement(sql`
+    INSERT OR REPLACE INTO composer_texts (ledger_id, text)
+    SELECT ledger_id, ${text} FROM ledgers WHERE ledger_id = ${ledgerId}`);
 }

@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {
   useConfirmDraftMutation,
   useDiscardDraftMutation,
+  useStopRecognitionMutation,
   useUpdateDraftMutation,
 } from '../store/chatEndpoints';
 import {hasSucceeded} from '../store/hasSucceeded';
@@ -11,6 +12,7 @@ export function useDraftActions() {
   const [updateDraft] = useUpdateDraftMutation();
   const [confirmDraft] = useConfirmDraftMutation();
   const [discardDraft] = useDiscardDraftMutation();
+  const [stopRecognition] = useStopRecognitionMutation();
   return useMemo(
     () => ({
       updateDraft: ({ledgerId, id}: Draft, edit: ExpenseEdit) =>
@@ -19,7 +21,9 @@ export function useDraftActions() {
         hasSucceeded(confirmDraft({ledgerId, id, ...edit})),
       discardDraft: ({ledgerId, id}: Draft) =>
         hasSucceeded(discardDraft({ledgerId, id})),
+      stopRecognition: ({ledgerId, id}: Draft) =>
+        hasSucceeded(stopRecognition({ledgerId, id})),
     }),
-    [updateDraft, confirmDraft, discardDraft],
+    [updateDraft, confirmDraft, discardDraft, stopRecognition],
   );
 }

@@ -4,10 +4,13 @@ import {
   getInitialStatus,
   type RecordKey,
 } from '@tallygoose/core';
+import {listDraftAttachments} from '../database/attachmentRepository';
 import {draftTable} from '../database/chatTables';
+import {recognitionJobTable} from '../database/recognitionJobRepository';
 import {saveLocalChanges} from '../database/recordRepository';
 import {deleteMessageWithoutDrafts} from '../database/threadRepository';
 import type {ExpenseEdit, ExpenseFields} from '../types/draft';
+import {createAttachmentRecord} from './attachments/attachments';
 import {completeExpenseFields, validateTextFields} from './expenseFields';
 import type {ServiceContext} from './serviceContext';
 import {assertExists, assertPermission} from './validation';
@@ -33,7 +36,7 @@ export function updateDraft(
   });
 }
 
-/** Replaces the draft with an expense that has its id and its position in the thread. A repeated call does nothing. */
+/** Replaces the draft with an expense that has its id, attachments and position in the thread. A repeated call does nothing. */
 export function confirmDraft(
   context: ServiceContext,
   {ledgerId, id, changes, manualRate}: RecordKey & ExpenseEdit,
@@ -62,7 +65,13 @@ export function confirmDraft(
       },
       getTimestamp(),
     );
-    await saveLocalChanges(transaction, [expenseSchema.parse(expense)]);
+    const attachments = await listDraftAttachments(transaction, draft);
+    await saveLocalChanges(transaction, [
+      expenseSchema.parse(expense),
+      ...attachments.map(attachment =>
+        createAttachmentRecord(context, attachment),
+      ),
+    ]);
     await draftTable.deleteRows(transaction, [draft]);
   });
 }
@@ -74,12 +83,31 @@ export function discardDraft(
 ): Promise<void> {
   return database.runTransaction(async transaction => {
     const draft = await draftTable.findRow(transaction, key);
-    if (draft) {
-      await draftTable.deleteRows(transaction, [draft]);
+    await draftTable.deleteRows(transaction, [key]);
+    if (draft?.sourceMessageId) {
       await deleteMessageWithoutDrafts(transaction, {
         ledgerId: draft.ledgerId,
         id: draft.sourceMessageId,
       });
+    }
+  });
+}
+
+/** Keeps the draft and its attachments, for the user to fill in. */
+export function stopRecognition(
+  {database}: ServiceContext,
+  key: RecordKey,
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    const draft = await draftTable.findRow(transaction, key);
+    if (draft?.recognitionStatus === 'pending') {
+      await draftTable.upsertRows(transaction, [
+        {...draft, recognitionStatus: null},
+      ]);
+      await recognitionJobTable.deleteRows(
+        transaction,
+        await listDraftAttachments(transaction, draft),
+      );
     }
   });
 }

@@ -2,41 +2,87 @@ import {formatOffsetDateTime, LIMITS, toInstant} from '@tallygoose/core';
 import {type ExtractedDraft, extractDrafts} from '@tallygoose/core/extraction';
 import {v4 as createUuid} from 'uuid';
 import {draftTable, messageTable} from '../database/chatTables';
-import type {Queryable} from '../database/database';
-import {findMerchantCategory} from '../database/suggestionRepository';
+import type {Transaction} from '../database/database';
 import {findPinnedTag} from '../database/tagRepository';
 import {findLastMessageTime} from '../database/threadRepository';
 import {resolveLocale} from '../i18n/resolveLocale';
-import type {Draft} from '../types/draft';
+import type {MessageContext} from '../types/attachment';
+import type {Draft, Message} from '../types/draft';
 import {UserError} from '../utils/userError';
+import {suggestDraftFields} from './draftSuggestions';
 import type {ServiceContext} from './serviceContext';
 import {assertPermission, validateText} from './validation';
 
-/** A message's drafts follow it at intervals of 1 ms, and the next message follows them even if the clock goes back. */
-async function getNextMessageTime(
-  queryable: Queryable,
-  ledgerId: string,
-  timestamp: number,
-): Promise<number> {
-  const lastMessageTime = await findLastMessageTime(queryable, ledgerId);
-  return lastMessageTime
-    ? Math.max(
-        timestamp,
-        Date.parse(lastMessageTime) + LIMITS.draftsPerMessage + 1,
-      )
-    : timestamp;
+export function getMessageContext({
+  platform: {clock, languageTag},
+  settings,
+}: ServiceContext): MessageContext {
+  return {
+    sentAt: formatOffsetDateTime(
+      toInstant(clock.getTime()),
+      clock.getUtcOffsetMinutes(),
+    ),
+    timeZone: clock.getTimeZone(),
+    locale: resolveLocale(settings.locale, languageTag),
+  };
 }
 
-/** The user's last choice for the merchant outranks the parser, which outranks the default. */
-async function suggestCategory(
-  queryable: Queryable,
-  {userId, settings}: ServiceContext,
-  {merchant, category}: ExtractedDraft,
+/** Returns functions that append to a thread and resolve with the new id. Throws unless the user may add expenses. */
+export async function createThreadWriter(
+  transaction: Transaction,
+  context: ServiceContext,
+  ledgerId: string,
 ) {
-  const confirmedCategory = merchant
-    ? await findMerchantCategory(queryable, userId, merchant)
-    : undefined;
-  return confirmedCategory ?? category ?? settings.defaultCategory;
+  const {platform, userId, getTimestamp} = context;
+  await assertPermission(transaction, {ledgerId, userId}, 'editExpenses');
+  const pinnedTag = await findPinnedTag(transaction, ledgerId);
+
+  // Items are 1 ms apart. They follow the last message and its confirmed drafts even if the clock goes back.
+  const lastMessageTime = await findLastMessageTime(transaction, ledgerId);
+  let nextTime = Math.max(
+    getTimestamp(),
+    lastMessageTime
+      ? Date.parse(lastMessageTime) + LIMITS.draftsPerMessage + 1
+      : 0,
+  );
+  const createIdentity = () => ({
+    ledgerId,
+    id: createUuid(),
+    createdAt: toInstant(nextTime++),
+  });
+
+  return {
+    async appendMessage(
+      content: Partial<Pick<Message, 'text' | 'rejections'>>,
+    ) {
+      const message = {
+        ...createIdentity(),
+        text: '',
+        rejections: [],
+        ...content,
+      };
+      await messageTable.upsertRows(transaction, [message]);
+      return message.id;
+    },
+    async appendDraft(
+      extractedDraft: ExtractedDraft,
+      sourceMessageId: Draft['sourceMessageId'],
+      recognitionStatus: Draft['recognitionStatus'] = null,
+    ) {
+      const draft: Draft = {
+        ...(await suggestDraftFields(transaction, context, extractedDraft)),
+        ...createIdentity(),
+        sourceMessageId,
+        recognitionStatus,
+        utcOffsetMinutes: platform.clock.getUtcOffsetMinutes(),
+        note: '',
+        tags: pinnedTag ? [pinnedTag] : [],
+        editedFields: [],
+      };
+      await draftTable.upsertRows(transaction, [draft]);
+      return draft.id;
+    },
+  };
 }
 
 /** Stores a typed, spoken or pasted message, with a draft for each expense that it lists. */
@@ -44,52 +90,24 @@ export async function sendMessage(
   context: ServiceContext,
   input: {ledgerId: string; text: string},
 ): Promise<void> {
-  const {database, platform, settings, userId, getTimestamp} = context;
-  const {ledgerId} = input;
   const text = validateText(input.text, LIMITS.messageLength);
-  const utcOffsetMinutes = platform.clock.getUtcOffsetMinutes();
   const extractedDrafts = extractDrafts({
+    ...getMessageContext(context),
     source: 'message',
     text,
-    sentAt: formatOffsetDateTime(
-      toInstant(platform.clock.getTime()),
-      utcOffsetMinutes,
-    ),
-    timeZone: platform.clock.getTimeZone(),
-    locale: resolveLocale(settings.locale, platform.languageTag),
   });
   if (extractedDrafts.length > LIMITS.draftsPerMessage) {
     throw new UserError('chat.tooManyDrafts', {limit: LIMITS.draftsPerMessage});
   }
-
-  await database.runTransaction(async transaction => {
-    await assertPermission(transaction, {ledgerId, userId}, 'editExpenses');
-    const messageId = createUuid();
-    const messageTime = await getNextMessageTime(
+  await context.database.runTransaction(async transaction => {
+    const thread = await createThreadWriter(
       transaction,
-      ledgerId,
-      getTimestamp(),
+      context,
+      input.ledgerId,
     );
-    const pinnedTag = await findPinnedTag(transaction, ledgerId);
-    const drafts: Draft[] = [];
+    const messageId = await thread.appendMessage({text});
     for (const extractedDraft of extractedDrafts) {
-      drafts.push({
-        ...extractedDraft,
-        ledgerId,
-        id: createUuid(),
-        sourceMessageId: messageId,
-        utcOffsetMinutes,
-        merchant: extractedDraft.merchant ?? '',
-        category: await suggestCategory(transaction, context, extractedDraft),
-        note: '',
-        tags: pinnedTag ? [pinnedTag] : [],
-        editedFields: [],
-        createdAt: toInstant(messageTime + drafts.length + 1),
-      });
+      await thread.appendDraft(extractedDraft, messageId);
     }
-    await messageTable.upsertRows(transaction, [
-      {ledgerId, id: messageId, text, createdAt: toInstant(messageTime)},
-    ]);
-    await draftTable.upsertRows(transaction, drafts);
   });
 }

@@ -1,11 +1,25 @@
+import type {RecordKey} from '@tallygoose/core';
+import {messageTable} from '../database/chatTables';
 import {listRecentCurrencies} from '../database/suggestionRepository';
-import {readThreadPage} from '../database/threadRepository';
-import {confirmDraft, discardDraft, updateDraft} from '../services/drafts';
+import {
+  findComposerText,
+  readThreadPage,
+  saveComposerText,
+} from '../database/threadRepository';
+import {
+  confirmDraft,
+  discardDraft,
+  stopRecognition,
+  updateDraft,
+} from '../services/drafts';
+import {sendFiles} from '../services/fileMessages';
+import {importShare, listPendingShares} from '../services/incomingShares';
 import {sendMessage} from '../services/messages';
 import type {Page} from '../types/page';
 import type {ThreadCursor, ThreadItem} from '../types/thread';
 import {createQueryFn} from './createQueryFn';
 import {localApi} from './localApi';
+import {taskApi} from './taskApi';
 
 const chatApi = localApi.injectEndpoints({
   endpoints: build => ({
@@ -24,13 +38,36 @@ const chatApi = localApi.injectEndpoints({
           readThreadPage(transaction, ledgerId, pageParam),
         ),
       ),
-      providesTags: ['draft', 'expense'],
+      providesTags: ['draft', 'expense', 'attachment'],
     }),
     listRecentCurrencies: build.query({
       queryFn: createQueryFn(({database}, ledgerId: string) =>
         listRecentCurrencies(database, ledgerId),
       ),
       providesTags: ['expense'],
+    }),
+    getComposerText: build.query({
+      queryFn: createQueryFn(({database}, ledgerId: string) =>
+        findComposerText(database, ledgerId),
+      ),
+      // The composer reads it once when it mounts, and holds the text from then on.
+      keepUnusedDataFor: 0,
+    }),
+    saveComposerText: build.mutation({
+      queryFn: createQueryFn(
+        ({database}, entry: {ledgerId: string; text: string}) =>
+          database.runTransaction(transaction =>
+            saveComposerText(transaction, entry),
+          ),
+      ),
+    }),
+    deleteMessage: build.mutation({
+      queryFn: createQueryFn(({database}, key: RecordKey) =>
+        database.runTransaction(transaction =>
+          messageTable.deleteRows(transaction, [key]),
+        ),
+      ),
+      invalidatesTags: ['draft'],
     }),
     sendMessage: build.mutation({
       queryFn: createQueryFn(sendMessage),
@@ -50,7 +87,11 @@ const chatApi = localApi.injectEndpoints({
     }),
     confirmDraft: build.mutation({
       queryFn: createQueryFn(confirmDraft),
-      invalidatesTags: ['draft', 'expense'],
+      invalidatesTags: ['draft', 'expense', 'attachment'],
+    }),
+    stopRecognition: build.mutation({
+      queryFn: createQueryFn(stopRecognition),
+      invalidatesTags: ['draft'],
     }),
     discardDraft: build.mutation({
       queryFn: createQueryFn(discardDraft),
@@ -62,8 +103,27 @@ const chatApi = localApi.injectEndpoints({
 export const {
   useReadThreadInfiniteQuery,
   useListRecentCurrenciesQuery,
+  useGetComposerTextQuery,
+  useSaveComposerTextMutation,
+  useDeleteMessageMutation,
   useSendMessageMutation,
   useUpdateDraftMutation,
   useConfirmDraftMutation,
+  useStopRecognitionMutation,
   useDiscardDraftMutation,
 } = chatApi;
+
+export const {
+  useSendFilesMutation,
+  useListPendingSharesMutation,
+  useImportShareMutation,
+} = taskApi.injectEndpoints({
+  endpoints: build => ({
+    sendFiles: build.mutation({queryFn: createQueryFn(sendFiles)}),
+    // Not a query, which would ignore a share that arrives while it is running.
+    listPendingShares: build.mutation({
+      queryFn: createQueryFn((context, _: void) => listPendingShares(context)),
+    }),
+    importShare: build.mutation({queryFn: createQueryFn(importShare)}),
+  }),
+});

@@ -7,6 +7,7 @@ import type {
   RecordKey,
 } from '@tallygoose/core';
 import type {FlaggedField} from '@tallygoose/core/extraction';
+import type {ImportRejection} from './attachment';
 
 /** The fields that the user edits, in a draft and in a saved expense. Only a draft can leave some of them null. */
 export interface ExpenseFields extends Pick<
@@ -28,13 +29,18 @@ export interface ExpenseEdit {
 /** Messages and drafts never leave the device. */
 export interface Message extends RecordKey {
   text: string;
+  /** Makes the message the app's reply to an import, with empty `text`. */
+  rejections: ImportRejection[];
   createdAt: Instant;
 }
 
 export interface Draft extends RecordKey, ExpenseFields {
-  sourceMessageId: string;
+  /** Null for a file that was sent without text. */
+  sourceMessageId: string | null;
   flaggedFields: FlaggedField[];
   /** Fields that the user has set. Recognition and AI Boost leave them alone. */
   editedFields: (keyof ExpenseFields)[];
+  /** Null for a typed draft, and once the draft's file has been read or the user has stopped that. */
+  recognitionStatus: 'pending' | 'unreadable' | null;
   createdAt: Instant;
 }

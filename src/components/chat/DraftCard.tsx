@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useOpenExpense} from '../../contexts/OpenExpenseContext';
@@ -9,10 +10,12 @@ import {createThemedStyles} from '../../styles/useTheme';
 import type {Draft, ExpenseEdit} from '../../types/draft';
 import type {DraftItem} from '../../types/thread';
 import {joinDetails} from '../../utils/joinDetails';
+import {AttachmentStrip} from '../attachments/AttachmentStrip';
 import {AppText} from '../common/AppText';
 import {Badge} from '../common/Badge';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
+import {Dialog} from '../common/Dialog';
 import {IconButton} from '../common/IconButton';
 import {Notice} from '../common/Notice';
 import {ExpenseRow} from '../expense/ExpenseRow';
@@ -21,11 +24,14 @@ import {ManualRateField} from '../expenseForm/ManualRateField';
 import {useConversionPreview} from '../expenseForm/useConversionPreview';
 import {DraftFlags} from './DraftFlags';
 
+const THUMBNAIL_SIZE = 72;
+
 /** The writes resolve with false when they fail. */
 export interface DraftActions {
   updateDraft(draft: Draft, edit: ExpenseEdit): Promise<boolean>;
   confirmDraft(draft: Draft, edit: ExpenseEdit): Promise<boolean>;
   discardDraft(draft: Draft): Promise<boolean>;
+  stopRecognition(draft: Draft): Promise<boolean>;
 }
 
 interface DraftCardProps {
@@ -50,7 +56,9 @@ export function DraftCard({
   const openExpense = useOpenExpense();
   const {conversion, manualRate, manualRateField, validationError} =
     useConversionPreview(draft);
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const {ledgerId, duplicateExpenseId} = draft;
+  const isRecognizing = draft.recognitionStatus === 'pending';
 
   return (
     <Card role="group" aria-label={t('chat.draft')} style={styles.card}>
@@ -61,7 +69,11 @@ export function DraftCard({
         <IconButton
           icon="x"
           label={t('chat.discardDraft')}
-          onPress={() => actions.discardDraft(draft)}
+          onPress={() =>
+            draft.attachments.length > 0
+              ? setIsDiscarding(true)
+              : actions.discardDraft(draft)
+          }
         />
       </View>
       <ExpenseRow
@@ -70,6 +82,11 @@ export function DraftCard({
           formatDateTime(draft.occurredAt, draft.utcOffsetMinutes),
           t(`categories.${draft.category}`),
         )}
+      />
+      <AttachmentStrip
+        attachments={draft.attachments}
+        size={THUMBNAIL_SIZE}
+        isEditable={canConfirm}
       />
       {draft.tags.length > 0 && (
         <View style={[layout.wrap, layout.stack]}>
@@ -80,14 +97,26 @@ export function DraftCard({
       )}
       {canConfirm && (
         <>
-          <DraftFlags
-            draft={draft}
-            suggestedCurrencies={suggestedCurrencies}
-            onSelectCurrency={currency =>
-              actions.updateDraft(draft, {changes: {currency}})
-            }
-            onEdit={() => onEdit(draft.id)}
-          />
+          {isRecognizing ? (
+            <Notice
+              isBusy
+              tone="accent"
+              message={t('chat.recognizing')}
+              action={{
+                label: t('common.cancel'),
+                onPress: () => actions.stopRecognition(draft),
+              }}
+            />
+          ) : (
+            <DraftFlags
+              draft={draft}
+              suggestedCurrencies={suggestedCurrencies}
+              onSelectCurrency={currency =>
+                actions.updateDraft(draft, {changes: {currency}})
+              }
+              onEdit={() => onEdit(draft.id)}
+            />
+          )}
           {manualRateField && <ManualRateField {...manualRateField} />}
           {duplicateExpenseId !== null && (
             <Notice
@@ -119,12 +148,22 @@ export function DraftCard({
               style={layout.fill}
             />
           </View>
-          {validationError && (
+          {validationError && !isRecognizing && (
             <AppText variant="caption" color="textSecondary" align="center">
               {t(validationError)}
             </AppText>
           )}
         </>
+      )}
+      {isDiscarding && (
+        <Dialog
+          title={t('chat.discardTitle')}
+          message={t('chat.discardMessage')}
+          confirmLabel={t('common.discard')}
+          confirmVariant="destructive"
+          onConfirm={() => actions.discardDraft(draft)}
+          onCancel={() => setIsDiscarding(false)}
+        />
       )}
     </Card>
   );

@@ -51,7 +51,13 @@ export function DraftFlags({
       </Notice>
     ) : (
       <Touchable key={field} hitSlop={4} onPress={onEdit}>
-        <Notice message={getFlagLabel(t, draft, field)} />
+        <Notice
+          message={
+            field === 'amount' && draft.recognitionStatus === 'unreadable'
+              ? t('chat.unreadable')
+              : getFlagLabel(t, draft, field)
+          }
+        />
       </Touchable>
     ),
   );

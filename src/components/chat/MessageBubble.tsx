@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {radii, spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/useTheme';
+import {isolateRightToLeftText} from '../../utils/isolateRightToLeftText';
 import {AppText} from '../common/AppText';
 
 export function MessageBubble({text}: {text: string}) {
@@ -8,7 +9,7 @@ export function MessageBubble({text}: {text: string}) {
   return (
     <View style={styles.bubble}>
       <AppText selectable color="onPrimary">
-        {text}
+        {isolateRightToLeftText(text)}
       </AppText>
     </View>
   );

@@ -7,21 +7,31 @@ import {useDateFormat} from '../../contexts/TodayContext';
 import {getMemberName} from '../../i18n/labels';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
+import type {WithAttachments} from '../../types/attachment';
 import {joinDetails} from '../../utils/joinDetails';
+import {AttachmentStrip} from '../attachments/AttachmentStrip';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
 import {ExpenseRow} from '../expense/ExpenseRow';
 
-export function SavedExpenseCard({expense}: {expense: Expense}) {
+const THUMBNAIL_SIZE = 56;
+/** Aligns with the merchant. */
+const INDENT = 52;
+
+export function SavedExpenseCard({
+  expense,
+}: {
+  expense: WithAttachments<Expense>;
+}) {
   const {t} = useTranslation();
   const {formatDateTime} = useDateFormat();
   const ledger = useLedger();
   const openExpense = useOpenExpense();
   return (
-    <Touchable onPress={() => openExpense(expense)}>
-      <Card>
+    <Card style={styles.card}>
+      <Touchable onPress={() => openExpense(expense)} style={styles.summary}>
         <ExpenseRow
           expense={expense}
           details={joinDetails(
@@ -43,16 +53,31 @@ export function SavedExpenseCard({expense}: {expense: Expense}) {
                 })}
           </AppText>
         </View>
-      </Card>
-    </Touchable>
+      </Touchable>
+      {expense.attachments.length > 0 && (
+        <View style={styles.attachments}>
+          <AttachmentStrip
+            attachments={expense.attachments}
+            size={THUMBNAIL_SIZE}
+          />
+        </View>
+      )}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: {gap: 0, padding: 0},
+  summary: {gap: spacing.sm, padding: spacing.lg},
+  attachments: {
+    margin: spacing.lg,
+    marginTop: -spacing.sm,
+    marginLeft: spacing.lg + INDENT,
+  },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    marginLeft: 52,
+    marginLeft: INDENT,
   },
 });

@@ -17,9 +17,14 @@ import {IconButton} from './IconButton';
 /** The key code of a key press that an input method consumes. */
 const IME_KEY_CODE = 229;
 
+/** Resolves with false when the text was not stored, which puts it back in the input. */
+type SendText = (text: string) => Promise<boolean>;
+
 export interface ComposerHandle {
-  /** Replaces the text and focuses the input. */
-  setText(text: string): void;
+  focus(): void;
+  appendText(text: string): void;
+  /** Sends the text, even if it is empty or too long, through `send` instead of `onSend`. */
+  submitText(send: SendText): void;
 }
 
 interface ComposerProps {
@@ -29,11 +34,23 @@ interface ComposerProps {
   placeholder: string;
   sendLabel: string;
   maxLength: number;
-  /** Resolves with false when the text was not stored, which puts it back in the input. */
-  onSend(text: string): Promise<boolean>;
+  autoFocus?: boolean;
+  initialText?: string;
+  /** Also called when sending clears the text. */
+  onChangeText?(text: string): void;
+  onSend: SendText;
+  /** Shown above the input. */
+  header?: ReactNode;
   /** Controls before the input. */
   leading?: ReactNode;
+  /** A control at the end of the input. */
+  accessory?: ReactNode;
+  /** Takes the position of the input and its controls. The text is kept meanwhile. */
+  replacement?: ReactNode;
 }
+
+const joinTexts = (first: string, second: string) =>
+  first && second ? `${first.trimEnd()} ${second}` : first + second;
 
 /** The input bar at the bottom of a screen. It owns its text, so typing renders nothing else. */
 export function Composer({
@@ -42,29 +59,42 @@ export function Composer({
   placeholder,
   sendLabel,
   maxLength,
+  autoFocus,
+  initialText = '',
+  onChangeText,
   onSend,
+  header,
   leading,
+  accessory,
+  replacement,
 }: ComposerProps) {
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialText);
+  // A failed send reads the text long after the render in which it started.
+  const latestTextRef = useRef(text);
   const canSend = sanitizeText(text) !== '' && !exceedsLength(text, maxLength);
 
-  useImperativeHandle(ref, () => ({
-    setText(newText) {
-      setText(newText);
-      inputRef.current?.focus();
-    },
-  }));
+  function changeText(newText: string) {
+    latestTextRef.current = newText;
+    setText(newText);
+    onChangeText?.(newText);
+  }
 
-  async function sendText() {
-    if (canSend) {
-      setText('');
-      if (!(await onSend(text))) {
-        setText(laterText => text + laterText);
-      }
+  async function submitText(send: SendText) {
+    changeText('');
+    if (!(await send(text))) {
+      changeText(joinTexts(text, latestTextRef.current));
     }
   }
+
+  const sendText = () => canSend && submitText(onSend);
+
+  useImperativeHandle(ref, () => ({
+    focus: () => inputRef.current?.focus(),
+    appendText: addedText => changeText(joinTexts(text, addedText)),
+    submitText,
+  }));
 
   /** A hardware keyboard's Enter sends. Only its events have modifiers; the on-screen key calls `onSubmitEditing`. */
   function handleKeyPress(event: TextInputKeyPressEvent) {
@@ -84,32 +114,42 @@ export function Composer({
   return (
     <View style={styles.bar}>
       <View style={[layout.column, styles.content]}>
+        {header}
         <LengthError text={text} maxLength={maxLength} />
-        <View style={styles.row}>
-          {leading}
-          <AppTextInput
-            ref={inputRef}
-            multiline
-            enterKeyHint="send"
-            submitBehavior="submit"
-            label={label}
-            placeholder={placeholder}
-            value={text}
-            onChangeText={setText}
-            onKeyPress={handleKeyPress}
-            onSubmitEditing={sendText}
-            style={styles.input}
-          />
-          <IconButton
-            isRepeatable
-            icon="arrow-up"
-            color="onPrimary"
-            label={sendLabel}
-            disabled={!canSend}
-            onPress={sendText}
-            style={[styles.sendButton, !canSend && styles.disabledSendButton]}
-          />
-        </View>
+        {replacement || (
+          <View style={styles.row}>
+            {leading}
+            <View style={[styles.row, styles.field]}>
+              <AppTextInput
+                ref={inputRef}
+                multiline
+                autoFocus={autoFocus}
+                enterKeyHint="send"
+                submitBehavior="submit"
+                label={label}
+                placeholder={placeholder}
+                value={text}
+                onChangeText={changeText}
+                onKeyPress={handleKeyPress}
+                onSubmitEditing={sendText}
+                style={[
+                  styles.input,
+                  !accessory && styles.inputWithoutAccessory,
+                ]}
+              />
+              {accessory}
+            </View>
+            <IconButton
+              isRepeatable
+              icon="arrow-up"
+              color="onPrimary"
+              label={sendLabel}
+              disabled={!canSend}
+              onPress={sendText}
+              style={[styles.sendButton, !canSend && styles.disabledSendButton]}
+            />
+          </View>
+        )}
       </View>
     </View>
   );
@@ -121,21 +161,22 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  content: {
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.sm,
-  },
+  content: {gap: spacing.sm, padding: spacing.sm},
   row: {flexDirection: 'row', alignItems: 'flex-end'},
-  input: {
+  field: {
     flex: 1,
-    maxHeight: 132,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 11,
-    lineHeight: 22,
     borderRadius: radii.xl,
     backgroundColor: colors.surfaceMuted,
   },
+  input: {
+    flex: 1,
+    maxHeight: 132,
+    paddingLeft: spacing.lg,
+    paddingRight: 0,
+    paddingVertical: 11,
+    lineHeight: 22,
+  },
+  inputWithoutAccessory: {paddingRight: spacing.lg},
   sendButton: {marginLeft: spacing.sm, backgroundColor: colors.primary},
   disabledSendButton: {opacity: 0.4},
 }));

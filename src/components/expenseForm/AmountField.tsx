@@ -1,13 +1,15 @@
 import {BASE_CURRENCY, type Conversion, formatCny} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {layout} from '../../styles/layout';
-import {typography} from '../../styles/theme';
+import {radii, spacing, typography} from '../../styles/theme';
+import {createThemedStyles} from '../../styles/useTheme';
 import {joinDetails} from '../../utils/joinDetails';
 import {AppText} from '../common/AppText';
 import {AppTextInput} from '../common/AppTextInput';
 import {ChipView} from '../common/Chip';
 import {FieldError} from '../common/FieldError';
+import {Notice} from '../common/Notice';
 import {CurrencyPicker} from '../expense/CurrencyPicker';
 import type {ExpenseForm} from './useExpenseForm';
 
@@ -17,54 +19,64 @@ const MAX_LARGE_TEXT_LENGTH = 9;
 interface AmountFieldProps {
   form: ExpenseForm;
   conversion: Conversion | null;
+  /** Empty unless the amount or the currency is flagged. */
+  flagLabel: string;
 }
 
-export function AmountField({form, conversion}: AmountFieldProps) {
+export function AmountField({form, conversion, flagLabel}: AmountFieldProps) {
   const {t} = useTranslation();
+  const styles = useStyles();
+  const isFlagged = flagLabel !== '';
   const {currency} = form.fields;
+  // The input is not a child of the notice, so that it keeps the focus when recognition adds or removes a flag.
   return (
-    <View>
-      <View style={layout.row}>
-        <AppTextInput
-          autoFocus={form.amountText === ''}
-          inputMode="decimal"
-          label={t('expense.fields.amount')}
-          placeholder={AMOUNT_PLACEHOLDER}
-          value={form.amountText}
-          onChangeText={form.changeAmountText}
-          style={[
-            styles.input,
-            form.amountText.length > MAX_LARGE_TEXT_LENGTH &&
-              styles.compactInput,
-          ]}
-        />
-        <CurrencyPicker
-          value={currency}
-          onChange={code => form.changeFields({currency: code})}>
-          <ChipView
-            label={currency ?? t('expense.fields.currency')}
-            trailingIcon="chevron-down"
+    <View style={isFlagged && styles.flagged}>
+      {isFlagged && <Notice message={flagLabel} />}
+      <View style={isFlagged && styles.flaggedContent}>
+        <View style={layout.row}>
+          <AppTextInput
+            autoFocus={form.amountText === ''}
+            inputMode="decimal"
+            label={t('expense.fields.amount')}
+            placeholder={AMOUNT_PLACEHOLDER}
+            value={form.amountText}
+            onChangeText={form.changeAmountText}
+            style={[
+              styles.input,
+              form.amountText.length > MAX_LARGE_TEXT_LENGTH &&
+                styles.compactInput,
+            ]}
           />
-        </CurrencyPicker>
+          <CurrencyPicker
+            value={currency}
+            onChange={code => form.changeFields({currency: code})}>
+            <ChipView
+              label={currency ?? t('expense.fields.currency')}
+              trailingIcon="chevron-down"
+            />
+          </CurrencyPicker>
+        </View>
+        {form.amountError && (
+          <FieldError
+            message={t(`expenseForm.amountErrors.${form.amountError}`)}
+          />
+        )}
+        {conversion && currency !== BASE_CURRENCY && (
+          <AppText isTabular variant="caption" color="textSecondary">
+            {joinDetails(
+              formatCny(conversion.cnyAmount),
+              t('expense.rate', {currency, rate: conversion.rateToCny}),
+            )}
+          </AppText>
+        )}
       </View>
-      {form.amountError && (
-        <FieldError
-          message={t(`expenseForm.amountErrors.${form.amountError}`)}
-        />
-      )}
-      {conversion && currency !== BASE_CURRENCY && (
-        <AppText isTabular variant="caption" color="textSecondary">
-          {joinDetails(
-            formatCny(conversion.cnyAmount),
-            t('expense.rate', {currency, rate: conversion.rateToCny}),
-          )}
-        </AppText>
-      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({colors}) => ({
+  flagged: {borderRadius: radii.sm, backgroundColor: colors.warningTint},
+  flaggedContent: {paddingHorizontal: spacing.md, paddingBottom: spacing.sm},
   input: {
     ...typography.display,
     flex: 1,
@@ -72,4 +84,4 @@ const styles = StyleSheet.create({
     fontVariant: ['tabular-nums'],
   },
   compactInput: {fontSize: 20},
-});
+}));

@@ -9,8 +9,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../../styles/layout';
+import type {AttachmentSummary} from '../../types/attachment';
 import type {Draft, ExpenseEdit} from '../../types/draft';
 import {joinDetails} from '../../utils/joinDetails';
+import {AttachmentEditor} from '../attachments/AttachmentEditor';
 import {AppText} from '../common/AppText';
 import {BottomSheet} from '../common/BottomSheet';
 import {Button} from '../common/Button';
@@ -29,6 +31,8 @@ type SaveEdit = (edit: ExpenseEdit) => Promise<boolean>;
 
 interface ExpenseFormSheetProps {
   record: Draft | Expense;
+  /** Adds the receipts editor. */
+  attachments?: readonly AttachmentSummary[];
   availableTags: readonly string[];
   /** Confirms the draft, or saves the expense. */
   onSubmit: SaveEdit;
@@ -39,6 +43,7 @@ interface ExpenseFormSheetProps {
 
 export function ExpenseFormSheet({
   record,
+  attachments,
   availableTags,
   onSubmit,
   onSaveDraft,
@@ -47,7 +52,10 @@ export function ExpenseFormSheet({
   const {t} = useTranslation();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const expense = 'cnyAmount' in record ? record : undefined;
-  const flaggedFields = 'flaggedFields' in record ? record.flaggedFields : [];
+  const flaggedFields =
+    'flaggedFields' in record && record.recognitionStatus !== 'pending'
+      ? record.flaggedFields
+      : [];
   const form = useExpenseForm(record);
   const {fields, changes} = form;
   const {
@@ -73,7 +81,6 @@ export function ExpenseFormSheet({
     }
   }
 
-  const amountField = <AmountField form={form} conversion={conversion} />;
   const footer = (
     <>
       {validationError && !hasFieldError && (
@@ -105,11 +112,11 @@ export function ExpenseFormSheet({
       title={t(expense ? 'expenseForm.editExpense' : 'expenseForm.editDraft')}
       footer={footer}
       onRequestClose={form.isDirty ? () => setIsDiscarding(true) : onClose}>
-      {moneyFlagLabels.length > 0 ? (
-        <Notice message={joinDetails(...moneyFlagLabels)}>{amountField}</Notice>
-      ) : (
-        amountField
-      )}
+      <AmountField
+        form={form}
+        conversion={conversion}
+        flagLabel={joinDetails(...moneyFlagLabels)}
+      />
       {manualRateField && <ManualRateField {...manualRateField} />}
       {expense && conversion && !keepsSavedRate && (
         <Notice
@@ -136,6 +143,9 @@ export function ExpenseFormSheet({
         availableTags={availableTags}
         isTimeFlagged={flaggedFields.includes('occurredAt')}
       />
+      {attachments && (
+        <AttachmentEditor expenseKey={record} attachments={attachments} />
+      )}
       {isDiscarding && (
         <Dialog
           title={t('expenseForm.discardTitle')}

@@ -1,0 +1,98 @@
+import {LIMITS} from '@tallygoose/core';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
+import {DEVICE_PERMISSIONS} from '../../contexts/PermissionsContext';
+import type {ExternalFile} from '../../platform/filePicker';
+import {PermissionNotice} from '../attachments/PermissionNotice';
+import {SourceButtons} from '../attachments/SourceButtons';
+import {useFilePicker} from '../attachments/useFilePicker';
+import {Composer, type ComposerHandle} from '../common/Composer';
+import {IconButton} from '../common/IconButton';
+import {ListeningBar} from './ListeningBar';
+import {useDictation} from './useDictation';
+
+/** Below this width the text needs the camera button's space, and the camera is reached through Attach. */
+const MIN_WIDTH_WITH_CAMERA = 370;
+
+interface ChatComposerProps {
+  initialText: string;
+  onChangeText(text: string): void;
+  /** Both resolve with false when `text` was not sent. */
+  onSendText(text: string): Promise<boolean>;
+  onSendFiles(files: ExternalFile[], text: string): Promise<boolean>;
+}
+
+export function ChatComposer({
+  initialText,
+  onChangeText,
+  onSendText,
+  onSendFiles,
+}: ChatComposerProps) {
+  const {t} = useTranslation();
+  const {width, fontScale} = useWindowDimensions();
+  const composerRef = useRef<ComposerHandle>(null);
+  const [areSourcesShown, setAreSourcesShown] = useState(false);
+  const dictation = useDictation(transcript =>
+    composerRef.current?.appendText(transcript),
+  );
+  const picker = useFilePicker(LIMITS.draftsPerMessage, files => {
+    setAreSourcesShown(false);
+    composerRef.current?.submitText(text => onSendFiles(files, text));
+  });
+  const hasCameraButton =
+    picker.sources.includes('camera') &&
+    width / fontScale >= MIN_WIDTH_WITH_CAMERA;
+
+  return (
+    <>
+      <PermissionNotice isBanner permissions={DEVICE_PERMISSIONS} />
+      <Composer
+        ref={composerRef}
+        label={t('chat.message')}
+        placeholder={t('chat.placeholder')}
+        sendLabel={t('chat.send')}
+        maxLength={LIMITS.messageLength}
+        initialText={initialText}
+        onChangeText={onChangeText}
+        onSend={onSendText}
+        header={areSourcesShown && <SourceButtons {...picker} />}
+        leading={
+          <>
+            {hasCameraButton && (
+              <IconButton
+                icon="camera"
+                label={t('chat.takePhoto')}
+                onPress={() => picker.pickFiles('camera')}
+              />
+            )}
+            <IconButton
+              icon={areSourcesShown ? 'x' : 'paperclip'}
+              label={t('chat.attach')}
+              aria-expanded={areSourcesShown}
+              onPress={() => setAreSourcesShown(!areSourcesShown)}
+            />
+          </>
+        }
+        accessory={
+          dictation.isAllowed && (
+            <IconButton
+              icon="mic"
+              label={t('dictation.start')}
+              onPress={dictation.startListening}
+            />
+          )
+        }
+        replacement={
+          dictation.partialTranscript !== null && (
+            <ListeningBar
+              transcript={dictation.partialTranscript}
+              onStop={dictation.stopListening}
+              onCancel={dictation.cancelListening}
+            />
+          )
+        }
+      />
+    </>
+  );
+}

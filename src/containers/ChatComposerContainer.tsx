@@ -1,0 +1,52 @@
+import {useDebouncedCallback} from 'use-debounce';
+import {ChatComposer} from '../components/chat/ChatComposer';
+import {useTrackImport} from '../contexts/FileImportContext';
+import {useLedger} from '../contexts/LedgerContext';
+import {
+  useGetComposerTextQuery,
+  useSaveComposerTextMutation,
+  useSendFilesMutation,
+  useSendMessageMutation,
+} from '../store/chatEndpoints';
+import {hasSucceeded} from '../store/hasSucceeded';
+
+const SAVE_DELAY_MS = 400;
+
+/** Separate from `ChatContainer`, so that saving the unsent text renders no list. */
+export function ChatComposerContainer() {
+  const {id: ledgerId} = useLedger();
+  const trackImport = useTrackImport();
+  const {data: initialText = '', isLoading} = useGetComposerTextQuery(ledgerId);
+  const [saveComposerText] = useSaveComposerTextMutation();
+  const [sendMessage] = useSendMessageMutation();
+  const [sendFiles] = useSendFilesMutation();
+  const saveText = useDebouncedCallback(
+    (text: string) => saveComposerText({ledgerId, text}),
+    SAVE_DELAY_MS,
+    {flushOnExit: true},
+  );
+
+  return (
+    !isLoading && (
+      <ChatComposer
+        initialText={initialText}
+        onChangeText={text => {
+          saveText(text);
+          // Text that was just sent must not return after a restart.
+          if (text === '') {
+            saveText.flush();
+          }
+        }}
+        onSendText={text => hasSucceeded(sendMessage({ledgerId, text}))}
+        onSendFiles={(files, text) =>
+          trackImport(
+            {targetId: ledgerId, fileCount: files.length},
+            async observer =>
+              (await sendFiles({...observer, ledgerId, files, text})).data ??
+              false,
+          )
+        }
+      />
+    )
+  );
+}

@@ -1,0 +1,23 @@
+import sql from 'sql-template-tag';
+import type {Queryable, Transaction} from './database';
+
+export async function isShareImported(
+  queryable: Queryable,
+  shareId: string,
+): Promise<boolean> {
+  const rows = await queryable.queryRows(
+    sql`SELECT 1 FROM imported_shares WHERE id = ${shareId}`,
+  );
+  return rows.length > 0;
+}
+
+/** Returns false if the share was marked before. */
+export async function markShareImported(
+  transaction: Transaction,
+  shareId: string,
+): Promise<boolean> {
+  const rows = await transaction.queryRows(
+    sql`INSERT OR IGNORE INTO imported_shares VALUES (${shareId}) RETURNING id`,
+  );
+  return rows.length > 0;
+}

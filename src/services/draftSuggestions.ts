@@ -1,0 +1,56 @@
+/** Turns what the parser found into the fields of a draft. */
+import {type ExtractedDraft, extractDrafts} from '@tallygoose/core/extraction';
+import type {RecognizedContent} from '@tallygoose/core/recognition';
+import type {Queryable} from '../database/database';
+import {findMerchantCategory} from '../database/suggestionRepository';
+import type {MessageContext} from '../types/attachment';
+import type {Draft} from '../types/draft';
+import type {ServiceContext} from './serviceContext';
+
+export const NO_CONTENT: RecognizedContent = {text: '', qrPayloads: []};
+
+export function extractFileDraft(
+  messageContext: MessageContext,
+  content: RecognizedContent,
+): ExtractedDraft {
+  // There is always a first draft, and it is the file's.
+  return extractDrafts({
+    ...messageContext,
+    ...content,
+    source: 'ocr',
+  })[0] as ExtractedDraft;
+}
+
+/** For the category, the user's last choice at the merchant outranks the parser, which outranks the default. */
+export async function suggestDraftFields(
+  queryable: Queryable,
+  {userId, settings}: ServiceContext,
+  {merchant, category, ...fields}: ExtractedDraft,
+) {
+  const confirmedCategory = merchant
+    ? await findMerchantCategory(queryable, userId, merchant)
+    : undefined;
+  return {
+    ...fields,
+    merchant: merchant ?? '',
+    category: confirmedCategory ?? category ?? settings.defaultCategory,
+  };
+}
+
+/** Returns `draft` with the values and flags of `extractedDraft`, except in the fields that the user has set. */
+export async function mergeExtractedDraft(
+  queryable: Queryable,
+  context: ServiceContext,
+  draft: Draft,
+  extractedDraft: ExtractedDraft,
+): Promise<Draft> {
+  const {editedFields} = draft;
+  return {
+    ...draft,
+    ...(await suggestDraftFields(queryable, context, extractedDraft)),
+    ...Object.fromEntries(editedFields.map(field => [field, draft[field]])),
+    flaggedFields: extractedDraft.flaggedFields.filter(
+      field => !editedFields.includes(field),
+    ),
+  };
+}

@@ -1,0 +1,126 @@
+/** Sends picked or shared files to Chat: one draft for each, which the recognition queue then fills. */
+import {exceedsLength, LIMITS, sanitizeText} from '@tallygoose/core';
+import {type ExtractedDraft, extractDrafts} from '@tallygoose/core/extraction';
+import {draftAttachmentTable} from '../database/chatTables';
+import type {Transaction} from '../database/database';
+import {enqueueRecognition} from '../database/recognitionJobRepository';
+import type {ImportRejection, MessageContext} from '../types/attachment';
+import {
+  importFiles,
+  type ImportRequest,
+  type ImportResult,
+  limitAttachments,
+} from './attachments/attachmentFiles';
+import {extractFileDraft, NO_CONTENT} from './draftSuggestions';
+import {createThreadWriter, getMessageContext} from './messages';
+import type {ServiceContext} from './serviceContext';
+
+interface Caption {
+  /** Empty if there is none, or if it was rejected. */
+  text: string;
+  extractedDrafts: ExtractedDraft[];
+  rejections: ImportRejection[];
+}
+
+const NO_CAPTION: Caption = {text: '', extractedDrafts: [], rejections: []};
+
+/** Text that exceeds a limit is rejected on its own, so that a photo that was just taken is not lost with it. */
+function parseCaption(input: string, messageContext: MessageContext): Caption {
+  const rejectCaption = (
+    failure: ImportRejection['failure'],
+    limit: number,
+  ) => ({
+    ...NO_CAPTION,
+    rejections: [{fileName: '', failure, limit}],
+  });
+  const text = sanitizeText(input);
+  if (text === '') {
+    return NO_CAPTION;
+  }
+  if (exceedsLength(text, LIMITS.messageLength)) {
+    return rejectCaption('textTooLong', LIMITS.messageLength);
+  }
+  const extractedDrafts = extractDrafts({
+    ...messageContext,
+    source: 'message',
+    text,
+  });
+  return extractedDrafts.length > LIMITS.draftsPerMessage
+    ? rejectCaption('tooManyDrafts', LIMITS.draftsPerMessage)
+    : {text, extractedDrafts, rejections: []};
+}
+
+/**
+ * Appends `text`, a draft for each file and for each further expense in `text`, and a reply that names what was left
+ * out. Text with an amount describes one expense, so it overrides the first file only; other text overrides all files.
+ * Returns whether `text` was stored.
+ */
+export async function storeFileMessage(
+  transaction: Transaction,
+  context: ServiceContext,
+  {ledgerId, text}: {ledgerId: string; text: string},
+  imported: ImportResult,
+): Promise<boolean> {
+  const thread = await createThreadWriter(transaction, context, ledgerId);
+  const messageContext = getMessageContext(context);
+  const caption = parseCaption(text, messageContext);
+  const hasAmount = caption.extractedDrafts.some(({amount}) => amount !== null);
+  const limit = LIMITS.draftsPerMessage;
+  const accepted = limitAttachments(imported, limit, {
+    failure: 'tooManyFiles',
+    limit,
+  });
+  const messageId = caption.text
+    ? await thread.appendMessage({text: caption.text})
+    : null;
+
+  for (const [index, attachment] of accepted.attachments.entries()) {
+    const fileContext = {
+      ...messageContext,
+      caption: index > 0 && hasAmount ? '' : caption.text,
+    };
+    // Until the file is read, its draft has what the caption states.
+    const initialDraft = extractFileDraft(fileContext, NO_CONTENT);
+    const expenseId = await thread.appendDraft(
+      initialDraft,
+      messageId,
+      'pending',
+    );
+    await draftAttachmentTable.upsertRows(transaction, [
+      {...attachment, expenseId},
+    ]);
+    await enqueueRecognition(transaction, attachment, fileContext);
+  }
+  const hasFiles = accepted.attachments.length > 0;
+  for (const extractedDraft of caption.extractedDrafts.slice(
+    hasFiles ? 1 : 0,
+  )) {
+    await thread.appendDraft(extractedDraft, messageId);
+  }
+
+  const rejections = [...accepted.rejections, ...caption.rejections];
+  if (rejections.length > 0) {
+    await thread.appendMessage({rejections});
+  }
+  return messageId !== null;
+}
+
+/** Returns whether `text` was sent. It stays unsent if no file was usable. */
+export async function sendFiles(
+  context: ServiceContext,
+  request: ImportRequest & {text: string},
+): Promise<boolean> {
+  const isTextSent = await importFiles(
+    context,
+    request,
+    (transaction, imported) =>
+      storeFileMessage(
+        transaction,
+        context,
+        imported.attachments.length > 0 ? request : {...request, text: ''},
+        imported,
+      ),
+  );
+  context.invalidateQueries(['draft']);
+  return isTextSent ?? false;
+}
