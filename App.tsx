@@ -2,6 +2,7 @@ import {StatusBar} from 'react-native';
 import {Layer} from './src/components/common/Layer';
 import {AppContainer} from './src/containers/AppContainer';
 import {AppLockContainer} from './src/containers/AppLockContainer';
+import {AttachmentContainer} from './src/containers/AttachmentContainer';
 import {StoreContainer} from './src/containers/StoreContainer';
 import {AppProviders} from './src/contexts/AppProviders';
 import {AppNavigator} from './src/navigation/AppNavigator';
@@ -22,7 +23,9 @@ export function App({platformServices, onReady}: AppProps) {
         <AppLockContainer>
           <Layer isRoot style={layout.fill}>
             <AppContainer onReady={onReady}>
-              <AppNavigator />
+              <AttachmentContainer>
+                <AppNavigator />
+              </AttachmentContainer>
             </AppContainer>
           </Layer>
         </AppLockContainer>

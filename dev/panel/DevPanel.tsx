@@ -1,6 +1,8 @@
 import {useState} from 'react';
 import {DeviceControls} from './DeviceControls';
 import {PermissionControls} from './PermissionControls';
+import {ShareControls} from './ShareControls';
+import {SpeechControls} from './SpeechControls';
 import {WidgetPreview} from './WidgetPreview';
 
 /** Controls the stand-ins. It has no content while it is collapsed, so that the page's text is the app's alone. */
@@ -15,6 +17,8 @@ export function DevPanel() {
         <>
           <DeviceControls />
           <PermissionControls />
+          <ShareControls />
+          <SpeechControls />
           <WidgetPreview />
         </>
       )}

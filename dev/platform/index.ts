@@ -5,13 +5,16 @@ import {clock} from './clock';
 import {DateTimeInput} from './DateTimeInput';
 import {deviceAuthentication} from './deviceAuthentication';
 import {externalFiles} from './externalFiles';
+import {filePicker} from './filePicker';
 import {fileStorage} from './fileStorage';
 import {identity} from './identity';
+import {incomingShares} from './incomingShares';
 import {network} from './network';
 import {pdfRenderer} from './pdfRenderer';
 import {permissions} from './permissions';
 import {secureStorage} from './secureStorage';
 import {shareSheet} from './shareSheet';
+import {speech} from './speech';
 import {sqlite} from './sqlite';
 import {createTextRecognizer} from './textRecognizer';
 
@@ -23,14 +26,17 @@ export function createBrowserServices(): PlatformServices {
     DateTimeInput,
     deviceAuthentication,
     externalFiles,
+    filePicker,
     fileStorage,
     identity,
+    incomingShares,
     keyValueStorage: AsyncStorage,
     network,
     pdfRenderer,
     permissions,
     secureStorage,
     shareSheet,
+    speech,
     sqlite,
     textRecognizer: createTextRecognizer(),
     widgets: {

@@ -10,7 +10,9 @@ import {i18n} from '../i18n';
 import type {PlatformServices} from '../platform';
 import {darkTheme, lightTheme} from '../styles/theme';
 import {ThemeContext} from '../styles/useTheme';
+import {FileImportProvider} from './FileImportContext';
 import {LayerStackProvider} from './LayerStackContext';
+import {PermissionsProvider} from './PermissionsContext';
 import {PlatformContext} from './PlatformContext';
 import {ToastProvider} from './ToastContext';
 import {TodayProvider} from './TodayContext';
@@ -31,7 +33,11 @@ export function AppProviders({
             <ThemeContext value={theme}>
               <TodayProvider>
                 <ToastProvider>
-                  <LayerStackProvider>{children}</LayerStackProvider>
+                  <PermissionsProvider>
+                    <FileImportProvider>
+                      <LayerStackProvider>{children}</LayerStackProvider>
+                    </FileImportProvider>
+                  </PermissionsProvider>
                 </ToastProvider>
               </TodayProvider>
             </ThemeContext>

@@ -29,3 +29,8 @@ export function useIsTopLayer(isRoot: boolean): boolean {
   }, [isRoot, layerId, setLayerIds]);
   return layerIds.at(-1) === layerId || !layerIds.includes(layerId);
 }
+
+export function useHasOpenModal(): boolean {
+  const [layerIds] = useLayerStack();
+  return layerIds.length > 1;
+}

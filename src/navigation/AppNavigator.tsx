@@ -9,6 +9,7 @@ import {
 } from '@react-navigation/stack';
 import {type ComponentProps, type PropsWithChildren, useMemo} from 'react';
 import {ExpenseDetailContainer} from '../containers/ExpenseDetailContainer';
+import {IncomingShareContainer} from '../containers/IncomingShareContainer';
 import {LedgerListContainer} from '../containers/LedgerListContainer';
 import {SettingsContainer} from '../containers/SettingsContainer';
 import {useLastLedger} from '../hooks/useLastLedger';
@@ -84,6 +85,7 @@ export function AppNavigator() {
         <Stack.Screen name="ExpenseDetail" component={ExpenseDetailRoute} />
         <Stack.Screen name="Settings" component={SettingsContainer} />
       </Stack.Navigator>
+      <IncomingShareContainer />
     </NavigationContainer>
   );
 }

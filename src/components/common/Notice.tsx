@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {layout} from '../../styles/layout';
 import {radii, sizes, spacing, type Tone, TONES} from '../../styles/theme';
 import {useTheme} from '../../styles/useTheme';
@@ -11,6 +11,8 @@ interface NoticeProps {
   message: string;
   tone?: Tone;
   icon?: IconName;
+  /** Shows a spinner instead of `icon`. */
+  isBusy?: boolean;
   action?: {label: string; onPress(): unknown};
   /** Spans the screen below its header. */
   isBanner?: boolean;
@@ -22,6 +24,7 @@ export function Notice({
   message,
   tone = 'warning',
   icon = 'alert-circle',
+  isBusy,
   action,
   isBanner,
   children,
@@ -36,7 +39,11 @@ export function Notice({
         {backgroundColor: colors[tint]},
       ]}>
       <View style={layout.row}>
-        <Icon name={icon} size={16} color={color} />
+        {isBusy ? (
+          <ActivityIndicator aria-hidden color={colors[color]} />
+        ) : (
+          <Icon name={icon} size={16} color={color} />
+        )}
         <AppText variant="label" color={color} style={layout.fill}>
           {message}
         </AppText>
