@@ -14,7 +14,7 @@ import dictionary from '../assets/models/dictionary.json';
 import {withImageSource} from '../src/utils/images/imageSource';
 import type {SkiaApi} from '../src/utils/images/skiaImages';
 
-interface RecognitionRuntime {
+export interface RecognitionRuntime {
   models: RecognitionModels;
   skia: SkiaApi;
 }
