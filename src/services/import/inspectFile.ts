@@ -57,7 +57,8 @@ export async function inspectFile(
     return {...image, uri};
   }
   const headerOffset = signature.indexOf('%PDF-');
-  if (headerOffset >= 0) {
+  // Binary content before the header means an archive that contains a PDF.
+  if (headerOffset >= 0 && !signature.slice(0, headerOffset).includes('\0')) {
     return {type: 'pdf', uri, headerOffset};
   }
   throw header.length === 0
