@@ -1,48 +1,51 @@
-import type {RecordKey} from '@tallygoose/core';
-import {useTranslation} from 'react-i18next';
-import {Card} from '../components/common/Card';
-import {QueryState} from '../components/common/QueryState';
-import {Screen, ScreenContent} from '../components/common/Screen';
-import {ScreenHeader} from '../components/common/ScreenHeader';
-import {ExpenseRow} from '../components/expense/ExpenseRow';
-import {useDateFormat} from '../contexts/TodayContext';
-import {getExpenseTitle} from '../i18n/labels';
+import {useLedgers} from '../contexts/LedgerContext';
+import {useCommentDraft} from '../hooks/useCommentDraft';
+import {useExpenseActions} from '../hooks/useExpenseActions';
+import {useReactionActions} from '../hooks/useReactionActions';
+import {ExpenseDetailScreen} from '../screens/ExpenseDetailScreen';
+import {MissingExpenseScreen} from '../screens/MissingExpenseScreen';
 import {useGetExpenseQuery} from '../store/expenseEndpoints';
-
-interface ExpenseDetailContainerProps {
-  expenseKey: RecordKey;
-  onClose(): void;
-}
+import {useListTagsQuery} from '../store/tagEndpoints';
+import type {ExpenseDetailParams} from '../types/routes';
+import {SyncBadgeContainer} from './SyncBadgeContainer';
 
 export function ExpenseDetailContainer({
   expenseKey,
+  focus,
   onClose,
-}: ExpenseDetailContainerProps) {
-  const {t} = useTranslation();
-  const {formatDateTime} = useDateFormat();
+}: ExpenseDetailParams & {onClose(): void}) {
+  const ledger = useLedgers().find(({id}) => id === expenseKey.ledgerId);
   const query = useGetExpenseQuery(expenseKey);
-  const expense = query.data;
-  return (
-    <Screen>
-      <ScreenHeader
-        title={expense ? getExpenseTitle(t, expense) : ''}
-        onBack={onClose}
+  const {data: availableTags = []} = useListTagsQuery([expenseKey.ledgerId]);
+  const actions = useExpenseActions(expenseKey);
+  const reactionActions = useReactionActions();
+  const commentDraft = useCommentDraft(expenseKey);
+  const entry = query.currentData;
+
+  if (!ledger || !entry || commentDraft.isLoading) {
+    return (
+      <MissingExpenseScreen
+        missingRecord={
+          !ledger ? 'ledger' : entry === null ? 'expense' : undefined
+        }
+        query={query}
+        onClose={onClose}
       />
-      {expense ? (
-        <ScreenContent>
-          <Card>
-            <ExpenseRow
-              expense={expense}
-              details={formatDateTime(
-                expense.occurredAt,
-                expense.utcOffsetMinutes,
-              )}
-            />
-          </Card>
-        </ScreenContent>
-      ) : (
-        <QueryState query={query} />
-      )}
-    </Screen>
+    );
+  }
+  return (
+    <ExpenseDetailScreen
+      key={entry.id}
+      entry={entry}
+      ledger={ledger}
+      focus={focus}
+      availableTags={availableTags}
+      syncBadge={<SyncBadgeContainer expenseKey={expenseKey} />}
+      actions={actions}
+      reactionActions={reactionActions}
+      initialDraft={commentDraft.initialDraft}
+      onChangeDraft={commentDraft.saveDraft}
+      onClose={onClose}
+    />
   );
 }

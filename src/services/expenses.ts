@@ -1,9 +1,15 @@
 import {
+  type Amount,
+  BASE_CURRENCY,
   canChangeKind,
   canChangeStatus,
   createTombstone,
+  type Expense,
   expenseSchema,
+  getAbsoluteAmount,
   getInitialStatus,
+  isNegativeAmount,
+  negateAmount,
   type RecordKey,
   type ReimbursementStatus,
   updateRecord,
@@ -16,28 +22,19 @@ import {completeExpenseFields} from './expenseFields';
 import type {ServiceContext} from './serviceContext';
 import {assertExists, assertPermission} from './validation';
 
-export function updateExpense(
-  context: ServiceContext,
-  {ledgerId, id, changes, manualRate}: RecordKey & ExpenseEdit,
+/** Applies `getChanges` to the stored expense. Nothing is written when the values are the same. */
+function saveExpenseChanges(
+  {database, userId, getTimestamp}: ServiceContext,
+  {ledgerId, id}: RecordKey,
+  getChanges: (expense: Expense) => Partial<Expense>,
 ): Promise<void> {
-  const {database, userId, getTimestamp} = context;
   return database.runTransaction(async transaction => {
     await assertPermission(transaction, {ledgerId, userId}, 'editExpenses');
     const expense = await expenseTable.findRow(transaction, {ledgerId, id});
     assertExists(expense);
-    const fields = completeExpenseFields(
-      context,
-      {...expense, ...changes, manualRate},
-      expense,
-    );
-    const isSameKind = fields.kind === expense.kind;
-    if (!isSameKind && !canChangeKind(expense.status)) {
-      throw new UserError('expenseForm.kindLocked');
-    }
-    const status = isSameKind ? expense.status : getInitialStatus(fields.kind);
     const updatedExpense = updateRecord(
       expense,
-      {...fields, status},
+      getChanges(expense),
       getTimestamp(),
     );
     if (updatedExpense !== expense) {
@@ -45,6 +42,47 @@ export function updateExpense(
         expenseSchema.parse(updatedExpense),
       ]);
     }
+  });
+}
+
+export function updateExpense(
+  context: ServiceContext,
+  {changes, manualRate, ...key}: RecordKey & ExpenseEdit,
+): Promise<void> {
+  return saveExpenseChanges(context, key, expense => {
+    const fields = completeExpenseFields(
+      context,
+      {...expense, ...changes, manualRate},
+      expense,
+    );
+    if (fields.kind === expense.kind) {
+      return fields;
+    }
+    if (!canChangeKind(expense.status)) {
+      throw new UserError('expenseForm.kindLocked');
+    }
+    return {...fields, status: getInitialStatus(fields.kind)};
+  });
+}
+
+/** `amount` takes the sign of the expense, so that a refund is never claimed as a charge. Null removes it. */
+export function setSettledAmount(
+  context: ServiceContext,
+  {amount, ...key}: RecordKey & {amount: Amount | null},
+): Promise<void> {
+  return saveExpenseChanges(context, key, expense => {
+    if (amount === null) {
+      return {settledCnyAmount: null};
+    }
+    if (expense.kind !== 'business' || expense.currency === BASE_CURRENCY) {
+      throw new UserError('expenseDetail.settled.notApplicable');
+    }
+    const magnitude = getAbsoluteAmount(amount);
+    return {
+      settledCnyAmount: isNegativeAmount(expense.amount)
+        ? negateAmount(magnitude)
+        : magnitude,
+    };
   });
 }
 

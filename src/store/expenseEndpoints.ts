@@ -1,28 +1,62 @@
 import type {RecordKey} from '@tallygoose/core';
-import {expenseTable} from '../database/recordTables';
+import {summarizeExpenses} from '../database/expenseRepository';
+import {
+  findExpenseEntry,
+  readTimelinePage,
+} from '../database/timelineRepository';
 import {
   changeExpenseStatus,
   deleteExpense,
+  setSettledAmount,
   updateExpense,
 } from '../services/expenses';
+import type {ExpenseCursor, ExpenseFilter} from '../types/expenseFilter';
+import type {TimelinePage} from '../types/timeline';
 import {createQueryFn} from './createQueryFn';
 import {localApi} from './localApi';
 
-export const {
-  useGetExpenseQuery,
-  useUpdateExpenseMutation,
-  useChangeExpenseStatusMutation,
-  useDeleteExpenseMutation,
-} = localApi.injectEndpoints({
+const ENTRY_TAGS = ['expense', 'attachment', 'comment', 'like'] as const;
+
+export const expenseApi = localApi.injectEndpoints({
   endpoints: build => ({
+    readTimeline: build.infiniteQuery<
+      TimelinePage,
+      ExpenseFilter,
+      ExpenseCursor | null
+    >({
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: page => page.nextCursor,
+      },
+      queryFn: createQueryFn(({database}, {queryArg: filter, pageParam}) =>
+        database.runTransaction(transaction =>
+          readTimelinePage(transaction, filter, pageParam),
+        ),
+      ),
+      providesTags: ENTRY_TAGS,
+      // A list that is opened again starts at its top, and every cached page would be read again after each edit.
+      keepUnusedDataFor: 0,
+    }),
+    summarizeExpenses: build.query({
+      queryFn: createQueryFn(({database}, filter: ExpenseFilter) =>
+        summarizeExpenses(database, filter),
+      ),
+      providesTags: ['expense', 'attachment'],
+    }),
     getExpense: build.query({
       queryFn: createQueryFn(({database}, key: RecordKey) =>
-        expenseTable.findRow(database, key),
+        database.runTransaction(transaction =>
+          findExpenseEntry(transaction, key),
+        ),
       ),
-      providesTags: ['expense'],
+      providesTags: ENTRY_TAGS,
     }),
     updateExpense: build.mutation({
       queryFn: createQueryFn(updateExpense),
+      invalidatesTags: ['expense'],
+    }),
+    setSettledAmount: build.mutation({
+      queryFn: createQueryFn(setSettledAmount),
       invalidatesTags: ['expense'],
     }),
     changeExpenseStatus: build.mutation({
@@ -35,3 +69,13 @@ export const {
     }),
   }),
 });
+
+export const {
+  useReadTimelineInfiniteQuery,
+  useSummarizeExpensesQuery,
+  useGetExpenseQuery,
+  useUpdateExpenseMutation,
+  useSetSettledAmountMutation,
+  useChangeExpenseStatusMutation,
+  useDeleteExpenseMutation,
+} = expenseApi;

@@ -1,6 +1,6 @@
 import {EXPENSE_INDEXES_SCHEMA} from './expenseIndexes';
 
-/** The synced records. There are no foreign keys, because a child can arrive before its parent. */
+/** The synced records, and the local tables that follow them. There are no foreign keys, because a child can arrive before its parent. */
 export const RECORDS_SCHEMA = `
 CREATE TABLE ledgers (
   ledger_id TEXT NOT NULL,
@@ -95,4 +95,16 @@ CREATE TABLE likes (
   PRIMARY KEY (ledger_id, id)
 ) STRICT;
 CREATE INDEX likes_by_expense ON likes (ledger_id, expense_id);
+
+CREATE TABLE comment_drafts (
+  ledger_id TEXT NOT NULL,
+  id TEXT NOT NULL,
+  parent_id TEXT,
+  body TEXT NOT NULL,
+  PRIMARY KEY (ledger_id, id)
+) STRICT;
+
+CREATE TRIGGER delete_comment_draft AFTER DELETE ON expenses BEGIN
+  DELETE FROM comment_drafts WHERE ledger_id = old.ledger_id AND id = old.id;
+END;
 ${EXPENSE_INDEXES_SCHEMA}`;

@@ -1,0 +1,147 @@
+import {LIMITS} from '@tallygoose/core';
+import {type ReactNode, useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {getMemberName} from '../../i18n/labels';
+import {spacing} from '../../styles/theme';
+import {createThemedStyles} from '../../styles/useTheme';
+import type {LedgerSummary} from '../../types/ledger';
+import type {DetailFocus} from '../../types/routes';
+import type {
+  CommentDraft,
+  CommentItem,
+  ExpenseEntry,
+  ReactionActions,
+} from '../../types/timeline';
+import {Composer, type ComposerHandle} from '../common/Composer';
+import {Notice} from '../common/Notice';
+import {ScreenContent} from '../common/Screen';
+import {CommentSection} from './CommentSection';
+import {groupCommentThreads} from './commentThreads';
+
+export interface CommentableContentProps {
+  entry: ExpenseEntry;
+  ledger: LedgerSummary;
+  focus: DetailFocus | undefined;
+  reactionActions: ReactionActions;
+  initialDraft: CommentDraft;
+  onChangeDraft(draft: CommentDraft): void;
+  /** The sections above the comments. */
+  children: ReactNode;
+}
+
+/** A screen's scrolling content that ends with an expense's comments, and the composer below it. */
+export function CommentableContent({
+  entry,
+  ledger,
+  focus,
+  reactionActions,
+  initialDraft,
+  onChangeDraft,
+  children,
+}: CommentableContentProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const composerRef = useRef<ComposerHandle>(null);
+  const shouldScrollRef = useRef(focus !== undefined);
+  const bodyRef = useRef(initialDraft.body);
+  const [parentId, setParentId] = useState(initialDraft.parentId);
+  const parent = entry.comments.find(({id}) => id === parentId);
+  const threads = groupCommentThreads(entry.comments);
+
+  useEffect(() => {
+    if (focus) {
+      scrollViewRef.current?.scrollToEnd({animated: false});
+    }
+    if (focus === 'composer') {
+      composerRef.current?.focus();
+    }
+  }, [focus]);
+
+  /** The end is known only after the layout of new content. */
+  function handleContentSizeChange() {
+    if (shouldScrollRef.current) {
+      shouldScrollRef.current = false;
+      scrollViewRef.current?.scrollToEnd({animated: false});
+    }
+  }
+
+  function changeBody(body: string) {
+    bodyRef.current = body;
+    onChangeDraft({parentId, body});
+  }
+
+  function changeParent(newParentId: string | null) {
+    setParentId(newParentId);
+    onChangeDraft({parentId: newParentId, body: bodyRef.current});
+  }
+
+  function startReply(comment: CommentItem) {
+    changeParent(comment.id);
+    composerRef.current?.focus();
+  }
+
+  async function sendComment(body: string) {
+    const {root, replies = []} = threads.at(-1) ?? {};
+    shouldScrollRef.current = !parent || [root, ...replies].includes(parent);
+    const isStored = await reactionActions.addComment(entry, {
+      parentId: parent?.id ?? null,
+      body,
+    });
+    if (isStored) {
+      changeParent(null);
+    }
+    return isStored;
+  }
+
+  return (
+    <>
+      <ScreenContent
+        ref={scrollViewRef}
+        onContentSizeChange={handleContentSizeChange}
+        contentContainerStyle={styles.content}>
+        {children}
+        <CommentSection
+          entry={entry}
+          ledger={ledger}
+          threads={threads}
+          actions={reactionActions}
+          onReply={startReply}
+        />
+      </ScreenContent>
+      <SafeAreaView edges={['bottom']} style={styles.footer}>
+        {parent && (
+          <Notice
+            isBanner
+            tone="accent"
+            icon="corner-up-left"
+            message={t('reactions.replyingTo', {
+              name: getMemberName(t, ledger, parent.createdBy),
+            })}
+            action={{
+              label: t('common.cancel'),
+              onPress: () => changeParent(null),
+            }}
+          />
+        )}
+        <Composer
+          ref={composerRef}
+          label={t('reactions.comment')}
+          placeholder={t('reactions.placeholder')}
+          sendLabel={t('reactions.post')}
+          maxLength={LIMITS.commentLength}
+          initialText={initialDraft.body}
+          onChangeText={changeBody}
+          onSend={sendComment}
+        />
+      </SafeAreaView>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  content: {paddingBottom: spacing.lg},
+  footer: {backgroundColor: colors.surface},
+}));

@@ -1,0 +1,15 @@
+import {useTranslation} from 'react-i18next';
+import {getMemberName} from '../../i18n/labels';
+import type {LedgerSummary} from '../../types/ledger';
+import {Avatar} from '../common/Avatar';
+
+interface MemberAvatarProps {
+  ledger: LedgerSummary;
+  userId: string;
+  size?: number;
+}
+
+export function MemberAvatar({ledger, ...props}: MemberAvatarProps) {
+  const {t} = useTranslation();
+  return <Avatar {...props} name={getMemberName(t, ledger, props.userId)} />;
+}

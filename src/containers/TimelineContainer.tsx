@@ -1,0 +1,61 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import {skipToken} from '@reduxjs/toolkit/query';
+import {useState} from 'react';
+import {useReactionActions} from '../hooks/useReactionActions';
+import {useTimelineFilter} from '../hooks/useTimelineFilter';
+import {TimelineScreen} from '../screens/TimelineScreen';
+import {
+  useReadTimelineInfiniteQuery,
+  useSummarizeExpensesQuery,
+} from '../store/expenseEndpoints';
+import {useListTagsQuery} from '../store/tagEndpoints';
+import type {LedgerTabParamList} from '../types/routes';
+import {SyncBadgeContainer} from './SyncBadgeContainer';
+
+export function TimelineContainer({
+  route,
+  navigation,
+}: BottomTabScreenProps<LedgerTabParamList, 'Timeline'>) {
+  const selection = route.params?.selection;
+  const {filter, view, changeView} = useTimelineFilter(selection);
+  const {setLike} = useReactionActions();
+  const timelineQuery = useReadTimelineInfiniteQuery(filter);
+  const {data: availableTags = []} = useListTagsQuery(filter.ledgerIds);
+
+  // A count reads every match, so it follows the first page, and browsing a ledger or a tag goes without it.
+  const hasSummary = Boolean(filter.searchText || selection);
+  const {currentData: summary} = useSummarizeExpensesQuery(
+    hasSummary ? filter : skipToken,
+  );
+
+  // The previous list stays until the next one has loaded.
+  const filterKey = JSON.stringify(filter);
+  const [listKey, setListKey] = useState(filterKey);
+  const {currentData, data, isError} = timelineQuery;
+  if (currentData && listKey !== filterKey) {
+    setListKey(filterKey);
+  }
+  const keepsPreviousList = !isError && data?.pages[0]?.items.length !== 0;
+
+  return (
+    <TimelineScreen
+      view={view}
+      selection={selection}
+      availableTags={availableTags}
+      listKey={listKey}
+      pages={(keepsPreviousList ? data : currentData)?.pages}
+      timelineQuery={timelineQuery}
+      hasSummary={hasSummary}
+      summary={summary}
+      showsLedgerName={filter.ledgerIds.length > 1}
+      SyncBadge={SyncBadgeContainer}
+      onChangeView={changeView}
+      onRemoveSelection={() => navigation.setParams({selection: undefined})}
+      onLoadMore={() =>
+        timelineQuery.hasNextPage && timelineQuery.fetchNextPage()
+      }
+      onSetLike={setLike}
+      onOpenChat={() => navigation.navigate('Chat')}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import type {RecordKey} from '@tallygoose/core';
+import {commentDraftTable} from '../database/commentDraftTable';
+import {addComment, deleteComment, setLike} from '../services/reactions';
+import type {CommentDraft} from '../types/timeline';
+import {createQueryFn} from './createQueryFn';
+import {expenseApi} from './expenseEndpoints';
+import {getServiceContext} from './serviceContext';
+
+export const {
+  useSetLikeMutation,
+  useAddCommentMutation,
+  useDeleteCommentMutation,
+  useGetCommentDraftQuery,
+  useSaveCommentDraftMutation,
+} = expenseApi.injectEndpoints({
+  endpoints: build => ({
+    setLike: build.mutation({
+      queryFn: createQueryFn(setLike),
+      // The card changes at once, however many pages have to be read again. That read also reverts a failure.
+      onQueryStarted({ledgerId, expenseId, isLiked}, lifecycleApi) {
+        const {dispatch, getState} = lifecycleApi;
+        const {userId} = getServiceContext(lifecycleApi);
+        const {selectCachedArgsForQuery, updateQueryData} = expenseApi.util;
+        for (const filter of selectCachedArgsForQuery(
+          getState(),
+          'readTimeline',
+        )) {
+          dispatch(
+            updateQueryData('readTimeline', filter, ({pages}) => {
+              const entry = pages
+                .flatMap(page => page.items)
+                .find(
+                  item => item.id === expenseId && item.ledgerId === ledgerId,
+                );
+              if (entry) {
+                const otherIds = entry.likedBy.filter(id => id !== userId);
+                entry.likedBy = isLiked ? [...otherIds, userId] : otherIds;
+              }
+            }),
+          );
+        }
+      },
+      invalidatesTags: ['like'],
+    }),
+    addComment: build.mutation({
+      queryFn: createQueryFn(addComment),
+      invalidatesTags: ['comment'],
+    }),
+    deleteComment: build.mutation({
+      queryFn: createQueryFn(deleteComment),
+      invalidatesTags: ['comment'],
+    }),
+    // Read once when the composer opens, which then owns the text.
+    getCommentDraft: build.query({
+      queryFn: createQueryFn(({database}, expenseKey: RecordKey) =>
+        commentDraftTable.findRow(database, expenseKey),
+      ),
+      keepUnusedDataFor: 0,
+    }),
+    saveCommentDraft: build.mutation({
+      queryFn: createQueryFn(({database}, draft: RecordKey & CommentDraft) =>
+        database.runTransaction(transaction =>
+          commentDraftTable.upsertRows(transaction, [draft]),
+        ),
+      ),
+    }),
+  }),
+});
