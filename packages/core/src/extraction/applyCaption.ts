@@ -1,4 +1,5 @@
 /** Lets the text that was sent with an image override what the image says. */
+import {getAbsoluteAmount, negateAmount} from '../money';
 import type {ParsedExpense} from './sentence/parseSentence';
 import {type ExtractedDraft, FLAGGABLE_FIELDS} from './types';
 
@@ -8,7 +9,7 @@ import {type ExtractedDraft, FLAGGABLE_FIELDS} from './types';
  */
 export function applyCaption(
   image: ExtractedDraft,
-  {draft: caption, hasStatedTime, hasNamedPayee}: ParsedExpense,
+  {draft: caption, hasStatedTime, hasNamedPayee, isRefund}: ParsedExpense,
 ): ExtractedDraft {
   const isBareGuess =
     caption.currency === null && caption.flaggedFields.includes('amount');
@@ -17,8 +18,10 @@ export function applyCaption(
     currency: caption.currency ? caption : image,
     occurredAt: hasStatedTime ? caption : image,
   };
+  const {amount} = sources.amount;
   return {
-    amount: sources.amount.amount,
+    amount:
+      amount && isRefund ? negateAmount(getAbsoluteAmount(amount)) : amount,
     currency: sources.currency.currency,
     occurredAt: sources.occurredAt.occurredAt,
     merchant: hasNamedPayee

@@ -125,6 +125,7 @@ export function resolveCurrency(
     currency,
     isFlagged:
       currency === null ||
+      (zoneCurrency === null && localCurrencies === CURRENCY_CODES) ||
       namedCurrencies.some(code => code !== currency) ||
       (localCurrency !== null && localCurrency !== expectedCurrency),
   };

@@ -15,6 +15,7 @@ import {
 } from './resolve/resolveExpenseCurrency';
 import {resolveKind} from './resolve/resolveKind';
 import {resolveMerchant} from './resolve/resolveMerchant';
+import {findRefundWords} from './resolve/resolveSign';
 import {resolveTime} from './resolve/resolveTime';
 import {shareValues} from './resolve/shareValues';
 import {splitExpenses} from './resolve/splitExpenses';
@@ -29,6 +30,8 @@ export interface ParsedExpense {
   hasStatedTime: boolean;
   /** False when `merchant` is only a description. */
   hasNamedPayee: boolean;
+  /** True also when no amount is stated. */
+  isRefund: boolean;
 }
 
 const isOutsideDescription = matchTypes(
@@ -112,6 +115,7 @@ export function parseSentence(
       draft,
       hasStatedTime: Boolean(times[index]?.value),
       hasNamedPayee: isPayee,
+      isRefund: findRefundWords(tokens).some(({type}) => type === 'refund'),
     };
   });
 }

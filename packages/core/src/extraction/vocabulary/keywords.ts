@@ -98,7 +98,7 @@ export const COMPOUND_WORDS = `
   date change|ticket change|room service|drop off|day pass|day trip|day care|top up|top-up|check in|check-in|dine in
   dine-in|to go|one way|one-way|one time|one-time|one-off|black friday|cyber monday|sunday roast|usa today|canada goose
   canada dry|singapore noodles|air jordan|fish and chips|mac and cheese|pound cake|dollar store|24/7|x-ray|add-on
-  一起|一块儿|一些|一直|一般|一样|一次性|一日游|一卡通|十三香|五一|十一假期|双十一|双十二|双11|双12|零食|零钱|零件|元旦|元宵|欧洲
+  一起|一块儿|一些|一直|一般|一样|一次性|一日游|一卡通|十三香|十一假期|双十一|双十二|双11|双12|零食|零钱|零件|元旦|元宵|欧洲
   剪刀|个人护理|个人所得税|私人教练|私人医院|私人诊所|商务车|商务酒店|客户端|退房|退休|退烧|退票费|退票手续费|退货运费|退改签
   下午茶|中午饭|早上好|晚上好|疯狂星期四|黑色星期五|周年|周边|日本料理|日本菜|日本豆腐|含早|含税|共享|目的|的士|用品|用餐|在线|到付
   飞机|就餐|就医|就诊|酒吧|网吧|清吧|水吧|成都|首都|和牛|高跟|整理|调整|加班|加蛋|加急|工作|公司

@@ -16,7 +16,7 @@ const CODE_PREFIX = /^[a-z]{1,2}$/;
 const canFollowPrice = matchTypes('times', 'each');
 
 const isLatinWord = (token: Token | undefined) =>
-  /^[a-z]+$/.test(token?.foldedText ?? '');
+  /^[a-z]/.test(token?.foldedText ?? '');
 
 function isLabelled(
   label: Token | undefined,

@@ -9,6 +9,12 @@ const MAX_BACK_DISTANCE = 2;
 
 const isRefundWord = matchTypes('refund', 'possibleRefund');
 
+export function findRefundWords(tokens: readonly Token[]): Token[] {
+  return tokens.filter(
+    (token, index) => isRefundWord(token) && !isNegated(tokens, index),
+  );
+}
+
 /** `tokens` are those of one expense, in which a separator stands for `source`. */
 export function resolveSign(
   source: AmountCandidate,
@@ -17,9 +23,7 @@ export function resolveSign(
   const amountIndex = tokens.findIndex(
     ({start}) => start === source.numberToken.start,
   );
-  const refundWords = tokens.filter(
-    (token, index) => isRefundWord(token) && !isNegated(tokens, index),
-  );
+  const refundWords = findRefundWords(tokens);
   const isReceivedBack =
     tokens.slice(0, amountIndex).some(token => isWordOf(token, 'receiving')) &&
     tokens

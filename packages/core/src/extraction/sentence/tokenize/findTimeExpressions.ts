@@ -1,15 +1,17 @@
 /** Finds the dates and times of a sentence before its numbers are read, so that none of them becomes an amount. */
 import {findCurrencyTerms} from '../../currency';
 import {findDates, findTimes} from '../../datePatterns';
-import {isHanAt} from '../../normalize';
+import {isDigitAt, isHanAt} from '../../normalize';
 import {
   findPatternMatches,
   removeOverlaps,
   type TextMatch,
+  type TextSpan,
 } from '../../textMatch';
 import type {TimeExpression} from '../timeExpressions';
 import {CLOCK_RULES} from './clockPatterns';
 import {DAY_RULES} from './dayPatterns';
+import {lexicon} from './lexicon';
 import {SHORT_DATE_RULES} from './shortDatePatterns';
 
 const CONTEXT_LENGTH = 16;
@@ -49,6 +51,14 @@ function maskPrices(foldedText: string): string {
   return maskedText + foldedText.slice(maskedText.length);
 }
 
+/** `7-11` is a shop. */
+function isNumericName(foldedText: string, {start, end}: TextSpan): boolean {
+  return (
+    isDigitAt(foldedText, start) &&
+    lexicon.matchAt(foldedText, start)?.end === end
+  );
+}
+
 /** Returns disjoint matches in order. Fixed phrases such as `yesterday` are left to the lexicon. */
 export function findTimeExpressions(
   foldedText: string,
@@ -63,6 +73,8 @@ export function findTimeExpressions(
       ...match,
       value: {clockTime: match.value},
     })),
-    ...findPatternMatches(maskedText, CONVERSATIONAL_RULES),
+    ...findPatternMatches(maskedText, CONVERSATIONAL_RULES).filter(
+      span => !isNumericName(foldedText, span),
+    ),
   ]);
 }

@@ -1,4 +1,5 @@
 /** Splits a sentence into typed tokens in one pass. At each position, the longest reading wins. */
+import {isCurrencyCode} from '../../../currencies';
 import {foldText, isHanAt, normalizeText} from '../../normalize';
 import {findSegmentEnd} from '../../phraseMatcher';
 import {matchPatternAt, type TextMatch} from '../../textMatch';
@@ -72,6 +73,7 @@ function matchNumber(
 }
 
 function matchUnit(
+  text: string,
   foldedText: string,
   start: number,
   previous: Token | undefined,
@@ -80,7 +82,11 @@ function matchUnit(
     return null;
   }
   const match = unitLexicon.matchAt(foldedText, start);
-  if (!match || previous.end === start || !isHanAt(foldedText, start)) {
+  // `cup` and `kgs` are currencies in upper case.
+  if (!match || isCurrencyCode(text.slice(start, match.end))) {
+    return null;
+  }
+  if (previous.end === start || !isHanAt(foldedText, start)) {
     return match;
   }
   // After a space, the character may start another word (`35 份量大`), and `个人` alone means personal.
@@ -139,7 +145,7 @@ export function tokenize(sentence: string): Token[] {
     const {end, value} =
       [
         timeMatch,
-        matchUnit(foldedText, start, previous),
+        matchUnit(text, foldedText, start, previous),
         lexicon.matchAt(foldedText, start),
         timeMatch ? null : matchNumber(foldedText, start, previous),
       ].reduce(selectLonger) ?? matchUnknown(foldedText, start);
