@@ -25,6 +25,7 @@ const DESTINATION_PREFIX =
   /(?:\b(?:to|from|near|after|before|during) (?:the |my |our |a )?|[去到回从往])$/;
 const ORIGIN_SUFFIX = /^(?:到|附近|楼下|门口|旁边|对面)/;
 const VENUE_PREFIX = /(?:\b(?:at|in|on) (?:the )?|在)$/;
+const DISH_SUFFIX = /^(?: [a-z]|[饭面粉汤饼粥串羹包饺炒泡盖拌火汉沙披])/;
 
 /** Appends a copy of `phrases` in which the last English word of each is plural. */
 function addPlurals(phrases: string): string {
@@ -57,22 +58,33 @@ const categoryMatcher = createPhraseMatcher(() => {
   return [...weakEntries, ...entries];
 });
 
-function isLocation(
+/** Lowers a phrase that only says where the expense occurred, and reads an ingredient before a dish as that dish. */
+function weighInContext(
   foldedText: string,
   {start, end, value}: TextMatch<CategoryEvidence>,
   nextMatch: TextMatch<CategoryEvidence> | undefined,
-): boolean {
+): CategoryEvidence {
   const prefix = foldedText.slice(Math.max(0, start - CONTEXT_LENGTH), start);
   const suffix = foldedText.slice(end, end + CONTEXT_LENGTH);
   const isModifier =
     nextMatch !== undefined &&
     /^[ 的]?$/.test(foldedText.slice(end, nextMatch.start));
-  return (
+  if (
+    isModifier &&
+    value.category === 'groceries' &&
+    nextMatch.value.category === 'food' &&
+    DISH_SUFFIX.test(suffix)
+  ) {
+    return {category: 'food', weight: value.weight};
+  }
+  const isLocation =
     (DESTINATION_PREFIX.test(prefix) && !suffix.startsWith('买')) ||
     ORIGIN_SUFFIX.test(suffix) ||
     (VENUE_CATEGORIES.includes(value.category) &&
-      (isModifier || VENUE_PREFIX.test(prefix)))
-  );
+      (isModifier || VENUE_PREFIX.test(prefix)));
+  return isLocation && value.weight > WEIGHTS.location
+    ? {...value, weight: WEIGHTS.location}
+    : value;
 }
 
 /** Of equal weights, the first wins. */
@@ -90,10 +102,7 @@ export function classifyCategory(text: string): Category | null {
     categoryMatcher
       .findAll(foldedText)
       .map((match, index, matches) =>
-        match.value.weight > WEIGHTS.location &&
-        isLocation(foldedText, match, matches[index + 1])
-          ? {...match.value, weight: WEIGHTS.location}
-          : match.value,
+        weighInContext(foldedText, match, matches[index + 1]),
       ),
   );
 }

@@ -5,6 +5,7 @@ import {parseDocumentText} from './documentText';
 import {findInvoiceQr} from './invoiceQr';
 import {
   BILL_MARKERS,
+  CONVERSATIONAL_DAYS,
   DECISIVE_NOTICE_MARKERS,
   INVOICE_MARKERS,
   INVOICE_TITLES,
@@ -26,7 +27,8 @@ function hasNoticeWording(foldedText: string): boolean {
 
 /** True for a pasted bank or wallet notice, false for a sentence that a person typed. */
 export function isPaymentNotice(text: string): boolean {
-  return hasNoticeWording(foldText(normalizeText(text)));
+  const foldedText = foldText(normalizeText(text));
+  return hasNoticeWording(foldedText) && !CONVERSATIONAL_DAYS.test(foldedText);
 }
 
 /** True for the recognized text of a wallet screen, a banking app or a bank's message. */

@@ -65,11 +65,13 @@ function resolveSignedAmount(
   const isRefund =
     invoiceQr?.isNegative ||
     (isPayment ? PAYMENT_REFUND_MARKERS : BILL_REFUND_MARKERS).test(foldedText);
-  const isSignDoubtful =
-    !isRefund &&
-    (isPayment
-      ? INCOME_MARKERS.test(foldedText)
-      : selected.source?.hasMinusSign === true);
+  const hasMinusSign = selected.source?.hasMinusSign === true;
+  // A minus beside refund words marks the screen of the original payment. On a bill, it suggests a refund.
+  const isSignDoubtful = isPayment
+    ? isRefund
+      ? hasMinusSign
+      : INCOME_MARKERS.test(foldedText)
+    : hasMinusSign && !isRefund && selected.source?.role !== 'card';
   return {
     amount: isRefund ? negateAmount(amount) : amount,
     isFlagged:

@@ -63,7 +63,7 @@ export function findHeadlinePayee(
       .map(({cells}) =>
         cleanPayeeName(
           trimDescriptor(cells[0] ?? '').replace(
-            /^.{0,6}(?:付款|转账)-(?:转?给)?/,
+            /^.{0,6}(?:付款|转账)-(?:转?给)?|-退款$/g,
             '',
           ),
         ),

@@ -31,6 +31,10 @@ export const NOTICE_TRAITS: readonly Keywords[] = [
   defineKeywords`^[a-z\s.]{0,20}(?:bank|alert|amex|chase|citi|bofa|paypal|venmo|revolut|capital one|wells fargo|discover)[a-z\s]{0,16}:`,
 ];
 
+/** Banks print dates. A screen's "Yesterday" has a clock time after it. */
+export const CONVERSATIONAL_DAYS = defineKeywords`
+  (?:yesterday|[昨前][天晚])(?!\W{0,3}(?:at )?\d\d?:\d\d)|\blast (?:night|week|[a-z]{3,6}day)|days ago|上周|上个?(?:星期|礼拜)`;
+
 export const PAYMENT_SCREEN_MARKERS = defineKeywords`
   (?:账单|交易|消费|支付|订单|转账|退款)详情|当前状态|(?:交易|订单)状态|(?:支付|付款|交易|扣款|扣费|退款|转账|缴费|充值)成功|已支付|收单机构|商户全称|商家订单号|转账单号|^微信支付$|通知$|提醒$|^we(?:ixin|chat) pay$|全部账单|订单已完成|再来一单
   (?:payment|transaction|transfer|refund) (?:was )?(?:successful|success|complete|sent)|(?:transaction|transfer|bill) details|\bpaid to\b|\byou (?:paid|sent)|\bacquirer|^status\W{1,3}(?:approved|completed|pending|paid)|upi transaction`;
@@ -48,7 +52,7 @@ export const TILL_MARKERS = defineKeywords`
   simplifi|مبسطة|cashier|\bchange\b|\btable\b|\bserver\b|\btill\b|\bpos\b|\bcash\b|come again|troco|recibo|\bmesa\b`;
 
 export const PAYMENT_REFUND_MARKERS = defineKeywords`
-  (?<!申请|发起|可|支持|不|如需|极速)(?:退款|退货)(?!规则|政策|/售后|包运费|宝)|退回|冲正|消费撤销
+  (?<!申请|发起|不|极速|(?:可|支持|如需|若|扫码)[^\n,。\d]{0,10})(?:退款|退货)(?!规则|政策|/售后|包运费|宝)|退回|冲正|消费撤销
   (?<!(?:request|no|for|get) (?:a )?)refund(?!able| policy)|\brevers(?:al|e)|استرداد|استرجاع|مرتجع`;
 
 /** A bill's footer states its refund policy, so only a title or a labelled amount counts. */
