@@ -37,10 +37,7 @@ function ExpenseDetailRoute({
   navigation,
 }: StackScreenProps<RootStackParamList, 'ExpenseDetail'>) {
   return (
-    <ExpenseDetailContainer
-      expenseKey={route.params}
-      onClose={navigation.goBack}
-    />
+    <ExpenseDetailContainer {...route.params} onClose={navigation.goBack} />
   );
 }
 

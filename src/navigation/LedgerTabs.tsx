@@ -13,6 +13,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon} from '../components/common/Icon';
 import {TAB_ICONS} from '../components/ledger/ledgerTabs';
 import {ChatContainer} from '../containers/ChatContainer';
+import {TimelineContainer} from '../containers/TimelineContainer';
 import {LedgerContext, useLedger, useLedgers} from '../contexts/LedgerContext';
 import {useSaveLastLedger} from '../hooks/useLastLedger';
 import {FONT_FAMILY} from '../styles/theme';
@@ -94,6 +95,7 @@ export function LedgerTabs({
             tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
           })}>
           <Tabs.Screen name="Chat" component={ChatContainer} />
+          <Tabs.Screen name="Timeline" component={TimelineContainer} />
         </Tabs.Navigator>
       </LedgerContext>
     )

@@ -10,11 +10,15 @@ import {View} from 'react-native';
 import {Sidebar} from '../components/ledger/Sidebar';
 import {ExpenseDetailContainer} from '../containers/ExpenseDetailContainer';
 import {useLedgers} from '../contexts/LedgerContext';
-import {OpenExpenseContext} from '../contexts/OpenExpenseContext';
+import {
+  OpenExpenseContext,
+  PaneExpenseIdContext,
+} from '../contexts/OpenExpenseContext';
 import {useLastLedger} from '../hooks/useLastLedger';
 import {layout} from '../styles/layout';
 import {useBreakpoints} from '../styles/useBreakpoints';
 import {createThemedStyles} from '../styles/useTheme';
+import type {DetailFocus, ExpenseDetailParams} from '../types/routes';
 import {ScreenErrorBoundary} from './ScreenErrorBoundary';
 import {useIncomingLinks} from './useIncomingLinks';
 
@@ -43,16 +47,19 @@ export function SplitLayout({state, children}: SplitLayoutProps) {
 
   // The pane closes when the list beside it changes.
   const listKey = `${ledger?.id}/${routeName}`;
-  const [pane, setPane] = useState<{listKey: string; expenseKey: RecordKey}>();
+  const [pane, setPane] = useState<ExpenseDetailParams & {listKey: string}>();
   if (pane && pane.listKey !== listKey) {
     setPane(undefined);
   }
 
   const openExpense = useCallback(
-    ({ledgerId, id}: RecordKey) =>
+    ({ledgerId, id}: RecordKey, focus?: DetailFocus) =>
       isTablet
-        ? setPane({listKey, expenseKey: {ledgerId, id}})
-        : navigation.navigate('ExpenseDetail', {ledgerId, id}),
+        ? setPane({listKey, expenseKey: {ledgerId, id}, focus})
+        : navigation.navigate('ExpenseDetail', {
+            expenseKey: {ledgerId, id},
+            focus,
+          }),
     [isTablet, listKey, navigation],
   );
 
@@ -76,13 +83,16 @@ export function SplitLayout({state, children}: SplitLayoutProps) {
         )}
         {/* A window that shrinks below tablet width keeps the pane, and any edit in it. */}
         <View style={[layout.fill, pane && !isTablet && styles.hidden]}>
-          {children}
+          <PaneExpenseIdContext value={pane?.expenseKey.id}>
+            {children}
+          </PaneExpenseIdContext>
         </View>
         {pane && (
           <View style={styles.pane}>
             <ScreenErrorBoundary key={pane.expenseKey.id}>
               <ExpenseDetailContainer
                 expenseKey={pane.expenseKey}
+                focus={pane.focus}
                 onClose={() => setPane(undefined)}
               />
             </ScreenErrorBoundary>

@@ -1,9 +1,5 @@
-import type {PropsWithChildren} from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  type ScrollViewProps,
-} from 'react-native';
+import type {ComponentPropsWithRef, PropsWithChildren} from 'react';
+import {KeyboardAvoidingView, ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
@@ -23,7 +19,7 @@ export function Screen({children}: PropsWithChildren) {
 export function ScreenContent({
   contentContainerStyle,
   ...props
-}: ScrollViewProps) {
+}: ComponentPropsWithRef<typeof ScrollView>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (

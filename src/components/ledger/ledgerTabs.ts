@@ -4,4 +4,5 @@ import type {IconName} from '../common/Icon';
 /** In display order. */
 export const TAB_ICONS: Record<LedgerTabName, IconName> = {
   Chat: 'message-circle',
+  Timeline: 'layers',
 };
