@@ -5,6 +5,7 @@ import type {TimelineSelection} from './timeline';
 export type LedgerTabParamList = {
   Chat: undefined;
   Timeline: {selection?: TimelineSelection} | undefined;
+  Statistics: undefined;
 };
 
 export type LedgerTabName = keyof LedgerTabParamList;

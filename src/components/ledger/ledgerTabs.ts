@@ -5,4 +5,5 @@ import type {IconName} from '../common/Icon';
 export const TAB_ICONS: Record<LedgerTabName, IconName> = {
   Chat: 'message-circle',
   Timeline: 'layers',
+  Statistics: 'bar-chart-2',
 };
