@@ -8,17 +8,18 @@ import {useDraftActions} from '../hooks/useDraftActions';
 import {useRateStatus} from '../hooks/useRateStatus';
 import {ChatScreen} from '../screens/ChatScreen';
 import {
+  useDeleteMessageMutation,
   useListRecentCurrenciesQuery,
   useReadThreadInfiniteQuery,
   useSendMessageMutation,
 } from '../store/chatEndpoints';
-import {hasSucceeded} from '../store/hasSucceeded';
 import {useGetMonthTotalsQuery} from '../store/ledgerEndpoints';
 import {
   useGetPinnedTagQuery,
   useListTagsQuery,
   usePinTagMutation,
 } from '../store/tagEndpoints';
+import {ChatComposerContainer} from './ChatComposerContainer';
 
 const DEFAULT_CURRENCIES = [BASE_CURRENCY, 'USD', 'EUR'];
 
@@ -33,6 +34,7 @@ export function ChatContainer() {
   const {data: availableTags = []} = useListTagsQuery([ledgerId]);
   const {data: pinnedTag = null} = useGetPinnedTagQuery(ledgerId);
   const [sendMessage] = useSendMessageMutation();
+  const [deleteMessage] = useDeleteMessageMutation();
   const [pinTag] = usePinTagMutation();
 
   const pages = threadQuery.data?.pages;
@@ -56,7 +58,9 @@ export function ChatContainer() {
       availableTags={availableTags}
       pinnedTag={pinnedTag}
       draftActions={draftActions}
-      onSend={text => hasSucceeded(sendMessage({ledgerId, text}))}
+      composer={<ChatComposerContainer />}
+      onSendExample={text => sendMessage({ledgerId, text})}
+      onDeleteMessage={deleteMessage}
       onPinTag={tag => pinTag({ledgerId, tag})}
       onLoadEarlier={() =>
         threadQuery.hasNextPage && threadQuery.fetchNextPage()

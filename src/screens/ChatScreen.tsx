@@ -1,11 +1,16 @@
-import {type Amount, formatCny, hasPermission, LIMITS} from '@tallygoose/core';
-import {useState} from 'react';
+import {
+  type Amount,
+  formatCny,
+  hasPermission,
+  type RecordKey,
+} from '@tallygoose/core';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ImportProgress} from '../components/attachments/ImportProgress';
 import {type DraftActions, DraftCard} from '../components/chat/DraftCard';
 import {EmptyThread} from '../components/chat/EmptyThread';
 import {PinnedTagSheet} from '../components/chat/PinnedTagSheet';
 import {Thread} from '../components/chat/Thread';
-import {Composer} from '../components/common/Composer';
 import {Notice} from '../components/common/Notice';
 import {QueryState, type QueryStatus} from '../components/common/QueryState';
 import {Screen} from '../components/common/Screen';
@@ -30,7 +35,9 @@ interface ChatScreenProps {
   availableTags: string[];
   pinnedTag: string | null;
   draftActions: DraftActions;
-  onSend(text: string): Promise<boolean>;
+  composer: ReactNode;
+  onSendExample(text: string): unknown;
+  onDeleteMessage(key: RecordKey): unknown;
   onPinTag(tag: string | null): unknown;
   onLoadEarlier(): void;
 }
@@ -44,7 +51,9 @@ export function ChatScreen({
   availableTags,
   pinnedTag,
   draftActions,
-  onSend,
+  composer,
+  onSendExample,
+  onDeleteMessage,
   onPinTag,
   onLoadEarlier,
 }: ChatScreenProps) {
@@ -75,10 +84,11 @@ export function ChatScreen({
       {!items ? (
         <QueryState query={threadQuery} />
       ) : items.length === 0 ? (
-        <EmptyThread canSend={canSend} onSelectExample={onSend} />
+        <EmptyThread canSend={canSend} onSelectExample={onSendExample} />
       ) : (
         <Thread
           items={items}
+          onDeleteMessage={onDeleteMessage}
           onLoadEarlier={onLoadEarlier}
           renderDraft={draft => (
             <DraftCard
@@ -92,6 +102,7 @@ export function ChatScreen({
           )}
         />
       )}
+      <ImportProgress isBanner targetId={ledger.id} />
       {canSend && pinnedTag !== null && (
         <Notice
           isBanner
@@ -102,13 +113,7 @@ export function ChatScreen({
         />
       )}
       {canSend ? (
-        <Composer
-          label={t('chat.message')}
-          placeholder={t('chat.placeholder')}
-          sendLabel={t('chat.send')}
-          maxLength={LIMITS.messageLength}
-          onSend={onSend}
-        />
+        composer
       ) : (
         <Notice
           isBanner
@@ -120,6 +125,7 @@ export function ChatScreen({
       {editedItem?.type === 'draft' && (
         <ExpenseFormSheet
           record={editedItem}
+          attachments={editedItem.attachments}
           availableTags={availableTags}
           onSubmit={edit => draftActions.confirmDraft(editedItem, edit)}
           onSaveDraft={edit => draftActions.updateDraft(editedItem, edit)}

@@ -1,5 +1,5 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {getLocalDate, type LocalDate} from '@tallygoose/core';
+import {getLocalDate, type LocalDate, type RecordKey} from '@tallygoose/core';
 import {type ReactNode, useEffect, useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {usePlatform} from '../../contexts/PlatformContext';
@@ -9,6 +9,7 @@ import {spacing} from '../../styles/theme';
 import type {DraftItem, ThreadItem} from '../../types/thread';
 import {AppText} from '../common/AppText';
 import {MessageBubble} from './MessageBubble';
+import {RejectionNotice} from './RejectionNotice';
 import {SavedExpenseCard} from './SavedExpenseCard';
 
 type ThreadRow = ThreadItem | {type: 'day'; id: LocalDate};
@@ -37,10 +38,16 @@ interface ThreadProps {
   /** Oldest first. */
   items: readonly ThreadItem[];
   renderDraft(draft: DraftItem): ReactNode;
+  onDeleteMessage(key: RecordKey): unknown;
   onLoadEarlier(): void;
 }
 
-export function Thread({items, renderDraft, onLoadEarlier}: ThreadProps) {
+export function Thread({
+  items,
+  renderDraft,
+  onDeleteMessage,
+  onLoadEarlier,
+}: ThreadProps) {
   const {clock} = usePlatform();
   const {formatRelativeDate} = useDateFormat();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
@@ -49,14 +56,15 @@ export function Thread({items, renderDraft, onLoadEarlier}: ThreadProps) {
     [items, clock],
   );
 
-  // A new draft is shown even when the user has scrolled up.
+  // A new draft or reply is shown even when the user has scrolled up.
   const lastItem = items.at(-1);
-  const lastDraftId = lastItem?.type === 'draft' ? lastItem.id : null;
+  const lastLocalItemId =
+    lastItem?.type === 'expense' ? undefined : lastItem?.id;
   useEffect(() => {
-    if (lastDraftId) {
+    if (lastLocalItemId) {
       listRef.current?.scrollToEnd();
     }
-  }, [lastDraftId]);
+  }, [lastLocalItemId]);
 
   function renderRow(row: ThreadRow) {
     switch (row.type) {
@@ -71,7 +79,14 @@ export function Thread({items, renderDraft, onLoadEarlier}: ThreadProps) {
           </AppText>
         );
       case 'message':
-        return <MessageBubble text={row.text} />;
+        return row.rejections.length > 0 ? (
+          <RejectionNotice
+            rejections={row.rejections}
+            onDismiss={() => onDeleteMessage(row)}
+          />
+        ) : (
+          <MessageBubble text={row.text} />
+        );
       case 'draft':
         return renderDraft(row);
       case 'expense':
