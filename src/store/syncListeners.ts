@@ -1,12 +1,8 @@
-import {isFulfilled, type UnknownAction} from '@reduxjs/toolkit';
+import {isDataChange} from './isDataChange';
 import {localApi} from './localApi';
 import {serverApi} from './serverApi';
 import type {StartListening} from './store';
 import {updateSyncStatus} from './syncSlice';
-
-const isMutationResult = (action: UnknownAction) =>
-  isFulfilled(action) &&
-  (action.meta.arg as {type?: string} | undefined)?.type === 'mutation';
 
 export function addSyncListeners(startListening: StartListening): void {
   startListening({
@@ -21,8 +17,7 @@ export function addSyncListeners(startListening: StartListening): void {
 
   // Every local write ends in one of these actions, so no use case has to start a sync itself.
   startListening({
-    predicate: action =>
-      isMutationResult(action) || localApi.util.invalidateTags.match(action),
+    predicate: isDataChange,
     effect: (_action, {extra}) => extra.syncClient.checkOutbox(),
   });
 
