@@ -4,9 +4,20 @@ import {defineConfig} from 'vitest/config';
 export default defineConfig({
   root: path.dirname(import.meta.dirname),
   test: {
-    include: [
-      'server/{src,test}/**/*.test.ts',
-      'test/integration/**/*.test.ts',
+    projects: [
+      {
+        extends: true,
+        // Files that share a worker load the framework once.
+        test: {
+          name: 'server',
+          include: ['server/{src,test}/**/*.test.ts'],
+          isolate: false,
+        },
+      },
+      {
+        extends: true,
+        test: {name: 'integration', include: ['test/integration/**/*.test.ts']},
+      },
     ],
     // Each file opens several connections, and PostgreSQL allows 100 by default.
     maxWorkers: 4,

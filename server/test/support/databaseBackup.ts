@@ -17,7 +17,7 @@ export function createBackup(database: Database): Promise<DatabaseBackup> {
     for (const {table} of tables) {
       backup.push(
         ...(await transaction.queryRows<DatabaseBackup[number]>(
-          `SELECT '${table}' AS table, coalesce(json_agg(${table}), '[]')::text AS "rowsJson" FROM ${table}`,
+          `SELECT '${table}' AS table, coalesce(json_agg(${table} ORDER BY ${table}), '[]')::text AS "rowsJson" FROM ${table}`,
         )),
       );
     }

@@ -1,9 +1,9 @@
 /** Starts the real server in this process, on a temporary database, with the stand-ins of dev/server. */
 import {randomUUID} from 'node:crypto';
-import type {SessionResponse} from '@tallygoose/core/protocol';
+import type {SessionRequest, SessionResponse} from '@tallygoose/core/protocol';
 import {createCertificateChain} from '../../../dev/server/certificateChain';
 import {createFakeIntegrations} from '../../../dev/server/fakeIntegrations';
-import {executeSql} from '../../../dev/server/postgres';
+import {executeMaintenanceSql} from '../../../dev/server/postgres';
 import {createTemporaryDatabase} from '../../../dev/server/temporaryDatabase';
 import {type Clock, systemClock} from '../../src/clock';
 import {parseConfig} from '../../src/config';
@@ -81,7 +81,11 @@ export async function startTestServer({
     signIdentityToken,
 
     /** Signs in a new user, or another device of the user with the same `subject`. */
-    async signIn(name = 'Wei', subject: string = randomUUID()) {
+    async signIn(
+      name = 'Wei',
+      subject: string = randomUUID(),
+      overrides?: Partial<SessionRequest>,
+    ) {
       const {nonce} = await anonymous.requestBody<{nonce: string}>(
         'POST',
         '/auth/nonce',
@@ -94,7 +98,7 @@ export async function startTestServer({
       const session = await anonymous.requestBody<SessionResponse>(
         'POST',
         '/auth/session',
-        {provider: 'google', identityToken},
+        {provider: 'google', identityToken, ...overrides},
       );
       return {
         ...createTestClient(url, session.sessionToken),
@@ -109,10 +113,12 @@ export async function startTestServer({
 
     /** Ends every connection of the server's database, as a restart of PostgreSQL does. */
     async terminateConnections() {
-      await executeSql(
+      const name = new URL(config.DATABASE_URL).pathname.slice(1);
+      await executeMaintenanceSql(
         config.DATABASE_URL,
+        // Waiting transactions end first, before the end of another connection releases their lock.
         `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-         WHERE datname = current_database() AND backend_type = 'client backend' AND pid <> pg_backend_pid()`,
+         WHERE datname = '${name}' AND backend_type = 'client backend' ORDER BY wait_event_type <> 'Lock'`,
       );
     },
 

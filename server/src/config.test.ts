@@ -1,0 +1,79 @@
+import {generateKeyPairSync} from 'node:crypto';
+import {expect, it} from 'vitest';
+import {systemClock} from './clock';
+import {parseConfig} from './config';
+import {createIntegrations} from './createIntegrations';
+
+const REQUIRED_VARIABLES = {
+  DATABASE_URL: 'postgres://database.invalid/tallygoose',
+  PUBLIC_URL: 'https://tallygoose.test/',
+};
+
+it('applies the defaults, also to empty variables', () => {
+  expect(parseConfig({...REQUIRED_VARIABLES, PORT: ''})).toMatchObject({
+    PUBLIC_URL: 'https://tallygoose.test',
+    PORT: 3000,
+    ATTACHMENT_BYTES_PER_ACCOUNT: 5 * 1024 ** 3,
+  });
+});
+
+it.each([
+  ['DATABASE_URL', 'mysql://user:secret@database.invalid'],
+  ['PUBLIC_URL', 'tallygoose.test'],
+  ['PORT', '70000'],
+  ['REQUESTS_PER_MINUTE', 'many'],
+  ['APPLE_PRIVATE_KEY', 'secret'],
+  ['PLAY_LICENSE_KEY', 'secret'],
+  ['ANDROID_CERTIFICATE_FINGERPRINTS', 'AB:CD'],
+])('names an invalid %s without quoting it', (name, value) => {
+  const parseInvalidConfig = () =>
+    parseConfig({...REQUIRED_VARIABLES, [name]: value});
+  expect(parseInvalidConfig).toThrow(name);
+  expect(parseInvalidConfig).not.toThrow(value);
+});
+
+it('rejects a half-configured integration', () => {
+  expect(() => parseConfig({...REQUIRED_VARIABLES, AI_MODEL: 'model'})).toThrow(
+    'AI_MODEL requires AI_COMPLETIONS_URL',
+  );
+});
+
+it('enables every integration that is configured', () => {
+  const {publicKey, privateKey} = generateKeyPairSync('rsa', {
+    modulusLength: 2048,
+  });
+  const pem = privateKey.export({format: 'pem', type: 'pkcs8'});
+  const config = parseConfig({
+    ...REQUIRED_VARIABLES,
+    APPLE_BUNDLE_ID: 'app.tallygoose',
+    APPLE_TEAM_ID: 'TEAM',
+    APPLE_KEY_ID: 'KEY',
+    APPLE_PRIVATE_KEY: pem,
+    GOOGLE_WEB_CLIENT_ID: 'client-id',
+    ANDROID_PACKAGE_NAME: 'app.tallygoose',
+    PLAY_LICENSE_KEY: publicKey
+      .export({format: 'der', type: 'spki'})
+      .toString('base64'),
+    PLAY_SERVICE_ACCOUNT_EMAIL: 'server@tallygoose.test',
+    PLAY_SERVICE_ACCOUNT_KEY: pem.replaceAll('\n', '\\n'),
+    AI_COMPLETIONS_URL: 'https://ai.invalid/v1/chat/completions',
+    AI_MODEL: 'model',
+  });
+  const {identityProviders, ...others} = createIntegrations(
+    config,
+    systemClock,
+  );
+  const enabledNames = Object.entries({
+    ...identityProviders,
+    ...others,
+  }).flatMap(([name, value]) => (value ? name : []));
+  expect(enabledNames).toEqual([
+    'apple',
+    'google',
+    'rateFeed',
+    'appleAuthorization',
+    'appStore',
+    'playStore',
+    'aiEndpoint',
+  ]);
+});
