@@ -46,6 +46,7 @@ const CASES_BY_FIELD = {
     ['coffee 22, parking 10 AED', 'AED, AED'],
     ['taxi 30 USD, tea 5, lunch 45 EUR', 'USD, USD?, EUR'],
     ['taxi 45, paid in euros', 'EUR'],
+    ['hotel;120;EUR\ntaxi;56.75;SAR\nlunch;45;AED', 'EUR, SAR, AED'],
     ['dinner in Toronto $64', 'CAD'],
     ['Toronto hotel $64', 'CAD?'],
     ['flight to Toronto $400', 'USD'],
@@ -73,6 +74,10 @@ const CASES_BY_FIELD = {
     ['this afternoon', '2026-10-14 14:20?'],
     ['半小时前', '2026-10-14 13:50'],
     ['昨天买的明天的票', '2026-10-13 14:20'],
+    [
+      'hotel Oct 3 600\ntaxi Oct 4 30\ntea 5',
+      '2026-10-03 14:20, 2026-10-04 14:20, 2026-10-04 14:20?',
+    ],
     ['上个月电费', '2026-10-14 14:20'],
     ['sun cream, night market, 2号线', '2026-10-14 14:20'],
     [

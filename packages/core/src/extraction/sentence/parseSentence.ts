@@ -1,23 +1,31 @@
 /** The sentence parser: tokenize, find the amounts, split into expenses, and resolve each field. */
-import {createSenderClock, type DateOrder, getDateOrder} from '../calendar';
+import type {ExpenseKind} from '../../classification';
+import {
+  createSenderClock,
+  type DateOrder,
+  getDateOrder,
+  type SenderClock,
+} from '../calendar';
 import {classifyCategory} from '../classifyCategory';
+import type {CurrencyTerm} from '../currency';
 import {
   type ExtractedDraft,
   type ExtractionInput,
   FLAGGABLE_FIELDS,
 } from '../types';
 import {findAmounts} from './candidates/findAmounts';
-import {resolveAmount} from './resolve/resolveAmount';
+import {resolveAmount, type ResolvedAmount} from './resolve/resolveAmount';
 import {
   findDetachedTerm,
   findPlaces,
+  type PlaceCurrencies,
   resolveExpenseCurrency,
 } from './resolve/resolveExpenseCurrency';
 import {resolveKind} from './resolve/resolveKind';
 import {resolveMerchant} from './resolve/resolveMerchant';
 import {findRefundWords} from './resolve/resolveSign';
 import {resolveTime} from './resolve/resolveTime';
-import {shareValues} from './resolve/shareValues';
+import {type SharedValue, shareValues} from './resolve/shareValues';
 import {splitExpenses} from './resolve/splitExpenses';
 import type {TimeExpression} from './timeExpressions';
 import {isJourneyCategory} from './tokenize/lexicon';
@@ -34,6 +42,23 @@ export interface ParsedExpense {
   isRefund: boolean;
 }
 
+interface SentenceContext {
+  clock: SenderClock;
+  places: PlaceCurrencies;
+  languageOrder: DateOrder | null;
+}
+
+interface ExpenseFields {
+  tokens: readonly Token[];
+  amount: ResolvedAmount;
+  term: SharedValue<CurrencyTerm>;
+  kind: SharedValue<ExpenseKind>;
+  time: SharedValue<TimeExpression[]>;
+  isListItem: boolean;
+  /** This expense and a neighbor may be one. */
+  isSplitUncertain: boolean;
+}
+
 const isOutsideDescription = matchTypes(
   'time',
   'paymentMethod',
@@ -41,81 +66,115 @@ const isOutsideDescription = matchTypes(
   'personal',
 );
 
-function findTimeTokens(tokens: readonly Token[]): TimeExpression[] | null {
+function listTimeExpressions(
+  tokens: readonly Token[],
+): TimeExpression[] | null {
   const expressions = tokens
     .filter(token => token.type === 'time')
     .map(token => token.expression);
   return expressions.length > 0 ? expressions : null;
 }
 
+function resolveExpense(
+  expense: ExpenseFields,
+  {clock, places, languageOrder}: SentenceContext,
+): ParsedExpense {
+  const {tokens, amount, term, time} = expense;
+  const description = joinTokens(
+    tokens.filter(token => !isOutsideDescription(token)),
+  );
+  const category = classifyCategory(description);
+  const {currency, isFlagged: isCurrencyFlagged} = resolveExpenseCurrency(
+    term.value,
+    places,
+    clock.timeZone,
+  );
+  const order =
+    languageOrder ?? getDateOrder(currency ?? places.mentions[0] ?? null);
+  const {occurredAt, isFlagged: isTimeFlagged} = resolveTime(
+    time.value ?? [],
+    description,
+    order,
+    clock,
+  );
+  const {merchant, isPayee} = resolveMerchant(
+    tokens,
+    isJourneyCategory(category),
+  );
+  const isFlagged = {
+    // An item of a list that names nothing to buy may be a remark: `taxi 45 SAR, meter said 38`.
+    amount:
+      amount.isFlagged ||
+      expense.isSplitUncertain ||
+      (expense.isListItem && category === null),
+    currency: isCurrencyFlagged || term.isContested,
+    occurredAt: isTimeFlagged || time.isContested,
+  };
+  return {
+    draft: {
+      amount: amount.amount,
+      currency,
+      occurredAt,
+      merchant,
+      category,
+      kind: expense.kind.isContested ? null : expense.kind.value,
+      flaggedFields: FLAGGABLE_FIELDS.filter(field => isFlagged[field]),
+    },
+    hasStatedTime: time.value !== null,
+    hasNamedPayee: isPayee,
+    isRefund: findRefundWords(tokens).some(({type}) => type === 'refund'),
+  };
+}
+
 /** Returns the expenses of `text` in order, and at least one. */
 export function parseSentence(
   input: Pick<ExtractionInput, 'text' | 'sentAt' | 'timeZone'>,
 ): ParsedExpense[] {
-  const {text, timeZone} = input;
-  const clock = createSenderClock(input);
-  const sentenceTokens = tokenize(text);
-  const places = findPlaces(sentenceTokens, timeZone);
-  const languageOrder: DateOrder | null = sentenceTokens.some(isHanToken)
-    ? 'monthFirst'
-    : null;
+  const sentenceTokens = tokenize(input.text);
+  const context: SentenceContext = {
+    clock: createSenderClock(input),
+    places: findPlaces(sentenceTokens, input.timeZone),
+    languageOrder: sentenceTokens.some(isHanToken) ? 'monthFirst' : null,
+  };
   const expenses = splitExpenses(
     sentenceTokens,
     findAmounts(sentenceTokens),
-  ).map(({amounts, tokens}) => {
+  ).map(({amounts, tokens, mayContinuePrevious}) => {
     const amount = resolveAmount(amounts, tokens);
     const term =
       amount.source?.term ??
       amounts.find(candidate => candidate.term)?.term ??
       findDetachedTerm(tokens);
-    return {tokens, amount, term};
+    return {tokens, amount, term, mayContinuePrevious};
   });
-  const terms = shareValues(expenses.map(({term}) => term));
-  const kinds = shareValues(expenses.map(({tokens}) => resolveKind(tokens)));
-  const times = shareValues(expenses.map(({tokens}) => findTimeTokens(tokens)));
+  const openingType = sentenceTokens[0]?.type;
+  const getTerm = shareValues(
+    expenses.map(({term}) => term),
+    false,
+  );
+  const getKind = shareValues(
+    expenses.map(({tokens}) => resolveKind(tokens)),
+    openingType === 'business' || openingType === 'personal',
+  );
+  const getTime = shareValues(
+    expenses.map(({tokens}) => listTimeExpressions(tokens)),
+    openingType === 'time',
+  );
 
-  return expenses.map(({tokens, amount}, index) => {
-    const description = joinTokens(
-      tokens.filter(token => !isOutsideDescription(token)),
-    );
-    const category = classifyCategory(description);
-    const currency = resolveExpenseCurrency(
-      terms[index]?.value ?? null,
-      places,
-      timeZone,
-    );
-    const order =
-      languageOrder ??
-      getDateOrder(currency.currency ?? places.mentions[0] ?? null);
-    const time = resolveTime(
-      times[index]?.value ?? [],
-      description,
-      order,
-      clock,
-    );
-    const isFlagged = {
-      amount: amount.isFlagged,
-      currency: currency.isFlagged || terms[index]?.isContested,
-      occurredAt: time.isFlagged,
-    };
-    const {merchant, isPayee} = resolveMerchant(
-      tokens,
-      isJourneyCategory(category),
-    );
-    const draft = {
-      amount: amount.amount,
-      currency: currency.currency,
-      occurredAt: time.occurredAt,
-      merchant,
-      category,
-      kind: kinds[index]?.value ?? null,
-      flaggedFields: FLAGGABLE_FIELDS.filter(field => isFlagged[field]),
-    };
-    return {
-      draft,
-      hasStatedTime: Boolean(times[index]?.value),
-      hasNamedPayee: isPayee,
-      isRefund: findRefundWords(tokens).some(({type}) => type === 'refund'),
-    };
-  });
+  return expenses.map(({tokens, amount, mayContinuePrevious}, index) =>
+    resolveExpense(
+      {
+        tokens,
+        amount,
+        term: getTerm(index),
+        kind: getKind(index),
+        time: getTime(index),
+        isListItem: expenses.length > 1,
+        isSplitUncertain:
+          mayContinuePrevious ||
+          Boolean(expenses[index + 1]?.mayContinuePrevious),
+      },
+      context,
+    ),
+  );
 }

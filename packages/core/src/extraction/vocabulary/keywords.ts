@@ -5,10 +5,10 @@ export const KEYWORDS = {
     um|umm|uh|uhh|er|erm|hmm|oh|ah|ok|okay|so|well|like|yeah|hey|hi|please|pls|thanks|lol|ugh|ouch|btw|just|just now
     earlier|again|only|about|around|approx|approximately|roughly|maybe|i think|i|i've|i'm|we|we've|me|us|my|our|it|it's
     its|this|that|that's|which|the|a|an|some|another|is|was|were|are|be|been|have|has|had|had to|got|get|took|grabbed
-    went|went to|went for|picked up|ordered|booked|bought|buy|purchased|spent|dropped|blew|spend|cost|costs|costing|price|amount
+    went|went to|went for|went out|back to|almost|nearly|over|under|more than|less than|picked up|ordered|booked|bought|buy|purchased|spent|dropped|blew|spend|cost|costs|costing|price|amount
     worth|add|log|record|put|put down|mark|mark as|expense|expenses|forgot to add|forgot to log|can you|at|in|on|for|of
     to|from|with|by|via|as|near|but|both|all of it|all in all|this month|this week|@
-    嗯|呃|啊|哦|噢|唉|哎|呀|吧|呢|啦|哈哈|那个|这个|就是|就|我|我们|帮我|给我|请帮我|麻烦|记一下|记一笔|记一下账|记下|记账
+    嗯|呃|啊|哦|噢|唉|哎|呀|吧|呢|啦|哈哈|那个|那个什么|对了|那天|不到|将近|超过|买咗|买咗杯|买咗个|这个|就是|就|我|我们|帮我|给我|请帮我|麻烦|记一下|记一笔|记一下账|记下|记账
     记个账|记录一下|记上|补记|补一笔|补录|一下|刚|刚刚|刚才|又|才|只|了|的|是|算|都是|都|全是|全部|用|用的|在|去|去了|到|从|飞|花了|花掉
     花费|用了|用掉|消费|消费了|支出|费用|金额|价格|要了|收了|收了我|交了|随了|转了|还了|交的|缴了|扣了|扣款|充了|买了|买的|点了|点的|吃了|吃的|喝了
     喝的|订了|订的|定了|叫了|坐了|住了|买了个|买了张|买了件|买了杯|买了瓶|买了双|买了本|买了台|买了条|买了点|买了些|买个|点了个
@@ -57,9 +57,9 @@ export const KEYWORDS = {
     list price|original price|originally|regular price|full price|normally|usually|rrp|subtotal|instead of|down from
     reduced from|asked for|asking price|quoted|原价|标价|吊牌价|小计|本来|原来|要价|开价`,
   discount: `
-    discount|off|coupon|voucher|promo|minus|优惠|优惠了|优惠券|折扣|减|减了|立减|满减|抵扣|抵了|券`,
+    discount|off|half price|coupon|voucher|promo|minus|优惠|优惠了|优惠券|折扣|减|减了|立减|满减|抵扣|抵了|券`,
   surcharge: `
-    tip|tips|gratuity|tax|vat|service|service charge|service fee|delivery|delivery fee|shipping|小费|税|税费|服务费|配送费
+    tip|tips|tipped|gratuity|tax|vat|service|service charge|service fee|delivery|delivery fee|shipping|小费|税|税费|服务费|配送费
     运费|打包费|包装费|餐盒费`,
   plus: 'plus|+|加|加上|外加|另加|再加',
   included:
@@ -78,7 +78,7 @@ export const KEYWORDS = {
   /** The number after it is never an amount. */
   label: `
     #|no.|number|num|ref|reference|id|code|pin|otp|ending|ending in|ending with|ends in|order|route|highway|building
-    unit|apt|model|尾号|单号|订单|订单号|编号|卡号|房号|房间号|桌号|航班号|车次|车牌|工号|发票号|手机号|验证码|取件码|型号|第`,
+    unit|apt|model|odometer|mileage|里程|尾号|单号|订单|订单号|编号|卡号|房号|房间号|桌号|航班号|车次|车牌|工号|发票号|手机号|验证码|取件码|型号|第`,
   /** A number of one or two digits after it is never an amount: `table 4` and `iPhone 16`, but `table 450`. */
   shortLabel: `
     seat|gate|table|terminal|platform|floor|level|line|exit|zone|pump|block|tower|pier|size|version|day|week|grade|year
@@ -102,7 +102,7 @@ export const COMPOUND_WORDS = `
   剪刀|个人护理|个人所得税|私人教练|私人医院|私人诊所|商务车|商务酒店|客户端|退房|退休|退烧|退票费|退票手续费|退货运费|退改签
   下午茶|中午饭|早上好|晚上好|疯狂星期四|黑色星期五|周年|周边|日本料理|日本菜|日本豆腐|含早|含税|共享|目的|的士|用品|用餐|在线|到付
   飞机|就餐|就医|就诊|酒吧|网吧|清吧|水吧|成都|首都|和牛|高跟|整理|调整|加班|加蛋|加急|工作|公司
-  约会|预约|合约|大寿|618活动|618买`;
+  还信用卡|约会|预约|合约|大寿|618活动|618买`;
 
 /** Payees whose names are also numbers, days or ordinary words. */
 export const HOMOGRAPH_CHAIN_NAMES = `

@@ -9,7 +9,7 @@ export const UNITS = {
     束|片|根|颗|粒|卷|节|顿|次|趟|场|晚|个晚上|夜|天|周|个月|年|小时|个小时|斤|公斤|千克|升|道|样|大|小`,
   /** The number describes what was bought. */
   measureUnit: `
-    st|nd|rd|th|min|mins|minute|minutes|km|kms|mile|miles|mi|cm|mm|inch|inches|g|gram|grams|mg|oz|ml|gb|tb|mb|mbps|kwh
+    st|nd|rd|th|min|mins|minute|minutes|km|kms|mile|miles|mi|cm|mm|inch|inches|g|gram|grams|mg|oz|ml|gb|tb|mb|mbps|kwh|°|m2|sqm|sqft
     mah|star|stars|stops|points|号|号线|路|楼|层|室|房|期|届|岁|月|月份|季度|年级|分钟|公里|米|厘米|寸|英寸|克|毫升|度|吨|码|星|站
     座|折|等|积分|人间|人份|人餐`,
   percent: '%|percent|per cent|pct',

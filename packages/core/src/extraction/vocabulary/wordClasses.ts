@@ -4,8 +4,9 @@ export const WORD_CLASSES = {
   locative: 'in|at|在',
   /** Before a payee. */
   venue: 'at|@|from|在',
-  /** Before the end of a journey. */
-  destination: 'to|near|去|到|飞|回|寄',
+  /** Before the start and the end of a journey. */
+  origin: 'from|从',
+  destination: 'to|back to|near|去|到|飞|回|寄',
   preposition: 'to|from|at|in|near',
   /** Between an amount and what it bought. */
   purpose: 'on|for',
@@ -16,6 +17,8 @@ export const WORD_CLASSES = {
   rate: 'at|@|x|×|*',
   one: 'a|an|一|1',
   range: '-|~|to|or|到|至|或',
+  /** Before a number that is not the amount itself. */
+  bound: 'almost|nearly|over|under|more than|less than|不到|将近|超过',
   negativeSign: 'minus|negative|负',
   approximation: '(|~|=|about|around|approx|roughly|大概|大约|约|差不多',
   /** Between a currency and the number after it. */
@@ -30,6 +33,8 @@ export const WORD_CLASSES = {
   receiving: 'got|received|gave|sent',
   /** Labels that also name a purchase: `amazon order 43`. */
   orderLabel: 'order|订单',
+  /** In a list, a long number after these is more likely their identifier than their price. */
+  numberedItem: 'room|card|invoice|receipt|booking|房间|航班|发票',
   /** State the kind only as a clause of their own: `taxi 25, work`, but not `taxi to work`. */
   businessTag: 'work|company|corporate|official|工作|公司',
   personalTag: 'private|mine',

@@ -64,6 +64,12 @@ function findDependentRole(
   if (isDistantCue(nearestWord)) {
     return getCue(nearestWord);
   }
+  if (
+    gap.findLast(({text}) => '()'.includes(text))?.text === '(' &&
+    !gap.some(token => getCue(token) || token.type === 'plus')
+  ) {
+    return 'included';
+  }
   if (last?.type === 'negation') {
     return last.foldedText === 'no' ? 'correction' : 'unrelated';
   }

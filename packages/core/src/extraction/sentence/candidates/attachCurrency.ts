@@ -87,6 +87,22 @@ function getPrefix(
   return isOrdinaryWord ? null : token;
 }
 
+/** True when the token at `index` can stand between a number and its currency: `2个里亚尔`, `20 Qatar riyals`, `45, SAR`. */
+function isSuffixLink(tokens: readonly Token[], index: number): boolean {
+  const [link, currency, following] = [
+    tokens[index],
+    tokens[index + 1],
+    tokens[index + 2],
+  ];
+  if (link?.type === 'separator') {
+    return link.text !== '\n' && (!following || following.type === 'separator');
+  }
+  return (
+    (isWordOf(link, 'suffixLink') || link?.type === 'place') &&
+    currency?.text.length !== 1
+  );
+}
+
 function isSpecific({term}: CurrencyToken): boolean {
   return term.currencies.length === 1 && !term.localCurrencies;
 }
@@ -100,11 +116,7 @@ export function attachCurrency(
   index: number,
   minIndex: number,
 ): TokenRange & {term: CurrencyTerm | null} {
-  const isLinked =
-    (isWordOf(tokens[index + 1], 'suffixLink') ||
-      tokens[index + 1]?.type === 'place') &&
-    tokens[index + 2]?.text.length !== 1;
-  const suffixIndex = index + (isLinked ? 2 : 1);
+  const suffixIndex = index + (isSuffixLink(tokens, index + 1) ? 2 : 1);
   const suffix = getSuffix(tokens, suffixIndex);
   const secondSuffix =
     suffix && !isSpecific(suffix) && tokens[suffixIndex + 2]?.type !== 'number'

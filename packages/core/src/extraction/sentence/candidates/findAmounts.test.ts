@@ -33,6 +33,7 @@ it.each([
   'iPhone 16 case',
   '2 coffees, 3 nights, 20GB, 15%',
   '3-day pass',
+  '38 ℃, 32 ㎡, № 92',
   '三里屯 5公斤 2号线',
   'Oct 14 at 6:45pm',
 ])('finds no amount in %s', sentence => {

@@ -37,7 +37,8 @@ function isLabelled(
         digitCount > 1 && (isDescriptive(next) || isWordOf(next, 'preposition'))
       );
     default:
-      return false;
+      // `№` is normalized to `No`.
+      return label?.text === 'No';
   }
 }
 

@@ -13,6 +13,7 @@ import {
 } from '../tokens';
 import type {AmountCandidate} from './types';
 
+const UNROUNDED_NUMBER = /^\d{2,}[1-46-9]$|^\d{5,}$/;
 const YEAR = /^20[23]\d$/;
 
 /** An `ambiguous` number is rejected, but could be money. */
@@ -100,6 +101,12 @@ function classifyLeadingNumber({
 
 function classifyBareNumber(number: BareNumber): Classification {
   const {token, before, after, next, isFirstInClause, isLastInClause} = number;
+  if (
+    isWordOf(before.at(-1), 'numberedItem') &&
+    UNROUNDED_NUMBER.test(token.text)
+  ) {
+    return 'description';
+  }
   if (YEAR.test(token.text) && !(isFirstInClause && isLastInClause)) {
     return isKnownPurchase(getPrecedingWord(number)) &&
       after.some(isKnownPurchase)

@@ -97,8 +97,9 @@ function hasUncertainStart(
     /^[a-wyz.]$/.test(previous?.foldedText ?? '') &&
     areAdjacent(before, previous) &&
     areAdjacent(previous, first);
+  const leftOperand = before?.text === '.' ? tokens[firstIndex - 3] : before;
   return (
-    (before?.type === 'number' || before?.text === '.') &&
+    leftOperand?.type === 'number' &&
     (isMistyped || isWordOf(previous, 'range'))
   );
 }
@@ -111,7 +112,7 @@ function readSign(
 ): Price {
   const markIndex = price.firstIndex - 1;
   const [before, mark] = [tokens[markIndex - 1], tokens[markIndex]];
-  if (hasUncertainStart(tokens, price)) {
+  if (isWordOf(mark, 'bound') || hasUncertainStart(tokens, price)) {
     return {...price, isUncertain: true};
   }
   if (isFirstPrice && isWordOf(mark, 'negativeSign')) {

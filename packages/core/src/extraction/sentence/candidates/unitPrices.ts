@@ -130,7 +130,7 @@ function readNamedUnit(
   const count = findCount(tokens, price, unit);
   const isExplicit =
     cue?.text === '/'
-      ? index > price.lastIndex && areAdjacent(cue, unit)
+      ? index > price.lastIndex && isDescriptive(unit) && areAdjacent(cue, unit)
       : cue?.type === 'per';
   return count || isExplicit
     ? createUnitPrice(

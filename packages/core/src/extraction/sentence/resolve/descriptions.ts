@@ -8,6 +8,7 @@ import {
   isWordOf,
   joinTokens,
   matchTypes,
+  skipTokens,
   type Token,
 } from '../tokens';
 import {isDetachedCurrency} from './resolveExpenseCurrency';
@@ -16,6 +17,7 @@ export type Phrase = readonly Token[];
 
 /** How far after `not` or `plus` a description must follow for that word to be a part of it. */
 const MODIFIER_REACH = 3;
+const MAX_DESCRIPTION_TOKENS = 4;
 
 const isPhraseBreak = matchTypes(
   'separator',
@@ -27,8 +29,11 @@ const isPhraseBreak = matchTypes(
   'possibleRefund',
   'listPrice',
 );
+export const isTerm = matchTypes('term');
+const isInNounPhrase = (token: Token | undefined) =>
+  token?.type !== 'filler' || isHanToken(token);
 const isModifier = matchTypes('negation', 'plus');
-const isQuantityEnd = matchTypes('countUnit', 'times', 'currency');
+const isQuantityEnd = matchTypes('countUnit', 'percent', 'times', 'currency');
 
 export const isFunctionWord = matchTypes(
   'filler',
@@ -120,7 +125,7 @@ export function trimPhrase(phrase: Phrase): Phrase {
 }
 
 /** Of a Chinese clause, keeps the shop (`五金店买螺丝刀`), or the goods (`给老婆买了条项链`, `在香港吃早茶`). */
-export function getDescription(untrimmedPhrase: Phrase): Phrase {
+function reduceClause(untrimmedPhrase: Phrase): Phrase {
   const phrase = trimPhrase(untrimmedPhrase);
   const verbIndex = phrase.findIndex(
     (token, index) => index > 0 && isPurchaseVerb(token),
@@ -134,9 +139,31 @@ export function getDescription(untrimmedPhrase: Phrase): Phrase {
     untrimmedPhrase.some(token => token.text === '在');
   if (
     SHOP_SUFFIX.test(joinTokens(subject)) ||
-    (isClause && subject.some(token => token.type === 'term'))
+    (isClause && subject.some(isTerm))
   ) {
     return subject;
   }
   return isClause ? trimPhrase(phrase.slice(verbIndex)) : phrase;
+}
+
+/** Of a long phrase, or one that opens with other words, keeps the part that names the goods: `kids to the zoo`. */
+function selectGoods(phrase: Phrase): Phrase {
+  const head = phrase.slice(
+    phrase.findLastIndex(({text}) => text === '的') + 1,
+  );
+  const termIndex = head.findIndex(
+    token => isTerm(token) || token.type === 'surcharge',
+  );
+  if (termIndex < 0) {
+    return phrase;
+  }
+  const startIndex = skipTokens(head, termIndex, -1, isInNounPhrase) + 1;
+  const endIndex = skipTokens(head, termIndex, 1, isInNounPhrase);
+  return startIndex > 0 || head.length > MAX_DESCRIPTION_TOKENS
+    ? trimPhrase(head.slice(startIndex, endIndex))
+    : head;
+}
+
+export function getDescription(phrase: Phrase): Phrase {
+  return selectGoods(reduceClause(phrase));
 }

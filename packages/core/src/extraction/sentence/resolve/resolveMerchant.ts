@@ -16,6 +16,7 @@ import {
   getDescription,
   isFunctionWord,
   isPurchaseVerb,
+  isTerm,
   type Phrase,
   splitPhrases,
   trimPhrase,
@@ -74,7 +75,7 @@ function findVenue(phrase: Phrase, isJourney: boolean): Phrase | null {
 /** A known chain is the payee, unless a journey merely starts or ends there: `taxi to IKEA`. */
 function findChain(phrase: Phrase, isJourney: boolean): Phrase | null {
   const routeIndex = phrase.findIndex(
-    token => isWordOf(token, 'destination') || isWordOf(token, 'venue'),
+    token => isWordOf(token, 'destination') || isWordOf(token, 'origin'),
   );
   const chainIndex = phrase.findIndex(
     (token, index) =>
@@ -98,17 +99,32 @@ function findChain(phrase: Phrase, isJourney: boolean): Phrase | null {
   return phrase.slice(chainIndex, endIndex);
 }
 
-/** A Latin name that opens a Chinese clause: `Grab打车`. */
-function findLatinName(untrimmedPhrase: Phrase): Phrase | null {
+/** A Latin name before a Chinese verb (`Grab打车`), or several capitalized words before the goods (`Al Safadi dinner`). */
+function findLeadingName(untrimmedPhrase: Phrase): Phrase | null {
   const phrase = trimPhrase(untrimmedPhrase);
-  const endIndex = skipTokens(
+  const latinCount = skipTokens(
     phrase,
     0,
     1,
     token => isDescriptive(token) && /^[a-z]{3}/.test(token?.foldedText ?? ''),
   );
-  return endIndex > 0 && isPurchaseVerb(phrase[endIndex])
-    ? phrase.slice(0, endIndex)
+  if (latinCount > 0 && isPurchaseVerb(phrase[latinCount])) {
+    return phrase.slice(0, latinCount);
+  }
+  const name = phrase.slice(
+    0,
+    skipTokens(
+      phrase,
+      0,
+      1,
+      token =>
+        isCapitalized(token) || token?.type === 'symbol' || token?.text === '&',
+    ),
+  );
+  return name.filter(isCapitalized).length > 1 &&
+    name.some(isName) &&
+    isTerm(phrase[name.length])
+    ? trimPhrase(name)
     : null;
 }
 
@@ -125,7 +141,7 @@ export function resolveMerchant(
   isJourney: boolean,
 ): ResolvedMerchant {
   const phrases = splitPhrases(tokens);
-  for (const findPayee of [findVenue, findChain, findLatinName]) {
+  for (const findPayee of [findVenue, findChain, findLeadingName]) {
     for (const phrase of phrases) {
       const payee = findPayee(phrase, isJourney);
       if (payee) {
@@ -137,9 +153,7 @@ export function resolveMerchant(
     .map(getDescription)
     .filter(phrase => phrase.length > 0);
   const description =
-    descriptions.find(phrase => phrase.some(token => token.type === 'term')) ??
-    descriptions[0] ??
-    [];
+    descriptions.find(phrase => phrase.some(isTerm)) ?? descriptions[0] ?? [];
   return {
     merchant: formatMerchant(description),
     isPayee: description.length > 1 && description.every(isCapitalized),

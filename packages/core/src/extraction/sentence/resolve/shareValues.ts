@@ -2,7 +2,7 @@
 
 export interface SharedValue<T> {
   value: T | null;
-  /** The value is inherited, and the expenses on either side state different ones. */
+  /** The value is inherited, and the list states different ones. */
   isContested: boolean;
 }
 
@@ -12,18 +12,21 @@ function carryForward<T>(values: readonly (T | null)[]): (T | null)[] {
 }
 
 /**
- * A list that opens with a value states each one before its expenses, so a gap takes the previous value. Any other list
- * states them afterwards, so a gap takes the next.
+ * Returns the value of the expense at an index. When the first expense has a value, a gap takes the previous one, and
+ * otherwise the next. With `areHeadings`, each value opens a group of expenses, so none is contested.
  */
 export function shareValues<T>(
   values: readonly (T | null)[],
-): SharedValue<T>[] {
-  const nextValues = carryForward([...values].reverse()).reverse();
-  return carryForward(values).map((previous, index) => {
-    const next = nextValues[index] ?? null;
-    return {
-      value: values[0] === null ? (next ?? previous) : previous,
-      isContested: previous !== null && next !== null && previous !== next,
-    };
+  areHeadings: boolean,
+): (index: number) => SharedValue<T> {
+  const previousValues = carryForward(values);
+  const nextValues =
+    values[0] === null ? carryForward([...values].reverse()).reverse() : [];
+  const areDifferent = previousValues.some(
+    value => value !== null && value !== previousValues.at(-1),
+  );
+  return index => ({
+    value: nextValues[index] ?? previousValues[index] ?? null,
+    isContested: values[index] === null && areDifferent && !areHeadings,
   });
 }

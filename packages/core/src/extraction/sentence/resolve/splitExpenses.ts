@@ -18,6 +18,8 @@ export interface ExpensePhrase {
   amounts: AmountCandidate[];
   /** The tokens outside the amounts. Each amount is replaced by a separator. */
   tokens: Token[];
+  /** A cue that no amount took suggests that this is a part of the previous expense. */
+  mayContinuePrevious: boolean;
 }
 
 /** The roles that can state what an expense cost. */
@@ -30,13 +32,15 @@ const PRINCIPAL_ROLES: readonly AmountRole[] = [
 
 const isPrincipal = ({role}: AmountCandidate) => PRINCIPAL_ROLES.includes(role);
 const isSentenceEnd = ({type, text}: Token) =>
-  type === 'separator' && '\n;。.'.includes(text);
+  type === 'separator' && ';。.'.includes(text);
 const isRelationalCue = matchTypes(
   'total',
   'correction',
   'listPrice',
   'conversion',
   'unrelated',
+  'surcharge',
+  'discount',
 );
 const isAttribute = matchTypes('time', 'business', 'personal', 'negation');
 
@@ -90,11 +94,7 @@ function groupAmounts(
       (isComplete &&
         startsExpense(tokens, amount, previous, amounts[index + 1]))
     ) {
-      // A cue that no amount took suggests a relation between the two that is not understood.
-      const hasStrayCue =
-        previous &&
-        sliceBetween(tokens, previous, amount).some(isRelationalCue);
-      groups.push([hasStrayCue ? {...amount, isUncertain: true} : amount]);
+      groups.push([amount]);
       hasPrincipal = false;
     } else if (amount.role === 'total' && groups.length - openIndex > 1) {
       const parts = groups.splice(openIndex);
@@ -119,7 +119,9 @@ function findBoundary(
   gap: readonly Token[],
   opening: {hasDescription: boolean; hasAttribute: boolean},
 ): number {
-  const sentenceEndIndex = gap.findIndex(isSentenceEnd);
+  const lineEndIndex = gap.findIndex(({text}) => text === '\n');
+  const sentenceEndIndex =
+    lineEndIndex >= 0 ? lineEndIndex : gap.findIndex(isSentenceEnd);
   if (sentenceEndIndex >= 0) {
     return sentenceEndIndex;
   }
@@ -151,7 +153,7 @@ export function splitExpenses(
 ): ExpensePhrase[] {
   let pendingTokens = sliceBetween(tokens, undefined, amounts[0]);
   if (amounts.length === 0) {
-    return [{amounts: [], tokens: pendingTokens}];
+    return [{amounts: [], tokens: pendingTokens, mayContinuePrevious: false}];
   }
   const opening = {
     hasDescription: pendingTokens.some(isDescriptive),
@@ -159,6 +161,9 @@ export function splitExpenses(
   };
   return groupAmounts(tokens, amounts).map((group, groupIndex, groups) => {
     const expenseTokens = pendingTokens;
+    const mayContinuePrevious =
+      groupIndex > 0 &&
+      (group[0]?.role === 'surcharge' || pendingTokens.some(isRelationalCue));
     const nextExpenseAmount = groups[groupIndex + 1]?.[0];
     group.forEach((amount, index) => {
       const nextAmount = group[index + 1];
@@ -173,6 +178,6 @@ export function splitExpenses(
         ...gap,
       );
     });
-    return {amounts: group, tokens: expenseTokens};
+    return {amounts: group, tokens: expenseTokens, mayContinuePrevious};
   });
 }

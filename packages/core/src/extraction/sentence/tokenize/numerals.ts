@@ -32,7 +32,7 @@ const SPACE_GROUPED_DIGITS =
   /[1-9]\d{0,2}(?: \d{3}){1,3}(?:[.,]\d\d?)?(?![.,]?\d|ml|g\b)/y;
 /** A scale, or the dash that stands for no cents: `45,-`. */
 const SCALE_SUFFIX =
-  /([kw])([1-9])(?![\d.])|([kwm])(?![a-z]{1,2}\b|[a-z]{4})| ?(k|hundred|thousand|grand|lakh|million|mil|crore)s?(?![a-z-])|[,./]-(?!\d)/y;
+  /([kw])([1-9])(?![\d.])|([kwm])(?!\d|[a-z]{1,2}\b|[a-z]{4})| ?(k|hundred|thousand|grand|lakh|million|mil|crore)s?(?![a-z-])|[,./]-(?!\d)/y;
 
 const QUANTIFIER = /(?<=(half a) |(couple|couple of|few|several) )/y;
 
