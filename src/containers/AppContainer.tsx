@@ -5,11 +5,11 @@ import {RateSourceContext} from '../contexts/RateSourceContext';
 import {useLanguageSetting} from '../hooks/useLanguageSetting';
 import {useRateRefresh} from '../hooks/useRateRefresh';
 import {useStoreNotices} from '../hooks/useStoreNotices';
-import {useWidgetUpdates} from '../hooks/useWidgetUpdates';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {useListLedgersQuery} from '../store/ledgerEndpoints';
 import {saveManualRate} from '../store/settingsSlice';
 import type {RateSource} from '../types/rates';
+import {WidgetContainer} from './WidgetContainer';
 
 /** Runs the app-wide effects, and provides the data that every screen needs. */
 export function AppContainer({
@@ -19,7 +19,6 @@ export function AppContainer({
   useLanguageSetting();
   useStoreNotices();
   useRateRefresh();
-  useWidgetUpdates();
 
   const dispatch = useAppDispatch();
   const ledgersQuery = useListLedgersQuery();
@@ -47,6 +46,7 @@ export function AppContainer({
   return (
     <LedgersContext value={ledgersQuery.data}>
       <RateSourceContext value={rateSource}>{children}</RateSourceContext>
+      <WidgetContainer />
     </LedgersContext>
   );
 }

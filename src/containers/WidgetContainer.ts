@@ -6,10 +6,10 @@ import {useToday} from '../contexts/TodayContext';
 import {useLocale} from '../i18n/useLocale';
 import {useAppSelector} from '../store/hooks';
 import {useGetWidgetSnapshotQuery} from '../store/statisticsEndpoints';
-import {useLastLedger} from './useLastLedger';
+import {useLastLedger} from '../hooks/useLastLedger';
 
 /** Publishes a new snapshot whenever the widgets' ledger, its expenses, the day or a setting changes. */
-export function useWidgetUpdates(): void {
+export function WidgetContainer() {
   const {widgets} = usePlatform();
   const today = useToday();
   const locale = useLocale();
@@ -42,4 +42,5 @@ export function useWidgetUpdates(): void {
         );
     }
   }, [widgets, snapshot]);
+  return null;
 }
