@@ -24,6 +24,7 @@ import type {
 } from '../types/sync';
 import {copyDirectory} from '../utils/copyDirectory';
 import {getAttachmentDirectory, getOriginalPath} from './attachmentPaths';
+import {getAttachmentLocation} from './attachments/attachmentFiles';
 import type {ServiceContext} from './serviceContext';
 import {assertPermission} from './validation';
 
@@ -32,15 +33,6 @@ const PAGE_SIZE = 50;
 /** A double tap must not save an expense twice, and a discard must not delete files that are being copied. */
 const resolutionMutex = new Mutex();
 
-const getLocation = (
-  {storageId}: ServiceContext,
-  {ledgerId, id}: RecordKey,
-) => ({
-  storageId,
-  ledgerId,
-  attachmentId: id,
-});
-
 async function omitMissingFiles(
   context: ServiceContext,
   change: UnsentChange,
@@ -48,7 +40,10 @@ async function omitMissingFiles(
   const hasFiles = await Promise.all(
     change.attachments.map(attachment =>
       context.platform.fileStorage.hasFile(
-        getOriginalPath(getLocation(context, attachment), attachment.mimeType),
+        getOriginalPath(
+          getAttachmentLocation(context, attachment),
+          attachment.mimeType,
+        ),
       ),
     ),
   );
@@ -86,7 +81,7 @@ async function saveCopy(
   const {fileStorage} = context.platform;
   const timestamp = context.getTimestamp();
   const getDirectory = (key: RecordKey) =>
-    getAttachmentDirectory(getLocation(context, key));
+    getAttachmentDirectory(getAttachmentLocation(context, key));
   const createIdentity = () => ({
     ledgerId,
     id: createUuid(),

@@ -1,7 +1,10 @@
-import {expect, it} from 'vitest';
+import {expect, it, vi} from 'vitest';
 import {createTestClock} from '../../server/test/support/testClock';
 import {runSchedule} from './simulation/runSchedule';
 import {shareRealServer} from './support/realServer';
+
+// Skia cannot be loaded outside Jest, and no schedule imports a file.
+vi.mock('../../src/services/import', () => ({}));
 
 const FIRST_SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const SCHEDULE_COUNT = Number(process.env.SIMULATION_SCHEDULES ?? 25);
@@ -14,15 +17,28 @@ it(
   `converges and loses no write in ${SCHEDULE_COUNT} seeded schedules`,
   async () => {
     const eventCounts = {};
+    const errorsBySeed = new Map();
     for (let seed = FIRST_SEED; seed < FIRST_SEED + SCHEDULE_COUNT; seed++) {
-      for (const name of await runSchedule(server, clock, seed)) {
-        eventCounts[name] = (eventCounts[name] ?? 0) + 1;
+      try {
+        for (const name of await runSchedule(server, clock, seed)) {
+          eventCounts[name] = (eventCounts[name] ?? 0) + 1;
+        }
+      } catch (error) {
+        errorsBySeed.set(seed, error);
       }
     }
-    expect(server.logLines).toEqual([]);
     if (process.env.SIMULATION_SCHEDULES) {
       console.table(eventCounts);
+      console.log(
+        `${errorsBySeed.size} failed schedules:`,
+        ...errorsBySeed.keys(),
+      );
     }
+    const [firstError] = errorsBySeed.values();
+    if (firstError) {
+      throw firstError;
+    }
+    expect(server.logLines).toEqual([]);
   },
   SCHEDULE_COUNT * TIMEOUT_PER_SCHEDULE_MS,
 );

@@ -63,10 +63,13 @@ export function addComment(device, {ledgerId, id: expenseId}, body) {
 export const getReceiptBytes = ({id}) =>
   Uint8Array.from([0xff, 0xd8, 0xff, ...new TextEncoder().encode(id)]);
 
-export const getReceiptPath = ({context}, {ledgerId, id}) =>
+export const getReceiptPath = (
+  {context},
+  {ledgerId, id, mimeType = 'image/jpeg'},
+) =>
   getOriginalPath(
     {storageId: context.storageId, ledgerId, attachmentId: id},
-    'image/jpeg',
+    mimeType,
   );
 
 export async function addReceipt(
@@ -77,7 +80,7 @@ export async function addReceipt(
   const id = crypto.randomUUID();
   const {bytes = getReceiptBytes({id}), ...fields} = overrides;
   await device.platform.fileStorage.writeFile(
-    getReceiptPath(device, {ledgerId, id}),
+    getReceiptPath(device, {ledgerId, id, ...fields}),
     bytes,
   );
   const file = {

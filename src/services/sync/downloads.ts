@@ -1,13 +1,11 @@
-import type {Attachment} from '@tallygoose/core';
+import type {RecordKey} from '@tallygoose/core';
 import {Semaphore} from 'async-mutex';
+import {enqueueFileDeletion} from '../../database/fileDeletionRepository';
 import {attachmentTable} from '../../database/recordTables';
 import {UserError} from '../../utils/userError';
 import {callApi} from '../api/callApi';
-import {
-  type AttachmentLocation,
-  getOriginalPath,
-  getThumbnailPath,
-} from '../attachmentPaths';
+import {getOriginalPath, getThumbnailPath} from '../attachmentPaths';
+import {getAttachmentLocation} from '../attachments/attachmentFiles';
 import {derivePreviews, ImportError} from '../import';
 import type {ServiceContext} from '../serviceContext';
 import {assertExists} from '../validation';
@@ -17,12 +15,9 @@ const downloadSemaphore = new Semaphore(3);
 const runningDownloads = new Map<string, Promise<void>>();
 let requestCount = 0;
 
-async function downloadFiles(
-  context: ServiceContext,
-  location: AttachmentLocation,
-) {
+async function downloadFiles(context: ServiceContext, key: RecordKey) {
   const {database, platform} = context;
-  const key = {ledgerId: location.ledgerId, id: location.attachmentId};
+  const location = getAttachmentLocation(context, key);
   const attachment = await attachmentTable.findRow(database, key);
   assertExists(attachment);
   const originalPath = getOriginalPath(location, attachment.mimeType);
@@ -34,7 +29,7 @@ async function downloadFiles(
         not_found: {key: 'sync.errors.receiptNotUploaded'},
       },
     );
-    // Nothing would ever delete the files of an attachment that left the device during the download.
+    // The attachment, or the whole profile, may have left the device during the download.
     assertExists(await attachmentTable.findRow(database, key));
     await platform.fileStorage.writeFile(originalPath, bytes);
   }
@@ -44,6 +39,11 @@ async function downloadFiles(
     throw error instanceof ImportError
       ? new UserError('sync.errors.receiptUnreadable')
       : error;
+  } finally {
+    // The deletion queue keeps the files if the attachment still exists.
+    await database.runTransaction(transaction =>
+      enqueueFileDeletion(transaction, key),
+    );
   }
   context.invalidateQueries(['attachmentFile']);
 }
@@ -54,10 +54,9 @@ async function downloadFiles(
  */
 export async function ensureAttachmentFiles(
   context: ServiceContext,
-  {ledgerId, id}: Pick<Attachment, 'ledgerId' | 'id'>,
+  key: RecordKey,
 ): Promise<void> {
-  const location = {storageId: context.storageId, ledgerId, attachmentId: id};
-  const thumbnailPath = getThumbnailPath(location);
+  const thumbnailPath = getThumbnailPath(getAttachmentLocation(context, key));
   if (await context.platform.fileStorage.hasFile(thumbnailPath)) {
     return;
   }
@@ -65,7 +64,7 @@ export async function ensureAttachmentFiles(
   const download =
     runningDownloads.get(thumbnailPath) ??
     downloadSemaphore
-      .runExclusive(() => downloadFiles(context, location), 1, ++requestCount)
+      .runExclusive(() => downloadFiles(context, key), 1, ++requestCount)
       .finally(() => runningDownloads.delete(thumbnailPath));
   runningDownloads.set(thumbnailPath, download);
   await download;

@@ -7,7 +7,7 @@ import {makeUploadsDue} from '../../database/uploadRepository';
 import type {SyncProblem, SyncStatus} from '../../types/sync';
 import {hasErrorCode, TransportError} from '../api/errors';
 import type {ServiceContext} from '../serviceContext';
-import {pollForChanges} from './longPoll';
+import {createLongPoll} from './longPoll';
 import {
   type LoopSignals,
   type RetryLoop,
@@ -16,9 +16,6 @@ import {
 } from './retryLoop';
 import {syncRecords} from './syncRecords';
 import {uploadNextFile} from './uploads';
-
-/** Limits the request rate when long polls return at once without changes, as they do while a server shuts down. */
-const MIN_POLL_INTERVAL_MS = 1_000;
 
 function getSyncProblem(error: unknown): SyncProblem {
   if (error instanceof TransportError) {
@@ -41,6 +38,7 @@ interface SyncHost {
 
 export class SyncClient {
   private readonly host: SyncHost;
+  private readonly pollForChanges = createLongPoll();
   private running?: {
     recordLoop: RetryLoop;
     uploadLoop: RetryLoop;
@@ -140,16 +138,12 @@ export class SyncClient {
     await sync;
     // A failed long poll is not a problem of the sync. Its backoff turns the loop into periodic syncing.
     while (this.isForeground && !wakeSignal.aborted) {
-      const pollTime = Date.now();
-      if (await pollForChanges(context, wakeSignal)) {
+      if (await this.pollForChanges(context, wakeSignal)) {
         return;
       }
       this.host.updateStatus({
         lastSyncedAt: toInstant(context.platform.clock.getTime()),
       });
-      if (Date.now() - pollTime < MIN_POLL_INTERVAL_MS) {
-        await waitForAbort(wakeSignal, MIN_POLL_INTERVAL_MS);
-      }
     }
     await waitForAbort(wakeSignal);
   }

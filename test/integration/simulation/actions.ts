@@ -10,6 +10,7 @@ import {findInviteToken} from '@tallygoose/core/protocol';
 import {findRecords} from '../../../src/database/recordRepository';
 import {makeUploadsDue} from '../../../src/database/uploadRepository';
 import {signIn} from '../../../src/services/account/accounts';
+import {deleteUnusedFiles} from '../../../src/services/attachments/attachmentFiles';
 import {
   changeExpenseStatus,
   deleteExpense,
@@ -242,6 +243,10 @@ const LOCAL_ACTIONS = {
       device.platform.clock.skewMs =
         random.generateInteger(2 * MAX_CLOCK_SKEW_MS) - MAX_CLOCK_SKEW_MS;
     },
+  ],
+  deleteUnusedFiles: [
+    3,
+    (_simulation, {context}) => deleteUnusedFiles(context),
   ],
   restartApp: [2, (_simulation, device) => device.restartApp()],
 };

@@ -123,7 +123,10 @@ export function createOracle({server, devices, recordEvent}) {
     async assertFinalState() {
       const serverSnapshot = await readServerSnapshot(server);
       const deviceSnapshots = await readDeviceSnapshots();
-      for (const [index, {device, records}] of deviceSnapshots.entries()) {
+      for (const [
+        index,
+        {device, records, strayFiles},
+      ] of deviceSnapshots.entries()) {
         const expectedRecords = [...serverSnapshot.records].filter(
           ([, record]) =>
             !isTombstone(record) &&
@@ -137,6 +140,7 @@ export function createOracle({server, devices, recordEvent}) {
           await getBacklog(device),
           `queues of device ${index}`,
         ).toMatchObject({changeCount: 0, uploadCount: 0});
+        expect(strayFiles, `unreferenced files of device ${index}`).toEqual([]);
       }
       const absentWrites = writes.filter(
         write => !isOnServer(serverSnapshot, write) && !mayBeRefused(write),

@@ -2,6 +2,7 @@
 import {LIMITS} from '@tallygoose/core';
 import {vi} from 'vitest';
 import {makeUploadsDue} from '../../../src/database/uploadRepository';
+import {deleteUnusedFiles} from '../../../src/services/attachments/attachmentFiles';
 import {leaveLedger} from '../../../src/services/sharing';
 import {getBacklog} from '../../support/deviceRecords';
 import {createSignedInDevice, syncDevices} from '../../support/testDevice';
@@ -90,6 +91,7 @@ async function recoverDevices({devices, oracle, recordEvent}) {
       oracle.recordAccessChange(device.context.userId);
       await leaveLedger(device.context, ledgerId);
     }
+    await deleteUnusedFiles(device.context);
   }
 }
 

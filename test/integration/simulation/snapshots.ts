@@ -23,6 +23,9 @@ export async function readServerSnapshot({database}) {
   const files = await database.queryRows(
     'SELECT id, content FROM attachment_files',
   );
+  const members = await database.queryRows(
+    'SELECT ledger_id, user_id FROM memberships WHERE is_active AND is_confirmed',
+  );
   const deletedIds = deletedLedgers.map(({id}) => id);
   const records = [
     ...rows
@@ -30,19 +33,17 @@ export async function readServerSnapshot({database}) {
       .filter(({ledgerId}) => !deletedIds.includes(ledgerId)),
     ...deletedIds.map(id => createTombstone('ledger', {ledgerId: id, id})),
   ];
-  const recordsByReference = indexRecords(records);
   return {
-    records: recordsByReference,
+    records: indexRecords(records),
     tombstones: records.filter(isTombstone),
     hasFile: attachment =>
       isReceiptContent(
         files.find(({id}) => id === attachment.id)?.content,
         attachment,
       ),
-    isMember: (ledgerId, id) =>
-      recordsByReference.get(
-        formatReference({type: 'participant', ledgerId, id}),
-      )?.isActive === true,
+    isMember: (ledgerId, userId) =>
+      !deletedIds.includes(ledgerId) &&
+      members.some(row => row.ledger_id === ledgerId && row.user_id === userId),
   };
 }
 
@@ -56,6 +57,10 @@ export async function readDeviceSnapshot(device) {
     null,
     1_000,
   );
+  const unsentRecords = unsentChanges.flatMap(({expense, attachments}) => [
+    expense,
+    ...attachments,
+  ]);
   const hasFile = attachment =>
     isReceiptContent(
       device.platform.fileStorage.files.get(getReceiptPath(device, attachment)),
@@ -65,14 +70,15 @@ export async function readDeviceSnapshot(device) {
     device,
     records: indexRecords(records),
     hasFile,
+    strayFiles: [...device.platform.fileStorage.files.keys()].filter(
+      path =>
+        ![...records, ...unsentRecords].some(
+          record => getReceiptPath(device, record) === path,
+        ),
+    ),
     ledgers: await device.listLedgers(),
     unsent: {
-      records: indexRecords(
-        unsentChanges.flatMap(({expense, attachments}) => [
-          expense,
-          ...attachments,
-        ]),
-      ),
+      records: indexRecords(unsentRecords),
       commentBodies: unsentChanges.flatMap(({comments}) => comments),
       hasFile,
     },

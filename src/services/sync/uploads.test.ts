@@ -1,0 +1,106 @@
+import {updateRecord} from '@tallygoose/core';
+import {ApiError} from '@tallygoose/core/protocol';
+import {createFakeServer} from '../../../test/fakeApi/fakeServer';
+import {
+  addExpense,
+  addReceipt,
+  EMPTY_BACKLOG,
+  getBacklog,
+  listUnsentChanges,
+  saveRecord,
+} from '../../../test/support/deviceRecords';
+import {createSignedInDevice} from '../../../test/support/testDevice';
+import {TransportError} from '../api/errors';
+import {deleteExpense} from '../expenses';
+import {createLedger} from '../ledgers';
+import {uploadNextFile} from './uploads';
+
+const HOUR_MS = 60 * 60_000;
+
+let server, device, ledgerId, expense;
+
+const listUploadedIds = () =>
+  server.requests
+    .filter(({method}) => method === 'uploadAttachment')
+    .map(({args}) => args[0].id);
+
+beforeEach(async () => {
+  server = createFakeServer();
+  device = await createSignedInDevice(server, 'Lin');
+  ledgerId = await createLedger(device.context, 'Family');
+  expense = await addExpense(device, ledgerId);
+  await device.syncRecords();
+});
+
+it('waits for the record, and keeps the entry until a sync confirms the file', async () => {
+  await addReceipt(device, expense);
+  expect(await uploadNextFile(device.context)).toBeUndefined();
+  await device.syncRecords();
+  await uploadNextFile(device.context);
+  expect(await getBacklog(device)).toMatchObject({uploadCount: 1});
+  await device.syncAll();
+  expect(await getBacklog(device)).toEqual(EMPTY_BACKLOG);
+  expect(listUploadedIds()).toHaveLength(1);
+});
+
+it('does not upload a file again when its record is edited', async () => {
+  const receipt = await addReceipt(device, expense);
+  await device.syncAll();
+  await saveRecord(device, updateRecord(receipt, {kind: 'invoice'}, 0));
+  await device.syncAll();
+  expect([listUploadedIds(), await getBacklog(device)]).toEqual([
+    [receipt.id],
+    EMPTY_BACKLOG,
+  ]);
+});
+
+it('does not upload the receipt of a deleted expense', async () => {
+  await addReceipt(device, expense);
+  await device.syncRecords();
+  await deleteExpense(device.context, expense);
+  await uploadNextFile(device.context);
+  expect(listUploadedIds()).toEqual([]);
+});
+
+it('lets the other files pass one that fails', async () => {
+  await addReceipt(device, expense);
+  await addReceipt(device, expense);
+  await device.syncRecords();
+  server.setFault({error: new TransportError('unreachable', 'timeout')});
+  await expect(uploadNextFile(device.context)).rejects.toThrow('timeout');
+  server.setFault();
+  await device.syncAll();
+  expect(new Set(listUploadedIds()).size).toBe(2);
+  expect(await getBacklog(device)).toMatchObject({uploadCount: 1});
+});
+
+it('reports a full quota, and tries one file an hour', async () => {
+  await addReceipt(device, expense);
+  await addReceipt(device, expense);
+  server.setFault({
+    method: 'uploadAttachment',
+    error: new ApiError('storage_limit', 'quota exceeded'),
+  });
+  await device.syncAll();
+  expect(listUploadedIds()).toHaveLength(1);
+  expect(await getBacklog(device)).toMatchObject({
+    uploadCount: 2,
+    ledgerProblems: [{ledgerId, problem: 'storage_limit'}],
+  });
+
+  server.setFault();
+  device.platform.clock.time += HOUR_MS;
+  await device.syncAll();
+  expect(await getBacklog(device)).toEqual(EMPTY_BACKLOG);
+});
+
+it('moves a file that the server refuses to Unsent changes', async () => {
+  const receipt = await addReceipt(device, expense, {
+    bytes: Uint8Array.of(1, 2, 3),
+  });
+  await device.syncAll();
+  expect(await listUnsentChanges(device)).toMatchObject([
+    {reason: 'invalid', attachments: [receipt]},
+  ]);
+  expect(await getBacklog(device)).toMatchObject({uploadCount: 0});
+});
