@@ -14,7 +14,7 @@ type CredentialRequest = (
 /** Implemented in modules/google-identity, on Credential Manager. */
 interface GoogleIdentityModule {
   requestCredential: CredentialRequest;
-  /** Selects the account automatically if exactly one has signed in before. */
+  /** Selects the account automatically if exactly one has signed in before; with several, the system asks. */
   getAuthorizedCredential: CredentialRequest;
   clearCredentialState(): Promise<void>;
 }

@@ -18,9 +18,13 @@ import {
 /** From this width in dp, a period's name is beside its amounts instead of above them. */
 const WIDE_LAYOUT_MIN_WIDTH = 250;
 
+/** The heights in dp that the layouts need. In a lower widget, as on a phone in landscape, they are scaled down. */
+const LAYOUT_HEIGHTS = {wide: 144, narrow: 168};
+
 interface SpendingWidgetProps {
   theme: Theme;
   width: number;
+  height: number;
   snapshot: WidgetSnapshot;
   entry: WidgetEntry;
 }
@@ -28,11 +32,16 @@ interface SpendingWidgetProps {
 export function SpendingWidget({
   theme,
   width,
+  height,
   snapshot,
   entry,
 }: SpendingWidgetProps) {
   const isWide = width >= WIDE_LAYOUT_MIN_WIDTH;
-  const styles = createStyles(theme, isWide);
+  const scale = Math.min(
+    1,
+    height / LAYOUT_HEIGHTS[isWide ? 'wide' : 'narrow'],
+  );
+  const styles = createStyles(theme, isWide, scale);
   const {title, url, labels} = snapshot;
 
   const renderRow = (
@@ -79,7 +88,7 @@ export function SpendingWidget({
 }
 
 export function EmptyWidget({theme, message}: {theme: Theme; message: string}) {
-  const styles = createStyles(theme, false);
+  const styles = createStyles(theme, false, 1);
   return (
     <FlexWidget
       clickAction="OPEN_APP"
@@ -116,14 +125,14 @@ function describeEntry(
   return [title, ...periodDescriptions].join('. ');
 }
 
-function createStyles({colors}: Theme, isWide: boolean) {
+function createStyles({colors}: Theme, isWide: boolean, scale: number) {
   const color = colors.onPrimary as ColorProp;
   const textAlign = isWide ? 'right' : 'left';
   const createLineStyle = (fontSize: number): TextWidgetStyle => ({
     width: 'match_parent',
-    height: Math.ceil(fontSize * 1.4),
+    height: Math.ceil(fontSize * scale * 1.4),
     color,
-    fontSize,
+    fontSize: fontSize * scale,
     adjustsFontSizeToFit: true,
   });
   const label = createLineStyle(isWide ? 12 : 11);
@@ -132,11 +141,11 @@ function createStyles({colors}: Theme, isWide: boolean) {
       width: 'match_parent',
       height: 'match_parent',
       justifyContent: 'center',
-      padding: isWide ? spacing.lg : spacing.md,
+      padding: (isWide ? spacing.lg : spacing.md) * scale,
       borderRadius: radii.lg,
       backgroundColor: colors.header as ColorProp,
     },
-    title: {color, fontSize: 14, fontWeight: '600'},
+    title: {color, fontSize: 14 * scale, fontWeight: '600'},
     headerRow: {width: 'match_parent'},
     periodRow: {
       width: 'match_parent',

@@ -33,6 +33,7 @@ export function createAndroidWidgets({
 
   async function renderStoredSnapshot({
     width,
+    height,
   }: WidgetInfo): Promise<WidgetRepresentation> {
     const snapshot: WidgetSnapshot | null = JSON.parse(
       (await keyValueStorage.getItem(SNAPSHOT_KEY)) ?? 'null',
@@ -42,6 +43,7 @@ export function createAndroidWidgets({
         <SpendingWidget
           theme={theme}
           width={width}
+          height={height}
           snapshot={snapshot}
           entry={getCurrentEntry(snapshot, getToday(clock))}
         />

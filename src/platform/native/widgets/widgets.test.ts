@@ -29,7 +29,12 @@ const SNAPSHOT = {
 
 describe('on Android', () => {
   // Only the library's native module is replaced, so that it converts our components for real.
-  const WIDGET_INFO = {widgetName: 'Spending', widgetId: 1, width: 320};
+  const WIDGET_INFO = {
+    widgetName: 'Spending',
+    widgetId: 1,
+    width: 320,
+    height: 110,
+  };
   const drawWidgetById = jest.fn();
   const registerHeadlessTask = jest
     .spyOn(AppRegistry, 'registerHeadlessTask')
@@ -76,6 +81,29 @@ describe('on Android', () => {
 
       expect(await runUpdateTask(width)).toBe(
         'Riyadh Personal Business Today ¥70 ¥1 This week ¥2 ¥3 This month ¥4 ¥5',
+      );
+    },
+  );
+
+  it.each([140, 320])(
+    'fits the lowest widget at a width of %d dp',
+    async width => {
+      function measureHeight({props, children}) {
+        if ('text' in props) {
+          return props.height ?? props.fontSize * 1.4;
+        }
+        const childHeights = children.map(measureHeight);
+        const contentHeight =
+          props.orientation === 'HORIZONTAL'
+            ? Math.max(...childHeights)
+            : childHeights.reduce((sum, height) => sum + height);
+        return contentHeight + 2 * (props.padding?.top ?? 0);
+      }
+      await startApp(createTestPlatform()).publishSnapshot(SNAPSHOT);
+      await runUpdateTask(width);
+
+      expect(measureHeight(getDrawnTrees().light)).toBeLessThanOrEqual(
+        WIDGET_INFO.height,
       );
     },
   );
