@@ -37,12 +37,15 @@ it.each([
   expect(checkModule('node_modules/a/index.js', code)).toHaveLength(1);
 });
 
-it.each(['Buffer.from("")', 'document.title', 'localStorage.clear()'])(
-  'reports %s in the app',
-  code => {
-    expect(checkModule('src/a.ts', code)).toHaveLength(1);
-  },
-);
+it.each([
+  'Buffer.from("")',
+  'document.title',
+  'localStorage.clear()',
+  'new Map().values().map(String)',
+  '"a".matchAll(/a/g).toArray()',
+])('reports %s in the app', code => {
+  expect(checkModule('src/a.ts', code)).toHaveLength(1);
+});
 
 it('ignores the name of a missing API in a string, a comment or a local variable', () => {
   expect(

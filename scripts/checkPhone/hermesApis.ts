@@ -9,6 +9,21 @@ import {
 
 const linter = new Linter();
 
+/** Packages probe for the globals of browsers and Node, and have `keys` methods of their own, so they are exempt. */
+const APP_CODE_RULES: Linter.RulesRecord = {
+  'no-undef': 'error',
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector:
+        'MemberExpression[property.name=/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/] > ' +
+        'CallExpression.object:matches([callee.property.name="matchAll"], ' +
+        '[callee.property.name=/^(entries|keys|values)$/][arguments.length=0])',
+      message: 'Hermes has no iterator helpers.',
+    },
+  ],
+};
+
 /** Returns undefined for the app's own code. */
 const getPackageName = (path: string) =>
   path.match(/.*node_modules\/((?:@[^/]+\/)?[^/]+)/)?.[1];
@@ -51,10 +66,9 @@ function lintModule(
       globals: Object.fromEntries(
         [...HOST_GLOBALS, '__d', '__r'].map(name => [name, 'readonly']),
       ),
-      // Packages probe for the globals of browsers and Node, so only the app's own code is held to `HOST_GLOBALS`.
       rules: {
         ...createRestrictionRules(restrictedApis),
-        'no-undef': packageName ? 'off' : 'error',
+        ...(!packageName && APP_CODE_RULES),
       },
     },
     {allowInlineConfig: false},
