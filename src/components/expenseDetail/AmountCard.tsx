@@ -17,8 +17,9 @@ import {Card} from '../common/Card';
 import {CategoryIcon} from '../expense/CategoryIcon';
 import {ExpenseBadges} from '../timeline/ExpenseBadges';
 
-/** What fits one line at 320 points. */
-const MAX_LARGE_AMOUNT_LENGTH = 12;
+/** The largest type in which the amount fits one line at 320 points. */
+const getAmountVariant = ({length}: string) =>
+  length <= 12 ? 'display' : length <= 17 ? 'figure' : 'subheading';
 
 interface AmountCardProps {
   expense: Expense;
@@ -40,9 +41,7 @@ export function AmountCard({expense, syncBadge}: AmountCardProps) {
         <AppText
           selectable
           isTabular
-          variant={
-            amountText.length > MAX_LARGE_AMOUNT_LENGTH ? 'figure' : 'display'
-          }
+          variant={getAmountVariant(amountText)}
           color={isNegativeAmount(expense.amount) ? 'success' : 'text'}
           align="center">
           {amountText}

@@ -1,8 +1,10 @@
-import {hasPermission} from '@tallygoose/core';
+import {getLocalDate, hasPermission} from '@tallygoose/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDateFormat} from '../../contexts/TodayContext';
 import type {LedgerSummary} from '../../types/ledger';
 import type {ExpenseActions, ExpenseEntry} from '../../types/timeline';
+import {joinDetails} from '../../utils/joinDetails';
 import {Dialog} from '../common/Dialog';
 import {HeaderButton, ScreenHeader} from '../common/ScreenHeader';
 import {ExpenseFormSheet} from '../expenseForm/ExpenseFormSheet';
@@ -24,6 +26,8 @@ export function DetailHeader({
   onClose,
 }: DetailHeaderProps) {
   const {t} = useTranslation();
+  const {formatRelativeDate} = useDateFormat();
+  const date = getLocalDate(entry.occurredAt, entry.utcOffsetMinutes);
   const [modal, setModal] = useState<'edit' | 'delete'>();
   const closeModal = () => setModal(undefined);
 
@@ -38,7 +42,7 @@ export function DetailHeader({
     <>
       <ScreenHeader
         title={t('expenseDetail.title')}
-        subtitle={ledger.name}
+        subtitle={joinDetails(formatRelativeDate(date), ledger.name)}
         onBack={onClose}
         actions={
           hasPermission(ledger.role, 'editExpenses') && (

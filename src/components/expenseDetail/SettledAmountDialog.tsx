@@ -43,9 +43,7 @@ export function SettledAmountDialog({
   return (
     <Dialog
       title={title}
-      message={t('expenseDetail.settled.hint', {
-        amount: formatCny(expense.cnyAmount),
-      })}
+      message={t('expenseDetail.settled.hint')}
       confirmLabel={t('common.save')}
       canConfirm={isValid}
       onConfirm={submitAmount}
@@ -55,6 +53,9 @@ export function SettledAmountDialog({
         selectTextOnFocus
         inputMode="decimal"
         label={t('expenseDetail.settled.label')}
+        placeholder={t('expenseDetail.settled.placeholder', {
+          amount: formatCny(expense.cnyAmount),
+        })}
         maxLength={Infinity}
         value={text}
         onChangeText={setText}

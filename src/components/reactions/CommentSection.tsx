@@ -67,8 +67,7 @@ export function CommentSection({
             userId={ledger.userId}
             onSetLike={actions.setLike}
           />
-          {likerNames !== '' &&
-            renderHint(t('reactions.likedBy', {names: likerNames}))}
+          {renderHint(likerNames)}
         </View>
         {threads.length === 0 && renderHint(t('reactions.noComments'))}
         {threads.map(({id, root, replies}) => (

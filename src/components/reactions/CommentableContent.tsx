@@ -117,9 +117,13 @@ export function CommentableContent({
             isBanner
             tone="accent"
             icon="corner-up-left"
-            message={t('reactions.replyingTo', {
-              name: getMemberName(t, ledger, parent.createdBy),
-            })}
+            message={
+              parent.createdBy === ledger.userId
+                ? t('reactions.replyingToSelf')
+                : t('reactions.replyingTo', {
+                    name: getMemberName(t, ledger, parent.createdBy),
+                  })
+            }
             action={{
               label: t('common.cancel'),
               onPress: () => changeParent(null),

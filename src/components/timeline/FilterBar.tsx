@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },
-  chips: {paddingHorizontal: spacing.lg},
+  // With this gap the next chip shows at the edge of a phone, which reveals that the row scrolls.
+  chips: {gap: spacing.xs, paddingHorizontal: spacing.lg},
 });

@@ -11,7 +11,8 @@ export const en = {
   settled: {
     title: 'Charged to card',
     refundTitle: 'Refunded to card',
-    hint: 'Enter the amount on your card statement to claim it instead of {{amount}}. Statistics do not change. Leave it empty to remove it.',
+    hint: 'Enter the amount on your card statement to claim it instead of the converted one. Statistics do not change.',
+    placeholder: 'Leave empty to claim {{amount}}',
     label: 'Amount in CNY',
     notApplicable:
       'Only a business expense in a foreign currency has a card amount.',
@@ -43,7 +44,8 @@ export const zh: Translation<typeof en> = {
   settled: {
     title: '银行实扣金额',
     refundTitle: '银行实退金额',
-    hint: '填写银行账单上的人民币金额，报销时将用它代替 {{amount}}，统计不受影响。留空即可清除。',
+    hint: '填写银行账单上的人民币金额，报销时将用它代替折算金额，统计不受影响。',
+    placeholder: '留空则按 {{amount}} 报销',
     label: '人民币金额',
     notApplicable: '只有外币的商务账目才能填写银行实扣金额。',
   },
