@@ -15,7 +15,7 @@ import {createTestPlatform} from '../../test/support/testPlatform';
 import {PlatformContext} from '../contexts/PlatformContext';
 import {useIsExpenseUnsynced} from '../hooks/useIsExpenseUnsynced';
 import {createHttpApi} from '../services/api/httpApi';
-import {createLedger} from '../services/ledgers';
+import {createLedger, renameLedger} from '../services/ledgers';
 import {createInvite} from '../services/sharing';
 import {useSignInMutation, useSignOutMutation} from '../store/accountEndpoints';
 import {useUpdateExpenseMutation} from '../store/expenseEndpoints';
@@ -60,6 +60,17 @@ async function runAction(action) {
   await act(() => jest.advanceTimersByTimeAsync(100));
 }
 
+async function mountProbe() {
+  ({result, unmount} = renderHook(useStoreProbe, {
+    wrapper: ({children}) => (
+      <PlatformContext value={platform}>
+        <StoreContainer>{children}</StoreContainer>
+      </PlatformContext>
+    ),
+  }));
+  await waitFor(() => expect(result.current?.ledgerNames).toBeDefined());
+}
+
 async function joinLedger() {
   await runAction(({signIn}) => signIn('sync'));
   await runAction(({acceptInvite}) =>
@@ -80,14 +91,7 @@ beforeEach(async () => {
   server.requests.length = 0;
 
   platform = createTestPlatform({identity: createTestIdentity(server, 'Mum')});
-  ({result, unmount} = renderHook(useStoreProbe, {
-    wrapper: ({children}) => (
-      <PlatformContext value={platform}>
-        <StoreContainer>{children}</StoreContainer>
-      </PlatformContext>
-    ),
-  }));
-  await waitFor(() => expect(result.current?.ledgerNames).toEqual([]));
+  await mountProbe();
   await runAction(probe => probe.createLedger('Mine'));
 });
 
@@ -153,6 +157,21 @@ it('downloads a receipt as soon as the other device has uploaded it', async () =
   });
   await runAction(owner.syncAll);
   expect(result.current.download.isSuccess).toBe(true);
+});
+
+it('reuses the open database, and syncs again, when the app is mounted again', async () => {
+  await joinLedger();
+  const openDatabase = jest.spyOn(platform.sqlite, 'openDatabase');
+  await runAction(() => unmount());
+  await mountProbe();
+  await runAction(() =>
+    renameLedger(owner.context, {
+      ledgerId: expense.ledgerId,
+      name: 'Home',
+    }).then(owner.syncRecords),
+  );
+  expect(result.current.ledgerNames).toContain('Home');
+  expect(openDatabase).not.toHaveBeenCalled();
 });
 
 it('opens the store again when the next profile fails to open', async () => {

@@ -5,11 +5,15 @@ import {ErrorState} from '../components/common/QueryState';
 import {usePlatform} from '../contexts/PlatformContext';
 import {i18n} from '../i18n';
 import {resolveLocale} from '../i18n/resolveLocale';
+import type {PlatformServices} from '../platform';
 import {DatabaseInUseError} from '../platform/sqlite';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {runSyncClient} from '../store/runSyncClient';
 import {type AppStore, openStore} from '../store/store';
 import {type LocalizedMessage, UserError} from '../utils/userError';
+
+/** Android mounts the app again whenever it re-creates the activity, and the database must be opened only once. */
+const storesByPlatform = new WeakMap<PlatformServices, Promise<AppStore>>();
 
 function getFailureKey(error: unknown): LocalizedMessage['key'] {
   if (error instanceof UserError) {
@@ -66,9 +70,12 @@ export function StoreContainer({
   useEffect(() => {
     if (!store && !failureKey) {
       i18n.changeLanguage(resolveLocale(null, platform.languageTag));
-      openStore(platform).then(setStore, error =>
-        setFailureKey(getFailureKey(error)),
-      );
+      const opening = storesByPlatform.get(platform) ?? openStore(platform);
+      storesByPlatform.set(platform, opening);
+      opening.then(setStore, error => {
+        storesByPlatform.delete(platform);
+        setFailureKey(getFailureKey(error));
+      });
     }
   }, [platform, store, failureKey]);
 
@@ -77,6 +84,11 @@ export function StoreContainer({
       onFailure?.();
     }
   }, [failureKey, onFailure]);
+
+  function reopenStore() {
+    storesByPlatform.delete(platform);
+    setStore(undefined);
+  }
 
   if (failureKey) {
     return (
@@ -89,9 +101,7 @@ export function StoreContainer({
   return (
     store && (
       <Provider store={store}>
-        <ProfileScope onFailure={() => setStore(undefined)}>
-          {children}
-        </ProfileScope>
+        <ProfileScope onFailure={reopenStore}>{children}</ProfileScope>
       </Provider>
     )
   );

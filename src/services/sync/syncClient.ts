@@ -1,6 +1,7 @@
 /** Decides when to sync. One loop pushes, pulls and holds the long poll, so one sync is in flight; a second uploads. */
 import {toInstant} from '@tallygoose/core';
 import {ApiError} from '@tallygoose/core/protocol';
+import {Mutex} from 'async-mutex';
 import {findLatestRevision} from '../../database/outboxRepository';
 import {saveLastSyncTime} from '../../database/profileRepository';
 import {makeUploadsDue} from '../../database/uploadRepository';
@@ -39,6 +40,8 @@ interface SyncHost {
 export class SyncClient {
   private readonly host: SyncHost;
   private readonly pollForChanges = createLongPoll();
+  /** A loop that starts while the previous one is still stopping waits for its last sync. */
+  private readonly syncMutex = new Mutex();
   private running?: {
     recordLoop: RetryLoop;
     uploadLoop: RetryLoop;
@@ -133,7 +136,9 @@ export class SyncClient {
   private async runRecordIteration({stopSignal, wakeSignal}: LoopSignals) {
     const context = this.host.getContext();
     const waiters = this.waiters.splice(0);
-    const sync = this.runSync(context, stopSignal);
+    const sync = this.syncMutex.runExclusive(() =>
+      this.runSync(context, stopSignal),
+    );
     waiters.forEach(({resolve, reject}) => sync.then(resolve, reject));
     await sync;
     // A failed long poll is not a problem of the sync. Its backoff turns the loop into periodic syncing.
