@@ -18,6 +18,9 @@ describe('classifyCategory', () => {
     ['the head of a compound', 'hospital parking', 'transport'],
     ['the shop that was visited to buy', '去超市买饮料', 'groceries'],
     ['a term over a weak word', 'visa卡刷的 住宿', 'hotels'],
+    ['an ingredient before a dish', '牛肉饭', 'food'],
+    ['an ingredient before an English dish', 'tuna sandwich', 'food'],
+    ['ingredients alone', '牛肉和鸡蛋', 'groceries'],
     ['a weak word alone', 'gas', 'fuel'],
   ])('reads %s: %s', (_name, text, expectedCategory) => {
     expect(classifyCategory(text)).toBe(expectedCategory);

@@ -152,6 +152,23 @@ export function resolveAmountCurrency(
   if (invoiceQr || !amount) {
     return prevailing;
   }
+  // A till that was never set up for its country prints `$`.
+  const isForeignDollarSign =
+    !isPayment &&
+    regionCurrency !== null &&
+    amount.term?.likeliest === 'USD' &&
+    amount.term.currencies.length > 1 &&
+    !amount.term.currencies.includes(regionCurrency);
+  if (isForeignDollarSign) {
+    const printsLocalCurrency = findPlausibleTerms(
+      document.foldedText,
+      document,
+    ).some(({value}) => value.likeliest === regionCurrency);
+    return {
+      currency: printsLocalCurrency ? regionCurrency : 'USD',
+      isFlagged: true,
+    };
+  }
   if (amount.term) {
     return resolveTerm(amount.term, document);
   }

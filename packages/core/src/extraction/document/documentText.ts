@@ -1,11 +1,18 @@
 /** Splits a document into rows and repairs the faults that text recognition introduces. */
+import type {CalendarDate} from '../datePatterns';
 import {foldText, normalizeText} from '../normalize';
+import type {TextMatch} from '../textMatch';
+import {findPrintedDates} from './date/printedDates';
 
 export interface DocumentRow {
   /** The row's columns, fit for display. */
   cells: string[];
-  /** The whole row, folded and repaired. Its indexes do not apply to `cells`. */
+  /** `cells` after `foldText`, so that an index applies to both. */
+  foldedCells: string[];
+  /** The whole row, folded and repaired. */
   foldedText: string;
+  /** The dates in `foldedText`. */
+  dates: TextMatch<CalendarDate>[];
 }
 
 export interface DocumentText {
@@ -14,59 +21,71 @@ export interface DocumentText {
   foldedText: string;
 }
 
-const replaceLettersWithDigits = (text: string) =>
-  text.replace(/o/g, '0').replace(/[il]/g, '1');
+/** The ASCII unit separator marks a column gap, because `normalizeText` collapses spaces and tabs. */
+const COLUMN_SEPARATOR = '\x1f';
 
-function repairCell(foldedCell: string): string {
-  const cell = foldedCell
-    // The Arabic tatweel joins a preposition to a currency code.
-    .replace(/\u0640/g, ' ')
-    .replace(/[ti1][o0]ta[l1i!]|t[o0][il1]al|totl/g, 'total')
-    .replace(
-      /(?<=total|amount|amt|cash|change)(?=(?:r[mp]|sa?r|aed|usd|eur)(?![a-z]))/g,
-      ' ',
-    )
-    .replace(/(?<=[\u4e00-\u9fff]) (?=[\u4e00-\u9fff])/g, '');
-  if (!/\d/.test(cell)) {
-    return cell;
-  }
+/** `1O.5O`, `2O26-l2-O5`, `RMO.55`. */
+const LETTERS_IN_NUMBER =
+  /(?=[oil])(?:(?<=\d[-/.,:年月]?)[oil]{1,3}(?=[-/.,:]?\d|[年月日])|(?<=\d[.,]?)o{1,3}(?![a-z])|(?:\b|(?<=\brm|sar|aed))[oil](?=\d{1,3}[-/.,:][\doil]|[.,]\d\d\b)|(?<=\d\.\d)i\b)/g;
+/** `1 234,56`, `12 500 Ft`. */
+const SPACE_GROUPED_NUMBER =
+  /[1-9](?<![\d.,:/*#-].|\d .)\d{0,2}(?: \d{3}){1,3}(?=[.,]\d\d(?!\d)|(?: ?[^\s\d.,]{1,3})?(?:$|\t))/gm;
+
+/** A tab separates the columns of `foldedText`. */
+function repairText(foldedText: string): string {
   return (
-    cell
-      // 1O.5O, 2O26-l2-O5
+    foldedText
+      // The Arabic tatweel joins a preposition to a currency code.
+      .replace(/\u0640/g, ' ')
+      .replace(/[ti1][o0]ta[l1i!]|t[o0][il1]al|totl/g, 'total')
       .replace(
-        /(?<=\d[-/.,:年月]?)[oil]{1,3}(?=[-/.,:]?\d|[年月日])|(?<=\d[.,]?)o{1,3}(?![a-z])|(?:\b|(?<=\brm|sar|aed))[oil](?=\d{1,3}[-/.,:][\doil]|[.,]\d\d\b)|(?<=\d\.\d)i\b/g,
-        replaceLettersWithDigits,
+        /(total|amount|amt|cash|change)(?=(?:r[mp]|sa?r|aed|usd|eur)(?![a-z]))/g,
+        '$1 ',
       )
-      // 12. 50, 13 : 49
+      .replace(/([\u4e00-\u9fff]) (?=[\u4e00-\u9fff])/g, '$1')
+      .replace(LETTERS_IN_NUMBER, letters =>
+        letters.replace(/o/g, '0').replace(/[il]/g, '1'),
+      )
+      // 12. 50
       .replace(
-        /(?<=(?:^|[^\d.])\d{1,9})(?: ([.,]) ?|([.,]) )(?=\d\d(?: ?[^\s\d]{1,3})?$)/g,
-        '$1$2',
+        /(\d)(?<!\.\d{1,3})(?: ([.,]) ?|([.,]) )(?=\d\d(?: ?[^\s\d]{1,3})?(?:$|\t))/gm,
+        '$1$2$3',
       )
-      .replace(
-        /(?<=\b\d\d?) ?: (?=[0-5]\d(?![\d.,/-]))|(?<=\b\d\d) :(?=\d\d)/g,
-        ':',
-      )
-      // 1 234,56, 12 500 Ft
-      .replace(
-        /(?<![\d.,:/*#-]|\d )[1-9]\d{0,2}(?: \d{3}){1,3}(?=[.,]\d\d(?!\d)|(?: ?[^\s\d.,]{1,3})?$)/g,
-        digits => digits.replace(/ /g, ''),
-      )
+      // 13 : 49
+      .replace(/\b(\d\d?)(?: ?: | :)(?=[0-5]\d(?![\d.,/-]))/g, '$1:')
+      .replace(SPACE_GROUPED_NUMBER, digits => digits.replace(/ /g, ''))
   );
 }
 
+const splitCells = (line = '') =>
+  line
+    .split('\t')
+    .map(cell => cell.trim())
+    .filter(Boolean);
+
 export function parseDocumentText(text: string): DocumentText {
-  const rows = text
-    .split(/[\n\r\u0085\u2028\u2029]/)
-    .map(line =>
-      line
-        .split(/\s{2,}|\t/)
-        .map(normalizeText)
-        .filter(Boolean),
-    )
-    .filter(cells => cells.length > 0)
-    .map(cells => ({
-      cells,
-      foldedText: cells.map(cell => repairCell(foldText(cell))).join(' '),
-    }));
+  const displayText = normalizeText(
+    text.replace(/[ \t\u3000]{2,}|\t/g, COLUMN_SEPARATOR),
+  ).replaceAll(COLUMN_SEPARATOR, '\t');
+  const foldedText = foldText(displayText);
+  const foldedLines = foldedText.split('\n');
+  const repairedLines = repairText(foldedText).replace(/\t/g, ' ').split('\n');
+  const rows = displayText
+    .split('\n')
+    .map((line, index) => {
+      const repairedLine = repairedLines[index]?.trim() ?? '';
+      return {
+        cells: splitCells(line),
+        foldedCells: splitCells(foldedLines[index]),
+        foldedText: repairedLine,
+        dates: findPrintedDates(repairedLine),
+      };
+    })
+    .filter(({cells}) => cells.length > 0);
   return {rows, foldedText: rows.map(row => row.foldedText).join('\n')};
+}
+
+/** Returns the rows' text, fit for display, with single spaces between columns. */
+export function joinRows(rows: DocumentRow[]): string {
+  return rows.map(({cells}) => cells.join(' ')).join('\n');
 }

@@ -1,8 +1,6 @@
 /** Reads one expense from a receipt, an invoice, a payment screen or a bank notice. docs/documents.md has the rules. */
 import type {ExpenseKind} from '../../classification';
-import {type Amount, negateAmount} from '../../money';
 import {getLocalCurrency} from '../currency';
-import {toAmount} from '../decimals';
 import {parseSentence} from '../sentence/parseSentence';
 import {
   type ExtractedDraft,
@@ -10,8 +8,8 @@ import {
   FLAGGABLE_FIELDS,
 } from '../types';
 import {selectDocumentAmount} from './amount/documentAmount';
-import {fromThousandths} from './amount/labelledAmounts';
-import type {SelectedAmount} from './amount/types';
+import {findLabelledAmounts} from './amount/labelledAmounts';
+import {resolveSignedAmount} from './amount/signedAmount';
 import {resolveDocumentDate} from './date/documentDate';
 import {classifyDocumentCategory} from './documentCategory';
 import {
@@ -24,12 +22,6 @@ import {parseDocumentText} from './documentText';
 import {findInvoiceQr} from './invoiceQr';
 import {findDocumentMerchant} from './merchant/documentMerchant';
 import type {ParsedDocument} from './types';
-import {
-  BILL_REFUND_MARKERS,
-  INCOME_MARKERS,
-  PAYMENT_REFUND_MARKERS,
-  UNSETTLED_PAYMENT_MARKERS,
-} from './vocabulary/documentMarkers';
 
 const APPENDED_REMARK = /[\n.。】,] ?([a-z ]{4,14}|[\u4e00-\u9fff]{2,4})$/;
 
@@ -53,34 +45,6 @@ function parseDocument({
   };
 }
 
-/** The sign comes from the status words, because wallets print an ordinary payment with a minus. */
-function resolveSignedAmount(
-  selected: SelectedAmount | null,
-  {foldedText, isPayment, invoiceQr}: ParsedDocument,
-): {amount: Amount | null; isFlagged: boolean} {
-  const amount = selected && toAmount(fromThousandths(selected.value));
-  if (!amount) {
-    return {amount: null, isFlagged: true};
-  }
-  const isRefund =
-    invoiceQr?.isNegative ||
-    (isPayment ? PAYMENT_REFUND_MARKERS : BILL_REFUND_MARKERS).test(foldedText);
-  const hasMinusSign = selected.source?.hasMinusSign === true;
-  // A minus beside refund words marks the screen of the original payment. On a bill, it suggests a refund.
-  const isSignDoubtful = isPayment
-    ? isRefund
-      ? hasMinusSign
-      : INCOME_MARKERS.test(foldedText)
-    : hasMinusSign && !isRefund && selected.source?.role !== 'card';
-  return {
-    amount: isRefund ? negateAmount(amount) : amount,
-    isFlagged:
-      selected.isFlagged ||
-      isSignDoubtful ||
-      (isPayment && UNSETTLED_PAYMENT_MARKERS.test(foldedText)),
-  };
-}
-
 /** Reads a word that the user typed after a pasted notice. The notice's own words ("Dear client") say nothing. */
 function findAppendedKind(
   input: ExtractionInput,
@@ -93,15 +57,24 @@ function findAppendedKind(
 
 export function extractDocumentDraft(input: ExtractionInput): ExtractedDraft {
   const document = parseDocument(input);
+  // The local currency only suggests how to read separators. It never fills the currency field.
+  const localCurrency = getLocalCurrency(input.timeZone);
   const prevailing = findPrevailingCurrency(document);
-  const selected = selectDocumentAmount(
+  const amounts = findLabelledAmounts(
     document,
-    prevailing.currency ?? getLocalCurrency(input.timeZone),
+    prevailing.currency ?? localCurrency,
   );
+  const selected = selectDocumentAmount(amounts, document);
   const printedAmount = selected?.source ?? null;
+  const currency = resolveAmountCurrency(printedAmount, prevailing, document);
   const fields = {
-    amount: resolveSignedAmount(selected, document),
-    currency: resolveAmountCurrency(printedAmount, prevailing, document),
+    amount: resolveSignedAmount(
+      selected,
+      amounts,
+      currency.currency ?? localCurrency,
+      document,
+    ),
+    currency,
     occurredAt: resolveDocumentDate(document, prevailing.currency, input),
   };
   const merchant = findDocumentMerchant(document, printedAmount);

@@ -1,8 +1,13 @@
 /** Finds the numbers in a row that can be amounts of money. */
 import type {CurrencyTerm} from '../../currency';
 import {findTimes} from '../../datePatterns';
-import type {TextMatch, TextSpan} from '../../textMatch';
-import {findPrintedDates} from '../date/printedDates';
+import {
+  findPatternMatches,
+  type PatternRule,
+  type TextMatch,
+  type TextSpan,
+} from '../../textMatch';
+import type {DocumentRow} from '../documentText';
 
 export interface AmountToken extends TextSpan {
   /** The number as printed. The span also covers its currency term. */
@@ -14,6 +19,9 @@ export interface AmountToken extends TextSpan {
 /** Not a percentage, a measure or a masked card number. */
 const NUMBER =
   /(?<!\d|\d[.,']|[*#x]{2})(?:\d{1,13}(?:[.,']\d{1,4}){0,5}|(?<![^\s$(-])\.\d\d)(?![.,']?\d| ?%|(?: ?(?:kg|km|ml|ltr)|g|l)\b| ?(?:公里|折|积分))/g;
+const NUMBER_RULES: PatternRule<string>[] = [
+  {pattern: NUMBER, parseMatch: ([digits]) => digits},
+];
 const PREFIX_GAP = /^[ :.)=-]{0,4}$/;
 const SUFFIX_GAP = /^ ?\(?$/;
 const MAX_BARE_INTEGER_LENGTH = 7;
@@ -40,8 +48,8 @@ function maskSpans(text: string, spans: TextSpan[]): string {
   return maskedText + text.slice(maskedText.length);
 }
 
-function maskDatesAndTimes(foldedRow: string): string {
-  const rowWithoutDates = maskSpans(foldedRow, findPrintedDates(foldedRow));
+function maskDatesAndTimes({foldedText, dates}: DocumentRow): string {
+  const rowWithoutDates = maskSpans(foldedText, dates);
   return maskSpans(rowWithoutDates, findTimes(rowWithoutDates));
 }
 
@@ -50,41 +58,42 @@ function findNumberTokens(
   terms: TextMatch<CurrencyTerm>[],
 ): AmountToken[] {
   let termIndex = 0;
-  return Array.from(row.matchAll(NUMBER), ({0: digits, index: start}) => {
-    const end = start + digits.length;
-    while ((terms[termIndex]?.start ?? Infinity) < start) {
-      termIndex++;
-    }
-    const [previous, next] = [terms[termIndex - 1], terms[termIndex]];
-    const prefix =
-      previous && PREFIX_GAP.test(row.slice(previous.end, start))
-        ? previous
-        : null;
-    // In `card 1234 SAR 55.00` the term belongs to the second number.
-    const suffix =
-      next &&
-      SUFFIX_GAP.test(row.slice(end, next.start)) &&
-      (next.start === end ||
-        !/^[ :.-]{0,2}\d/.test(row.slice(next.end, next.end + 3)))
-        ? next
-        : null;
-    const isSuffixMoreSpecific =
-      (suffix?.value.currencies.length ?? Infinity) <
-      (prefix?.value.currencies.length ?? Infinity);
-    const tokenStart = prefix?.start ?? start;
-    return {
-      digits,
-      start: tokenStart,
-      end: suffix?.end ?? end,
-      term: (isSuffixMoreSpecific ? suffix : prefix)?.value ?? null,
-      hasMinusSign:
-        isMinusSignAt(row, start - 1) ||
-        isMinusSignAt(row, tokenStart - 1) ||
-        (end === row.length - 1 &&
-          isMinusSignAt(row, end) &&
-          digits.includes('.')),
-    };
-  });
+  return findPatternMatches(row, NUMBER_RULES).map(
+    ({start, end, value: digits}) => {
+      while ((terms[termIndex]?.start ?? Infinity) < start) {
+        termIndex++;
+      }
+      const [previous, next] = [terms[termIndex - 1], terms[termIndex]];
+      const prefix =
+        previous && PREFIX_GAP.test(row.slice(previous.end, start))
+          ? previous
+          : null;
+      // In `card 1234 SAR 55.00` the term belongs to the second number.
+      const suffix =
+        next &&
+        SUFFIX_GAP.test(row.slice(end, next.start)) &&
+        (next.start === end ||
+          !/^[ :.-]{0,2}\d/.test(row.slice(next.end, next.end + 3)))
+          ? next
+          : null;
+      const isSuffixMoreSpecific =
+        (suffix?.value.currencies.length ?? Infinity) <
+        (prefix?.value.currencies.length ?? Infinity);
+      const tokenStart = prefix?.start ?? start;
+      return {
+        digits,
+        start: tokenStart,
+        end: suffix?.end ?? end,
+        term: (isSuffixMoreSpecific ? suffix : prefix)?.value ?? null,
+        hasMinusSign:
+          isMinusSignAt(row, start - 1) ||
+          isMinusSignAt(row, tokenStart - 1) ||
+          (end === row.length - 1 &&
+            isMinusSignAt(row, end) &&
+            digits.includes('.')),
+      };
+    },
+  );
 }
 
 /**
@@ -92,10 +101,10 @@ function findNumberTokens(
  * amount only if its label says so.
  */
 export function findAmountTokens(
-  foldedRow: string,
+  documentRow: DocumentRow,
   terms: TextMatch<CurrencyTerm>[],
 ): AmountToken[] {
-  const row = maskDatesAndTimes(foldedRow);
+  const row = maskDatesAndTimes(documentRow);
   // A longer run of digits is an identifier, even after a currency code.
   const tokens = findNumberTokens(row, terms).filter(
     token =>

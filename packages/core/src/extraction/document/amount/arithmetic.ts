@@ -25,6 +25,7 @@ const SIGNS_BY_ROLE: Partial<Record<AmountRole, bigint[]>> = {
   rounding: [1n, -1n],
 };
 
+const MAX_SECTION_COUNT = 3;
 const MAX_PARTIAL_SUM_COUNT = 256;
 /** Each printed part is rounded separately. */
 const SUM_TOLERANCE = 10n;
@@ -38,11 +39,15 @@ export function hasRole(
 }
 
 export function isTotal(amount: LabelledAmount): boolean {
-  return hasRole(amount, 'total', 'grandTotal');
+  return hasRole(amount, 'total', 'taxedTotal', 'grandTotal');
 }
 
 export function isTender(amount: LabelledAmount): boolean {
   return hasRole(amount, 'paid', 'cash', 'card');
+}
+
+export function isAdjustment({role}: LabelledAmount): boolean {
+  return role !== null && role in SIGNS_BY_ROLE;
 }
 
 export function sumValues(amounts: LabelledAmount[]): Thousandths {
@@ -87,6 +92,24 @@ function applyAdjustment(
       );
 }
 
+/** A bill can total its tax rates or its seats separately, and then add those totals up. */
+function combineSections(
+  earlierTotals: LabelledAmount[],
+  total: LabelledAmount,
+): PartialSum[] {
+  const getSignedValue = ({value, hasMinusSign}: LabelledAmount) =>
+    hasMinusSign ? -value : value;
+  return earlierTotals
+    .slice(-MAX_SECTION_COUNT)
+    .filter(({value}) => value !== total.value)
+    .flatMap(earlier =>
+      [earlier, total].map(part => ({
+        value: getSignedValue(earlier) + getSignedValue(total),
+        baseValue: part.value,
+      })),
+    );
+}
+
 /** Returns how each amount of `summary` follows from the amounts above it. */
 export function deriveAmounts(
   summary: LabelledAmount[],
@@ -94,6 +117,7 @@ export function deriveAmounts(
 ): Map<LabelledAmount, Derivation> {
   const derivations = new Map<LabelledAmount, Derivation>();
   const partialSums: PartialSum[] = [{value: itemSum, baseValue: itemSum}];
+  const sectionTotals: LabelledAmount[] = [];
   let hasSubtotal = false;
   for (const amount of summary) {
     const {value} = amount;
@@ -117,7 +141,11 @@ export function deriveAmounts(
       value > 0n &&
       (isTotal(amount) || hasRole(amount, 'subtotal', 'amount'))
     ) {
-      partialSums.push({value, baseValue: value});
+      partialSums.push(
+        {value, baseValue: value},
+        ...combineSections(sectionTotals, amount),
+      );
+      sectionTotals.push(amount);
       hasSubtotal ||= amount.role === 'subtotal';
     }
   }

@@ -46,35 +46,13 @@ function addRoundedTotal(
   return value ? [...summary, {...total, value}] : summary;
 }
 
-/** On a bill without a legible total label, the total is the unlabelled amount that the subtotal adds up to. */
-function labelIllegibleTotal({
-  summary,
-  itemSum,
-}: BillSummary): LabelledAmount[] {
-  if (summary.some(isTotal)) {
-    return summary;
-  }
-  return Array.from(
-    deriveAmounts(summary, itemSum),
-    ([amount, {baseValues, hasSubtotal}]) =>
-      amount.role === null &&
-      hasSubtotal &&
-      baseValues.some(base => amount.value < 2n * base)
-        ? {...amount, role: 'total'}
-        : amount,
-  );
-}
-
 export function createBill(
   amounts: LabelledAmount[],
   rows: DocumentRow[],
 ): Bill {
   const billSummary = summarizeBill(amounts, rows);
   const settledValues = listSettledValues(billSummary.summary);
-  const summary = addRoundedTotal(
-    labelIllegibleTotal(billSummary),
-    settledValues,
-  );
+  const summary = addRoundedTotal(billSummary.summary, settledValues);
   const rowCounts = new Map<Thousandths, number>();
   for (const amount of amounts) {
     const columns = [amount.value, ...amount.furtherValues];

@@ -1,14 +1,9 @@
-/** Separates a bill's items from its summary, and corrects the roles that a label alone gets wrong. */
+/** Separates a bill's items from its summary. */
 import type {DocumentRow} from '../documentText';
 import {TAX_SUMMARY_HEADINGS} from '../vocabulary/amountLabels';
 import {hasSeparator, isMonetary} from './amountTokens';
-import {
-  compareValues,
-  hasRole,
-  isTender,
-  isTotal,
-  sumValues,
-} from './arithmetic';
+import {compareValues, hasRole, isTotal, sumValues} from './arithmetic';
+import {correctRoles} from './contextualRoles';
 import type {LabelledAmount, Thousandths} from './labelledAmounts';
 import {MAX_LABEL_LENGTH} from './labelRole';
 
@@ -30,6 +25,9 @@ const TIP_SUGGESTION = /^\W{0,4}\d\d(?:\.\d\d?)? ?%.*\d[.,]\d\d.*\d[.,]\d\d/;
 
 /** Reduces a row of several columns to the one that its label names. */
 function selectColumn(amount: LabelledAmount): LabelledAmount {
+  if (amount.furtherValues.length === 0) {
+    return amount;
+  }
   const values = [amount.value, ...amount.furtherValues];
   if (!isTotal(amount) && amount.role !== 'subtotal') {
     const value =
@@ -51,42 +49,6 @@ function selectColumn(amount: LabelledAmount): LabelledAmount {
     value: largest,
     role: isComplete ? amount.role : 'subtotal',
   };
-}
-
-function correctRole(
-  amount: LabelledAmount,
-  earlierAmounts: LabelledAmount[],
-  taxSummaryRowIndex: number,
-): LabelledAmount {
-  const earlierTotals = earlierAmounts.filter(isTotal);
-  const lastTotal = earlierTotals[earlierTotals.length - 1];
-  if (!lastTotal) {
-    return amount;
-  }
-  if (amount.role === 'rounding' && amount.value * 2n > lastTotal.value) {
-    return {...amount, role: 'grandTotal'};
-  }
-  if (!isTotal(amount)) {
-    return amount;
-  }
-  if (
-    amount.rowIndex > taxSummaryRowIndex &&
-    lastTotal.rowIndex < taxSummaryRowIndex
-  ) {
-    return {...amount, role: 'subtotal'};
-  }
-  // "Total included GST", below the change, is the tax.
-  if (
-    amount.value * 4n < lastTotal.value &&
-    earlierAmounts.some(({role}) => role === 'change')
-  ) {
-    return {...amount, role: 'includedTax'};
-  }
-  // What is due after a deposit is the second part of the payment.
-  const prepaidValue = sumValues(earlierAmounts.filter(isTender));
-  return prepaidValue > 0n && prepaidValue + amount.value === lastTotal.value
-    ? {...amount, role: 'card'}
-    : amount;
 }
 
 /** Recognition drops decimal points: among prices such as 49.90, a total of 8245 is 82.45. */
@@ -146,14 +108,17 @@ export function summarizeBill(
   const taxSummaryRowIndex = rows.findIndex(row =>
     TAX_SUMMARY_HEADINGS.test(row.foldedText),
   );
-  const summary: LabelledAmount[] = [];
-  for (const amount of billAmounts
-    .slice(items.length)
-    .slice(-MAX_SUMMARY_LENGTH)) {
-    summary.push(correctRole(amount, summary, taxSummaryRowIndex));
-  }
+  const credits = items.filter(
+    item => item.hasMinusSign || item.role === 'discount',
+  );
+  const itemSum = sumValues(items) - 2n * sumValues(credits);
   return {
-    summary,
+    summary: correctRoles(
+      billAmounts.slice(items.length).slice(-MAX_SUMMARY_LENGTH),
+      itemSum,
+      taxSummaryRowIndex,
+    ),
+    itemSum,
     hasFractions,
     isItemSumReliable: items.every(
       item =>
@@ -161,11 +126,5 @@ export function summarizeBill(
         !item.isAlone &&
         !UNIT_PRICE.test(getRowStart(item)),
     ),
-    itemSum:
-      sumValues(items) -
-      2n *
-        sumValues(
-          items.filter(item => item.hasMinusSign || item.role === 'discount'),
-        ),
   };
 }

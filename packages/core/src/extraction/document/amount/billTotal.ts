@@ -2,13 +2,7 @@
 import type {DocumentRow} from '../documentText';
 import type {AmountRole} from '../vocabulary/amountLabels';
 import {hasSeparator} from './amountTokens';
-import {
-  compareValues,
-  hasRole,
-  isRoundedFrom,
-  isTender,
-  isTotal,
-} from './arithmetic';
+import {compareValues, isTender} from './arithmetic';
 import {
   type Bill,
   createBill,
@@ -17,6 +11,7 @@ import {
   isSuperseded,
 } from './billEvidence';
 import type {LabelledAmount, Thousandths} from './labelledAmounts';
+import {isTotalDoubtful} from './totalChecks';
 import type {SelectedAmount} from './types';
 
 interface Candidate {
@@ -28,6 +23,7 @@ interface Candidate {
 
 const LABEL_SCORES: Partial<Record<AmountRole, number>> = {
   grandTotal: 9,
+  taxedTotal: 9,
   total: 8,
   paid: 4,
   amount: 3,
@@ -79,102 +75,6 @@ function scoreCandidate(bill: Bill, {value, labelScore}: Candidate): number {
   );
 }
 
-/** Without a change row, cash above the total proves nothing. */
-function hasDifferentPayment({summary}: Bill, value: Thousandths): boolean {
-  return summary.some(
-    amount =>
-      isTender(amount) &&
-      amount.value > 0n &&
-      (amount.role === 'card' || amount.value < value),
-  );
-}
-
-function hasRivalTotal(bill: Bill, value: Thousandths): boolean {
-  return bill.summary.some(
-    amount =>
-      isTotal(amount) &&
-      amount.value > 0n &&
-      amount.value !== value &&
-      (hasSeparator(amount) || !bill.hasFractions) &&
-      !isSuperseded(bill, amount.value),
-  );
-}
-
-/** True when a tip, or a rounding that the payment does not reflect, follows the last row that states `value`. */
-function hasPendingAdjustment(
-  {summary, settledValues}: Bill,
-  value: Thousandths,
-): boolean {
-  const next =
-    summary[summary.map(amount => amount.value).lastIndexOf(value) + 1];
-  return (
-    next !== undefined &&
-    next.value > 0n &&
-    (next.role === 'tip' ||
-      (next.role === 'rounding' && !settledValues.includes(value)))
-  );
-}
-
-/** True when nothing else in a bill without a total row can be the payment or add to it. */
-function isUncontested(
-  {summary, hasChange}: Bill,
-  source: LabelledAmount,
-): boolean {
-  const sourceIndex = summary.indexOf(source);
-  return (
-    hasRole(source, 'paid', 'amount', 'card') &&
-    !hasChange &&
-    summary.every(
-      (amount, index) =>
-        amount.value === source.value ||
-        amount.value === 0n ||
-        (amount.role !== source.role &&
-          (index < sourceIndex
-            ? source.role === 'paid' || amount.value < source.value
-            : amount.role === 'includedTax')),
-    )
-  );
-}
-
-function isDoubtful(bill: Bill, {value, source}: Candidate): boolean {
-  const {summary, settledValues, hasChange, hasFractions} = bill;
-  const isSum = isDerived(bill, value) || value === bill.itemSum;
-  const isSettled = settledValues.some(
-    settled =>
-      settled === value ||
-      ((isSum || isRepeated(bill, value)) && isRoundedFrom(settled, value)),
-  );
-  if (hasPendingAdjustment(bill, value)) {
-    return true;
-  }
-  if (!isTotal(source)) {
-    const isConfirmed =
-      isSettled &&
-      (isSum ||
-        (hasChange ? bill.rowCounts.has(value) : isRepeated(bill, value)));
-    return (
-      hasRivalTotal(bill, value) ||
-      !(isConfirmed || isUncontested(bill, source))
-    );
-  }
-  if (isSettled) {
-    return false;
-  }
-  if (hasChange && summary.some(isTender)) {
-    return true;
-  }
-  const derivation = bill.derivations.get(source);
-  return (
-    !isSum &&
-    (hasDifferentPayment(bill, value) ||
-      hasRivalTotal(bill, value) ||
-      (!isRepeated(bill, value) &&
-        ((hasFractions && !hasSeparator(source)) ||
-          (derivation?.isUnexplained === true && bill.isItemSumReliable))) ||
-      (derivation?.isUnexplained === true && derivation.hasSubtotal))
-  );
-}
-
 /** A ticket prints one price, or a row of fares and their sum. Otherwise the largest amount is only a guess. */
 function selectUnlabelledAmount(
   amounts: LabelledAmount[],
@@ -199,7 +99,7 @@ function selectUnlabelledAmount(
     columns.reduce((sum, {value}) => sum + value, 0n) === largest.value;
   const isOnlyPrice =
     largest.source.term !== null &&
-    largest.source.role === null &&
+    (largest.source.role ?? 'charge') === 'charge' &&
     columns.every(({value}) => value === largest.value);
   return {...largest, isFlagged: !isSum && !isOnlyPrice};
 }
@@ -218,7 +118,7 @@ export function selectBillTotal(
     ? {
         value: best.value,
         source: best.source,
-        isFlagged: isDoubtful(bill, best),
+        isFlagged: isTotalDoubtful(bill, best.value, best.source),
       }
     : selectUnlabelledAmount(amounts);
 }

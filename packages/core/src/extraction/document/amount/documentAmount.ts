@@ -5,7 +5,6 @@ import type {ParsedDocument} from '../types';
 import {isTotal} from './arithmetic';
 import {selectBillTotal} from './billTotal';
 import {
-  findLabelledAmounts,
   type LabelledAmount,
   type Thousandths,
   toThousandths,
@@ -28,11 +27,11 @@ function checkAmountInWords(
     return selected;
   }
   const value = toThousandths(decimal);
-  const source = amounts.find(amount => amount.value === value) ?? null;
+  const source = amounts.filter(amount => amount.value === value).pop() ?? null;
   const isConfirmed =
     !selected ||
     selected.value === value ||
-    (source !== null && selected.source?.role !== 'grandTotal');
+    (source !== null && selected.source?.role !== 'taxedTotal');
   return isConfirmed || selected.isFlagged
     ? {value, source, isFlagged: !isConfirmed}
     : {...selected, isFlagged: true};
@@ -67,7 +66,10 @@ function checkInvoiceQr(
     return selected
       ? {
           ...selected,
-          isFlagged: selected.isFlagged || selected.value !== qrValue,
+          isFlagged:
+            selected.isFlagged ||
+            selected.value !== qrValue ||
+            selected.source?.role !== 'taxedTotal',
         }
       : {value: qrValue, source: null, isFlagged: true};
   }
@@ -80,13 +82,10 @@ function checkInvoiceQr(
   return {value: qrValue, source: null, isFlagged: isContradicted};
 }
 
-/** `currency` decides whether three digits after a dot are a fraction. */
 export function selectDocumentAmount(
-  document: ParsedDocument,
-  currency: string | null,
+  amounts: LabelledAmount[],
+  {rows, foldedText, isPayment, invoiceQr}: ParsedDocument,
 ): SelectedAmount | null {
-  const {rows, foldedText, isPayment, invoiceQr} = document;
-  const amounts = findLabelledAmounts(document, currency);
   const selected = checkAmountInWords(
     isPayment ? selectPaymentAmount(amounts) : selectBillTotal(amounts, rows),
     amounts,

@@ -54,3 +54,17 @@ export function classifyLabelAbove(
   }
   return null;
 }
+
+/** On a skewed photo, an amount can be grouped into a row of its own above its label. */
+export function classifyLabelBelow(
+  rows: DocumentRow[],
+  rowIndex: number,
+): AmountRole | null {
+  const [labelRow = '', nextRow = ''] = rows
+    .slice(rowIndex + 1, rowIndex + 3)
+    .map(row => row.foldedText);
+  return /^\D{0,24}(?:total|:)\W{0,3}$/.test(labelRow) &&
+    !/^\S{0,4} ?\d/.test(nextRow)
+    ? classifyLabel(labelRow)
+    : null;
+}

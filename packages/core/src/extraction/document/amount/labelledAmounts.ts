@@ -2,10 +2,16 @@
 import {toFraction} from '../../../money';
 import {createDecimal, type Decimal, parseDecimal} from '../../decimals';
 import {findPlausibleTerms} from '../documentCurrency';
+import type {DocumentRow} from '../documentText';
 import type {ParsedDocument} from '../types';
 import type {AmountRole} from '../vocabulary/amountLabels';
 import {type AmountToken, findAmountTokens, isMonetary} from './amountTokens';
-import {classifyLabel, classifyLabelAbove, MAX_LABEL_LENGTH} from './labelRole';
+import {
+  classifyLabel,
+  classifyLabelAbove,
+  classifyLabelBelow,
+  MAX_LABEL_LENGTH,
+} from './labelRole';
 
 /** An unsigned count of thousandths, the smallest minor unit of any currency. */
 export type Thousandths = bigint;
@@ -22,6 +28,9 @@ export interface LabelledAmount extends AmountToken {
 }
 
 const MAX_COLUMN_COUNT = 8;
+/** Countries that never group thousands with a dot. A Kuwaiti bank prints 20 dollars as `USD 20.000`. */
+const DECIMAL_POINT_CURRENCIES =
+  'AED CNY GBP HKD INR MYR QAR SAR SGD THB USD'.split(' ');
 const WORD = /\p{L}{2}|[\u4e00-\u9fff]/u;
 
 export function toThousandths(decimal: Decimal): Thousandths {
@@ -32,6 +41,24 @@ export function toThousandths(decimal: Decimal): Thousandths {
 export function fromThousandths(value: Thousandths): Decimal {
   const digits = String(value).padStart(4, '0');
   return createDecimal(digits.slice(0, -3), digits.slice(-3));
+}
+
+/** `documentCurrency` applies unless the token's own term rules it out. */
+function parseToken(
+  {digits, term}: AmountToken,
+  documentCurrency: string | null,
+): Decimal | null {
+  const currency =
+    !term || term.currencies.includes(documentCurrency ?? '')
+      ? documentCurrency
+      : term.likeliest;
+  const [, integerDigits, fractionDigits] =
+    /^([\d,]+)\.(\d{3})$/.exec(digits) ?? [];
+  return integerDigits &&
+    fractionDigits &&
+    DECIMAL_POINT_CURRENCIES.includes(currency ?? '')
+    ? createDecimal(integerDigits, fractionDigits)
+    : parseDecimal(digits, currency);
 }
 
 const getFractionLength = ({digits}: AmountToken) =>
@@ -81,19 +108,17 @@ function classifyToken(
 
 function findRowAmounts(
   document: ParsedDocument,
+  documentRow: DocumentRow,
   rowIndex: number,
   currency: string | null,
 ): LabelledAmount[] {
-  const row = document.rows[rowIndex]?.foldedText ?? '';
+  const row = documentRow.foldedText;
   const tokens = /\d/.test(row)
-    ? findAmountTokens(row, findPlausibleTerms(row, document))
+    ? findAmountTokens(documentRow, findPlausibleTerms(row, document))
     : [];
   const amounts: LabelledAmount[] = [];
   for (const [index, token] of tokens.entries()) {
-    const decimal = parseDecimal(
-      token.digits,
-      token.term?.likeliest ?? currency,
-    );
+    const decimal = parseToken(token, currency);
     if (decimal === null) {
       continue;
     }
@@ -113,9 +138,10 @@ function findRowAmounts(
       !WORD.test(followingText) &&
       tokens.length === 1;
     const role = isAlone
-      ? classifyLabelAbove(document.rows, rowIndex, currency)
+      ? (classifyLabelAbove(document.rows, rowIndex, currency) ??
+        classifyLabelBelow(document.rows, rowIndex))
       : classifyToken(precedingText, followingText);
-    amounts.push({...token, value, role, rowIndex, isAlone, furtherValues: []});
+    amounts.push({value, role, rowIndex, isAlone, furtherValues: [], ...token});
   }
   return amounts;
 }
@@ -126,7 +152,9 @@ export function findLabelledAmounts(
   currency: string | null,
 ): LabelledAmount[] {
   return document.rows
-    .flatMap((_row, rowIndex) => findRowAmounts(document, rowIndex, currency))
+    .flatMap((row, rowIndex) =>
+      findRowAmounts(document, row, rowIndex, currency),
+    )
     .filter(
       amount =>
         amount.role !== 'unrelated' &&

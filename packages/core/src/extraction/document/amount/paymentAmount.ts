@@ -8,6 +8,8 @@ const RANKS = {bareInteger: 0, adjustment: 1, unlabelled: 2, total: 3, paid: 4};
 
 const RANK_BY_ROLE: Partial<Record<AmountRole, number>> = {
   paid: RANKS.paid,
+  refund: RANKS.paid,
+  taxedTotal: RANKS.total,
   grandTotal: RANKS.total,
   total: RANKS.total,
   amount: RANKS.total,

@@ -51,7 +51,7 @@ function mergeQrDateTime(
 
 /** Every bill has a date, so a missing one was unreadable. A notice without one has just arrived. */
 function resolveUndated(
-  {foldedText, isPayment}: ParsedDocument,
+  {rows, foldedText, isPayment}: ParsedDocument,
   input: ExtractionInput,
 ): ResolvedInstant {
   const text = isPayment && RELATIVE_TIME.exec(foldedText)?.[0];
@@ -60,7 +60,9 @@ function resolveUndated(
     occurredAt: draft?.occurredAt ?? toInstant(Date.parse(input.sentAt)),
     isFlagged:
       !isPayment ||
-      UNREADABLE_DATE.test(foldedText) ||
+      rows.some(
+        row => row.dates.length === 0 && UNREADABLE_DATE.test(row.foldedText),
+      ) ||
       draft?.flaggedFields.includes('occurredAt') === true,
   };
 }

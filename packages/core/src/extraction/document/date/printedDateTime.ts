@@ -14,7 +14,6 @@ import {
   type PrintedDate,
   resolvePrintedDate,
 } from './dateOrder';
-import {findPrintedDates} from './printedDates';
 
 export interface LocalDateTime extends ResolvedDay {
   timeOfDayMs: number | null;
@@ -28,6 +27,7 @@ interface DateCandidate extends PrintedDate {
 }
 
 const CONTEXT_LENGTH = 28;
+const MAX_PLAUSIBLE_AGE_DAYS = 12 * 365;
 const SCORES = {hasTime: 3, hasYear: 4};
 
 function findTimeOfDay(foldedText: string): number | null {
@@ -46,40 +46,39 @@ function findTimeOfDay(foldedText: string): number | null {
 }
 
 function listDateCandidates(rows: DocumentRow[]): DateCandidate[] {
-  return rows.flatMap(({foldedText: row}, rowIndex) =>
-    findPrintedDates(row).flatMap(
-      ({start, end, value: date}, index, matches) => {
-        const textBefore = row.slice(
-          Math.max(matches[index - 1]?.end ?? 0, start - CONTEXT_LENGTH),
-          start,
-        );
-        const textAfter = row.slice(
-          end,
-          Math.min(matches[index + 1]?.start ?? Infinity, end + CONTEXT_LENGTH),
-        );
-        const previousRow = rows[rowIndex - 1];
-        const label =
-          start === 0 &&
-          previousRow?.cells.length === 1 &&
-          /^\D{0,24}$/.test(previousRow.foldedText)
-            ? previousRow.foldedText
-            : textBefore;
-        return UNRELATED_DATE_LABELS.test(label)
-          ? []
-          : {
-              date,
-              dateText: row.slice(start, end),
-              rowIndex,
-              labelScore:
-                DATE_LABEL_SCORES.find(([keywords]) =>
-                  keywords.test(label),
-                )?.[1] ?? 0,
-              timeOfDayMs:
-                findTimeOfDay(textAfter) ??
-                (index === 0 ? findTimeOfDay(textBefore) : null),
-            };
-      },
-    ),
+  return rows.flatMap(({foldedText: row, dates}, rowIndex) =>
+    dates.flatMap(({start, end, value: date}, index, matches) => {
+      const textBefore = row.slice(
+        Math.max(matches[index - 1]?.end ?? 0, start - CONTEXT_LENGTH),
+        start,
+      );
+      const textAfter = row.slice(
+        end,
+        Math.min(matches[index + 1]?.start ?? Infinity, end + CONTEXT_LENGTH),
+      );
+      const previousRow = rows[rowIndex - 1];
+      const label =
+        start === 0 &&
+        previousRow?.cells.length === 1 &&
+        /^\D{0,24}$/.test(previousRow.foldedText)
+          ? previousRow.foldedText
+          : textBefore;
+      return UNRELATED_DATE_LABELS.test(label)
+        ? []
+        : {
+            date,
+            dateText: row.slice(start, end),
+            rowIndex,
+            labelScore:
+              DATE_LABEL_SCORES.find(([keywords]) =>
+                keywords.test(label),
+              )?.[1] ?? 0,
+            timeOfDayMs:
+              findTimeOfDay(textAfter) ??
+              findTimeOfDay(row.slice(start, end)) ??
+              (index === 0 ? findTimeOfDay(textBefore) : null),
+          };
+    }),
   );
 }
 
@@ -108,7 +107,7 @@ function findSeparateTime(
     .filter(row => !TIME_RANGES.test(row.foldedText));
   return (
     [...labelledRows, ...adjacentRows]
-      .filter(row => findPrintedDates(row.foldedText).length === 0)
+      .filter(row => row.dates.length === 0)
       .map(row => findTimeOfDay(row.foldedText))
       .find(timeOfDayMs => timeOfDayMs !== null) ?? null
   );
@@ -146,6 +145,10 @@ export function findPrintedDateTime(
   return {
     epochDay,
     timeOfDayMs: best.timeOfDayMs ?? findSeparateTime(rows, best.rowIndex),
-    isFlagged: isFlagged || isContradicted || best !== candidates[0],
+    isFlagged:
+      isFlagged ||
+      isContradicted ||
+      best !== candidates[0] ||
+      context.clock.today - epochDay > MAX_PLAUSIBLE_AGE_DAYS,
   };
 }

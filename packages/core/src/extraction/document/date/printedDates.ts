@@ -15,6 +15,8 @@ import {
 } from '../../textMatch';
 import {FOREIGN_MONTH_NAMES} from '../vocabulary/dateLabels';
 
+/** Rules out most rows, whose only numbers are prices and identifiers, before any date rule runs. */
+const DATE_HINT = /(?<![\d.,])\d\d?(?!\d|[.,]\d\d(?![\d.,]))|20\d\d/;
 const ERA_OFFSETS = {minguo: 1911, reiwa: 2018, buddhist: -543};
 
 const foreignMonthMatcher = createPhraseMatcher(() =>
@@ -48,10 +50,11 @@ const PRINTED_DATE_RULES: PatternRule<CalendarDate>[] = [
       createNamedDate(year, monthName, day),
   },
   {
-    // Jun22'26
-    pattern: /\b([a-z]{3})\.? ?(\d\d?) ?' ?(\d\d)/g,
-    parseMatch: ([, monthName, day, year]) =>
-      createNamedDate(year, monthName, day),
+    // Jun22'26, Jun 22, 26 10:00, Jun 22 10:00:05 2026
+    pattern:
+      /\b([a-z]{3})\.? ?(\d\d?)(?: ?' ?(\d\d)|, ?(\d\d)(?=$| \d\d?:)| \d\d?:\d\d(?::\d\d)? (20\d\d)\b)/g,
+    parseMatch: ([, monthName, day, ...years]) =>
+      createNamedDate(years.find(Boolean), monthName, day),
   },
   {
     // Date: 20261108, 2026. 11. 08, 2026年11月08
@@ -101,7 +104,7 @@ const PRINTED_DATE_RULES: PatternRule<CalendarDate>[] = [
 ];
 
 export function findPrintedDates(foldedRow: string): TextMatch<CalendarDate>[] {
-  return /\d/.test(foldedRow)
+  return DATE_HINT.test(foldedRow)
     ? removeOverlaps([
         ...findDates(foldedRow),
         ...findPatternMatches(foldedRow, PRINTED_DATE_RULES),

@@ -1,7 +1,7 @@
 /** Finds the payee of a document: in a labelled field, in a notice's prose, in the QR code or in a bill's head. */
 import {normalizeText} from '../../normalize';
 import type {LabelledAmount} from '../amount/labelledAmounts';
-import type {DocumentRow} from '../documentText';
+import {type DocumentRow, joinRows} from '../documentText';
 import type {Keywords} from '../keywords';
 import type {ParsedDocument} from '../types';
 import {RAILWAY_TICKET_MARKERS} from '../vocabulary/documentMarkers';
@@ -25,7 +25,8 @@ function findLabelledName(
   labelGroups: readonly Keywords[],
 ): string | null {
   const cells = rows.flatMap(row => row.cells);
-  for (const labels of labelGroups) {
+  const foldedCells = rows.map(row => row.foldedCells.join('\n')).join('\n');
+  for (const labels of labelGroups.filter(group => group.test(foldedCells))) {
     for (const [index, cell] of cells.entries()) {
       const value = getTextAfter(cell, labels)?.replace(/^[\s:]+/, '');
       const name =
@@ -41,16 +42,11 @@ function findLabelledName(
 }
 
 /** A fapiao labels both parties 名称, the buyer first. The vertical captions that tell them apart are rarely legible. */
-function findFapiaoSeller({rows, foldedText}: ParsedDocument): string | null {
-  if (!/价税合计|纳税人识别号/.test(foldedText)) {
-    return null;
-  }
-  const text = rows.map(({cells}) => cells.join(' ')).join('\n');
-  const names = Array.from(
-    text.matchAll(/(?<![目务物品]名)称 ?: ?([^\s:]{2,60})/g),
-    ([, name = '']) => name,
+function findFapiaoSeller(rows: DocumentRow[]): string | null {
+  const [, seller] = joinRows(rows).matchAll(
+    /(?<![目务物品]名)称 ?: ?([^\s:]{2,60})/g,
   );
-  return cleanMerchantName(names[1] ?? names[0] ?? '');
+  return cleanMerchantName(seller?.[1] ?? '');
 }
 
 function findPaymentMerchant(
@@ -74,9 +70,7 @@ function findPaymentMerchant(
     senderPayee ??
     // An order page names the shop with its branch.
     cleanMerchantName(
-      rows
-        .map(({cells}) => cells.join(' '))
-        .find(text => /^[^:]{2,30}店\)[ >]{0,2}$/.test(text)) ?? '',
+      /^[^:\n]{2,30}店\)(?=[ >]{0,2}$)/m.exec(joinRows(rows))?.[0] ?? '',
     )
   );
 }
@@ -96,9 +90,9 @@ function findBillMerchant(document: ParsedDocument): string | null {
   }
   return (
     findLabelledName(rows, MERCHANT_LABELS) ??
-    findFapiaoSeller(document) ??
-    header?.name ??
-    null
+    (foldedText.includes('价税合计')
+      ? findFapiaoSeller(rows)
+      : (header?.name ?? null))
   );
 }
 

@@ -29,7 +29,8 @@ const HEADER_ROW_COUNT = 14;
 const MAX_ROW_LENGTH = 100;
 const SCORES = {
   legalForm: 7,
-  business: 3,
+  business: 2,
+  businessWord: 1,
   beforeRegistration: 3,
   extendsEarlierName: 3,
   perEarlierName: -2,
@@ -42,10 +43,10 @@ const REGISTRATION_NUMBER =
   /^\W{0,3}(?:(?:co|company|reg|roc)\D{0,14})?[a-z]{0,3} ?\d{5,10} ?-? ?[a-z]\b/;
 
 /** Returns the row without the columns and numbers that share it with a name. */
-function readNameText({cells}: DocumentRow): string {
+function readNameText({cells, foldedCells}: DocumentRow): string {
   const text = cells
-    .filter(cell => {
-      const foldedCell = foldText(cell);
+    .filter((_cell, index) => {
+      const foldedCell = foldedCells[index] ?? '';
       return (
         cells.length === 1 ||
         !(
@@ -90,7 +91,9 @@ function listHeaderTexts(
       isName(previous.text) &&
       isName(text) &&
       (NAME_CONTINUATIONS.test(foldText(text)) ||
-        /^[A-Z]+\n[A-Z]+$|(?:&|\bSDN\.?)\n/.test(`${previous.text}\n${text}`));
+        /^[A-Z]{1,8}\n[A-Z]{1,12}$|(?:&|\bSDN\.?)\n/.test(
+          `${previous.text}\n${text}`,
+        ));
     if (continuesName) {
       previous.text += ` ${text}`;
     } else {
@@ -118,17 +121,17 @@ export function findHeaderName(rows: DocumentRow[]): HeaderName | null {
     const foldedName = foldText(name);
     const comparableName = toComparable(name);
     const hasLegalForm = LEGAL_FORMS.test(foldedName);
+    const hasBusinessWord = hasLegalForm || BUSINESS_WORDS.test(foldedName);
     const isBusiness =
-      hasLegalForm ||
-      BUSINESS_WORDS.test(foldedName) ||
-      findDominantCategory(foldedName) !== null;
+      hasBusinessWord || findDominantCategory(foldedName) !== null;
     // Logos, handwriting and Arabic are misread as a few letters, or as words in lower case.
     const isFragment =
-      /^[a-z\d]{0,2}$/.test(comparableName) ||
+      /^\d?[a-z]{0,2}$/.test(comparableName) ||
       (!isBusiness && /^[a-z]+ [^A-Z]+$/.test(name));
     const score =
       positionScore +
       (hasLegalForm ? SCORES.legalForm : 0) +
+      (hasBusinessWord ? SCORES.businessWord : 0) +
       (isBusiness ? SCORES.business : 0) +
       (REGISTRATION_NUMBER.test(headerTexts[index + 1]?.row.foldedText ?? '')
         ? SCORES.beforeRegistration

@@ -25,7 +25,7 @@ export function cleanMerchantName(text: string): string | null {
 export function repairMerchantName(text: string): string {
   return text
     .replace(
-      /(?<=[A-Z])0{1,2}(?=[A-Z])|(?<=[A-Z]{3})0\b|\b0(?=[A-Z]{3})/g,
+      /(?<=[A-Z])0{1,2}(?=[A-Z])|(?<=[A-Z]{2}|\bC)0\b|\b0(?=[A-Z]{2})/g,
       zeros => 'O'.repeat(zeros.length),
     )
     .replace(/(?<=[A-Z])1(?=[A-Z])/g, 'I')

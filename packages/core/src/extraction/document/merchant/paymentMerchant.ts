@@ -1,5 +1,5 @@
 /** Finds the payee in the prose of a bank notice, and above the amount of a payment screen. */
-import type {DocumentRow} from '../documentText';
+import {type DocumentRow, joinRows} from '../documentText';
 import {cleanPayeeName} from './merchantName';
 
 /** Each pattern captures the payee and what follows it, the most reliable first. */
@@ -14,7 +14,7 @@ const PAYEE_PATTERNS = [
 
 /** Where the sentence goes on after the payee. */
 const PAYEE_END =
-  / (?:on|at|for|with|using|via|from|was|is|and (?:the|your)|has|in the amount|dated|ref|Ref|On|Avl|Available|Bal|Balance|by|through|exceed\w*)\b| (?:ON|AT) \d| [A-Z]{3} ?\d+\.\d|[,;!]|\.(?: |$|(?=[A-Z][a-z]))| \(/;
+  / (?:on|at|for|with|using|via|from|was|is|and (?:the|your)|has|in the amount|dated|ref|Ref|On|Avl|Available|Bal|Balance|by|through|exceed\w*)\b| (?:ON|AT) \d| [A-Z]{3} ?\d+\.\d|[,;!]|(?<!\b(?:D[Rr]|S[Tt]|M[Rr]))\.(?: |$|(?=[A-Z][a-z]))| \(/;
 /** The country code that ends a card network's merchant descriptor. */
 const COUNTRY_SUFFIX =
   / (?:AE|SA|QA|KW|BH|OM|US|GB|CN|HK|SG|NL|IE|FR|ARE|SAU|USA)$/;
@@ -26,7 +26,7 @@ export function trimDescriptor(text: string): string {
 }
 
 export function findProsePayee(rows: DocumentRow[]): string | null {
-  const text = rows.map(({cells}) => cells.join(' ')).join('\n');
+  const text = joinRows(rows);
   for (const pattern of PAYEE_PATTERNS) {
     for (const [, payeeText = ''] of text.matchAll(pattern)) {
       const name = cleanPayeeName(trimDescriptor(payeeText));

@@ -15,13 +15,17 @@ export type AmountRole =
   /** An amount or a fare, which is the total only when nothing else is. */
   | 'amount'
   | 'total'
+  /** A total that its label declares to include tax. */
+  | 'taxedTotal'
   /** A total that its label declares final. */
   | 'grandTotal'
   /** What was paid, or what was tendered when change follows. */
   | 'paid'
   | 'cash'
-  /** A card, a wallet, a voucher or a deposit. */
+  /** A card, a wallet or a deposit. */
   | 'card'
+  | 'voucher'
+  | 'refund'
   | 'change';
 
 /** The first entry that matches a label gives its role, so a specific label precedes the words that it contains. */
@@ -33,7 +37,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     defineKeywords`
       \b(?:avl|avbl|avail|available|remaining|outstanding|opening|closing|previous|current|new|card|account|award) (?:cr |credit )?(?:bal|limit|lmt)|\blimit\b|(?:available|remaining) (?:credit|funds|amount)
       points?\b(?! of sale)|pontos|\bqty|quantit|^total (?:items?|pcs|units?)\b(?! disc)|item count|items? sold|\b(?:no|number) of\b|^items?\b(?! (?:total|disc|sub))|total de (?:pecas|artigos)
-      (?:exchange|fx|conversion) rate|unit price|cap(?:ital)? soc|suggest|spent (?:today|this|at)|[领返送]$|(?:exceed(?:s|ed|ing)?|above|\bover|(?:more|greater) than)(?: your| the)?$|you save|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
+      (?:exchange|fx|conversion) rate|unit price|cap(?:ital)? soc|suggest|year to date|spent (?:today|this|at)|[领返送]$|(?:exceed(?:s|ed|ing)?|above|\bover|(?:more|greater) than)(?: your| the)?$|you save|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
       余额|额度|积分|汇率|单价|(?:件数|数量|点数|人数|号|码|满|[低高]于)$|累计|رصيد|الحد|عدد|رقم`,
     'unrelated',
   ],
@@ -64,7 +68,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     defineKeywords`
       (?:total|amount|amt|due|payable|pagar|sales).{0,16}(?:inc|\bwith|\bw/|after|\+|c/)|(?:gst|vat|tax) incl.{0,8}total|grand (?:total|ttl)|\bg total|\bttc\b
       价税合计|小写|含税(?:总|合计|金额)|税込|شامل|(?:مع|بعد) الضريبة`,
-    'grandTotal',
+    'taxedTotal',
   ],
   [
     defineKeywords`gst|\b[hpsq]st\b|\bvat|vat\b|tax(?!i)|\b(?:i v a|t v a|v a t|p rest[o]?|ust|btw|kdv|ppn|pb|tps|tvq|moms|mva)\b|mwst|topkdv|pajak|cukai|(?<!退)税|부가세|ضريبة`,
@@ -78,9 +82,11 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     defineKeywords`\btips?\b|gratuity|\bgrat\b|trinkgeld|pourboire|propina|gorjeta|小费`,
     'tip',
   ],
+  [defineKeywords`voucher`, 'voucher'],
+  [defineKeywords`(?<!no )refund(?!able)|[实应]退|退款(?:金额)?$`, 'refund'],
   [
     defineKeywords`
-      (?:total|amount|amt|balance|bal|payment) (?:due|to be paid)|payable|\bto pay\b|\bnett? (?:total|amount|amt)|total nett?\b|^nett$|^due$|final (?:total|amount)|\ba pagar|\ba payer|zu zahlen|te betalen|da pagare|totale complessivo|att betala|genel toplam|jumlah (?:besar|bersih)|total (?:belanja|tagihan)
+      (?:total|amount|amt|balance|bal|payment) (?:due|to be paid)|payable|\bto pay\b|\bnett? (?:total|amount|amt)|total nett?\b|^nett$|^due$|final (?:total|amount)|\ba pagar|\ba payer|zu zahlen|te betalen|da pagare|totale complessivo|att betala|genel toplam|jumlah (?:besar|bersih)|total (?:belanja|tagihan|bayar)
       应[付收缴]|优惠后|折后|请求[金额]|المستحق|الصافي|к оплате`,
     'grandTotal',
   ],
@@ -90,8 +96,8 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   ],
   [
     defineKeywords`
-      \bpaid|paid\b|^pay\b|^compra$|payment|received|charged|debited|\bspent|purchase|used for|refund|transaction (?:amount|of|for)|total credit|accepted|bayar|\bpago\b|pagamento|pagato|thanh toan
-      实[付收退]|付款合计|实际支付|已支?付|(?:支付|付款|交易|消费|扣款|扣费|退款|转账|缴费)金额|(?:消费|支出|支取|扣款|付款|退款)$|결제|المدفوع`,
+      \bpaid|paid\b|^pay\b|^compra$|payment|received|charged|debited|\bspent|purchase|used for|transaction (?:amount|of|for)|total credit|accepted|bayar|\bpago\b|pagamento|pagato|thanh toan
+      实[付收]|付款合计|实际支付|已支?付|(?:支付|付款|交易|消费|扣款|扣费|转账|缴费)金额|(?:消费|支出|支取|扣款|付款)$|결제|المدفوع`,
     'paid',
   ],
   [
@@ -105,7 +111,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   [
     defineKeywords`
       visa|master|amex|american express|discover|maestro|union pay|card\b|credit|debit|kredit|\b(?:mada|span|knet|edc|nets|eftpos|cb|ec|pin|upi|qris|ovo|bca)\b|contactless|(?:apple|google|samsung|stc|ali|go|grab|pay) pay|paypal|wechat|wallet
-      voucher|deposit|advance|multibanco|cartao|\bcarte\b|karte|tarjeta|bancomat|微信|支付宝|银联|云闪付|[行用值员刷]卡|押金|预付|八达通|クレジット|카드|مدى|بطاقة|شبكة`,
+      deposit|advance|multibanco|cartao|\bcarte\b|karte|tarjeta|bancomat|微信|支付宝|银联|云闪付|[行用值员刷]卡|押金|预付|八达通|クレジット|카드|مدى|بطاقة|شبكة`,
     'card',
   ],
   [

@@ -52,14 +52,12 @@ export const TILL_MARKERS = defineKeywords`
   simplifi|مبسطة|cashier|\bchange\b|\btable\b|\bserver\b|\btill\b|\bpos\b|\bcash\b|come again|troco|recibo|\bmesa\b`;
 
 export const PAYMENT_REFUND_MARKERS = defineKeywords`
-  (?<!申请|发起|不|极速|(?:可|支持|如需|若|扫码)[^\n,。\d]{0,10})(?:退款|退货)(?!规则|政策|/售后|包运费|宝)|退回|冲正|消费撤销
+  (?<!申请|理由|无忧|发起|不|极速|(?:可|支持|如需|若|扫码)[^\n,。\d]{0,10})(?:退款|退货)(?!规则|政策|/售后|包运费|宝)|退回|冲正|消费撤销
   (?<!(?:request|no|for|get) (?:a )?)refund(?!able| policy)|\brevers(?:al|e)|استرداد|استرجاع|مرتجع`;
 
-/** A bill's footer states its refund policy, so only a title or a labelled amount counts. */
-export const BILL_REFUND_MARKERS = defineKeywords`
+export const REFUND_TITLES = defineKeywords`
   ^\W{0,9}(?:(?:sales? |tax |customer )?(?:refund|credit note)|(?:sales? )?return)(?: (?:receipt|invoice|slip|voucher|transaction))?(?:[^a-z\n]{0,30}$| (?:no\b|#))
-  ^(?:total refund(?:ed)?|refund(?:ed)?(?: (?:total|amount|due|to\s[a-z\s]{3,16}))?|amount refunded)[^a-z\d\n]{0,6}(?:[a-z]{2,3}[\s-]{0,2})?(?:0[.,]0?)?[1-9]
-  nota de credito|退[款货]单|退[款货]小票|退款成功|^(?:实退|应退|退款金额)|红字发票|销项负数|\(负数\)|红冲|اشعار دائن|إشعار دائن`;
+  nota de credito|退[款货]单|退[款货]小票|退款成功|红字发票|销项负数|\(负数\)|红冲|اشعار دائن|إشعار دائن`;
 
 /** The notice reports no completed expense, or a refund of only a part. */
 export const UNSETTLED_PAYMENT_MARKERS = defineKeywords`

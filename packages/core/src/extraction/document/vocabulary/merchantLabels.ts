@@ -38,7 +38,7 @@ export const NAME_PREFIXES = defineKeywords`
 
 /** Registration, branch and telephone numbers and titles that follow the name in its row. */
 export const NAME_SUFFIXES = defineKeywords`
-  [([]\s?(?:co\W|no\W|[a-z\d\s]{0,4}\d{4})|#\s?\d|\b[a-z]{0,2}\d{5,10} [a-z]\b|\s(?:tel|phone|co (?:no|reg))\b|(?<=bhd\.?)\s?\(?\d|-?行程单$`;
+  [([]\s?(?:co\W|no\W|[a-z\d\s]{0,4}\d{4})|#\s?\d|\b[a-z]{0,2}\d{5,10} [a-z]\b|\s(?:tel|phone|co (?:no|reg))\b|(?<=bhd\.?)(?:\s|[(\d])|(?<=\sco\.)\s(?!.*(?:bhd|ltd|limited|l l c|inc))|-?行程单$`;
 
 /** Rows that are a name only together with the row above. */
 export const NAME_CONTINUATIONS = defineKeywords`
@@ -47,7 +47,7 @@ export const NAME_CONTINUATIONS = defineKeywords`
 
 /** Titles, greetings and fields in the head of a bill. */
 export const HEADER_BOILERPLATE = defineKeywords`
-  invoice|receipt|\bfolio\b|\bcopy\W*$|reprint|duplica|^\W*original\W*$|^\W*(?:cash|sales?|bill|cash (?:sales?|bill)|guest check|posted|paid|refund|credit note|us|logo)\W*$|\blogo$|welcome|thank|\btq\b|come again|please|goods sold|returnable|formerly|bill to|buy one|survey|tell us|^w/|expires|licensee
+  invoice|receipt|\bfolio\b|\bcopy\W*$|reprint|duplica|^\W*original\W*$|^\W*(?:cash|sales?|bill|order|check|table|store|ticket|cash (?:sales?|bill)|guest check|posted|paid|refund|credit note|us|logo)\W*$|\blogo$|welcome|thank|\btq\b|come again|please|goods sold|returnable|formerly|^(?:mada|visa)$|bill to|buy one|survey|tell us|^w/|expires|licensee
   \b(?:dine|eat) in\b|^\W*(?:take (?:away|out)|to go)|\byour\b|\b(?:order|check|table|guest|store|ticket|bill|room|queue) (?:#|:|no\b|number|\d)|cashier|server|^\W*(?:date|time)\b|\b(?:tel|fax|ph|trn|nif|gstin|abn)\b|\b(?:gst|vat|tax|co|company|br|roc|cr) (?:id|no|reg|#|number)|www\.|@\w+\.|https?:
   fac?tura|rechnung|quittung|kassenbon|\bbeleg|documento|contribuinte|^\W*(?:销售|购物|收银|消费|结账|结算|预结|宾客)?(?:小票|单|账单|凭证|收据)\W*$|发票|领[収收]|签购单|存根|行程单|税务|监制|电话|单号|فاتورة`;
 

@@ -30,7 +30,7 @@ export const REGION_MARKERS: Record<string, Keywords> = {
   SGD: defineKeywords`\bsgd\b|pte ltd|\buen\b|\+65|\.sg\b|singapore \d{6}`,
   THB: defineKeywords`[ก-ฮ]{2}|\+66|\.co\.th\b`,
   TRY: defineKeywords`kdv\b|\btoplam|\+90`,
-  TWD: defineKeywords`\btwd\b|统一编号|统编|統編|统一編号|证明联|[随隨]机码|\+886`,
+  TWD: defineKeywords`\btwd\b|[统統]一?[编編]|证明联|[随隨]机码|\+886`,
   USD: defineKeywords`
     [a-z,.]\s?\b(?:a[klrz]|c[aot]|d[ce]|fl|ga|hi|i[aln]|k[sy]|la|m[adeinost]|n[cdehjmvy]|o[hkr]|pa|ri|s[cd]|t[nx]|ut|v[at]|w[aivy])[.,]?\s?\d{5}(?:-\d{4})?$
     \([2-9]\d\d\) \d{3}-\d{4}\b|(?<![\d-])[2-9]\d\d[-.]\d{3}[-.]\d{4}\b|sales tax|,\s(?:ca|fl|il|la|nj|ny|tx|wa)$`,

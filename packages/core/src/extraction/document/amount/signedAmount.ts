@@ -1,0 +1,72 @@
+/** Turns the selected value into the draft's amount, with its sign and its flag. */
+import {isZeroDecimalCurrency} from '../../../currencies';
+import {type Amount, negateAmount} from '../../../money';
+import {isThreeDecimalCurrency, toAmount} from '../../decimals';
+import type {ParsedDocument} from '../types';
+import {
+  INCOME_MARKERS,
+  PAYMENT_REFUND_MARKERS,
+  REFUND_TITLES,
+  UNSETTLED_PAYMENT_MARKERS,
+} from '../vocabulary/documentMarkers';
+import {fromThousandths, type LabelledAmount} from './labelledAmounts';
+import type {SelectedAmount} from './types';
+
+/** True when a lone separator before three digits is unusual for `currency`, so it can be either kind. */
+function isSeparatorAmbiguous(
+  digits: string,
+  currency: string | null,
+): boolean {
+  return isThreeDecimalCurrency(currency)
+    ? /^\d{1,3},\d{3}$/.test(digits)
+    : /^\d{1,3}\.\d{3}$/.test(digits) && !isZeroDecimalCurrency(currency ?? '');
+}
+
+/** A bill's footer states its refund policy, so only a title or a refund of the whole total counts. */
+function isRefundBill(
+  {value, source}: SelectedAmount,
+  amounts: LabelledAmount[],
+  {rows, invoiceQr}: ParsedDocument,
+): boolean {
+  return (
+    invoiceQr?.isNegative === true ||
+    amounts.some(
+      amount => amount.role === 'refund' && amount.value === value,
+    ) ||
+    rows
+      .slice(0, source ? source.rowIndex + 1 : undefined)
+      .some(row => REFUND_TITLES.test(row.foldedText))
+  );
+}
+
+/** The sign comes from the status words, because wallets print an ordinary payment with a minus. */
+export function resolveSignedAmount(
+  selected: SelectedAmount | null,
+  amounts: LabelledAmount[],
+  currency: string | null,
+  document: ParsedDocument,
+): {amount: Amount | null; isFlagged: boolean} {
+  const {foldedText, isPayment} = document;
+  const amount = selected && toAmount(fromThousandths(selected.value));
+  if (!amount) {
+    return {amount: null, isFlagged: true};
+  }
+  const isRefund = isPayment
+    ? PAYMENT_REFUND_MARKERS.test(foldedText)
+    : isRefundBill(selected, amounts, document);
+  const hasMinusSign = selected.source?.hasMinusSign === true;
+  // A minus beside refund words marks the screen of the original payment. On a bill, it suggests a refund.
+  const isSignDoubtful = isPayment
+    ? isRefund
+      ? hasMinusSign
+      : INCOME_MARKERS.test(foldedText)
+    : hasMinusSign && !isRefund && selected.source?.role !== 'card';
+  return {
+    amount: isRefund ? negateAmount(amount) : amount,
+    isFlagged:
+      selected.isFlagged ||
+      isSignDoubtful ||
+      isSeparatorAmbiguous(selected.source?.digits ?? '', currency) ||
+      (isPayment && UNSETTLED_PAYMENT_MARKERS.test(foldedText)),
+  };
+}

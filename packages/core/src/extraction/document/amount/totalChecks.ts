@@ -1,0 +1,113 @@
+/** Decides whether a bill's own arithmetic leaves its selected total in doubt. */
+import {hasSeparator} from './amountTokens';
+import {hasRole, isRoundedFrom, isTender, isTotal} from './arithmetic';
+import {type Bill, isDerived, isRepeated, isSuperseded} from './billEvidence';
+import type {LabelledAmount, Thousandths} from './labelledAmounts';
+
+/** Without a change row, cash above the total proves nothing. */
+function hasDifferentPayment({summary}: Bill, value: Thousandths): boolean {
+  return summary.some(
+    amount =>
+      isTender(amount) &&
+      amount.value > 0n &&
+      (amount.role === 'card' || amount.value < value),
+  );
+}
+
+function findRivalTotals(bill: Bill, value: Thousandths): LabelledAmount[] {
+  return bill.summary.filter(
+    amount =>
+      isTotal(amount) &&
+      amount.value > 0n &&
+      amount.value !== value &&
+      (hasSeparator(amount) || !bill.hasFractions) &&
+      !isSuperseded(bill, amount.value),
+  );
+}
+
+/** True when a tip, or a rounding that the payment does not reflect, follows the last row that states `value`. */
+function hasPendingAdjustment(
+  {summary, settledValues}: Bill,
+  value: Thousandths,
+): boolean {
+  const next =
+    summary[summary.map(amount => amount.value).lastIndexOf(value) + 1];
+  return (
+    next !== undefined &&
+    next.value > 0n &&
+    (next.role === 'tip' ||
+      (next.role === 'rounding' && !settledValues.includes(value)))
+  );
+}
+
+/** True when nothing else in a bill without a total row can be the payment or add to it. */
+function isUncontested(
+  {summary, hasChange}: Bill,
+  source: LabelledAmount,
+): boolean {
+  const sourceIndex = summary.indexOf(source);
+  return (
+    hasRole(source, 'paid', 'amount', 'card') &&
+    !hasChange &&
+    summary.every(
+      (amount, index) =>
+        amount.value === source.value ||
+        amount.value === 0n ||
+        (amount.role !== source.role &&
+          (index < sourceIndex
+            ? source.role === 'paid' || amount.value < source.value
+            : amount.role === 'includedTax')),
+    )
+  );
+}
+
+/** `source` is the printed amount that states `value`, or the tender that it is computed from. */
+export function isTotalDoubtful(
+  bill: Bill,
+  value: Thousandths,
+  source: LabelledAmount,
+): boolean {
+  const {summary, settledValues, hasChange, hasFractions} = bill;
+  const isSum = isDerived(bill, value) || value === bill.itemSum;
+  const isSettled = settledValues.some(
+    settled =>
+      settled === value ||
+      ((isSum || isRepeated(bill, value)) && isRoundedFrom(settled, value)),
+  );
+  const rivalTotals = findRivalTotals(bill, value);
+  // A later total that is final or was paid too is not outweighed by any evidence.
+  const hasStrongRival = rivalTotals.some(
+    rival =>
+      rival.rowIndex > source.rowIndex &&
+      (settledValues.includes(rival.value) ||
+        (rival.role === 'grandTotal' && !isSettled)),
+  );
+  if (hasStrongRival || hasPendingAdjustment(bill, value)) {
+    return true;
+  }
+  if (!isTotal(source)) {
+    const isConfirmed =
+      isSettled &&
+      (isSum ||
+        (hasChange ? bill.rowCounts.has(value) : isRepeated(bill, value)));
+    return (
+      rivalTotals.length > 0 || !(isConfirmed || isUncontested(bill, source))
+    );
+  }
+  if (isSettled) {
+    return false;
+  }
+  if (hasChange && summary.some(isTender)) {
+    return true;
+  }
+  const derivation = bill.derivations.get(source);
+  return (
+    !isSum &&
+    (hasDifferentPayment(bill, value) ||
+      rivalTotals.length > 0 ||
+      (!isRepeated(bill, value) &&
+        ((hasFractions && !hasSeparator(source)) ||
+          (derivation?.isUnexplained === true && bill.isItemSumReliable))) ||
+      (derivation?.isUnexplained === true && derivation.hasSubtotal))
+  );
+}
