@@ -68,6 +68,20 @@ export function LedgerListScreen({
       </Section>
     );
 
+  const summary = ownedLedgers.length > 0 && monthTotals && (
+    <SummaryCard>
+      <SummaryFigure
+        isPrimary
+        label={joinDetails(monthName, t('expense.kinds.personal'))}
+        value={formatCny(monthTotals.owned.personal)}
+      />
+      <SummaryFigure
+        label={t('expense.kinds.business')}
+        value={formatCny(monthTotals.owned.business)}
+      />
+    </SummaryCard>
+  );
+
   return (
     <Screen>
       <ScreenHeader
@@ -78,26 +92,14 @@ export function LedgerListScreen({
             label={t('settings.title')}
             onPress={onOpenSettings}
           />
-        }>
-        {ownedLedgers.length > 0 && monthTotals && (
-          <SummaryCard>
-            <SummaryFigure
-              isPrimary
-              label={joinDetails(monthName, t('expense.kinds.personal'))}
-              value={formatCny(monthTotals.owned.personal)}
-            />
-            <SummaryFigure
-              label={t('expense.kinds.business')}
-              value={formatCny(monthTotals.owned.business)}
-            />
-          </SummaryCard>
-        )}
-      </ScreenHeader>
+        }
+      />
       {ledgers.length === 0 ? (
         <Welcome onCreateLedger={() => setIsCreating(true)} />
       ) : (
         <>
           <ScreenContent
+            summary={summary}
             contentContainerStyle={{
               paddingBottom: bottomMargin + CREATE_BUTTON_SIZE + spacing.lg,
             }}>

@@ -44,18 +44,21 @@ export function StatisticsScreen({
   const ledger = useLedger();
   return (
     <Screen>
-      <LedgerHeader title={t('common.tabs.Statistics')} subtitle={ledger.name}>
-        {statistics && (
-          <PeriodSummary
-            statistics={statistics}
-            onChangeDate={date => onChangeSelection({date})}
-          />
-        )}
-      </LedgerHeader>
+      <LedgerHeader
+        title={t('common.tabs.Statistics')}
+        subtitle={ledger.name}
+      />
       {!statistics || statisticsQuery.isError ? (
         <QueryState query={statisticsQuery} />
       ) : (
-        <ScreenContent contentContainerStyle={layout.fullWidth}>
+        <ScreenContent
+          contentContainerStyle={layout.fullWidth}
+          summary={
+            <PeriodSummary
+              statistics={statistics}
+              onChangeDate={date => onChangeSelection({date})}
+            />
+          }>
           <Columns>
             <>
               <StatisticsFilters

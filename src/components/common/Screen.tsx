@@ -1,5 +1,5 @@
-import type {ComponentPropsWithRef, PropsWithChildren} from 'react';
-import {KeyboardAvoidingView, ScrollView} from 'react-native';
+import type {ComponentPropsWithRef, PropsWithChildren, ReactNode} from 'react';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
@@ -15,24 +15,36 @@ export function Screen({children}: PropsWithChildren) {
   );
 }
 
+interface ScreenContentProps extends ComponentPropsWithRef<typeof ScrollView> {
+  /** Continues the header but scrolls with the content, so that it cannot fill a small screen. */
+  summary?: ReactNode;
+}
+
 /** One scrolling column of sections. */
 export function ScreenContent({
+  summary,
   contentContainerStyle,
+  children,
   ...props
-}: ComponentPropsWithRef<typeof ScrollView>) {
+}: ScreenContentProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       {...props}
-      contentContainerStyle={[
-        layout.column,
-        styles.content,
-        {paddingBottom: insets.bottom + spacing.xl},
-        contentContainerStyle,
-      ]}
-    />
+      contentContainerStyle={layout.grow}>
+      {summary}
+      <View
+        style={[
+          layout.column,
+          styles.content,
+          {paddingBottom},
+          contentContainerStyle,
+        ]}>
+        {children}
+      </View>
+    </ScrollView>
   );
 }
 

@@ -18,7 +18,7 @@ export interface ScreenHeaderProps {
   onBack?(): void;
   /** `HeaderButton` elements. */
   actions?: ReactNode;
-  /** Shown below the title: usually a `SummaryCard`. */
+  /** Shown below the title. */
   children?: ReactNode;
 }
 

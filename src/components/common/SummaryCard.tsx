@@ -4,26 +4,23 @@ import {radii, spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/useTheme';
 import {AppText} from './AppText';
 
-/** The translucent card in a screen's header. Its figures wrap when they do not fit side by side. */
+/** The translucent card on the header's colour, at the top of a screen's scrolling content. Its figures wrap when they do not fit side by side. */
 export function SummaryCard({children}: PropsWithChildren) {
   const styles = useStyles();
-  return <View style={styles.card}>{children}</View>;
+  return (
+    <View style={styles.background}>
+      <View style={styles.card}>{children}</View>
+    </View>
+  );
 }
 
 interface SummaryFigureProps {
   label: string;
   value: string;
   isPrimary?: boolean;
-  /** For a figure that is not aligned with a primary one. */
-  isCompact?: boolean;
 }
 
-export function SummaryFigure({
-  label,
-  value,
-  isPrimary,
-  isCompact,
-}: SummaryFigureProps) {
+export function SummaryFigure({label, value, isPrimary}: SummaryFigureProps) {
   const styles = useStyles();
   return (
     <View role="group" aria-label={label} style={styles.figure}>
@@ -34,7 +31,7 @@ export function SummaryFigure({
         isTabular
         variant={isPrimary ? 'figure' : 'body'}
         color="onPrimary"
-        style={!isCompact && styles.value}>
+        style={styles.value}>
         {value}
       </AppText>
     </View>
@@ -42,13 +39,17 @@ export function SummaryFigure({
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
+  background: {
+    padding: spacing.lg,
+    paddingTop: 0,
+    backgroundColor: colors.header,
+  },
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.lg,
     rowGap: spacing.sm,
-    marginBottom: spacing.xs,
     padding: spacing.lg,
     borderWidth: 1,
     borderColor: colors.headerBorder,

@@ -1,5 +1,6 @@
 import {
   addPeriods,
+  EXPENSE_KINDS,
   formatCny,
   getAbsoluteAmount,
   getPeriodRange,
@@ -80,27 +81,24 @@ export function PeriodSummary({statistics, onChangeDate}: PeriodSummaryProps) {
           onPress={() => onChangeDate(addPeriods(date, period, 1))}
         />
       </View>
-      <View style={styles.total}>
-        <SummaryFigure
-          isPrimary
-          label={t('statistics.total')}
-          value={formatCny(total)}
-        />
-        <AppText variant="caption" color="onPrimary">
-          {describeChange(t, statistics)}
-        </AppText>
-      </View>
-      <View>
-        <SummaryFigure
-          isCompact
-          label={t('expense.kinds.personal')}
-          value={formatCny(kindTotals.personal)}
-        />
-        <SummaryFigure
-          isCompact
-          label={t('expense.kinds.business')}
-          value={formatCny(kindTotals.business)}
-        />
+      <SummaryFigure
+        isPrimary
+        label={t('statistics.total')}
+        value={formatCny(total)}
+      />
+      <AppText
+        variant="caption"
+        color="onPrimary"
+        align="right"
+        style={styles.change}>
+        {describeChange(t, statistics)}
+      </AppText>
+      <View style={styles.kindTotals}>
+        {EXPENSE_KINDS.map(kind => (
+          <AppText key={kind} isTabular variant="detail" color="onPrimary">
+            {t(`expense.kinds.${kind}`)} {formatCny(kindTotals[kind])}
+          </AppText>
+        ))}
       </View>
     </SummaryCard>
   );
@@ -115,5 +113,17 @@ const styles = StyleSheet.create({
     margin: -spacing.md,
     marginBottom: -spacing.sm,
   },
-  total: {flexGrow: 1, flexBasis: 140},
+  change: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 96,
+    alignSelf: 'flex-end',
+    paddingBottom: spacing.xs,
+  },
+  kindTotals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.lg,
+    width: '100%',
+  },
 });

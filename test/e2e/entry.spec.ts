@@ -1,0 +1,144 @@
+import {
+  createFirstLedger,
+  getButton,
+  getDraft,
+  getRadio,
+  getVisibleText,
+  openTab,
+  recordExpense,
+  sendMessage,
+} from './support/actions';
+import {expect, test} from './support/fixtures';
+
+test.beforeEach(({page}) => createFirstLedger(page));
+
+test('acceptance 1: a sentence becomes one expense of ¥108.96, also on a double tap', async ({
+  page,
+}) => {
+  await sendMessage(page, 'Airport taxi last night, 56.75 SAR, business');
+  const draft = getDraft(page);
+  await expect(draft).toContainText('56.75 SAR');
+  await expect(draft).toContainText('Yesterday 21:00');
+  await expect(getRadio(draft, 'Business')).toBeChecked();
+
+  await getButton(draft, 'Confirm').dblclick();
+  await expect(draft).toHaveCount(0);
+  await page.reload();
+  await openTab(page, 'Timeline');
+  await expect(page.getByRole('heading', {name: 'Timeline'})).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Airport taxi'})).toContainText([
+    '¥108.96',
+  ]);
+  await expect(page.getByRole('button', {name: 'Airport taxi'})).toHaveCount(1);
+});
+
+test('acceptance 2: an unconfirmed draft survives a restart and is no expense', async ({
+  page,
+}) => {
+  await sendMessage(page, 'Dinner 80 SAR, personal');
+  await expect(getDraft(page)).toBeVisible();
+  await page.reload();
+  await expect(getDraft(page)).toContainText('80.00 SAR');
+  await expect(getVisibleText(page, '· ¥0.00')).toBeVisible();
+  await openTab(page, 'Timeline');
+  await expect(
+    page.getByRole('heading', {name: 'No expenses yet'}),
+  ).toBeVisible();
+});
+
+test('acceptance 3: a missing currency is flagged and disables Confirm', async ({
+  page,
+}) => {
+  await sendMessage(page, 'coffee 18');
+  const draft = getDraft(page);
+  await getRadio(draft, 'Personal').check();
+  await expect(draft).toContainText('Which currency?');
+  await expect(getButton(draft, 'Confirm')).toBeDisabled();
+  await getButton(draft, 'SAR').click();
+  await expect(getButton(draft, 'Confirm')).toBeEnabled();
+  await expect(draft).toContainText('¥34.56');
+});
+
+test('acceptance 4: a refund is negative and lowers the month total', async ({
+  page,
+}) => {
+  await recordExpense(page, 'hotel 500 EUR, personal');
+  await expect(getVisibleText(page, '· ¥3,900.00')).toBeVisible();
+  await sendMessage(page, 'refund hotel -200 EUR');
+  await getRadio(page, 'Personal').check();
+  await getButton(page, 'Confirm').click();
+  await expect(page.getByRole('button', {name: '−200.00 EUR'})).toContainText(
+    'Saved',
+  );
+  await expect(getVisibleText(page, '· ¥2,340.00')).toBeVisible();
+});
+
+test('the edit sheet validates amounts, asks before discarding, and saves every field', async ({
+  page,
+}) => {
+  await sendMessage(page, 'something');
+  await getButton(page, 'Edit').click();
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('combobox', {name: 'Currency'}).selectOption('SAR');
+  for (const [text, expectedText] of [
+    ['0', 'The amount cannot be zero.'],
+    ['1.005', 'Use at most two decimal places.'],
+    ['600000000000', 'The amount must be below one trillion, also in CNY.'],
+    ['1,234.5', '¥2,370.24'],
+    ['１００', '¥192.00'],
+    ['12,50', '¥24.00'],
+  ]) {
+    await sheet.getByRole('textbox', {name: 'Amount'}).fill(text);
+    await expect(sheet).toContainText(expectedText);
+  }
+  await getButton(sheet, 'Close').click();
+  await getButton(page, 'Keep editing').click();
+
+  await getRadio(sheet, 'Business').check();
+  await sheet.getByRole('textbox', {name: 'Merchant'}).fill('Al Noor');
+  await sheet.getByLabel('Date').fill('2020-02-29');
+  await sheet.getByLabel('Time').fill('23:45');
+  await sheet.getByRole('combobox', {name: 'Category'}).selectOption('office');
+  await sheet.getByRole('switch', {name: 'Refund'}).check();
+  await getButton(sheet, 'New tag').click();
+  await page.getByRole('textbox', {name: 'Tag name'}).fill('Dubai, January');
+  await page.keyboard.press('Enter');
+  await getButton(sheet, 'Keep draft').click();
+  await expect(getDraft(page)).toContainText(
+    /Al Noor−12\.50 SAR29 Feb 2020 23:45 · Office.*−¥24\.00.*Dubai, January/,
+  );
+  await expect(getRadio(page, 'Business')).toBeChecked();
+});
+
+test('Pinyin composition survives a thread update, and its Enter does not send', async ({
+  page,
+}) => {
+  await sendMessage(page, 'taxi 30 SAR, business');
+  await expect(getButton(page, 'Confirm')).toBeEnabled();
+  const input = page.getByRole('textbox', {name: 'Message'});
+  const session = await page.context().newCDPSession(page);
+  const setComposition = text =>
+    session.send('Input.imeSetComposition', {
+      text,
+      selectionStart: text.length,
+      selectionEnd: text.length,
+    });
+
+  await input.focus();
+  await setComposition('da');
+  await getButton(page, 'Confirm').dispatchEvent('click');
+  await expect(getDraft(page)).toHaveCount(0);
+  await setComposition('dache');
+  await session.send('Input.dispatchKeyEvent', {
+    type: 'rawKeyDown',
+    key: 'Enter',
+    windowsVirtualKeyCode: 229,
+  });
+  await expect(input).toHaveValue('dache');
+
+  await page.keyboard.insertText('打车 30 元');
+  await expect(input).toHaveValue('打车 30 元');
+  await page.keyboard.press('Enter');
+  await expect(getDraft(page)).toContainText('¥30.00');
+  await expect(input).toBeEmpty();
+});
