@@ -142,11 +142,15 @@ export function tokenize(sentence: string): Token[] {
   for (let start = 0; start < text.length;) {
     const previous = tokens.at(-1);
     const timeMatch = timeMatchByStart.get(start) ?? null;
+    const unitMatch = matchUnit(text, foldedText, start, previous);
+    // The `GB` of `20GB data` is a unit, although `GB data` is a term.
+    const isLatinMeasure =
+      unitMatch?.value.type === 'measureUnit' && !isHanAt(foldedText, start);
     const {end, value} =
       [
         timeMatch,
-        matchUnit(text, foldedText, start, previous),
-        lexicon.matchAt(foldedText, start),
+        unitMatch,
+        isLatinMeasure ? null : lexicon.matchAt(foldedText, start),
         timeMatch ? null : matchNumber(foldedText, start, previous),
       ].reduce(selectLonger) ?? matchUnknown(foldedText, start);
     tokens.push({
