@@ -178,6 +178,11 @@ describe("a bill's amount", () => {
       'Shirt  25.00|Total  25.00|No refund|Refund within 7 days|GOODS SOLD ARE NOT FOR|REFUND',
       '25.00',
     ],
+    [
+      'figures beside misread words',
+      '价税合计(大写)  壶仟贰佰捌拾圆整  (小写)¥1280.00',
+      '1280.00',
+    ],
     ['a credit note', 'CREDIT NOTE|Total  SAR 230.00', '-230.00'],
   ])('is read from %s', (_name, rows, expectedAmount) => {
     const draft = extractRows(rows);

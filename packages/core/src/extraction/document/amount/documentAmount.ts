@@ -12,8 +12,9 @@ import {
 import {selectPaymentAmount} from './paymentAmount';
 import type {SelectedAmount} from './types';
 
+/** Does not match the rest of a number whose first character is misread. */
 const AMOUNT_IN_WORDS =
-  /[零壹贰叁参肆伍陆柒捌玖拾][零壹贰叁参肆伍陆柒捌玖拾佰仟万亿]{0,24}[圆元](?:[零壹贰叁参肆伍陆柒捌玖]{1,2}[角分]){0,2}/;
+  /(?<![零壹贰叁参肆伍陆柒捌玖拾佰仟万亿])[零壹贰叁参肆伍陆柒捌玖拾][零壹贰叁参肆伍陆柒捌玖拾佰仟万亿]{0,24}[圆元](?:[零壹贰叁参肆伍陆柒捌玖]{1,2}[角分]){0,2}/;
 const MAX_FAPIAO_TAX_PERCENT = 17n;
 
 function checkAmountInWords(
@@ -23,7 +24,7 @@ function checkAmountInWords(
 ): SelectedAmount | null {
   const words = AMOUNT_IN_WORDS.exec(foldedText)?.[0];
   const decimal = words && parseChineseAmount(words);
-  if (!decimal) {
+  if (!decimal || decimal === '0') {
     return selected;
   }
   const value = toThousandths(decimal);

@@ -49,11 +49,11 @@ export const HOUSEHOLD_VOCABULARY: CategoryVocabulary = {
       internet|broadband|wifi|wi-fi|fibre|fiber|sim|esim|sim card|roaming|airtime|telecom|phone bill|phone plan
       phone credit|phone top up|phone top-up|phone topup|phone recharge|phone contract|mobile bill|mobile plan
       mobile data|mobile credit|mobile recharge|mobile top up|mobile top-up|cell plan|data plan|data pack|data package
-      data bundle|postpaid|vpn|landline|hotspot|data sim|data top up|data top-up|gb data|gb of data|calling card
-      international call|phone call|phone card|cell phone bill|cellphone bill|cell bill|cellular|topped up my phone
-      top up my phone|recharged my phone|prepaid plan|cable tv|cable bill|话费|电话费|手机费|手机充值|手机套餐|手机月租
-      手机卡|电话卡|上网|流量|宽带|网费|网络费|光纤|漫游|通讯费|通信费|电信服务|梯子|寬頻|国际长途|长途电话|5g套餐
-      4g套餐|套餐费|月租费|座机|固话|网卡|电话充值|充手机|有线电视|加速器`,
+      data bundle|postpaid|vpn|landline|hotspot|data sim|data top up|data top-up|calling card|international call
+      phone call|phone card|cell phone bill|cellphone bill|cell bill|cellular|topped up my phone|top up my phone
+      recharged my phone|prepaid plan|cable tv|cable bill|话费|电话费|手机费|手机充值|手机套餐|手机月租|手机卡|电话卡
+      上网|流量|宽带|网费|网络费|光纤|漫游|通讯费|通信费|电信服务|梯子|寬頻|国际长途|长途电话|5g套餐|4g套餐|套餐费
+      月租费|座机|固话|网卡|电话充值|充手机|有线电视|加速器`,
     chains: `
       stc|mobily|zain|lebara|etisalat|du|ooredoo|omantel|batelco|virgin mobile|vodafone|o2|giffgaff|lycamobile|telekom
       movistar|sfr|swisscom|verizon|at&t|t-mobile|mint mobile|comcast|xfinity|telstra|optus|airtel|jio|singtel|starhub
