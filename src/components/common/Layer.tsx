@@ -21,7 +21,7 @@ export function Layer({
     <View {...props} aria-hidden={!isTopLayer}>
       <View
         style={[
-          isRoot ? layout.fill : layout.shrink,
+          isRoot ? layout.fill : styles.modalContent,
           appLock?.state === 'locked' && styles.hidden,
         ]}>
         {children}
@@ -33,5 +33,6 @@ export function Layer({
 }
 
 const styles = StyleSheet.create({
+  modalContent: {flexGrow: 1, flexShrink: 1},
   hidden: {display: 'none'},
 });
