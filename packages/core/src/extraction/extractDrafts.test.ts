@@ -1,20 +1,13 @@
 import fc from 'fast-check';
 import {z} from 'zod';
 import {CORPUS_NAMES, readCases} from '../../../../test/extraction/corpus';
-import {CATEGORIES} from '../categories';
-import {EXPENSE_KINDS} from '../classification';
+import {draftSchema} from '../../../../test/extraction/draftSchema';
 import {CURRENCY_CODES} from '../currencies';
-import {
-  createTextSchema,
-  instantSchema,
-  nonZeroAmountSchema,
-} from '../fieldSchemas';
 import {LIMITS} from '../limits';
 import {fromMinorUnits} from '../money';
 import {extractDrafts} from './extractDrafts';
 import {splitPhrases} from './phraseMatcher';
 import {tokenize} from './sentence/tokenize/tokenize';
-import {FLAGGABLE_FIELDS} from './types';
 import {KEYWORDS} from './vocabulary/keywords';
 import {UNITS} from './vocabulary/units';
 
@@ -148,23 +141,6 @@ describe('a caption', () => {
 });
 
 describe('random input', () => {
-  const draftSchema = z
-    .strictObject({
-      amount: nonZeroAmountSchema.nullable(),
-      currency: z.enum(CURRENCY_CODES).nullable(),
-      occurredAt: instantSchema,
-      merchant: createTextSchema(LIMITS.merchantLength).min(1).nullable(),
-      category: z.enum(CATEGORIES).nullable(),
-      kind: z.enum(EXPENSE_KINDS).nullable(),
-      flaggedFields: z.array(z.enum(FLAGGABLE_FIELDS)),
-    })
-    .refine(
-      draft =>
-        ['amount', 'currency'].every(
-          field => draft[field] !== null || draft.flaggedFields.includes(field),
-        ),
-      'a missing amount or currency must be flagged',
-    );
   const draftsSchema = z.array(draftSchema).min(1);
 
   const corpusTokens = CORPUS_NAMES.flatMap(readCases).flatMap(({input}) =>
