@@ -18,6 +18,7 @@ export async function withImageSource<Result>(
   try {
     return await operation({
       ...getImageSize(image),
+      readPixels: () => readPixels(image),
       renderRegion: (region, size) =>
         disposeAfter(resampleRegion(skia, image, region, size), readPixels),
     });

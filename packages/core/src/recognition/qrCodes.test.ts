@@ -80,7 +80,10 @@ it('skips the decoder for an image with only a barcode', async () => {
     IMAGE_SIZE,
     x => '10111010'[Math.floor(x / 4) % 8] === '1',
   );
-  const renderRegion = jest.spyOn(source, 'renderRegion');
-  expect(await decodeQrCodes(source)).toEqual([]);
-  expect(renderRegion).toHaveBeenCalledTimes(1);
+  const renderRegion = jest.fn();
+  const readPixels = () => source.readPixels();
+  expect(
+    await decodeQrCodes({...IMAGE_SIZE, readPixels, renderRegion}),
+  ).toEqual([]);
+  expect(renderRegion).not.toHaveBeenCalled();
 });

@@ -8,13 +8,7 @@ import {
   type FinderPattern,
   findFinderPatterns,
 } from './finderPatterns';
-import {
-  getDirection,
-  getDistance,
-  getImageBox,
-  getScaleForArea,
-  scaleSize,
-} from './geometry';
+import {getDirection, getDistance, scaleSize} from './geometry';
 import type {ImageSource, RotatedBox} from './types';
 
 interface CodeRegion extends RotatedBox {
@@ -23,7 +17,6 @@ interface CodeRegion extends RotatedBox {
   distortion: number;
 }
 
-const MAX_SCANNED_PIXEL_COUNT = 8_000_000;
 const MAX_REGION_COUNT = 8;
 const MAX_DISTORTION = 0.5;
 // The next three are in modules, measured from the centers of the finder patterns.
@@ -64,16 +57,7 @@ function getCodeRegion(
 }
 
 function locateQrCodes(source: ImageSource): CodeRegion[] {
-  const scale = Math.min(1, getScaleForArea(source, MAX_SCANNED_PIXEL_COUNT));
-  const image = source.renderRegion(
-    getImageBox(source),
-    scaleSize(source, scale),
-  );
-  const patterns = findFinderPatterns(image).map(({x, y, moduleSize}) => ({
-    x: x / scale,
-    y: y / scale,
-    moduleSize: moduleSize / scale,
-  }));
+  const patterns = findFinderPatterns(source.readPixels());
   return patterns
     .flatMap(corner => {
       const neighbors = patterns.filter(pattern => {

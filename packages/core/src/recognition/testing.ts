@@ -1,3 +1,4 @@
+import {getImageBox} from './geometry';
 import type {ImageSource, Size} from './types';
 
 /** Returns a two-tone image. `isInk` is called with image coordinates. */
@@ -8,6 +9,9 @@ export function createImageSource(
 ): ImageSource {
   return {
     ...imageSize,
+    readPixels() {
+      return this.renderRegion(getImageBox(imageSize), imageSize);
+    },
     renderRegion({center, angle, ...region}, {width, height}) {
       const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
       const data = new Uint8Array(4 * width * height).fill(255);

@@ -22,6 +22,7 @@ export interface RgbaImage extends Size {
 
 /** A decoded image. The host resamples it natively, because per-pixel loops are slow without a JIT. */
 export interface ImageSource extends Size {
+  readPixels(): RgbaImage;
   /** Returns the content of `region`, upright and scaled to `size`. Pixels outside the image are white. */
   renderRegion(region: RotatedBox, size: Size): RgbaImage;
 }
