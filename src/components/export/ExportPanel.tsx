@@ -1,0 +1,94 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {layout} from '../../styles/layout';
+import type {ExportControls} from '../../types/export';
+import {AppText} from '../common/AppText';
+import {Button} from '../common/Button';
+import {IconButton} from '../common/IconButton';
+import {IconCircle} from '../common/IconCircle';
+import {ActionBar, ButtonRow} from './ActionBar';
+import {ProgressRow} from './ProgressRow';
+import {ReceiptFailureList} from './ReceiptFailureList';
+
+interface ExportPanelProps extends ExportControls {
+  /** What to do next with the outcome. */
+  hint?: string;
+  actionButton?: ReactNode;
+}
+
+/** Shows an export's progress and outcome. It is no modal, so the app stays usable and iOS can open the share sheet. */
+export function ExportPanel({
+  state,
+  hint,
+  actionButton,
+  startExport,
+  closeExport,
+  shareFile,
+}: ExportPanelProps) {
+  const {t} = useTranslation();
+  if (!state) {
+    return null;
+  }
+  const isReady = state.step === 'ready';
+  return (
+    <ActionBar role="group" aria-label={t('exporting.title')}>
+      {isReady || state.step === 'incomplete' ? (
+        <>
+          <View style={layout.row}>
+            <IconCircle
+              icon={isReady ? 'check' : 'alert-triangle'}
+              tone={isReady ? 'success' : 'danger'}
+              size={36}
+            />
+            <View role="alert" style={layout.fill}>
+              <AppText variant="label">
+                {isReady
+                  ? t('exporting.ready')
+                  : t('exporting.incomplete', {count: state.failures.length})}
+              </AppText>
+              {isReady && (
+                <AppText
+                  variant="caption"
+                  color="textSecondary"
+                  numberOfLines={1}
+                  ellipsizeMode="middle">
+                  {state.fileName}
+                </AppText>
+              )}
+            </View>
+            {isReady && (
+              <IconButton
+                icon="share"
+                color="accent"
+                label={t('exporting.shareAgain')}
+                onPress={() => shareFile(state.file)}
+              />
+            )}
+            <IconButton
+              icon="x"
+              label={t('common.close')}
+              onPress={closeExport}
+            />
+          </View>
+          {!isReady && <ReceiptFailureList failures={state.failures} />}
+          {hint !== undefined && <AppText variant="detail">{hint}</AppText>}
+          {(actionButton || !isReady) && (
+            <ButtonRow>
+              {actionButton}
+              {!isReady && (
+                <Button
+                  label={t('common.retry')}
+                  onPress={startExport}
+                  style={layout.grow}
+                />
+              )}
+            </ButtonRow>
+          )}
+        </>
+      ) : (
+        <ProgressRow {...state} onCancel={closeExport} />
+      )}
+    </ActionBar>
+  );
+}

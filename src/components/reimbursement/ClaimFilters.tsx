@@ -1,0 +1,65 @@
+import {REIMBURSEMENT_STATUSES} from '@tallygoose/core';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useLedgers} from '../../contexts/LedgerContext';
+import {getMemberName, getTagLabel} from '../../i18n/labels';
+import {layout} from '../../styles/layout';
+import type {ClaimControls} from '../../types/claim';
+import {FilterChip} from '../common/FilterChip';
+import {DateRangeChip} from './DateRangeChip';
+
+interface ClaimFiltersProps {
+  controls: ClaimControls;
+  availableTags: string[];
+}
+
+export function ClaimFilters({controls, availableTags}: ClaimFiltersProps) {
+  const {t} = useTranslation();
+  const {view, ledgers, changeView} = controls;
+  // A chosen tag or member stays an option after a change of ledgers, so that no condition is hidden.
+  const tags = new Set(availableTags.concat(view.tag ?? []));
+  const memberNames = new Map(
+    useLedgers().flatMap(ledger =>
+      ledger.participants
+        .filter(({id}) => ledgers.includes(ledger) || id === view.authorId)
+        .map(({id}) => [id, getMemberName(t, ledger, id)] as const),
+    ),
+  );
+  return (
+    <View style={layout.wrap}>
+      <DateRangeChip
+        value={view.dateRange}
+        onChange={dateRange => changeView({dateRange})}
+      />
+      <FilterChip
+        title={t('reimbursement.filters.status')}
+        options={REIMBURSEMENT_STATUSES.map(value => ({
+          value,
+          label: t(`expense.statuses.${value}`),
+        }))}
+        value={view.status}
+        onSelect={status => changeView({status})}
+      />
+      <FilterChip
+        title={t('reimbursement.filters.tag')}
+        options={[
+          {value: null, label: t('reimbursement.filters.allTags')},
+          ...Array.from(tags, value => ({value, label: getTagLabel(t, value)})),
+        ]}
+        value={view.tag ?? null}
+        onSelect={tag => changeView({tag: tag ?? undefined})}
+      />
+      {memberNames.size > 1 && (
+        <FilterChip
+          title={t('reimbursement.filters.author')}
+          options={[
+            {value: null, label: t('reimbursement.filters.allAuthors')},
+            ...Array.from(memberNames, ([value, label]) => ({value, label})),
+          ]}
+          value={view.authorId ?? null}
+          onSelect={authorId => changeView({authorId: authorId ?? undefined})}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,119 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {type ReactElement, useMemo, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {layout} from '../../styles/layout';
+import {sizes, spacing} from '../../styles/theme';
+import type {ClaimControls, ClaimCursor, ClaimExpense} from '../../types/claim';
+import type {Page} from '../../types/page';
+import {hasReceipt} from '../../utils/hasReceipt';
+import {includesKey} from '../../utils/includesKey';
+import {AppText} from '../common/AppText';
+import {Touchable} from '../common/Touchable';
+import {ClaimCard} from './ClaimCard';
+
+type SectionName = 'missing' | 'ready';
+type ClaimRow = SectionName | ClaimExpense;
+
+/** Anchoring would follow an expense down to Ready when it gets its receipt. */
+const SCROLL_ANCHORING = {disabled: true};
+
+function createRows(expenses: ClaimExpense[]): ClaimRow[] {
+  const createSection = (name: SectionName, items: ClaimExpense[]) =>
+    items.length > 0 ? [name, ...items] : [];
+  return [
+    ...createSection(
+      'missing',
+      expenses.filter(expense => !hasReceipt(expense)),
+    ),
+    ...createSection('ready', expenses.filter(hasReceipt)),
+  ];
+}
+
+const getRowKey = (row: ClaimRow) =>
+  typeof row === 'string' ? row : `${row.ledgerId}/${row.id}`;
+
+interface ClaimListProps {
+  pages: Page<ClaimExpense, ClaimCursor>[];
+  controls: ClaimControls;
+  header: ReactElement;
+  emptyState: ReactElement;
+  onLoadMore(): void;
+}
+
+export function ClaimList({
+  pages,
+  controls,
+  header,
+  emptyState,
+  onLoadMore,
+}: ClaimListProps) {
+  const {t} = useTranslation();
+  const listRef = useRef<FlashListRef<ClaimRow>>(null);
+  useScrollToTop(listRef);
+  const rows = useMemo(
+    () => createRows(pages.flatMap(({items}) => items)),
+    [pages],
+  );
+  const {isCheckedByDefault, toggledKeys} = controls.selection;
+  const isAllChecked = isCheckedByDefault && toggledKeys.length === 0;
+
+  const renderHeading = (name: SectionName, isFirst: boolean) => (
+    <View style={[layout.column, layout.row, styles.heading]}>
+      <AppText role="heading" variant="subheading" style={layout.fill}>
+        {t(`reimbursement.sections.${name}`)}
+      </AppText>
+      {isFirst && (
+        <Touchable
+          onPress={() => controls.setAllChecked(!isAllChecked)}
+          style={styles.selectAll}>
+          <AppText variant="label" color="accent" align="right">
+            {t(`reimbursement.${isAllChecked ? 'deselectAll' : 'selectAll'}`)}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+
+  const renderExpense = (expense: ClaimExpense) => (
+    <View style={[layout.column, styles.card]}>
+      <ClaimCard
+        expense={expense}
+        isChecked={isCheckedByDefault !== includesKey(toggledKeys, expense)}
+        onSetChecked={controls.setChecked}
+      />
+    </View>
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      keyExtractor={getRowKey}
+      getItemType={row => typeof row}
+      renderItem={({item: row, index}) =>
+        typeof row === 'string'
+          ? renderHeading(row, index === 0)
+          : renderExpense(row)
+      }
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      // The dialog in the header is a descendant, so its first tap would otherwise only close the keyboard.
+      keyboardShouldPersistTaps="handled"
+      onEndReached={onLoadMore}
+      onEndReachedThreshold={2}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {minHeight: sizes.touchTarget},
+  selectAll: {
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+  },
+  card: {paddingBottom: spacing.sm},
+});

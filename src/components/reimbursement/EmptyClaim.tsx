@@ -1,0 +1,30 @@
+import {hasPermission} from '@tallygoose/core';
+import {useTranslation} from 'react-i18next';
+import {useLedger} from '../../contexts/LedgerContext';
+import type {ClaimControls} from '../../types/claim';
+import {Button} from '../common/Button';
+import {EmptyState} from '../common/EmptyState';
+
+interface EmptyClaimProps {
+  controls: ClaimControls;
+  onOpenChat(): void;
+}
+
+export function EmptyClaim({controls: {view}, onOpenChat}: EmptyClaimProps) {
+  const {t} = useTranslation();
+  const {userId, role} = useLedger();
+  const canEdit = hasPermission(role, 'editExpenses');
+  const isFiltered =
+    view.dateRange || view.tag || (view.authorId ?? userId) !== userId;
+  const cause = isFiltered ? 'filtered' : view.status;
+  return (
+    <EmptyState
+      icon={isFiltered ? 'filter' : 'briefcase'}
+      title={t(`reimbursement.empty.${cause}.title`)}
+      message={t(`reimbursement.empty.${cause}.message`)}>
+      {cause === 'pending' && canEdit && (
+        <Button label={t('timeline.recordExpense')} onPress={onOpenChat} />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,58 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import {useIsFocused} from '@react-navigation/native';
+import {useClaimSelection} from '../hooks/useClaimSelection';
+import {useClaimStatusActions} from '../hooks/useClaimStatusActions';
+import {useExport} from '../hooks/useExport';
+import {useLocale} from '../i18n/useLocale';
+import {ReimbursementScreen} from '../screens/ReimbursementScreen';
+import {
+  useGetClaimDetailsQuery,
+  useReadClaimInfiniteQuery,
+  useSaveClaimDetailsMutation,
+  useSummarizeClaimQuery,
+} from '../store/claimEndpoints';
+import {hasSucceeded} from '../store/hasSucceeded';
+import {useListTagsQuery} from '../store/tagEndpoints';
+import type {LedgerTabParamList} from '../types/routes';
+
+export function ReimbursementContainer({
+  navigation,
+}: BottomTabScreenProps<LedgerTabParamList, 'Reimbursement'>) {
+  const appLocale = useLocale();
+  const controls = useClaimSelection();
+  const {selection} = controls;
+  const listQuery = useReadClaimInfiniteQuery(selection.filter);
+  const detailsQuery = useGetClaimDetailsQuery();
+  // The summary reads every match, so it follows the first page, and a hidden tab goes without it.
+  const summaryQuery = useSummarizeClaimQuery(selection, {
+    skip: !useIsFocused(),
+  });
+  const {data: availableTags = []} = useListTagsQuery(
+    selection.filter.ledgerIds,
+  );
+  const [saveDetails] = useSaveClaimDetailsMutation();
+  const {markSelection, markSubmitted} = useClaimStatusActions(selection);
+  const exportControls = useExport(
+    {selection},
+    detailsQuery.data?.locale ?? appLocale,
+  );
+
+  return (
+    <ReimbursementScreen
+      controls={controls}
+      pages={listQuery.data?.pages}
+      summary={summaryQuery.data}
+      details={detailsQuery.data}
+      availableTags={availableTags}
+      query={
+        [summaryQuery, detailsQuery].find(({isError}) => isError) ?? listQuery
+      }
+      exportControls={exportControls}
+      onLoadMore={() => listQuery.hasNextPage && listQuery.fetchNextPage()}
+      onSaveDetails={details => hasSucceeded(saveDetails(details))}
+      onMarkSelection={markSelection}
+      onMarkSubmitted={markSubmitted}
+      onOpenChat={() => navigation.navigate('Chat')}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import {hasPermission, type RecordKey} from '@tallygoose/core';
+import {useCallback, useMemo, useState} from 'react';
+import {useLedger, useLedgers} from '../contexts/LedgerContext';
+import type {CheckState, ClaimControls, ClaimView} from '../types/claim';
+import type {LedgerSummary} from '../types/ledger';
+import {includesKey} from '../utils/includesKey';
+
+const ALL_CHECKED: CheckState = {isCheckedByDefault: true, toggledKeys: []};
+
+const isEditable = ({role}: LedgerSummary) =>
+  hasPermission(role, 'editExpenses');
+
+/** Starts with all of the user's own pending expenses. A viewer has none in this ledger, and starts with everyone's. */
+export function useClaimSelection(): ClaimControls {
+  const allLedgers = useLedgers();
+  const ledger = useLedger();
+  const [checkState, setCheckState] = useState(ALL_CHECKED);
+  const [view, setView] = useState<ClaimView>(
+    isEditable(ledger)
+      ? {status: 'pending', ledgerId: null, authorId: ledger.userId}
+      : {status: 'pending', ledgerId: ledger.id},
+  );
+
+  // Turning on sync replaces the user's id with that of the account.
+  const [userId, setUserId] = useState(ledger.userId);
+  if (userId !== ledger.userId) {
+    setUserId(ledger.userId);
+    setView({...view, authorId: view.authorId && ledger.userId});
+  }
+
+  const {ledgerId, ...conditions} = view;
+  const ledgers = useMemo(
+    () =>
+      allLedgers.filter(candidate =>
+        ledgerId === null ? isEditable(candidate) : candidate.id === ledgerId,
+      ),
+    [allLedgers, ledgerId],
+  );
+
+  const setChecked = useCallback(
+    (keys: readonly RecordKey[], isChecked: boolean) =>
+      setCheckState(({isCheckedByDefault, toggledKeys}) => ({
+        isCheckedByDefault,
+        toggledKeys: toggledKeys
+          .filter(key => !includesKey(keys, key))
+          .concat(
+            isChecked === isCheckedByDefault
+              ? []
+              : keys.map(key => ({ledgerId: key.ledgerId, id: key.id})),
+          ),
+      })),
+    [],
+  );
+
+  return {
+    view,
+    ledgers,
+    canEdit: ledgers.every(isEditable),
+    selection: {
+      ...checkState,
+      filter: {...conditions, ledgerIds: ledgers.map(({id}) => id)},
+    },
+    changeView(changes) {
+      setView({...view, ...changes});
+      if (changes.status && changes.status !== view.status) {
+        setCheckState(ALL_CHECKED);
+      }
+    },
+    setChecked,
+    setAllChecked: isCheckedByDefault =>
+      setCheckState({isCheckedByDefault, toggledKeys: []}),
+  };
+}

@@ -1,0 +1,102 @@
+import {Skia} from '@shopify/react-native-skia';
+import {type Expense, hasPermission, type RecordKey} from '@tallygoose/core';
+import {includeAttachments} from '../../database/attachmentRepository';
+import {listClaimKeys, readClaimDetails} from '../../database/claimRepository';
+import type {Queryable} from '../../database/database';
+import {
+  countAttachmentPages,
+  listExpenses,
+} from '../../database/exportRepository';
+import {listLedgers} from '../../database/ledgerRepository';
+import {i18n} from '../../i18n';
+import type {ClaimSelection} from '../../types/claim';
+import type {ExportRequest} from '../../types/export';
+import {getToday} from '../../utils/getToday';
+import {UserError} from '../../utils/userError';
+import type {ServiceContext} from '../serviceContext';
+import {createClaimItems} from './claim';
+import {downloadReceipts} from './downloadReceipts';
+import {createPackageEntries, getPackageName} from './packageEntries';
+import {runExport} from './runExport';
+import {createWatermarkRenderer, type WatermarkRenderer} from './watermark';
+import {MAX_TABLE_ROW_COUNT} from './workbook/table';
+import {ARCHIVE_MIME_TYPE, writeArchive} from './writeArchive';
+
+/** Each page of a PDF counts. */
+const MAX_RECEIPT_COUNT = 1_000;
+
+/** Created by the first export. It holds the fonts. */
+let renderWatermark: WatermarkRenderer | undefined;
+
+async function readExpenses(queryable: Queryable, selection: ClaimSelection) {
+  const keys = await listClaimKeys(queryable, selection);
+  if (keys.length === 0) {
+    throw new UserError('exporting.errors.empty');
+  }
+  if (keys.length > MAX_TABLE_ROW_COUNT) {
+    throw new UserError('exporting.errors.tooManyExpenses', {
+      limit: MAX_TABLE_ROW_COUNT,
+      total: keys.length,
+    });
+  }
+  const receiptCount = await countAttachmentPages(queryable, keys);
+  if (receiptCount > MAX_RECEIPT_COUNT) {
+    throw new UserError('exporting.errors.tooManyReceipts', {
+      limit: MAX_RECEIPT_COUNT,
+      total: receiptCount,
+    });
+  }
+  return includeAttachments(queryable, await listExpenses(queryable, keys));
+}
+
+/** Leaves out the ledgers in which the user cannot change a status. */
+async function listPendingKeys(
+  {database, userId}: ServiceContext,
+  expenses: Expense[],
+): Promise<RecordKey[]> {
+  const ledgerIds = (await listLedgers(database, userId))
+    .filter(({role}) => hasPermission(role, 'editExpenses'))
+    .map(({id}) => id);
+  return expenses
+    .filter(
+      ({status, ledgerId}) =>
+        status === 'pending' && ledgerIds.includes(ledgerId),
+    )
+    .map(({ledgerId, id}) => ({ledgerId, id}));
+}
+
+/** Writes the reimbursement package of the selection as it is at the time of the call. */
+export function exportPackage(
+  context: ServiceContext,
+  request: ExportRequest & {selection: ClaimSelection},
+): Promise<void> {
+  const {database, storageId, platform} = context;
+  const t = i18n.getFixedT(request.locale);
+  return runExport(platform.shareSheet, request, async () => {
+    const expenses = await database.runTransaction(transaction =>
+      readExpenses(transaction, request.selection),
+    );
+    const claim = {
+      ...(await readClaimDetails(database)),
+      date: getToday(platform.clock),
+      items: createClaimItems(t, storageId, expenses),
+    };
+    await downloadReceipts(context, expenses, request);
+    renderWatermark ??= createWatermarkRenderer(
+      Skia,
+      await platform.loadWatermarkFonts(),
+    );
+    const entries = createPackageEntries(
+      t,
+      claim,
+      platform.fileStorage,
+      renderWatermark,
+    );
+    return {
+      fileName: `${getPackageName(t, claim)}.zip`,
+      mimeType: ARCHIVE_MIME_TYPE,
+      pendingKeys: await listPendingKeys(context, expenses),
+      writeFile: file => writeArchive(file, entries, platform.clock, request),
+    };
+  });
+}

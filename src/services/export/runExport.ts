@@ -1,0 +1,49 @@
+import type {RecordKey} from '@tallygoose/core';
+import type {OutgoingFile, ShareSheet} from '../../platform/shareSheet';
+import type {ExportRequest} from '../../types/export';
+import {UserError} from '../../utils/userError';
+import {IncompleteExportError} from './incompleteExportError';
+import {assertNotAborted} from './scheduling';
+
+export interface ExportJob {
+  fileName: string;
+  mimeType: string;
+  pendingKeys?: RecordKey[];
+  writeFile(file: OutgoingFile): Promise<void>;
+}
+
+/** Ends by reporting `ready` or `incomplete`, by rejecting with a `UserError`, or silently once aborted. Only `ready` leaves a file. */
+export async function runExport(
+  shareSheet: ShareSheet,
+  {signal, onStateChange}: ExportRequest,
+  prepareJob: () => Promise<ExportJob>,
+): Promise<void> {
+  let file: OutgoingFile | undefined;
+  try {
+    const {
+      fileName,
+      mimeType,
+      pendingKeys = [],
+      writeFile,
+    } = await prepareJob();
+    // createFile invalidates the previous file, which by now can be that of a newer export.
+    assertNotAborted(signal);
+    file = await shareSheet.createFile(fileName, mimeType);
+    await writeFile(file);
+    assertNotAborted(signal);
+    onStateChange({step: 'ready', file, fileName, pendingKeys});
+  } catch (error) {
+    await file?.deleteFile();
+    if (signal.aborted) {
+      return;
+    }
+    if (error instanceof IncompleteExportError) {
+      return onStateChange({step: 'incomplete', failures: error.failures});
+    }
+    if (error instanceof UserError) {
+      throw error;
+    }
+    console.error('Export failed', error);
+    throw new UserError('exporting.errors.failed');
+  }
+}

@@ -1,0 +1,63 @@
+import {
+  readClaimDetails,
+  readClaimPage,
+  summarizeClaim,
+} from '../database/claimRepository';
+import {changeClaimStatus, saveClaimDetails} from '../services/claims';
+import type {
+  ClaimCursor,
+  ClaimExpense,
+  ClaimFilter,
+  ClaimSelection,
+} from '../types/claim';
+import type {Page} from '../types/page';
+import {createQueryFn} from './createQueryFn';
+import {localApi} from './localApi';
+
+export const {
+  useReadClaimInfiniteQuery,
+  useSummarizeClaimQuery,
+  useGetClaimDetailsQuery,
+  useSaveClaimDetailsMutation,
+  useChangeClaimStatusMutation,
+} = localApi.injectEndpoints({
+  endpoints: build => ({
+    readClaim: build.infiniteQuery<
+      Page<ClaimExpense, ClaimCursor>,
+      ClaimFilter,
+      ClaimCursor | null
+    >({
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: page => page.nextCursor,
+      },
+      queryFn: createQueryFn(({database}, {queryArg: filter, pageParam}) =>
+        database.runTransaction(transaction =>
+          readClaimPage(transaction, filter, pageParam),
+        ),
+      ),
+      providesTags: ['expense', 'attachment'],
+      keepUnusedDataFor: 0,
+    }),
+    summarizeClaim: build.query({
+      queryFn: createQueryFn(({database}, selection: ClaimSelection) =>
+        summarizeClaim(database, selection),
+      ),
+      providesTags: ['expense', 'attachment'],
+    }),
+    getClaimDetails: build.query({
+      queryFn: createQueryFn(({database}, _: void) =>
+        readClaimDetails(database),
+      ),
+      providesTags: ['claimDetails'],
+    }),
+    saveClaimDetails: build.mutation({
+      queryFn: createQueryFn(saveClaimDetails),
+      invalidatesTags: ['claimDetails'],
+    }),
+    changeClaimStatus: build.mutation({
+      queryFn: createQueryFn(changeClaimStatus),
+      invalidatesTags: ['expense'],
+    }),
+  }),
+});

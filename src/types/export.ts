@@ -1,0 +1,46 @@
+import type {Expense, Locale, RecordKey} from '@tallygoose/core';
+import type {OutgoingFile} from '../platform/shareSheet';
+import type {LocalizedMessage} from '../utils/userError';
+
+export interface ExportProgress {
+  step: 'preparing' | 'downloading' | 'writing';
+  completedCount: number;
+  totalCount: number;
+}
+
+export interface ExportResult {
+  step: 'ready';
+  file: OutgoingFile;
+  fileName: string;
+  /** The exported expenses that can now be marked as submitted. */
+  pendingKeys: RecordKey[];
+}
+
+export interface ReceiptFailure {
+  expense: Expense;
+  reason: LocalizedMessage;
+}
+
+/** No file was written, because it would have lacked receipts. */
+export interface IncompleteExport {
+  step: 'incomplete';
+  failures: ReceiptFailure[];
+}
+
+export type ExportState = ExportProgress | ExportResult | IncompleteExport;
+
+export interface ExportRequest {
+  locale: Locale;
+  /** Aborting deletes the partial file. */
+  signal: AbortSignal;
+  onStateChange(state: ExportState): void;
+}
+
+export interface ExportControls {
+  /** Undefined unless an export is running, or its outcome is shown. */
+  state: ExportState | undefined;
+  startExport(): void;
+  /** Cancels a running export, or hides the outcome. */
+  closeExport(): void;
+  shareFile(file: OutgoingFile): Promise<unknown>;
+}
