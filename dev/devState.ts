@@ -1,4 +1,5 @@
 /** What the dev panel controls. It is kept in localStorage, so each origin is its own device. */
+import type {PurchaseReceipt} from '@tallygoose/core/protocol';
 import {useSyncExternalStore} from 'react';
 import type {DevicePermission} from '../src/platform/permissions';
 import type {WidgetSnapshot} from '../src/platform/widgets';
@@ -8,6 +9,12 @@ export interface TestLogin {
   name: string;
 }
 
+export interface StorePurchase {
+  transactionId: string;
+  receipt: PurchaseReceipt;
+  isPending: boolean;
+}
+
 export interface DevState {
   apiUrl: string;
   isOffline: boolean;
@@ -15,6 +22,7 @@ export interface DevState {
   deniedPermissions: DevicePermission[];
   /** The cloud account that this device is signed in to. Without one, signing in asks for it. */
   testLogin: TestLogin | null;
+  purchase: StorePurchase | null;
   widgetSnapshot: WidgetSnapshot | null;
 }
 
@@ -26,6 +34,7 @@ const DEFAULT_STATE: DevState = {
   dayOffset: 0,
   deniedPermissions: [],
   testLogin: null,
+  purchase: null,
   widgetSnapshot: null,
 };
 

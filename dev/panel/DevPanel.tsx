@@ -3,6 +3,7 @@ import {DeviceControls} from './DeviceControls';
 import {PermissionControls} from './PermissionControls';
 import {ShareControls} from './ShareControls';
 import {SpeechControls} from './SpeechControls';
+import {StoreControls} from './StoreControls';
 import {WidgetPreview} from './WidgetPreview';
 
 /** Controls the stand-ins. It has no content while it is collapsed, so that the page's text is the app's alone. */
@@ -19,6 +20,7 @@ export function DevPanel() {
           <PermissionControls />
           <ShareControls />
           <SpeechControls />
+          <StoreControls />
           <WidgetPreview />
         </>
       )}

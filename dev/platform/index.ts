@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {PlatformServices} from '../../src/platform';
 import {getDevState, updateDevState} from '../devState';
+import {billing} from './billing';
 import {clock} from './clock';
 import {DateTimeInput} from './DateTimeInput';
 import {deviceAuthentication} from './deviceAuthentication';
@@ -22,6 +23,7 @@ export function createBrowserServices(): PlatformServices {
   return {
     apiUrl: getDevState().apiUrl,
     languageTag: navigator.language,
+    billing,
     clock,
     DateTimeInput,
     deviceAuthentication,

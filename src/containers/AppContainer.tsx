@@ -2,6 +2,7 @@ import {type PropsWithChildren, useEffect, useMemo} from 'react';
 import {QueryState} from '../components/common/QueryState';
 import {LedgersContext} from '../contexts/LedgerContext';
 import {RateSourceContext} from '../contexts/RateSourceContext';
+import {useEntitlementUpdates} from '../hooks/useEntitlementUpdates';
 import {useLanguageSetting} from '../hooks/useLanguageSetting';
 import {useRateRefresh} from '../hooks/useRateRefresh';
 import {useStoreNotices} from '../hooks/useStoreNotices';
@@ -19,6 +20,7 @@ export function AppContainer({
   useLanguageSetting();
   useStoreNotices();
   useRateRefresh();
+  useEntitlementUpdates();
 
   const dispatch = useAppDispatch();
   const ledgersQuery = useListLedgersQuery();

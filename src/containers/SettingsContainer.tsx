@@ -1,5 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
+import {AboutSection} from '../components/settings/AboutSection';
 import {GeneralSection} from '../components/settings/GeneralSection';
+import {ProSection} from '../components/settings/ProSection';
 import {RatesSection} from '../components/settings/RatesSection';
 import {useRateStatus} from '../hooks/useRateStatus';
 import {SettingsScreen} from '../screens/SettingsScreen';
@@ -31,7 +33,16 @@ export function SettingsContainer() {
         }
       />
       <RatesSection status={rateStatus} onRefresh={forceRateRefresh} />
+      <ProSection
+        isPro={settings.isPro}
+        aiBoost={settings.aiBoost}
+        onOpenPro={() => navigation.navigate('Pro')}
+        onChangeAiBoost={aiBoost => dispatch(updateSettings({aiBoost}))}
+      />
       <DeviceSettingsContainer />
+      <AboutSection
+        onOpenPrivacyPolicy={() => navigation.navigate('PrivacyPolicy')}
+      />
     </SettingsScreen>
   );
 }

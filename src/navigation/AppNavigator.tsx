@@ -11,6 +11,8 @@ import {type ComponentProps, type PropsWithChildren, useMemo} from 'react';
 import {ExpenseDetailContainer} from '../containers/ExpenseDetailContainer';
 import {IncomingShareContainer} from '../containers/IncomingShareContainer';
 import {LedgerListContainer} from '../containers/LedgerListContainer';
+import {PrivacyPolicyContainer} from '../containers/PrivacyPolicyContainer';
+import {ProContainer} from '../containers/ProContainer';
 import {SettingsContainer} from '../containers/SettingsContainer';
 import {useLastLedger} from '../hooks/useLastLedger';
 import {layout} from '../styles/layout';
@@ -81,6 +83,8 @@ export function AppNavigator() {
         <Stack.Screen name="Ledger" component={LedgerTabs} />
         <Stack.Screen name="ExpenseDetail" component={ExpenseDetailRoute} />
         <Stack.Screen name="Settings" component={SettingsContainer} />
+        <Stack.Screen name="Pro" component={ProContainer} />
+        <Stack.Screen name="PrivacyPolicy" component={PrivacyPolicyContainer} />
       </Stack.Navigator>
       <IncomingShareContainer />
     </NavigationContainer>

@@ -1,7 +1,4 @@
-/** The store's signed proof of purchase, which the server verifies. */
-export type PurchaseReceipt =
-  | {store: 'apple'; signedTransaction: string}
-  | {store: 'google'; purchaseData: string; signature: string};
+import type {PurchaseReceipt} from '@tallygoose/core/protocol';
 
 /**
  * - `pending`: the payment awaits approval; its completion arrives through `subscribe`.

@@ -10,6 +10,10 @@ export const settingsSlice = createSlice({
     updateSettings(settings, {payload}: PayloadAction<Partial<Settings>>) {
       Object.assign(settings, payload);
     },
+    setEntitlement(settings, {payload: isPro}: PayloadAction<boolean>) {
+      settings.isPro = isPro;
+      settings.aiBoost &&= isPro;
+    },
     saveManualRate(
       settings,
       {payload}: PayloadAction<{currency: string; rate: Rate}>,
@@ -24,4 +28,5 @@ export const settingsSlice = createSlice({
   },
 });
 
-export const {updateSettings, saveManualRate} = settingsSlice.actions;
+export const {updateSettings, setEntitlement, saveManualRate} =
+  settingsSlice.actions;

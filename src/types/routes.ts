@@ -25,6 +25,8 @@ export type RootStackParamList = {
   >;
   ExpenseDetail: ExpenseDetailParams;
   Settings: undefined;
+  Pro: undefined;
+  PrivacyPolicy: undefined;
 };
 
 declare global {

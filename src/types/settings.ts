@@ -15,6 +15,9 @@ export const settingsSchema = z.object({
   lastLedgerId: z.string().nullable().catch(null),
   /** Null follows `lastLedgerId`. */
   widgetLedgerId: z.string().nullable().catch(null),
+  /** The store's last known answer. The server checks the purchase itself. */
+  isPro: z.boolean().catch(false),
+  aiBoost: z.boolean().catch(false),
   isAppLockOn: z.boolean().catch(false),
   lastRateFetchDay: localDateSchema.nullable().catch(null),
   manualRates: z.record(currencySchema, rateSchema).catch({}),

@@ -1,3 +1,4 @@
+export * as aiBoost from './aiBoost';
 export * as appLock from './appLock';
 export * as attachments from './attachments';
 export * as categories from './categories';
@@ -14,6 +15,8 @@ export * as incomingShares from './incomingShares';
 export * as ledgers from './ledgers';
 export * as native from './native';
 export * as permissions from './permissions';
+export * as privacy from './privacy';
+export * as pro from './pro';
 export * as rates from './rates';
 export * as reactions from './reactions';
 export * as settings from './settings';

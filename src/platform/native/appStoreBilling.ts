@@ -1,4 +1,5 @@
-import type {Billing, PurchaseReceipt} from '../billing';
+import type {PurchaseReceipt} from '@tallygoose/core/protocol';
+import type {Billing} from '../billing';
 import type {NativeEventSource} from './nativeModule';
 import {observeEntitlement} from './observeEntitlement';
 

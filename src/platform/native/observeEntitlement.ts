@@ -1,5 +1,6 @@
+import type {PurchaseReceipt} from '@tallygoose/core/protocol';
 import {subscribeToForeground} from '../../utils/subscribeToForeground';
-import type {Billing, PurchaseReceipt} from '../billing';
+import type {Billing} from '../billing';
 import type {NativeEventSource} from './nativeModule';
 
 /**

@@ -1,4 +1,5 @@
-import type {Billing, PurchaseReceipt, PurchaseResult} from '../billing';
+import type {PurchaseReceipt} from '@tallygoose/core/protocol';
+import type {Billing, PurchaseResult} from '../billing';
 import {getErrorCode, type NativeEventSource} from './nativeModule';
 import {observeEntitlement} from './observeEntitlement';
 

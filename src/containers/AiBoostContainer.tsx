@@ -1,0 +1,71 @@
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../components/common/Button';
+import {Notice} from '../components/common/Notice';
+import {AiBoostChanges} from '../components/pro/AiBoostChanges';
+import {AiDisclosureDialog} from '../components/pro/AiDisclosureDialog';
+import {useAppSelector} from '../store/hooks';
+import {
+  usePrepareAiDisclosureMutation,
+  useRunAiBoostMutation,
+} from '../store/proEndpoints';
+import type {DraftItem} from '../types/thread';
+
+/** The part of a draft card that offers AI Boost, shows its progress, and lists what it changed. */
+export function AiBoostContainer({draft}: {draft: DraftItem}) {
+  const {t} = useTranslation();
+  const isOn = useAppSelector(({settings}) => settings.aiBoost);
+  const needsSignIn = useAppSelector(
+    ({account}) => !account.account || account.needsSignIn,
+  );
+  const [prepareDisclosure, {data: disclosure, reset: closeDisclosure}] =
+    usePrepareAiDisclosureMutation();
+  const [runAiBoost, {data: result, isLoading}] = useRunAiBoostMutation();
+  const requestRef = useRef<{abort(): void}>(null);
+
+  const hasContent =
+    draft.sourceMessageId !== null || draft.attachments.length > 0;
+  if (!isOn || !hasContent || draft.recognitionStatus === 'pending') {
+    return null;
+  }
+  if (isLoading) {
+    const action = {
+      label: t('common.cancel'),
+      onPress: () => requestRef.current?.abort(),
+    };
+    return (
+      <Notice
+        isBusy
+        tone="accent"
+        message={t('aiBoost.running')}
+        action={action}
+      />
+    );
+  }
+  if (result) {
+    return <AiBoostChanges {...result} />;
+  }
+  return (
+    <>
+      <Button
+        variant="plain"
+        icon="zap"
+        label={t('aiBoost.title')}
+        onPress={() =>
+          prepareDisclosure({ledgerId: draft.ledgerId, id: draft.id})
+        }
+      />
+      {disclosure && (
+        <AiDisclosureDialog
+          disclosure={disclosure}
+          needsSignIn={needsSignIn}
+          onSend={() => {
+            closeDisclosure();
+            requestRef.current = runAiBoost(disclosure);
+          }}
+          onCancel={closeDisclosure}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import {useNavigation} from '@react-navigation/native';
+import {ProScreen} from '../screens/ProScreen';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {useGetProPriceQuery, useObtainProMutation} from '../store/proEndpoints';
+import {setEntitlement} from '../store/settingsSlice';
+
+export function ProContainer() {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const isPro = useAppSelector(({settings}) => settings.isPro);
+  const priceQuery = useGetProPriceQuery(undefined, {skip: isPro});
+  const [obtainPro, {data: outcome, isLoading}] = useObtainProMutation();
+
+  async function obtainEntitlement(method: 'purchase' | 'restore') {
+    if ((await obtainPro(method)).data === 'purchased') {
+      dispatch(setEntitlement(true));
+    }
+  }
+
+  return (
+    <ProScreen
+      isPro={isPro}
+      price={priceQuery.data}
+      priceQuery={priceQuery}
+      outcome={outcome}
+      isBusy={isLoading}
+      onPurchase={() => obtainEntitlement('purchase')}
+      onRestore={() => obtainEntitlement('restore')}
+      onBack={navigation.goBack}
+    />
+  );
+}

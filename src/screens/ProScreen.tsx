@@ -1,0 +1,117 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../components/common/AppText';
+import {Button} from '../components/common/Button';
+import {ListRow} from '../components/common/ListRow';
+import {Logo} from '../components/common/Logo';
+import {Notice} from '../components/common/Notice';
+import type {QueryStatus} from '../components/common/QueryState';
+import {Screen, ScreenContent} from '../components/common/Screen';
+import {ScreenHeader} from '../components/common/ScreenHeader';
+import {ListSection} from '../components/common/Section';
+import {ProBadge} from '../components/pro/ProBadge';
+import type {PurchaseResult} from '../platform/billing';
+import {layout} from '../styles/layout';
+import {sizes, spacing} from '../styles/theme';
+
+const BENEFITS = [
+  {name: 'recognition', icon: 'zap'},
+  {name: 'consent', icon: 'eye'},
+  {name: 'payment', icon: 'check-circle'},
+] as const;
+
+interface ProScreenProps {
+  isPro: boolean;
+  price: string | undefined;
+  priceQuery: QueryStatus;
+  /** Of the last purchase or restore. */
+  outcome: PurchaseResult['status'] | 'notOwned' | undefined;
+  isBusy: boolean;
+  onPurchase(): unknown;
+  onRestore(): unknown;
+  onBack(): void;
+}
+
+export function ProScreen({
+  isPro,
+  price,
+  priceQuery,
+  outcome,
+  isBusy,
+  onPurchase,
+  onRestore,
+  onBack,
+}: ProScreenProps) {
+  const {t} = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('pro.title')} onBack={onBack} />
+      <ScreenContent contentContainerStyle={styles.content}>
+        <View style={styles.introduction}>
+          <Logo size={72} />
+          <ProBadge />
+          <AppText role="heading" variant="heading" align="center">
+            {t('pro.headline')}
+          </AppText>
+        </View>
+        <ListSection footnote={t('pro.freeFeatures')}>
+          {BENEFITS.map(({name, icon}) => (
+            <ListRow
+              key={name}
+              icon={icon}
+              title={t(`pro.benefits.${name}.title`)}
+              subtitle={t(`pro.benefits.${name}.description`)}
+            />
+          ))}
+        </ListSection>
+        {isPro ? (
+          <View style={layout.stack}>
+            <Notice
+              tone="success"
+              icon="check-circle"
+              message={t('pro.owned')}
+            />
+            <Button label={t('common.done')} onPress={onBack} />
+          </View>
+        ) : (
+          <View aria-live="polite" style={layout.stack}>
+            {outcome && outcome !== 'purchased' && (
+              <Notice
+                tone={outcome === 'failed' ? 'danger' : 'accent'}
+                icon="info"
+                message={t(`pro.outcomes.${outcome}`)}
+              />
+            )}
+            {priceQuery.isError ? (
+              <Notice
+                message={t('pro.storeUnreachable')}
+                action={{label: t('common.retry'), onPress: priceQuery.refetch}}
+              />
+            ) : (
+              <Button
+                label={price ? t('pro.purchase', {price}) : t('common.loading')}
+                isBusy={isBusy || !price}
+                onPress={onPurchase}
+              />
+            )}
+            <Button
+              variant="plain"
+              label={t('pro.restore')}
+              disabled={isBusy}
+              onPress={onRestore}
+            />
+          </View>
+        )}
+      </ScreenContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {maxWidth: sizes.maxModalWidth},
+  introduction: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.lg,
+  },
+});

@@ -1,0 +1,43 @@
+/** Fits the AI's answer to the draft that it was requested for. */
+import {
+  type ExtractedDraft,
+  FLAGGABLE_FIELDS,
+} from '@tallygoose/core/extraction';
+import type {Draft} from '../../types/draft';
+
+const scoreSimilarity = (draft: Draft, answer: ExtractedDraft) =>
+  3 * Number(answer.amount === draft.amount) +
+  Number(answer.merchant?.toLowerCase() === draft.merchant.toLowerCase()) +
+  Number(answer.category === draft.category);
+
+/** A message can list several expenses. Returns undefined unless one of them resembles `draft` most. */
+export function findMatchingAnswer(
+  draft: Draft,
+  answers: ExtractedDraft[],
+): ExtractedDraft | undefined {
+  const bestScore = Math.max(
+    ...answers.map(answer => scoreSimilarity(draft, answer)),
+  );
+  const bestAnswers = answers.filter(
+    answer => scoreSimilarity(draft, answer) === bestScore,
+  );
+  return bestAnswers.length === 1 ? bestAnswers[0] : undefined;
+}
+
+/** A field that the AI left empty keeps the on-device value and its flag. */
+export function completeAnswer(
+  draft: Draft,
+  answer: ExtractedDraft,
+): ExtractedDraft {
+  return {
+    amount: answer.amount ?? draft.amount,
+    currency: answer.currency ?? draft.currency,
+    occurredAt: answer.occurredAt,
+    merchant: answer.merchant ?? draft.merchant,
+    category: answer.category ?? draft.category,
+    kind: answer.kind ?? draft.kind,
+    flaggedFields: FLAGGABLE_FIELDS.filter(field =>
+      (answer[field] === null ? draft : answer).flaggedFields.includes(field),
+    ),
+  };
+}
