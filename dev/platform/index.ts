@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type {PlatformServices} from '../../src/platform';
+import {loadWatermarkFonts} from '../../src/platform/watermarkFonts';
 import {getDevState, updateDevState} from '../devState';
 import {billing} from './billing';
 import {clock} from './clock';
@@ -33,6 +34,11 @@ export function createBrowserServices(): PlatformServices {
     identity,
     incomingShares,
     keyValueStorage: AsyncStorage,
+    // In a browser, Skia cannot use the system's fonts.
+    loadWatermarkFonts: () =>
+      loadWatermarkFonts([
+        require('@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf'),
+      ]),
     network,
     pdfRenderer,
     permissions,

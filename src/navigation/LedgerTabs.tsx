@@ -13,6 +13,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon} from '../components/common/Icon';
 import {TAB_ICONS} from '../components/ledger/ledgerTabs';
 import {ChatContainer} from '../containers/ChatContainer';
+import {ReimbursementContainer} from '../containers/ReimbursementContainer';
 import {StatisticsContainer} from '../containers/StatisticsContainer';
 import {TimelineContainer} from '../containers/TimelineContainer';
 import {LedgerContext, useLedger, useLedgers} from '../contexts/LedgerContext';
@@ -98,6 +99,10 @@ export function LedgerTabs({
           <Tabs.Screen name="Chat" component={ChatContainer} />
           <Tabs.Screen name="Timeline" component={TimelineContainer} />
           <Tabs.Screen name="Statistics" component={StatisticsContainer} />
+          <Tabs.Screen
+            name="Reimbursement"
+            component={ReimbursementContainer}
+          />
         </Tabs.Navigator>
       </LedgerContext>
     )

@@ -1,3 +1,4 @@
+import type {SkData} from '@shopify/react-native-skia';
 import type {ComponentType} from 'react';
 import type {Billing} from './billing';
 import type {Clock} from './clock';
@@ -35,6 +36,8 @@ export interface PlatformServices {
   identity: IdentityProvider;
   incomingShares: IncomingShares;
   keyValueStorage: KeyValueStorage;
+  /** In order of preference. */
+  loadWatermarkFonts(): Promise<SkData[]>;
   network: NetworkMonitor;
   pdfRenderer: PdfRenderer;
   permissions: DevicePermissions;

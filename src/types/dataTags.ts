@@ -4,6 +4,7 @@ import {RECORD_TYPES} from '@tallygoose/core';
 export const DATA_TAGS = [
   ...RECORD_TYPES,
   'attachmentFile',
+  'claimDetails',
   'draft',
   'outbox',
   'pinnedTag',

@@ -6,6 +6,7 @@ export type LedgerTabParamList = {
   Chat: undefined;
   Timeline: {selection?: TimelineSelection} | undefined;
   Statistics: undefined;
+  Reimbursement: undefined;
 };
 
 export type LedgerTabName = keyof LedgerTabParamList;

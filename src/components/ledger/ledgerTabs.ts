@@ -6,4 +6,5 @@ export const TAB_ICONS: Record<LedgerTabName, IconName> = {
   Chat: 'message-circle',
   Timeline: 'layers',
   Statistics: 'bar-chart-2',
+  Reimbursement: 'briefcase',
 };

@@ -4,6 +4,7 @@ import {getLocales} from 'expo-localization';
 import {Platform} from 'react-native';
 import {expoSqliteProvider} from '../expoSqlite';
 import type {PlatformServices} from '../index';
+import {loadWatermarkFonts} from '../watermarkFonts';
 import {createAppleIdentity} from './appleIdentity';
 import {createAppStoreBilling} from './appStoreBilling';
 import {type BuildConfig, getBuildConfig} from './buildConfig';
@@ -41,6 +42,7 @@ function createCommonServices({apiUrl}: BuildConfig) {
     filePicker,
     fileStorage,
     keyValueStorage: AsyncStorage,
+    loadWatermarkFonts,
     network: createNetworkMonitor(),
     pdfRenderer: createPdfRenderer(requireNativeModule('PdfRenderer')),
     secureStorage: createSecureStorage(AsyncStorage),

@@ -35,7 +35,8 @@ export function disposeAfter<Resource extends {dispose(): void}, Result>(
   }
 }
 
-function decodeImage(skia: SkiaApi, bytes: Uint8Array): SkImage {
+/** The pixels are decoded when the image is first drawn. The caller disposes of the result. */
+export function decodeImage(skia: SkiaApi, bytes: Uint8Array): SkImage {
   // On phones, fromBytes reads the array's whole buffer, so a view of a larger buffer must be copied.
   const data = skia.Data.fromBytes(new Uint8Array(bytes));
   const image = disposeAfter(data, () => skia.Image.MakeImageFromEncoded(data));
@@ -50,7 +51,7 @@ export function getImageSize(image: SkImage): Size {
 }
 
 /** Returns what `draw` paints on a white canvas of `size` pixels. */
-function drawOnWhite(
+export function drawOnWhite(
   skia: SkiaApi,
   {width, height}: Size,
   draw: (canvas: SkCanvas) => void,
