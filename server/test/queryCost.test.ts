@@ -1,6 +1,7 @@
 import {createTombstone} from '@tallygoose/core';
 import {createTestExpense} from '@tallygoose/core/testing';
 import {beforeAll, describe, expect, it} from 'vitest';
+import {formatCursor} from '../src/ledgers/cursor';
 import {recordStatements} from './support/recordStatements';
 import {shareTestServer} from './support/serverLifecycle';
 import {
@@ -9,28 +10,31 @@ import {
   createTestComment,
 } from './support/testRecords';
 
-const RECORDS_PER_LEDGER = 3000;
+const FILLER_RECORD_COUNT = 25_000;
 
 const server = shareTestServer();
-const ledgers = {};
 let owner;
 
 async function createLargeLedger() {
   const {ledgerId} = await createLedger(owner);
-  const ledger = {ledgerId, cursor: null, expenses: []};
-  for (let count = 0; count < RECORDS_PER_LEDGER; count += 500) {
-    ledger.expenses = Array.from({length: 250}, () =>
-      createTestExpense({ledgerId, createdBy: owner.id}),
-    );
-    await syncChanges(
-      ledger,
-      ledger.expenses.flatMap(expense => [
-        expense,
-        createTestAttachment(expense),
-      ]),
-    );
-  }
-  return ledger;
+  await server.database.queryRows(
+    `WITH head AS (UPDATE ledgers SET version = version + $2 WHERE id = $1 RETURNING version)
+     INSERT INTO records (ledger_id, version, type, id, body_bytes, body)
+     SELECT $1, generate_series(version - $2 + 1, version), 'expense', gen_random_uuid(), 1000, $3 FROM head`,
+    [ledgerId, FILLER_RECORD_COUNT, createTestExpense({ledgerId})],
+  );
+  const expenses = Array.from({length: 200}, () =>
+    createTestExpense({ledgerId, createdBy: owner.id}),
+  );
+  await owner.pushChanges(
+    ledgerId,
+    ...expenses.flatMap(expense => [expense, createTestAttachment(expense)]),
+  );
+  const [head] = await server.database.queryRows(
+    'SELECT version, nonce FROM ledgers WHERE id = $1',
+    [ledgerId],
+  );
+  return {ledgerId, expenses, cursor: formatCursor(head)};
 }
 
 async function syncChanges(ledger, changes, isRestoring = false) {
@@ -79,14 +83,30 @@ beforeAll(async () => {
   await server.database.queryRows(
     'ALTER TABLE records SET (autovacuum_enabled = false)',
   );
-  ledgers.include = await createLargeLedger();
-  await server.database.queryRows('ANALYZE records');
-  ledgers.lack = await createLargeLedger();
 });
 
-describe.each(['include', 'lack'])(
-  "in a large ledger that the planner's statistics %s",
-  ledgerName => {
+const analyzeRecords = () => server.database.queryRows('ANALYZE records');
+
+describe.each([
+  {statistics: 'missing'},
+  {statistics: 'current', afterCreation: analyzeRecords},
+  {statistics: 'older than the ledger'},
+])(
+  "in a large ledger, when the planner's statistics are $statistics",
+  ({afterCreation}) => {
+    let ledger;
+
+    beforeAll(async () => {
+      ledger = await createLargeLedger();
+      await afterCreation?.();
+    });
+
+    it('the first page of a pull reads one page of rows', async () => {
+      const stopRecording = recordStatements();
+      await owner.syncLedger(ledger.ledgerId);
+      expect(await measureScannedRows(stopRecording())).toBeLessThan(1100);
+    });
+
     it.each([
       ['no change', 3, () => []],
       ['a new expense', 10, ({ledgerId}) => [createTestExpense({ledgerId})]],
@@ -97,7 +117,6 @@ describe.each(['include', 'lack'])(
     ])(
       'a sync of %s takes %i statements and reads few rows',
       async (_name, expectedCount, createChanges, isRestoring = false) => {
-        const ledger = ledgers[ledgerName];
         const stopRecording = recordStatements();
         await syncChanges(
           ledger,

@@ -7,6 +7,7 @@ import {createLedger} from './support/testRecords';
 import {createValidRequests} from './support/validRequests';
 
 const SEED = 20270107;
+const VARIANTS_PER_RESTORE = 20;
 
 const server = shareTestServer({environment: {AI_REQUESTS_PER_DAY: '100000'}});
 let owner, recordIds, requests, backup;
@@ -92,11 +93,13 @@ function renewRecordIds(body) {
   );
 }
 
-/** Sends the variants of each endpoint's valid request, from the same initial state. */
+/** Sends the variants of each endpoint's valid request. */
 async function expectNoServerError(createVariants) {
   for (const request of requests.values()) {
-    await server.restoreBackup(backup);
-    for (const variant of createVariants(request)) {
+    for (const [index, variant] of createVariants(request).entries()) {
+      if (index % VARIANTS_PER_RESTORE === 0) {
+        await server.restoreBackup(backup);
+      }
       const {method, path, body, headers} = {...request, ...variant};
       const response = await owner.sendRequest(method, path, body, headers);
       const description = `${method} ${path} ${JSON.stringify(variant)}`;

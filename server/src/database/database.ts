@@ -4,6 +4,7 @@ import pg from 'pg';
 import type {Logger} from 'pino';
 import {CONFIG, type Config} from '../config';
 import {LOGGER} from '../logger';
+import {columnTypes} from './columnTypes';
 
 export const CONNECTION_TIMEOUT_MS = 10_000;
 const QUERY_TIMEOUT_MS = 60_000;
@@ -13,14 +14,6 @@ const QUERY_TIMEOUT_MS = 60_000;
  * operator intervention, a read-only standby, and the idle-in-transaction timeout.
  */
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57|25006|25P03)/;
-
-/** A `bigint` column holds a version or a size, both far below 2^53. A `timestamptz` column is read as an `Instant`. */
-const types = new pg.TypeOverrides();
-const {INT8, TIMESTAMPTZ} = pg.types.builtins;
-const parseTimestamp: (text: string) => Date =
-  pg.types.getTypeParser(TIMESTAMPTZ);
-types.setTypeParser(INT8, Number);
-types.setTypeParser(TIMESTAMPTZ, text => parseTimestamp(text).toISOString());
 
 export interface Queryable {
   queryRows<Row extends object>(
@@ -57,7 +50,7 @@ export class Database implements Queryable, OnApplicationShutdown {
   constructor(@Inject(CONFIG) config: Config, @Inject(LOGGER) logger: Logger) {
     this.pool = new pg.Pool({
       connectionString: config.DATABASE_URL,
-      types,
+      types: columnTypes,
       max: config.DATABASE_POOL_SIZE,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       query_timeout: QUERY_TIMEOUT_MS,

@@ -24,10 +24,11 @@ export interface PageQuery {
 }
 
 export interface PageRow {
+  id: string;
   version: number;
   /** The size of the page up to and including this record. */
   byteCount: number;
-  body: SyncRecord;
+  json: string;
   isUploaded: true | null;
 }
 
@@ -36,8 +37,8 @@ async function queryBodies<Body extends SyncRecord>(
   sql: string,
   values: unknown[],
 ): Promise<Body[]> {
-  const rows = await queryable.queryRows<{body: Body}>(sql, values);
-  return rows.map(({body}) => body);
+  const rows = await queryable.queryRows<{body: string}>(sql, values);
+  return rows.map(({body}) => JSON.parse(body));
 }
 
 @Injectable()
@@ -99,17 +100,20 @@ export class RecordsRepository {
     );
   }
 
-  /** `isUploaded` is read in the records' snapshot, so it never reports an upload that is later than `endVersion`. */
+  /**
+   * `isUploaded` is read in the records' snapshot, so it never reports an upload that is later than `endVersion`. The
+   * limit is a subquery because the planner would otherwise sort the whole of a ledger that it estimates below the limit.
+   */
   readPage(queryable: Queryable, query: PageQuery): Promise<PageRow[]> {
     return queryable.queryRows(
-      `SELECT version, byte_count AS "byteCount", body,
+      `SELECT id, version, byte_count AS "byteCount", body AS json,
          CASE WHEN type = 'attachment' THEN
            (SELECT true FROM attachment_files WHERE ledger_id = $1 AND id = page.id::uuid) END AS "isUploaded"
        FROM (
          SELECT version, type, id, body, body_bytes,
            sum(body_bytes) OVER (ORDER BY version ROWS UNBOUNDED PRECEDING) AS byte_count
          FROM records WHERE ledger_id = $1 AND version > 0 AND version > $2 AND version <= $3
-         ORDER BY version LIMIT $4
+         ORDER BY version LIMIT (SELECT $4::integer)
        ) AS page WHERE byte_count - body_bytes < $5 ORDER BY version`,
       [
         query.ledgerId,

@@ -1,10 +1,9 @@
 import {finished} from 'node:stream';
-import {Body, Controller, Post, Res, UseGuards} from '@nestjs/common';
+import {Body, Controller, Header, Post, Res, UseGuards} from '@nestjs/common';
 import {
   type Account,
   type SyncRequest,
   syncRequestSchema,
-  type SyncResponse,
   syncResponseSchema,
   type WaitRequest,
   waitRequestSchema,
@@ -28,11 +27,12 @@ export class SyncController {
   ) {}
 
   @Post()
+  @Header('Content-Type', 'application/json; charset=utf-8')
   @JsonResponse(syncResponseSchema)
   syncLedgers(
     @CurrentAccount() account: Account,
     @Body({schema: syncRequestSchema}) {ledgers}: SyncRequest,
-  ): Promise<SyncResponse> {
+  ): Promise<string> {
     return this.sync.syncLedgers(account.id, ledgers);
   }
 

@@ -5,7 +5,6 @@ import {
   type LedgerPage,
   type LedgerPosition,
   type LedgerSyncRequest,
-  type LedgerSyncResult,
   type SyncResponse,
 } from '@tallygoose/core/protocol';
 import {Clock} from '../clock';
@@ -22,12 +21,18 @@ import {
   RecordsRepository,
 } from '../ledgers/records.repository';
 import {type PushResult, PushService} from './push.service';
-
-/** Bounds a page of attachments, whose recognized text can reach 80 kB each. */
-const MAX_PAGE_BYTES = 2 * 1024 * 1024;
+import {serializeWithArray} from './serializeWithArray';
 
 /** What is left of a response's capacity, which its ledgers share. */
 type PageBudget = Pick<PageQuery, 'maxRecordCount' | 'maxByteCount'>;
+
+const RESPONSE_BUDGET: PageBudget = {
+  maxRecordCount: LIMITS.recordsPerSyncPage,
+  // Bounds a page of attachments, whose recognized text can reach 80 kB each.
+  maxByteCount: 2 * 1024 * 1024,
+};
+
+const EMPTY_PUSH_RESULT: PushResult = {status: 'ok', rejections: []};
 
 @Injectable()
 export class SyncService {
@@ -40,17 +45,15 @@ export class SyncService {
     private readonly clock: Clock,
   ) {}
 
-  /** Pushes first, so that each returned cursor covers the changes that the response acknowledges. */
+  /** Returns a serialized `SyncResponse`. Pushing comes first, so that each cursor covers the acknowledged changes. */
   async syncLedgers(
     userId: string,
     requests: readonly LedgerSyncRequest[],
-  ): Promise<SyncResponse> {
+  ): Promise<string> {
     const pushResults = new Map<string, PushResult>();
     for (const request of requests.filter(({changes}) => changes.length > 0)) {
-      pushResults.set(
-        request.ledgerId,
-        await this.push.pushChanges(userId, request),
-      );
+      const result = await this.push.pushChanges(userId, request);
+      pushResults.set(request.ledgerId, result);
     }
 
     const states = await this.ledgers.findStates(
@@ -58,40 +61,50 @@ export class SyncService {
       userId,
       requests,
     );
-    const budget = {
-      maxRecordCount: LIMITS.recordsPerSyncPage,
-      maxByteCount: MAX_PAGE_BYTES,
-    };
-    const results: LedgerSyncResult[] = [];
+    const budget = {...RESPONSE_BUDGET};
+    const results: string[] = [];
     for (const request of requests) {
-      const {ledgerId, cursor} = request;
+      const {ledgerId} = request;
       const state = states.get(ledgerId);
-      const pushResult = pushResults.get(ledgerId) ?? {
-        status: 'ok',
-        rejections: [],
-      };
-      const access = getSyncAccess(request, state);
-      if (pushResult.status !== 'ok') {
-        results.push({ledgerId, ...pushResult});
-      } else if (access.status !== 'ok') {
-        results.push({ledgerId, ...access});
-      } else if (state) {
-        if (!state.participant?.isConfirmed) {
-          await this.memberships.confirmMembership(
-            this.database,
-            ledgerId,
-            userId,
-          );
-        }
-        const page = await this.pullPage(state, cursor, budget);
-        results.push({ledgerId, ...access, ...pushResult, ...page});
+      const pushResult = pushResults.get(ledgerId) ?? EMPTY_PUSH_RESULT;
+      const outcome =
+        pushResult.status === 'ok'
+          ? {...pushResult, ...getSyncAccess(request, state)}
+          : pushResult;
+      if (outcome.status !== 'ok' || !state) {
+        results.push(JSON.stringify({ledgerId, status: outcome.status}));
+        continue;
       }
+      if (!state.participant?.isConfirmed) {
+        await this.memberships.confirmMembership(
+          this.database,
+          ledgerId,
+          userId,
+        );
+      }
+      const {records, ...page} = await this.pullPage(
+        state,
+        request.cursor,
+        budget,
+      );
+      results.push(
+        serializeWithArray<LedgerPage, 'records'>(
+          {ledgerId, ...outcome, ...page},
+          'records',
+          records,
+        ),
+      );
     }
-    return {
-      ledgers: results,
-      unlistedLedgerIds: await this.listUnlistedLedgerIds(userId, requests),
-      serverTime: this.clock.getTime(),
-    };
+
+    const unlistedLedgerIds = await this.listUnlistedLedgerIds(
+      userId,
+      requests,
+    );
+    return serializeWithArray<SyncResponse, 'ledgers'>(
+      {unlistedLedgerIds, serverTime: this.clock.getTime()},
+      'ledgers',
+      results,
+    );
   }
 
   /** Tells whether a sync from `positions` would bring anything new. */
@@ -122,7 +135,7 @@ export class SyncService {
     {ledgerId, head}: LedgerState,
     cursor: string | null,
     budget: PageBudget,
-  ): Promise<Omit<LedgerPage, 'ledgerId' | 'status' | 'role' | 'rejections'>> {
+  ) {
     let {version} = parseCursor(cursor);
     let rows: PageRow[] = [];
     if (
@@ -141,10 +154,10 @@ export class SyncService {
       budget.maxByteCount -= rows.at(-1)?.byteCount ?? 0;
     }
     return {
-      records: rows.map(({body}) => body),
+      records: rows.map(({json}) => json),
       uploadedAttachmentIds: rows
         .filter(({isUploaded}) => isUploaded)
-        .map(({body}) => body.id),
+        .map(({id}) => id),
       cursor: formatCursor({version, nonce: head.nonce}),
       hasMore: version < head.version,
       remainingCount: head.version - version,
