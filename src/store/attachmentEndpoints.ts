@@ -17,8 +17,7 @@ export const {
     findAttachmentUris: build.query({
       queryFn: createQueryFn(findAttachmentUris),
       serializeQueryArgs: ({queryArgs: {ledgerId, id}}) => ({ledgerId, id}),
-      // Stored files never change, so only a missing one is looked up again.
-      providesTags: uris => (uris ? [] : ['attachmentFile']),
+      providesTags: ['attachmentFile'],
     }),
     changeAttachmentKind: build.mutation({
       queryFn: createQueryFn(changeAttachmentKind),

@@ -13,7 +13,8 @@ import {ListeningBar} from './ListeningBar';
 import {useDictation} from './useDictation';
 
 /** Below this width the text needs the camera button's space, and the camera is reached through Attach. */
-const MIN_WIDTH_WITH_CAMERA = 370;
+const MIN_WIDTH_WITH_CAMERA = 350;
+const MIN_WIDTH_WITH_FULL_PLACEHOLDER = 384;
 
 interface ChatComposerProps {
   initialText: string;
@@ -40,9 +41,9 @@ export function ChatComposer({
     setAreSourcesShown(false);
     composerRef.current?.submitText(text => onSendFiles(files, text));
   });
+  const scaledWidth = width / fontScale;
   const hasCameraButton =
-    picker.sources.includes('camera') &&
-    width / fontScale >= MIN_WIDTH_WITH_CAMERA;
+    picker.sources.includes('camera') && scaledWidth >= MIN_WIDTH_WITH_CAMERA;
 
   return (
     <>
@@ -50,7 +51,11 @@ export function ChatComposer({
       <Composer
         ref={composerRef}
         label={t('chat.message')}
-        placeholder={t('chat.placeholder')}
+        placeholder={t(
+          scaledWidth >= MIN_WIDTH_WITH_FULL_PLACEHOLDER
+            ? 'chat.placeholder'
+            : 'chat.shortPlaceholder',
+        )}
         sendLabel={t('chat.send')}
         maxLength={LIMITS.messageLength}
         initialText={initialText}

@@ -10,7 +10,6 @@ import {createThemedStyles} from '../../styles/useTheme';
 import type {Draft, ExpenseEdit} from '../../types/draft';
 import type {DraftItem} from '../../types/thread';
 import {joinDetails} from '../../utils/joinDetails';
-import {AttachmentStrip} from '../attachments/AttachmentStrip';
 import {AppText} from '../common/AppText';
 import {Badge} from '../common/Badge';
 import {Button} from '../common/Button';
@@ -22,9 +21,8 @@ import {ExpenseRow} from '../expense/ExpenseRow';
 import {KindSelector} from '../expense/KindSelector';
 import {ManualRateField} from '../expenseForm/ManualRateField';
 import {useConversionPreview} from '../expenseForm/useConversionPreview';
+import {CardAttachments} from './CardAttachments';
 import {DraftFlags} from './DraftFlags';
-
-const THUMBNAIL_SIZE = 72;
 
 /** The writes resolve with false when they fail. */
 export interface DraftActions {
@@ -59,6 +57,10 @@ export function DraftCard({
   const [isDiscarding, setIsDiscarding] = useState(false);
   const {ledgerId, duplicateExpenseId} = draft;
   const isRecognizing = draft.recognitionStatus === 'pending';
+  const [firstAttachment] = draft.attachments;
+  const title =
+    draft.merchant ||
+    (firstAttachment ? t(`attachments.kinds.${firstAttachment.kind}`) : '');
 
   return (
     <Card role="group" aria-label={t('chat.draft')} style={styles.card}>
@@ -70,22 +72,21 @@ export function DraftCard({
           icon="x"
           label={t('chat.discardDraft')}
           onPress={() =>
-            draft.attachments.length > 0
+            firstAttachment
               ? setIsDiscarding(true)
               : actions.discardDraft(draft)
           }
         />
       </View>
       <ExpenseRow
-        expense={{...draft, cnyAmount: conversion?.cnyAmount}}
+        expense={{...draft, merchant: title, cnyAmount: conversion?.cnyAmount}}
         details={joinDetails(
           formatDateTime(draft.occurredAt, draft.utcOffsetMinutes),
           t(`categories.${draft.category}`),
         )}
       />
-      <AttachmentStrip
+      <CardAttachments
         attachments={draft.attachments}
-        size={THUMBNAIL_SIZE}
         isEditable={canConfirm}
       />
       {draft.tags.length > 0 && (

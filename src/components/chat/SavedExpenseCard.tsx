@@ -9,16 +9,12 @@ import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
 import type {WithAttachments} from '../../types/attachment';
 import {joinDetails} from '../../utils/joinDetails';
-import {AttachmentStrip} from '../attachments/AttachmentStrip';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
 import {ExpenseRow} from '../expense/ExpenseRow';
-
-const THUMBNAIL_SIZE = 56;
-/** Aligns with the merchant. */
-const INDENT = 52;
+import {CARD_INDENT, CardAttachments} from './CardAttachments';
 
 export function SavedExpenseCard({
   expense,
@@ -30,7 +26,7 @@ export function SavedExpenseCard({
   const ledger = useLedger();
   const openExpense = useOpenExpense();
   return (
-    <Card style={styles.card}>
+    <Card>
       <Touchable onPress={() => openExpense(expense)} style={styles.summary}>
         <ExpenseRow
           expense={expense}
@@ -54,30 +50,18 @@ export function SavedExpenseCard({
           </AppText>
         </View>
       </Touchable>
-      {expense.attachments.length > 0 && (
-        <View style={styles.attachments}>
-          <AttachmentStrip
-            attachments={expense.attachments}
-            size={THUMBNAIL_SIZE}
-          />
-        </View>
-      )}
+      <CardAttachments attachments={expense.attachments} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 0, padding: 0},
-  summary: {gap: spacing.sm, padding: spacing.lg},
-  attachments: {
-    margin: spacing.lg,
-    marginTop: -spacing.sm,
-    marginLeft: spacing.lg + INDENT,
-  },
+  // The touch target includes the card's padding.
+  summary: {gap: spacing.sm, margin: -spacing.lg, padding: spacing.lg},
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    marginLeft: INDENT,
+    marginLeft: CARD_INDENT,
   },
 });

@@ -161,7 +161,11 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  content: {gap: spacing.sm, padding: spacing.sm},
+  content: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   row: {flexDirection: 'row', alignItems: 'flex-end'},
   field: {
     flex: 1,

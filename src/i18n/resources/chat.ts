@@ -3,6 +3,7 @@ import type {Translation} from '../translation';
 export const en = {
   message: 'Message',
   placeholder: 'What did you spend?',
+  shortPlaceholder: 'Add an expense',
   send: 'Send',
   attach: 'Attach',
   takePhoto: 'Take a photo',
@@ -38,6 +39,7 @@ export const en = {
 export const zh: Translation<typeof en> = {
   message: '消息',
   placeholder: '花了什么钱？',
+  shortPlaceholder: '记一笔',
   send: '发送',
   attach: '添加附件',
   takePhoto: '拍小票',

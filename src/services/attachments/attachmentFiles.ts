@@ -142,14 +142,16 @@ export function deleteUnusedFiles(context: ServiceContext): Promise<void> {
         ),
       ),
     );
-    await database.runTransaction(transaction =>
-      dequeueFileDeletions(
-        transaction,
-        unusedKeys.filter(
-          (_, index) => outcomes[index]?.status === 'fulfilled',
-        ),
-      ),
+    const deletedKeys = unusedKeys.filter(
+      (_, index) => outcomes[index]?.status === 'fulfilled',
     );
+    await database.runTransaction(transaction =>
+      dequeueFileDeletions(transaction, deletedKeys),
+    );
+    // An attachment returns without its files when the server rejects its deletion.
+    if (deletedKeys.length > 0) {
+      context.invalidateQueries(['attachmentFile']);
+    }
   });
 }
 
