@@ -1,0 +1,86 @@
+import {createTestChat} from '../../test/support/testChat';
+import {savePinnedTag} from '../database/tagRepository';
+
+let chat;
+beforeEach(async () => {
+  chat = await createTestChat();
+});
+
+it('stores a message followed by a draft for each expense, and no expense', async () => {
+  await chat.sendText(' taxi 30 SAR, lunch 45 SAR ');
+  expect(await chat.listItems()).toMatchObject([
+    {type: 'message', text: 'taxi 30 SAR, lunch 45 SAR'},
+    {
+      type: 'draft',
+      amount: '30.00',
+      category: 'transport',
+      occurredAt: '2027-01-07T06:30:00.000Z',
+      utcOffsetMinutes: 180,
+    },
+    {type: 'draft', amount: '45.00', category: 'food'},
+  ]);
+});
+
+it('keeps the order of sending when the clock goes back', async () => {
+  await chat.confirmDraft(await chat.sendText('taxi 30 SAR, business'));
+  chat.context.platform.clock.time -= 3_600_000;
+  await chat.sendText('lunch 45 SAR');
+  expect(
+    (await chat.listItems()).map(item => item.text ?? item.amount),
+  ).toEqual(['taxi 30 SAR, business', '30.00', 'lunch 45 SAR', '45.00']);
+});
+
+it('suggests the category that was last confirmed for the merchant, in any letter case', async () => {
+  const draft = await chat.sendText('Starbucks 20 SAR, personal');
+  expect(draft.category).toBe('food');
+  await chat.confirmDraft(draft, {merchant: 'STARBUCKS', category: 'gifts'});
+  expect(await chat.sendText('Starbucks 35 SAR')).toMatchObject({
+    category: 'gifts',
+  });
+});
+
+it('uses the default category when nothing suggests one', async () => {
+  chat.context.settings.defaultCategory = 'shopping';
+  expect(await chat.sendText('35 SAR')).toMatchObject({category: 'shopping'});
+});
+
+it('gives the pinned tag to new drafts only', async () => {
+  await chat.sendText('taxi 30 SAR');
+  await chat.context.database.runTransaction(transaction =>
+    savePinnedTag(transaction, chat.ledgerId, 'Dubai'),
+  );
+  await chat.sendText('lunch 45 SAR');
+  await chat.sendPhoto();
+  expect((await chat.listDrafts()).map(draft => draft.tags)).toEqual([
+    [],
+    ['Dubai'],
+    ['Dubai'],
+  ]);
+});
+
+it.each([
+  ['errors.textTooLong', 2000, length => 'taxi 30 SAR '.padEnd(length, 'x'), 1],
+  [
+    'chat.tooManyDrafts',
+    20,
+    count => Array(count).fill('taxi 30 SAR').join('; '),
+    20,
+  ],
+])(
+  'accepts a message at the limit and rejects one past it with %s',
+  async (key, limit, createText, expectedDraftCount) => {
+    await expect(chat.sendText(createText(limit + 1))).rejects.toMatchObject({
+      localizedMessage: {key, values: {limit}},
+    });
+    expect(await chat.listItems()).toEqual([]);
+    await chat.sendText(createText(limit));
+    expect(await chat.listDrafts()).toHaveLength(expectedDraftCount);
+  },
+);
+
+it('rejects a message of a viewer', async () => {
+  await chat.setRole('viewer');
+  await expect(chat.sendText('taxi 30 SAR')).rejects.toThrow(
+    'errors.forbidden',
+  );
+});
