@@ -1,8 +1,10 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useState} from 'react';
+import {useExport} from '../hooks/useExport';
 import {useReactionActions} from '../hooks/useReactionActions';
 import {useTimelineFilter} from '../hooks/useTimelineFilter';
+import {useLocale} from '../i18n/useLocale';
 import {TimelineScreen} from '../screens/TimelineScreen';
 import {
   useReadTimelineInfiniteQuery,
@@ -19,6 +21,7 @@ export function TimelineContainer({
   const selection = route.params?.selection;
   const {filter, view, changeView} = useTimelineFilter(selection);
   const {setLike} = useReactionActions();
+  const exportControls = useExport({filter}, useLocale());
   const timelineQuery = useReadTimelineInfiniteQuery(filter);
   const {data: availableTags = []} = useListTagsQuery(filter.ledgerIds);
 
@@ -47,6 +50,7 @@ export function TimelineContainer({
       timelineQuery={timelineQuery}
       hasSummary={hasSummary}
       summary={summary}
+      exportControls={exportControls}
       showsLedgerName={filter.ledgerIds.length > 1}
       SyncBadge={SyncBadgeContainer}
       onChangeView={changeView}

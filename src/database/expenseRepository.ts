@@ -27,7 +27,7 @@ function selectSource(hasTag: boolean, isSearch: boolean): Sql {
 }
 
 function createLedgerClauses(filter: ExpenseFilter, ledgerCondition: Sql): Sql {
-  const {tag, kind, status, category, authorId, dateRange} = filter;
+  const {tag, kind, status, category, authorId, dateRange, hasReceipt} = filter;
   const searchConditions = createSearchConditions(filter.searchText ?? '');
   const conditions = [
     ledgerCondition,
@@ -38,6 +38,7 @@ function createLedgerClauses(filter: ExpenseFilter, ledgerCondition: Sql): Sql {
     authorId && sql`created_by = ${authorId}`,
     dateRange &&
       sql`local_date BETWEEN ${dateRange.startDate} AND ${dateRange.endDate}`,
+    hasReceipt !== undefined && sql`has_receipt = ${Number(hasReceipt)}`,
     ...searchConditions,
   ].filter(Boolean);
   const source = selectSource(Boolean(tag), searchConditions.length > 0);

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Notice} from '../components/common/Notice';
 import {QueryState, type QueryStatus} from '../components/common/QueryState';
 import {Screen} from '../components/common/Screen';
+import {ExportPanel} from '../components/export/ExportPanel';
 import {EmptyTimeline} from '../components/timeline/EmptyTimeline';
 import {FilterBar} from '../components/timeline/FilterBar';
 import {ResultSummary} from '../components/timeline/ResultSummary';
@@ -14,6 +15,7 @@ import {TimelineHeader} from '../components/timeline/TimelineHeader';
 import {TimelineList} from '../components/timeline/TimelineList';
 import {useLedgers} from '../contexts/LedgerContext';
 import type {ExpenseSummary} from '../types/expenseFilter';
+import type {ExportControls} from '../types/export';
 import type {
   ExpenseEntry,
   TimelinePage,
@@ -34,6 +36,7 @@ interface TimelineScreenProps extends Omit<
   timelineQuery: QueryStatus;
   hasSummary: boolean;
   summary: ExpenseSummary | undefined;
+  exportControls: ExportControls;
   onChangeView(changes: Partial<TimelineView>): void;
   onRemoveSelection(): void;
   onLoadMore(): void;
@@ -49,6 +52,7 @@ export function TimelineScreen({
   timelineQuery,
   hasSummary,
   summary,
+  exportControls,
   onChangeView,
   onRemoveSelection,
   onLoadMore,
@@ -67,7 +71,11 @@ export function TimelineScreen({
 
   return (
     <Screen>
-      <TimelineHeader view={view} onChangeView={onChangeView} />
+      <TimelineHeader
+        view={view}
+        onChangeView={onChangeView}
+        onExport={exportControls.startExport}
+      />
       {selection && (
         <SelectionBanner selection={selection} onRemove={onRemoveSelection} />
       )}
@@ -104,6 +112,7 @@ export function TimelineScreen({
           action={{label: t('common.retry'), onPress: timelineQuery.refetch}}
         />
       )}
+      <ExportPanel {...exportControls} />
     </Screen>
   );
 }

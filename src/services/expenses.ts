@@ -86,10 +86,17 @@ export function setSettledAmount(
   });
 }
 
+interface StatusChange {
+  keys: RecordKey[];
+  status: ReimbursementStatus;
+  /** Skips an expense that has another status by now, which could otherwise move in the opposite direction. */
+  expectedStatus?: ReimbursementStatus;
+}
+
 /** Changes the expenses whose status is one step from `status`, and returns their keys. */
 export function changeExpenseStatus(
   {database, userId, getTimestamp}: ServiceContext,
-  {keys, status}: {keys: RecordKey[]; status: ReimbursementStatus},
+  {keys, status, expectedStatus}: StatusChange,
 ): Promise<RecordKey[]> {
   return database.runTransaction(async transaction => {
     for (const ledgerId of new Set(keys.map(key => key.ledgerId))) {
@@ -100,6 +107,7 @@ export function changeExpenseStatus(
       .filter(
         expense => expense.status && canChangeStatus(expense.status, status),
       )
+      .filter(expense => !expectedStatus || expense.status === expectedStatus)
       .map(expense => updateRecord(expense, {status}, timestamp));
     await saveLocalChanges(transaction, updatedExpenses);
     return updatedExpenses.map(({ledgerId, id}) => ({ledgerId, id}));

@@ -18,6 +18,8 @@ export interface ExpenseFilter {
   category?: Category;
   authorId?: string;
   dateRange?: DateRange;
+  /** Whether a receipt or an invoice is attached. It cannot be combined with `searchText`. */
+  hasReceipt?: boolean;
   /** As typed. */
   searchText?: string;
 }

@@ -1,37 +1,42 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useLedgers} from '../../contexts/LedgerContext';
 import type {TimelineView} from '../../types/timeline';
-import {OptionSheet} from '../common/OptionSheet';
 import {HeaderButton} from '../common/ScreenHeader';
-import {LedgerHeader} from '../ledger/LedgerHeader';
+import {LedgerSelectorHeader} from '../ledger/LedgerSelectorHeader';
 import {SearchField} from './SearchField';
 
 interface TimelineHeaderProps {
   view: TimelineView;
   onChangeView(changes: Partial<TimelineView>): void;
+  onExport(): void;
 }
 
-export function TimelineHeader({view, onChangeView}: TimelineHeaderProps) {
+export function TimelineHeader({
+  view,
+  onChangeView,
+  onExport,
+}: TimelineHeaderProps) {
   const {t} = useTranslation();
   const ledgers = useLedgers();
-  const [isChoosingLedger, setIsChoosingLedger] = useState(false);
   const isSearching = view.searchText !== undefined;
   const ledgerOptions = [
     {value: null, label: t('timeline.allLedgers')},
     ...ledgers.map(({id, name}) => ({value: id, label: name})),
   ];
   return (
-    <>
-      <LedgerHeader
-        title={t('common.tabs.Timeline')}
-        subtitle={
-          view.isFamily
-            ? t('timeline.sharedLedgers')
-            : ledgerOptions.find(({value}) => value === view.ledgerId)?.label
-        }
-        onPressSubtitle={() => setIsChoosingLedger(true)}
-        actions={
+    <LedgerSelectorHeader
+      title={t('common.tabs.Timeline')}
+      subtitle={view.isFamily ? t('timeline.sharedLedgers') : undefined}
+      options={ledgerOptions}
+      value={view.isFamily ? undefined : view.ledgerId}
+      onSelect={ledgerId => onChangeView({ledgerId, isFamily: undefined})}
+      actions={
+        <>
+          <HeaderButton
+            icon="share"
+            label={t('exporting.exportWorkbook')}
+            onPress={onExport}
+          />
           <HeaderButton
             icon={isSearching ? 'x' : 'search'}
             label={t(`timeline.search.${isSearching ? 'close' : 'label'}`)}
@@ -39,20 +44,11 @@ export function TimelineHeader({view, onChangeView}: TimelineHeaderProps) {
               onChangeView({searchText: isSearching ? undefined : ''})
             }
           />
-        }>
-        {isSearching && (
-          <SearchField onSearch={searchText => onChangeView({searchText})} />
-        )}
-      </LedgerHeader>
-      {isChoosingLedger && (
-        <OptionSheet
-          title={t('timeline.chooseLedger')}
-          options={ledgerOptions}
-          value={view.isFamily ? undefined : view.ledgerId}
-          onSelect={ledgerId => onChangeView({ledgerId, isFamily: undefined})}
-          onClose={() => setIsChoosingLedger(false)}
-        />
+        </>
+      }>
+      {isSearching && (
+        <SearchField onSearch={searchText => onChangeView({searchText})} />
       )}
-    </>
+    </LedgerSelectorHeader>
   );
 }

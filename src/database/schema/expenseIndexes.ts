@@ -54,7 +54,9 @@ CREATE TABLE expense_search (
 ) STRICT, WITHOUT ROWID;
 
 CREATE TRIGGER index_inserted_expense AFTER INSERT ON expenses BEGIN ${INSERT_NEW_ENTRIES} END;
-CREATE TRIGGER index_updated_expense AFTER UPDATE ON expenses BEGIN ${DELETE_OLD_ENTRIES} ${INSERT_NEW_ENTRIES} END;
+-- has_receipt changes alone, in a trigger that can run before index_inserted_expense.
+CREATE TRIGGER index_updated_expense AFTER UPDATE ON expenses WHEN new.has_receipt = old.has_receipt
+BEGIN ${DELETE_OLD_ENTRIES} ${INSERT_NEW_ENTRIES} END;
 CREATE TRIGGER index_deleted_expense AFTER DELETE ON expenses BEGIN ${DELETE_OLD_ENTRIES} END;
 
 CREATE TRIGGER index_inserted_attachment AFTER INSERT ON attachments BEGIN ${updateReceiptText('new')} END;

@@ -1,3 +1,4 @@
+import {CLAIMS_SCHEMA} from './claims';
 import {EXPENSE_INDEXES_SCHEMA} from './expenseIndexes';
 
 /** The synced records, and the local tables that follow them. There are no foreign keys, because a child can arrive before its parent. */
@@ -45,6 +46,7 @@ CREATE TABLE expenses (
   created_at TEXT NOT NULL,
   timestamps TEXT NOT NULL,
   search_text TEXT NOT NULL,
+  has_receipt INTEGER NOT NULL DEFAULT 0,
   PRIMARY KEY (ledger_id, id)
 ) STRICT;
 -- Orders the timeline, and covers every total.
@@ -107,4 +109,4 @@ CREATE TABLE comment_drafts (
 CREATE TRIGGER delete_comment_draft AFTER DELETE ON expenses BEGIN
   DELETE FROM comment_drafts WHERE ledger_id = old.ledger_id AND id = old.id;
 END;
-${EXPENSE_INDEXES_SCHEMA}`;
+${EXPENSE_INDEXES_SCHEMA}${CLAIMS_SCHEMA}`;
