@@ -180,7 +180,9 @@ export function resolveAmountCurrency(
     return resolveTerm(declaredTerm.value, document);
   }
   // A Chinese wallet prints its headline in CNY without a symbol, also above a price in a foreign currency.
-  return isPayment && regionCurrency === BASE_CURRENCY && amount.isAlone
-    ? {currency: BASE_CURRENCY, isFlagged: false}
+  const isHeadline = isPayment && amount.isAlone;
+  const hasWalletSign = amount.hasMinusSign && prevailing.currency === null;
+  return isHeadline && (regionCurrency === BASE_CURRENCY || hasWalletSign)
+    ? {currency: BASE_CURRENCY, isFlagged: regionCurrency !== BASE_CURRENCY}
     : prevailing;
 }

@@ -18,7 +18,7 @@ export interface AmountToken extends TextSpan {
 
 /** Not a percentage, a measure or a masked card number. */
 const NUMBER =
-  /(?<!\d|\d[.,']|[*#x]{2})(?:\d{1,13}(?:[.,']\d{1,4}){0,5}|(?<![^\s$(-])\.\d\d)(?![.,']?\d| ?%|(?: ?(?:kg|km|ml|ltr)|g|l)\b| ?(?:公里|折|积分))/g;
+  /(?<!\d|\d[.,']|[*#x]{2})(?:\d{1,13}(?:[.,']\d{1,4}){0,5}|(?<=^|[\s$(-]|aed|eur|gbp|sar|usd)\.\d\d)(?![.,']?\d| ?%|(?: ?(?:kg|km|ml|ltr)|g|l)\b| ?(?:公里|折|积分))/g;
 const NUMBER_RULES: PatternRule<string>[] = [
   {pattern: NUMBER, parseMatch: ([digits]) => digits},
 ];

@@ -3,6 +3,7 @@ import type {DocumentRow} from '../documentText';
 import {
   type Derivation,
   deriveAmounts,
+  hasRole,
   isTender,
   isTotal,
   listSettledValues,
@@ -19,29 +20,26 @@ export interface Bill extends BillSummary {
   rowCounts: Map<Thousandths, number>;
 }
 
-/** The rounded total can be missing or misread, and then shows only as tendered − change. */
-function addRoundedTotal(
+/** The total after a rounding or a discount can be missing or misread, and then shows only as tendered − change. */
+function addImpliedTotal(
   summary: LabelledAmount[],
   settledValues: Thousandths[],
 ): LabelledAmount[] {
-  const roundingIndex = summary.findIndex(
-    ({role, value}) => role === 'rounding' && value > 0n,
-  );
-  const rounding = summary[roundingIndex]?.value;
-  const total = summary.slice(0, roundingIndex).filter(isTotal).pop();
   // A rounding below the tender adjusts the coins of the change, not the bill.
-  const isAfterTender = summary.slice(0, roundingIndex).some(isTender);
-  if (
-    !total ||
-    !rounding ||
-    isAfterTender ||
-    settledValues.includes(total.value)
-  ) {
+  const billed = summary.slice(0, Math.max(0, summary.findIndex(isTender)));
+  const adjustmentIndex = billed
+    .map(amount => amount.value > 0n && hasRole(amount, 'rounding', 'discount'))
+    .lastIndexOf(true);
+  const adjustment = billed[adjustmentIndex];
+  const total = billed.slice(0, adjustmentIndex).filter(isTotal).pop();
+  if (!adjustment || !total || settledValues.includes(total.value)) {
     return summary;
   }
   const value = settledValues.find(
     settled =>
-      settled === total.value + rounding || settled === total.value - rounding,
+      settled === total.value - adjustment.value ||
+      (adjustment.role === 'rounding' &&
+        settled === total.value + adjustment.value),
   );
   return value ? [...summary, {...total, value}] : summary;
 }
@@ -52,7 +50,7 @@ export function createBill(
 ): Bill {
   const billSummary = summarizeBill(amounts, rows);
   const settledValues = listSettledValues(billSummary.summary);
-  const summary = addRoundedTotal(billSummary.summary, settledValues);
+  const summary = addImpliedTotal(billSummary.summary, settledValues);
   const rowCounts = new Map<Thousandths, number>();
   for (const amount of amounts) {
     const columns = [amount.value, ...amount.furtherValues];

@@ -21,7 +21,8 @@ export interface BillSummary {
 const MAX_SUMMARY_LENGTH = 60;
 const MAX_TOTAL_TO_PRICE_RATIO = 30n;
 const UNIT_PRICE = /\d ?[x*] ?\d|@/;
-const TIP_SUGGESTION = /^\W{0,4}\d\d(?:\.\d\d?)? ?%.*\d[.,]\d\d.*\d[.,]\d\d/;
+const TIP_SUGGESTION =
+  /^\W{0,4}(?:tip\W{0,3})?\d\d(?:\.\d\d?)? ?%.*\d[.,]\d\d.*\d[.,]\d\d/;
 
 /** Reduces a row of several columns to the one that its label names. */
 function selectColumn(amount: LabelledAmount): LabelledAmount {

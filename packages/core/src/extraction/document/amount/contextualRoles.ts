@@ -56,6 +56,15 @@ function classifyByPosition(
   ) {
     return 'includedTax';
   }
+  // Whatever its label, an amount that exceeds the total by the change below it was tendered.
+  const [next] = laterAmounts;
+  if (
+    next?.role === 'change' &&
+    next.value > 0n &&
+    amount.value - next.value === lastTotal?.value
+  ) {
+    return 'cash';
+  }
   switch (amount.role) {
     case 'voucher':
       return laterAmounts.some(isTotal) ? 'discount' : 'card';
@@ -69,6 +78,11 @@ function classifyByPosition(
         earlierAmounts.some(({role}) => role === 'cash')
         ? 'change'
         : null;
+    case 'paid':
+      // Far above the total, it is a deposit or a banknote.
+      return lastTotal && amount.value * 2n > lastTotal.value * 3n
+        ? 'cash'
+        : 'paid';
     case 'rounding':
       return lastTotal && amount.value * 2n > lastTotal.value
         ? 'grandTotal'

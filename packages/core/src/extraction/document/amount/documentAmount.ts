@@ -32,7 +32,9 @@ function checkAmountInWords(
   const isConfirmed =
     !selected ||
     selected.value === value ||
-    (source !== null && selected.source?.role !== 'taxedTotal');
+    (source !== null &&
+      selected.source?.role !== 'taxedTotal' &&
+      (selected.source?.rowIndex ?? 0) <= source.rowIndex);
   return isConfirmed || selected.isFlagged
     ? {value, source, isFlagged: !isConfirmed}
     : {...selected, isFlagged: true};
@@ -88,7 +90,9 @@ export function selectDocumentAmount(
   {rows, foldedText, isPayment, invoiceQr}: ParsedDocument,
 ): SelectedAmount | null {
   const selected = checkAmountInWords(
-    isPayment ? selectPaymentAmount(amounts) : selectBillTotal(amounts, rows),
+    isPayment
+      ? selectPaymentAmount(amounts, rows)
+      : selectBillTotal(amounts, rows),
     amounts,
     foldedText,
   );

@@ -18,7 +18,7 @@ export function classifyLabel(foldedLabel: string): AmountRole | null {
   const clause =
     foldedLabel
       .slice(-MAX_LABEL_LENGTH)
-      .split(/[,;。!](?=.*\p{L})(?! ?(?:in|ex)c)/u)
+      .split(/(?:[,;。!]|(?<=\d)\. )(?=.*\p{L})(?! ?(?:in|ex)c)/u)
       .pop() ?? '';
   if (MASKED_CARD_NUMBER.test(clause)) {
     return 'card';

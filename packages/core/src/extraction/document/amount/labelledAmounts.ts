@@ -101,8 +101,9 @@ function classifyToken(
     return 'unrelated';
   }
   // Right-to-left layouts put the label after the amount.
+  const [followingClause = ''] = followingText.split(/[,;。]|\d{3}|\. /);
   return classifyLabel(
-    WORD.test(precedingText) ? precedingText : followingText,
+    WORD.test(precedingText) ? precedingText : followingClause,
   );
 }
 

@@ -1,8 +1,12 @@
 /** Selects the amount of a bank notice or a payment screen. */
+import type {DocumentRow} from '../documentText';
 import type {AmountRole} from '../vocabulary/amountLabels';
 import {isMonetary} from './amountTokens';
 import type {LabelledAmount} from './labelledAmounts';
 import type {SelectedAmount} from './types';
+
+const MAX_STATUS_BAR_ROW_COUNT = 3;
+const NETWORK_SPEED_UNIT = /[kmb]\/s\b/;
 
 const RANKS = {bareInteger: 0, adjustment: 1, unlabelled: 2, total: 3, paid: 4};
 
@@ -32,8 +36,15 @@ function rankAmount(amount: LabelledAmount, isFirst: boolean): number {
 
 /** Flags the result when another amount has an equal claim, as in a list of payments. */
 export function selectPaymentAmount(
-  amounts: LabelledAmount[],
+  allAmounts: LabelledAmount[],
+  rows: DocumentRow[],
 ): SelectedAmount | null {
+  const statusBarRowIndex = rows
+    .slice(0, MAX_STATUS_BAR_ROW_COUNT)
+    .findIndex(row => NETWORK_SPEED_UNIT.test(row.foldedText));
+  const amounts = allAmounts.filter(
+    ({rowIndex}) => rowIndex > statusBarRowIndex,
+  );
   const firstAmount = amounts.find(isMonetary);
   const [best, ...others] = amounts
     .filter(({role, value}) => value > 0n && role !== 'balance')
@@ -43,10 +54,15 @@ export function selectPaymentAmount(
   if (!best) {
     return null;
   }
-  const {value, term} = best.amount;
+  const {value, term, rowIndex, start} = best.amount;
+  // A sentence states its payment first, whatever the wording.
+  const precedesInRow = (amount: LabelledAmount) =>
+    amount.rowIndex === rowIndex &&
+    amount.start < start &&
+    amount.role === null;
   const hasRival = others.some(
     ({amount, rank}) =>
-      rank === best.rank &&
+      (rank === best.rank || precedesInRow(amount)) &&
       amount.value !== value &&
       (!term || !amount.term || amount.term.likeliest === term.likeliest),
   );

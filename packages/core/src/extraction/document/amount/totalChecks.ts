@@ -5,10 +5,15 @@ import {type Bill, isDerived, isRepeated, isSuperseded} from './billEvidence';
 import type {LabelledAmount, Thousandths} from './labelledAmounts';
 
 /** Without a change row, cash above the total proves nothing. */
-function hasDifferentPayment({summary}: Bill, value: Thousandths): boolean {
+function hasDifferentPayment(
+  {summary}: Bill,
+  value: Thousandths,
+  totalRowIndex: number,
+): boolean {
   return summary.some(
     amount =>
       isTender(amount) &&
+      amount.rowIndex >= totalRowIndex &&
       amount.value > 0n &&
       (amount.role === 'card' || amount.value < value),
   );
@@ -97,14 +102,16 @@ export function isTotalDoubtful(
   if (isSettled) {
     return false;
   }
-  if (hasChange && summary.some(isTender)) {
+  if (
+    (hasChange && summary.some(isTender)) ||
+    hasDifferentPayment(bill, value, source.rowIndex)
+  ) {
     return true;
   }
   const derivation = bill.derivations.get(source);
   return (
     !isSum &&
-    (hasDifferentPayment(bill, value) ||
-      rivalTotals.length > 0 ||
+    (rivalTotals.length > 0 ||
       (!isRepeated(bill, value) &&
         ((hasFractions && !hasSeparator(source)) ||
           (derivation?.isUnexplained === true && bill.isItemSumReliable))) ||

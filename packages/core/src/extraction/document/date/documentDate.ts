@@ -1,6 +1,13 @@
 /** Combines a document's printed date with the one in its QR code. */
 import {type Instant, toInstant} from '../../../dates';
-import {createSenderClock, DAY_MS, HOUR_MS, toOccurredAt} from '../../calendar';
+import {
+  createSenderClock,
+  DAY_MS,
+  getDateOrder,
+  HOUR_MS,
+  toOccurredAt,
+} from '../../calendar';
+import {getLocalCurrency} from '../../currency';
 import {parseSentence} from '../../sentence/parseSentence';
 import type {ExtractionInput} from '../../types';
 import {parseDocumentText} from '../documentText';
@@ -13,7 +20,7 @@ interface ResolvedInstant {
   isFlagged: boolean;
 }
 
-const RECENT_DAY_COUNTS = {payment: 31, bill: 7};
+const RECENT_DAY_COUNTS = {payment: 62, bill: 7};
 const SAUDI_UTC_OFFSET_MS = 3 * HOUR_MS;
 
 /** `Yesterday, 8:31 AM`, `19日19时10分`, `at 14:05`. A time without a word before it can be the status bar's. */
@@ -67,18 +74,31 @@ function resolveUndated(
   };
 }
 
+/** A bank reports purchases in any currency, so one in dollars or yen does not show that it writes the month first. */
+function getIssuerCurrency(
+  {isPayment, regionCurrency, timeZone}: ParsedDocument,
+  currency: string | null,
+): string | null {
+  if (!isPayment) {
+    return currency;
+  }
+  const isEvidence =
+    getDateOrder(currency) === 'dayFirst' ||
+    currency === getLocalCurrency(timeZone);
+  return regionCurrency ?? (isEvidence ? currency : null);
+}
+
 /** `currency` is the document's prevailing one. */
 export function resolveDocumentDate(
   document: ParsedDocument,
   currency: string | null,
   input: ExtractionInput,
 ): ResolvedInstant {
-  const {rows, isPayment, invoiceQr, regionCurrency} = document;
+  const {rows, isPayment, invoiceQr} = document;
   const clock = createSenderClock(input);
   const context = {
     clock,
-    // A bank reports purchases in any currency, and a bill can name its customer's country.
-    issuerCurrency: (isPayment ? regionCurrency : null) ?? currency,
+    issuerCurrency: getIssuerCurrency(document, currency),
     recentDayCount: RECENT_DAY_COUNTS[isPayment ? 'payment' : 'bill'],
   };
   const printed = findPrintedDateTime(rows, context);

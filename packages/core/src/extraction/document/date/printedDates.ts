@@ -64,9 +64,9 @@ const PRINTED_DATE_RULES: PatternRule<CalendarDate>[] = [
       createCalendarDate(year, Number(month), Number(day)),
   },
   {
-    // 25032026 13:11, 25 / 03 / 2026, 25/03/20268:13
+    // 25032026 13:11, 25 03 26 13:11, 25 / 03 / 2026, 25/03/20268:13
     pattern:
-      /(?<!\d)(\d\d)(\d\d)(20\d\d)(?= \d\d?:)|(?<!\d)(\d\d?) ?[-/.] ?(\d\d?) ?[-/.] ?(20\d\d)/g,
+      /(?<!\d)(\d\d)(\d\d)(20\d\d)(?= \d\d?:)|^(\d\d) (\d\d) (\d\d)(?= \d\d:)|(?<!\d)(\d\d?) ?[-/.] ?(\d\d?) ?[-/.] ?(20\d\d)/g,
     parseMatch: parseNumericMatch,
   },
   {

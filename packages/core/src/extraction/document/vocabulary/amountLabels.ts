@@ -37,10 +37,11 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     defineKeywords`
       \b(?:avl|avbl|avail|available|remaining|outstanding|opening|closing|previous|current|new|card|account|award) (?:cr |credit )?(?:bal|limit|lmt)|\blimit\b|(?:available|remaining) (?:credit|funds|amount)
       points?\b(?! of sale)|pontos|\bqty|quantit|^total (?:items?|pcs|units?)\b(?! disc)|item count|items? sold|\b(?:no|number) of\b|^items?\b(?! (?:total|disc|sub))|total de (?:pecas|artigos)
-      (?:exchange|fx|conversion) rate|unit price|cap(?:ital)? soc|suggest|year to date|spent (?:today|this|at)|[领返送]$|(?:exceed(?:s|ed|ing)?|above|\bover|(?:more|greater) than)(?: your| the)?$|you save|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
-      余额|额度|积分|汇率|单价|(?:件数|数量|点数|人数|号|码|满|[低高]于)$|累计|رصيد|الحد|عدد|رقم`,
+      (?:exchange|fx|conversion|daily|room) rate|unit price|cap(?:ital)? soc|suggest|year to date|spent (?:today|this|at)|[领返送]$|(?:exceed(?:s|ed|ing)?|above|\bover|(?:more|greater) than)(?: your| the)?$|you save|\bref$|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
+      余额|额度|剩余|每期|面额|积分|汇率|单价|(?:件数|数量|点数|人数|号|码|满|[低高]于)$|累计|رصيد|الحد|عدد|رقم`,
     'unrelated',
   ],
+  [defineKeywords`\bbal(?:ance)?(?: (?:is|of|now))?$`, 'balance'],
   [
     defineKeywords`(?<!ex)chang(?:e|$)|\bchg due|^cg$|kembali|\bbaki\b|troco|\brendu|ruckgeld|zuruck|\bcambio|^resto\b|wisselgeld|para ustu|tien thua|找零|找回|找[续赎贖]|釣|钓$|거스름|เงินทอน|сдача|الباقي|المتبقي`,
     'change',
@@ -56,7 +57,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   [
     defineKeywords`
       sub (?:total|ttl|tot)|\bs/total|\bsbtl|sous total|zwischensumme|subtotaal|ara toplam|excl|\bex (?:gst|vat|tax)|(?:before|without|w/o|pre|b4) (?:gst|vat|tax|disc|round)|after disc|taxable|vatable|\bgross
-      items? total|merchandise|\bh t$|\bnetto|imponi[bv]|incidencia|total liq|\bs(?:/|em|in) iva|iliquido|(?:original|list) price|order amount|base fare
+      items? total|merchandise|^(?:food|liquor|beverages?)$|\bh t$|\bnetto|imponi[bv]|incidencia|total liq|\bs(?:/|em|in) iva|iliquido|(?:original|list) price|order amount|base fare
       小计|原价|商品(?:总[额价]|金额|合计)|订单金额|不含税|税前|税抜|[对対]象|قبل الضريبة|غير شامل|الخاضع|الفرعي`,
     'subtotal',
   ],
@@ -71,11 +72,11 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     'taxedTotal',
   ],
   [
-    defineKeywords`gst|\b[hpsq]st\b|\bvat|vat\b|tax(?!i)|\b(?:i v a|t v a|v a t|p rest[o]?|ust|btw|kdv|ppn|pb|tps|tvq|moms|mva)\b|mwst|topkdv|pajak|cukai|(?<!退)税|부가세|ضريبة`,
+    defineKeywords`gst|\b[hpsq]st\b|\bvat|vat\b|tax(?!i)|\b(?:i v a|t v a|v a t|p rest[o]?|ust|btw|kdv|ppn|pb|tps|tvq|moms|mva)\b|mwst|topkdv|imposto|pajak|cukai|(?<!退)税|부가세|ضريبة`,
     'tax',
   ],
   [
-    defineKeywords`\bdisc(?!over)|discount|diskon|saving|\bsaved|promo|coupon|rebate|cashback|descont|descuento|\bdesc$|remise|rabatt|sconto|korting|potongan|hemat|poupanca|优惠(?!后)|折扣|[立满已]减|减免|抵扣|红包$|券|[值値割]引|할인|(?<!تم )خصم`,
+    defineKeywords`\bdisc(?!over)|discount|diskon|saving|\bsaved|promo|coupon|rebate|cashback|descont|descuento|\bdesc$|remise|rabatt|sconto|korting|potongan|hemat|poupanca|优惠(?!后)|折扣|[立满已]减|减免|抵扣|统筹|insurance share|红包$|券|[值値割]引|할인|(?<!تم )خصم`,
     'discount',
   ],
   [
@@ -87,7 +88,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   [
     defineKeywords`
       (?:total|amount|amt|balance|bal|payment) (?:due|to be paid)|payable|\bto pay\b|\bnett? (?:total|amount|amt)|total nett?\b|^nett$|^due$|final (?:total|amount)|\ba pagar|\ba payer|zu zahlen|te betalen|da pagare|totale complessivo|att betala|genel toplam|jumlah (?:besar|bersih)|total (?:belanja|tagihan|bayar)
-      应[付收缴]|优惠后|折后|请求[金额]|المستحق|الصافي|к оплате`,
+      应[付收缴]|个人(?:现金)?支付|patient share|优惠后|折后|请求[金额]|المستحق|الصافي|к оплате`,
     'grandTotal',
   ],
   [
@@ -97,7 +98,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   [
     defineKeywords`
       \bpaid|paid\b|^pay\b|^compra$|payment|received|charged|debited|\bspent|purchase|used for|transaction (?:amount|of|for)|total credit|accepted|bayar|\bpago\b|pagamento|pagato|thanh toan
-      实[付收]|付款合计|实际支付|已支?付|(?:支付|付款|交易|消费|扣款|扣费|转账|缴费)金额|(?:消费|支出|支取|扣款|付款)$|결제|المدفوع`,
+      实[付收扣]|付款合计|实际支付|已支?付|(?:支付|付款|交易|消费|扣款|扣费|转账|缴费)金额|(?:消费|支出|支取|扣款|付款|交易)$|결제|المدفوع`,
     'paid',
   ],
   [

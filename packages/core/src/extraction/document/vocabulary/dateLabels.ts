@@ -9,12 +9,12 @@ export const UNRELATED_DATE_LABELS = defineKeywords`
 export const DATE_LABEL_SCORES: readonly [Keywords, number][] = [
   [
     defineKeywords`
-      (?:invoice|inv|issue|transaction|trans|txn|payment|receipt|bill|purchase|sale) date|date (?:of issue|paid|issued)|\bissued|paid on|rechnungsdatum|date de factur|emissao
+      (?:invoice|inv|issue|transaction|trans|txn|payment|receipt|bill|purchase|sale) date|date (?:of issue|paid|issued)|\bissued|paid on|pagamento|rechnungsdatum|date de factur|emissao
       (?:开票|填开|交易|支付|付款|消费|扣款|扣费|结账|退款|转账|缴费|还款|充值)(?:日期|时间)|تاريخ (?:الفاتورة|الإصدار)`,
     6,
   ],
   [
-    defineKeywords`arriv|check in|\bprint|\bprn\b|deliver|period|posting|posted|supply|入住|入[场口]|开始|[抵到]店|打印|送达|入账`,
+    defineKeywords`arriv|\bentr(?:y|ada|ee)|einfahrt|check in|\bprint|\bprn\b|deliver|period|posting|posted|supply|入住|入[场口]|开始|[抵到]店|打印|送达|入账`,
     -3,
   ],
   [defineKeywords`depart|check out|离店|退房`, 2],

@@ -8,7 +8,7 @@ export const REGION_MARKERS: Record<string, Keywords> = {
   BRL: defineKeywords`\bcnpj|\bcpf\b|\bnfc-e|cupom fiscal|\.com\.br\b`,
   CAD: defineKeywords`\bcad\b|\b[a-z]\d[a-z]\s\d[a-z]\d$|\b(?:hst|tvq|tps)\b|\drt0001`,
   CHF: defineKeywords`\bche \d{3}|\+41|\.ch\b|\bchf\b`,
-  CNY: defineKeywords`发票[号代]码|价税合计|纳税人|微信|支付宝|财付通|花呗|零钱|余额宝|银联|储蓄卡|尾号|实[付收]|找零|收银员|惠顾|订单号|[一二]等座`,
+  CNY: defineKeywords`发票[号代]码|价税合计|开票|纳税人|微信|支付宝|财付通|花呗|零钱|余额宝|银联|储蓄卡|尾号|实[付收]|找零|收银员|惠顾|订单号|(?:支付|交易)(?:成功|时间)|[一二]等座`,
   EGP: defineKeywords`\+20\s|\.eg\b`,
   EUR: defineKeywords`
     \bmwst|\bust id|steuer nr|\bsumme\b|\btva\b|\bsiret|\bttc\b|\biva\b|\b[nc]if\b|contribuinte|\bfatura|\bbtw\b|\btotaal|\btotale\b|\balv\b|φπα
