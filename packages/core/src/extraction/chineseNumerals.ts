@@ -85,7 +85,10 @@ export function parseChineseNumber(foldedText: string): Decimal | null {
   return foldedText === '' || foldedText.length > MAX_NUMERAL_LENGTH
     ? null
     : parseMixedNumber(
-        replaceChineseDigits(foldedText).replace('点', '.'),
+        replaceChineseDigits(foldedText)
+          .replace('廿', '2十')
+          .replace('卅', '3十')
+          .replace('点', '.'),
         null,
       );
 }

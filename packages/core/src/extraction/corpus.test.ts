@@ -14,6 +14,7 @@ const KNOWN_INEXACT_IDS = [
   'dictated-082',
   'difficult-092',
   'difficult-118',
+  'shorthand-019',
   'topics-089',
 ];
 

@@ -99,6 +99,23 @@ export function isPluralNoun(token: Token | undefined): boolean {
   return isDescriptive(token) && /[^su]s$/.test(token?.foldedText ?? '');
 }
 
+export function isCapitalized(token: Token | undefined): boolean {
+  const initial = token?.text.charAt(0) ?? '';
+  return initial !== initial.toLowerCase();
+}
+
+/** True when a number word and the token after it form a name: `Nine West`. */
+export function isNumeralInName(
+  number: Token,
+  next: Token | undefined,
+): boolean {
+  return (
+    isCapitalized(number) &&
+    next?.type !== 'currency' &&
+    /^[A-Z][a-z]/.test(next?.text ?? '')
+  );
+}
+
 export function areAdjacent(
   left: TextSpan | undefined,
   right: TextSpan | undefined,

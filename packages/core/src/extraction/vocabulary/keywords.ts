@@ -10,7 +10,7 @@ export const KEYWORDS = {
     to|from|with|by|via|as|near|but|both|all of it|all in all|this month|this week|@
     嗯|呃|啊|哦|噢|唉|哎|呀|吧|呢|啦|哈哈|那个|那个什么|对了|那天|不到|将近|超过|买咗|买咗杯|买咗个|这个|就是|就|我|我们|帮我|给我|请帮我|麻烦|记一下|记一笔|记一下账|记下|记账
     记个账|记录一下|记上|补记|补一笔|补录|一下|刚|刚刚|刚才|又|才|只|了|的|是|算|都是|都|全是|全部|用|用的|在|去|去了|到|从|飞|花了|花掉
-    花费|用了|用掉|消费|消费了|支出|费用|金额|价格|要了|收了|收了我|交了|随了|转了|还了|交的|缴了|扣了|扣款|充了|买了|买的|点了|点的|吃了|吃的|喝了
+    花费|用了|用掉|消费|消费了|支出|费用|金额|价格|要了|收了|收了我|交了|随了|补了|转了|还了|交的|缴了|扣了|扣款|充了|买了|买的|点了|点的|吃了|吃的|喝了
     喝的|订了|订的|定了|叫了|坐了|住了|买了个|买了张|买了件|买了杯|买了瓶|买了双|买了本|买了台|买了条|买了点|买了些|买个|点了个
     点了份|点了杯|吃了个|吃了顿|吃了碗|吃了份|喝了杯|喝了个|订了个|订了张|叫了个|大概|大约|约|差不多|左右|这个月|本月|这周|本周|整`,
   conjunction: 'and|&|then|also|和|跟|还有|然后|另外|以及|接着|后来',
@@ -47,9 +47,9 @@ export const KEYWORDS = {
     total|totals|totaled|totalled|totaling|totalling|in total|grand total|altogether|all together|all in|came to
     comes to|共|一共|总共|共计|合计|总计|总价|总额|加起来|加一起|算下来`,
   paid: `
-    paid|pay|payed|charged|actually paid|ended up paying|now|down to|reduced to|on sale for|final|final price
+    paid|pay|payed|charged|actually paid|ended up paying|now|down to|reduced to|on sale|sale price|discounted|discounted to|marked down to|final|final price
     after discount|after the discount|after coupon|after tax|with tip|with tax|my share|my part|my half|got it for
-    got them for|gave|settled on|settled for|haggled to|给了|砍到|砍价到|讲到|还价到|成交|实付|实际|实际支付|实收|实花|付了|付的|付款|支付|只付|最后|到手|到手价|现价|折后|折后价|打折后|打完折|券后|优惠后
+    got them for|gave|settled on|settled for|haggled to|给了|砍到|砍价到|讲到|还价到|成交|实付|实际|实际支付|实收|实花|付了|付的|付款|支付|只付|最后|到手|到手价|现价|折后|折后价|打折|打折后|特价|促销价|活动价|会员价|打完折|券后|优惠后
     用券后|我付|我出|我出了|我那份|我的那份`,
   correction: `
     no wait|wait no|wait|sorry|i mean|i meant|actually|make that|make it|不对|说错了|错了|应该是|改成|哦不`,
@@ -102,7 +102,8 @@ export const COMPOUND_WORDS = `
   剪刀|个人护理|个人所得税|私人教练|私人医院|私人诊所|商务车|商务酒店|客户端|退房|退休|退烧|退票费|退票手续费|退货运费|退改签
   下午茶|中午饭|早上好|晚上好|疯狂星期四|黑色星期五|周年|周边|日本料理|日本菜|日本豆腐|含早|含税|共享|目的|的士|用品|用餐|在线|到付
   飞机|就餐|就医|就诊|酒吧|网吧|清吧|水吧|成都|首都|和牛|高跟|整理|调整|加班|加蛋|加急|工作|公司
-  还信用卡|约会|预约|合约|大寿|618活动|618买`;
+  还信用卡|包邮|包月|包年|包间|大杯|小杯|大碗|小碗|大份|小份|年卡|月卡|周卡|次卡|套餐
+  约会|预约|合约|大寿|618活动|618买`;
 
 /** Payees whose names are also numbers, days or ordinary words. */
 export const HOMOGRAPH_CHAIN_NAMES = `

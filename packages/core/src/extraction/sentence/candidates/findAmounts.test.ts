@@ -53,6 +53,9 @@ it.each([
   ['coffee 22 parking 10 AED', '22:plain 10:plain'],
   ['5块矿泉水，20块打车', '5:plain 20:plain'],
   ['Formula 1 tickets 1200 AED', '1200:plain'],
+  ['Costa 2 lattes 38 SAR', '38:plain'],
+  ['Xbox One game 59', '59:plain'],
+  ['Grand Hyatt, Nine West 900', '900:plain'],
   ['一块蛋糕 28', '28:plain'],
 ])('assigns the roles in %s', (sentence, expected) => {
   expect(

@@ -4,6 +4,7 @@ import {
   isDescriptive,
   isHanToken,
   isKnownPurchase,
+  isNumeralInName,
   isPluralNoun,
   isSmallInteger,
   isUnit,
@@ -17,21 +18,29 @@ import {readPrice} from './prices';
 import type {AmountCandidate, Price} from './types';
 import {isMultiplier} from './unitPrices';
 
-const CHINESE_MAGNITUDE = /[十百千万拾佰仟点]/;
+const CHINESE_MAGNITUDE = /[十廿卅百千万拾佰仟点]/;
 
 /** `price` is a bare number. */
 function isNeverMoney(tokens: readonly Token[], price: Price): boolean {
   const {numberToken, firstIndex, lastIndex} = price;
-  const next = tokens[lastIndex + 1];
+  const [previous, next] = [tokens[firstIndex - 1], tokens[lastIndex + 1]];
   // 三里屯, 五道口
-  const isPartOfName =
-    isHanToken(numberToken) && !CHINESE_MAGNITUDE.test(numberToken.foldedText);
+  const isPartOfName = isHanToken(numberToken)
+    ? !CHINESE_MAGNITUDE.test(numberToken.foldedText)
+    : isNumeralInName(numberToken, next);
+  // `Costa 2 lattes` has a count, but `bus 3 snacks 5` may have a price.
+  const mayBePrice =
+    isKnownPurchase(previous) &&
+    previous?.type !== 'chain' &&
+    price.value !== '1';
   const countsNoun =
     firstIndex === lastIndex &&
     isSmallInteger(numberToken) &&
     isDescriptive(next) &&
-    !isKnownPurchase(tokens[firstIndex - 1]) &&
-    (numberToken.numeral.isSpelledOut || isPluralNoun(next));
+    !mayBePrice &&
+    (numberToken.numeral.isSpelledOut ||
+      (price.value === '1' && !isHanToken(next)) ||
+      isPluralNoun(next));
   return (
     isUnit(next) ||
     isPartOfName ||

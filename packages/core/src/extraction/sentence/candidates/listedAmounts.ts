@@ -7,6 +7,8 @@ import {
   isDescriptive,
   isHanToken,
   isKnownPurchase,
+  isPluralNoun,
+  isSmallInteger,
   isWordOf,
   sliceBetween,
   type Token,
@@ -74,6 +76,9 @@ function classifyInnerNumber(number: BareNumber): Classification {
   const {after, isFirstInClause, isLastInClause} = number;
   const isChinese = isHanToken(getPrecedingWord(number));
   const precedesPurchase = after.some(isKnownPurchase);
+  if (isSmallInteger(number.token) && isPluralNoun(after[0])) {
+    return 'ambiguous';
+  }
   if (isFirstInClause && isLastInClause) {
     return 'amount';
   }

@@ -41,7 +41,7 @@ function getCountAt(
     previous?.type === 'times' ||
     isWordOf(previous, 'headCount');
   const isCount = unit
-    ? noun?.foldedText.includes(unit.foldedText)
+    ? previous?.type === 'times' || noun?.foldedText.includes(unit.foldedText)
     : noun?.type === 'countUnit' || (isSmallInteger(token) && hasCountContext);
   return isCount ? token.numeral.value : null;
 }

@@ -5,6 +5,7 @@ import {
   isDescriptive,
   isHanToken,
   isKnownPurchase,
+  isNumeralInName,
   isWordOf,
   joinTokens,
   matchTypes,
@@ -88,6 +89,7 @@ function canDelimitDescription(
     return (
       !isQuantityEnd(next) &&
       (continuesName ||
+        isNumeralInName(token, next) ||
         next?.type === 'measureUnit' ||
         areAdjacent(token, next))
     );

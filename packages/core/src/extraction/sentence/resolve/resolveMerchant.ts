@@ -4,6 +4,7 @@ import {sanitizeText, truncateText} from '../../../text';
 import {GENERIC_PLACE, SHOP_SUFFIX} from '../../vocabulary/wordClasses';
 import {
   areAdjacent,
+  isCapitalized,
   isDescriptive,
   isHanToken,
   isWordOf,
@@ -29,11 +30,6 @@ export interface ResolvedMerchant {
 }
 
 const isName = matchTypes('word', 'chain');
-
-function isCapitalized(token: Token | undefined): boolean {
-  const initial = token?.text.charAt(0) ?? '';
-  return initial !== initial.toLowerCase();
-}
 
 function endsName(token: Token, index: number, name: Phrase): boolean {
   if (isHanToken(token)) {
@@ -153,7 +149,10 @@ export function resolveMerchant(
     .map(getDescription)
     .filter(phrase => phrase.length > 0);
   const description =
-    descriptions.find(phrase => phrase.some(isTerm)) ?? descriptions[0] ?? [];
+    descriptions.find(phrase => phrase.some(isTerm)) ??
+    descriptions.find(phrase => phrase.some(({type}) => type !== 'place')) ??
+    descriptions[0] ??
+    [];
   return {
     merchant: formatMerchant(description),
     isPayee: description.length > 1 && description.every(isCapitalized),

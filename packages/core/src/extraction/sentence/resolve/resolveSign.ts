@@ -29,8 +29,18 @@ export function resolveSign(
     tokens
       .slice(amountIndex - 1, amountIndex + 1 + MAX_BACK_DISTANCE)
       .some(({foldedText}) => foldedText === 'back');
+  // `Zara return`, but not `Ryanair return`
+  const isShopReturn = tokens.some(
+    (token, index) =>
+      token.type === 'chain' &&
+      !token.isCarrier &&
+      tokens[index + 1]?.foldedText === 'return',
+  );
   const isNegative =
-    refundWords.length > 0 || isReceivedBack || source.hasMinusSign;
+    isShopReturn ||
+    refundWords.length > 0 ||
+    isReceivedBack ||
+    source.hasMinusSign;
 
   const certainEnd =
     tokens[amountIndex + MAX_CERTAIN_DISTANCE]?.end ?? Infinity;

@@ -3,6 +3,7 @@ import {addDecimals} from '../../decimals';
 import type {AmountCandidate, AmountRole} from '../candidates/types';
 import {
   getFirstClause,
+  getLastClause,
   isClauseBreak,
   isDescriptive,
   isKnownPurchase,
@@ -63,7 +64,8 @@ function startsExpense(
       );
     case 'paid':
       return (
-        before.some(isDescriptive) ||
+        before.some(isKnownPurchase) ||
+        getLastClause(before).some(isDescriptive) ||
         hasPurpose ||
         (previous.role === 'paid' && after.some(isDescriptive))
       );

@@ -18,7 +18,9 @@ const getValueByWord = createLazyGetter(
     ]),
 );
 
-const getWordValue = (word = '') => getValueByWord().get(word) ?? NaN;
+/** `k` is a scale, but does not start a number: `vitamin k`. */
+const getWordValue = (word = '') =>
+  getValueByWord().get(word === 'k' ? 'thousand' : word) ?? NaN;
 
 /** Reads the longest cardinal number at the start of `words`. */
 function readCardinal(words: string[]): {value: number; wordCount: number} {

@@ -1,6 +1,6 @@
 /** Finds the dates and times of a sentence before its numbers are read, so that none of them becomes an amount. */
 import {findCurrencyTerms} from '../../currency';
-import {findDates, findTimes} from '../../datePatterns';
+import {findDates, findTimes, MONTH_NAME_SOURCE} from '../../datePatterns';
 import {isDigitAt, isHanAt} from '../../normalize';
 import {
   findPatternMatches,
@@ -16,7 +16,7 @@ import {SHORT_DATE_RULES} from './shortDatePatterns';
 
 const CONTEXT_LENGTH = 16;
 const TRAILING_NUMBER = /(?<![\d:/.])\d+(?:\.\d+)? ?$/;
-const LEADING_NUMBER = /^ ?\d+/;
+const LEADING_NUMBER = new RegExp(`^ ?\\d+(?= ?${MONTH_NAME_SOURCE})`);
 const MAX_PREFIX_TERM_LENGTH = 3;
 
 const CONVERSATIONAL_RULES = [
@@ -25,30 +25,37 @@ const CONVERSATIONAL_RULES = [
   ...CLOCK_RULES,
 ];
 
-/** Replaces the digits of the only number beside a currency with `#`: `June 15 USD` and `$15 May 3` have no 15th. */
-function maskPrices(foldedText: string): string {
+/** Replaces the digits in `spans`, which are in order, with `#`. */
+function maskDigits(text: string, spans: readonly TextSpan[]): string {
   let maskedText = '';
-  for (const {start, end, value} of findCurrencyTerms(foldedText)) {
+  for (const {start, end} of spans) {
+    maskedText += text.slice(maskedText.length, start);
+    maskedText += text.slice(maskedText.length, end).replace(/\d/g, '#');
+  }
+  return maskedText + text.slice(maskedText.length);
+}
+
+/** The only number beside a currency is a price: `June 15 USD` and `$15 May 3` have no 15th. */
+function findPriceSpans(foldedText: string): TextSpan[] {
+  return findCurrencyTerms(foldedText).flatMap(({start, end, value}) => {
     const isHanTerm = isHanAt(foldedText, start);
-    const [before] = TRAILING_NUMBER.exec(
-      foldedText.slice(
-        Math.max(maskedText.length, start - CONTEXT_LENGTH),
-        start,
-      ),
-    ) ?? [''];
-    const [after] = (!isHanTerm &&
-      end - start <= MAX_PREFIX_TERM_LENGTH &&
-      LEADING_NUMBER.exec(foldedText.slice(end, end + CONTEXT_LENGTH))) || [''];
+    const precedingText = foldedText.slice(
+      Math.max(0, start - CONTEXT_LENGTH),
+      start,
+    );
+    const canPrecedeNumber =
+      !isHanTerm && end - start <= MAX_PREFIX_TERM_LENGTH;
+    const followingText = canPrecedeNumber
+      ? foldedText.slice(end, end + CONTEXT_LENGTH)
+      : '';
+    const before = TRAILING_NUMBER.exec(precedingText)?.[0] ?? '';
+    const after = LEADING_NUMBER.exec(followingText)?.[0] ?? '';
     const startsHanWord =
       isHanTerm && before.endsWith(' ') && isHanAt(foldedText, end);
-    if (!value.isHomograph && !startsHanWord && !(before && after)) {
-      const priceStart = start - before.length;
-      maskedText +=
-        foldedText.slice(maskedText.length, priceStart) +
-        foldedText.slice(priceStart, end + after.length).replace(/\d/g, '#');
-    }
-  }
-  return maskedText + foldedText.slice(maskedText.length);
+    return value.isHomograph || startsHanWord || (before && after)
+      ? []
+      : {start: start - before.length, end: end + after.length};
+  });
 }
 
 /** `7-11` is a shop. */
@@ -63,13 +70,14 @@ function isNumericName(foldedText: string, {start, end}: TextSpan): boolean {
 export function findTimeExpressions(
   foldedText: string,
 ): TextMatch<TimeExpression>[] {
-  const maskedText = maskPrices(foldedText);
+  const maskedText = maskDigits(foldedText, findPriceSpans(foldedText));
+  const dates = findDates(maskedText);
   return removeOverlaps<TextMatch<TimeExpression>>([
-    ...findDates(maskedText).map(match => ({
+    ...dates.map(match => ({
       ...match,
       value: {day: {type: 'date', date: match.value} as const},
     })),
-    ...findTimes(maskedText).map(match => ({
+    ...findTimes(maskDigits(maskedText, dates)).map(match => ({
       ...match,
       value: {clockTime: match.value},
     })),

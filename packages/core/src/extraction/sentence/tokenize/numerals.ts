@@ -34,16 +34,19 @@ const SPACE_GROUPED_DIGITS =
 const SCALE_SUFFIX =
   /([kw])([1-9])(?![\d.])|([kwm])(?!\d|[a-z]{1,2}\b|[a-z]{4})| ?(k|hundred|thousand|grand|lakh|million|mil|crore)s?(?![a-z-])|[,./]-(?!\d)/y;
 
+const ARTICLE_AS_ONE =
+  /a (?:dollar|buck|euro|quid|pound|riyal|dirham)\b(?! of| store| shop)/y;
+const GRAND_AS_ADJECTIVE = /(?<!\b(?:a|couple|few) )grand/y;
 const QUANTIFIER = /(?<=(half a) |(couple|couple of|few|several) )/y;
 
 const CHINESE_DIGIT = '[零〇一二两三四五六七八九壹贰叁肆伍陆柒捌玖]';
-const CHINESE_SCALE = '[十百千万亿拾佰仟]';
+const CHINESE_SCALE = '[十廿卅百千万亿拾佰仟]';
 /** Two digits join only through a scale (`1万2`), so that `张三50` and the `五一` of `两块五一斤` stay apart. */
 const CHINESE_NUMBER = new RegExp(
   `(?:\\d{1,12}(?:\\.\\d{1,4})?(?: ?万|多?[百千万亿](?![克米卡瓦])))+(?:\\d{1,4}|${CHINESE_DIGIT})?[多来]?|` +
-    `(?:${CHINESE_DIGIT}|[十拾]|几(?=${CHINESE_SCALE}))` +
+    `(?:${CHINESE_DIGIT}|[十拾廿卅]|几(?=${CHINESE_SCALE}))` +
     `(?:多?${CHINESE_SCALE}|(?<=${CHINESE_SCALE}|[零〇])${CHINESE_DIGIT}|${CHINESE_DIGIT}(?=${CHINESE_SCALE}))*` +
-    `(?:点${CHINESE_DIGIT}+万?|(?<=[百千万])\\d(?![\\d.]))?(?:(?<=${CHINESE_SCALE})[多来几])?|` +
+    `(?:点${CHINESE_DIGIT}+万?|(?<=[百千万])\\d{1,3}(?![\\d.]))?(?:(?<=${CHINESE_SCALE})[多来几])?|` +
     '\\d{1,12}点\\d\\d?(?!\\d)|\\d{1,11}0(?:多|来(?=块))',
   'y',
 );
@@ -103,11 +106,13 @@ function matchNumberWords(
   foldedText: string,
   start: number,
 ): TextMatch<Numeral> | null {
-  const match = matchEnglishNumber(
-    foldedText,
-    start,
-    findSegmentEnd(foldedText, start),
-  );
+  if (matchPatternAt(GRAND_AS_ADJECTIVE, foldedText, start)) {
+    return null;
+  }
+  // With its space, the article is a longer match than the filler `a`.
+  const match = matchPatternAt(ARTICLE_AS_ONE, foldedText, start)
+    ? {start, end: start + 'a '.length, value: '1'}
+    : matchEnglishNumber(foldedText, start, findSegmentEnd(foldedText, start));
   if (!match) {
     return null;
   }
