@@ -3,12 +3,16 @@ import type {
   Account,
   AccountDeletion,
   AccountUpdate,
+  AiExtractionRequest,
+  AiExtractionResponse,
   CreatedInvite,
+  Entitlement,
   InviteAcceptance,
   InviteList,
   InvitePreview,
   MemberRole,
   NonceResponse,
+  PurchaseReceipt,
   SessionRequest,
   SessionResponse,
   SyncRequest,
@@ -64,4 +68,10 @@ export interface Api {
   acceptInvite(token: string): Promise<InviteAcceptance>;
   changeRole(participant: ParticipantKey, role: MemberRole): Promise<void>;
   removeParticipant(participant: ParticipantKey): Promise<void>;
+
+  registerPurchase(receipt: PurchaseReceipt): Promise<Entitlement>;
+  extractWithAi(
+    request: AiExtractionRequest,
+    signal?: AbortSignal,
+  ): Promise<AiExtractionResponse>;
 }

@@ -2,7 +2,10 @@ import {rateSetSchema} from '@tallygoose/core';
 import {
   accountDeletionSchema,
   accountSchema,
+  AI_TIMEOUT_MS,
+  aiExtractionResponseSchema,
   createdInviteSchema,
+  entitlementSchema,
   inviteAcceptanceSchema,
   inviteListSchema,
   invitePreviewSchema,
@@ -27,10 +30,13 @@ const MIN_BYTES_PER_MS = 8;
 
 const noContentSchema = z.undefined();
 
+const getTransferTimeout = (byteSize: number) =>
+  FILE_BASE_TIMEOUT_MS + Math.ceil(byteSize / MIN_BYTES_PER_MS);
+
 const getFileConfig = ({ledgerId, id, byteSize}: AttachmentFile) => ({
   url: `/attachments/${id}`,
   params: {ledgerId},
-  timeout: FILE_BASE_TIMEOUT_MS + Math.ceil(byteSize / MIN_BYTES_PER_MS),
+  timeout: getTransferTimeout(byteSize),
 });
 
 const createFileSchema = ({byteSize}: AttachmentFile) =>
@@ -174,6 +180,23 @@ export function createHttpApi(
         method: 'DELETE',
         url: getParticipantUrl(participant),
         schema: noContentSchema,
+      }),
+    registerPurchase: data =>
+      sendAuthorized({
+        method: 'POST',
+        url: '/purchases',
+        data,
+        schema: entitlementSchema,
+      }),
+    extractWithAi: (data, signal) =>
+      sendAuthorized({
+        method: 'POST',
+        url: '/ai/extract',
+        data,
+        schema: aiExtractionResponseSchema,
+        timeout:
+          AI_TIMEOUT_MS + getTransferTimeout(data.imageBase64?.length ?? 0),
+        signal,
       }),
   };
 }
