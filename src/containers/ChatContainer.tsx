@@ -19,6 +19,7 @@ import {
   useListTagsQuery,
   usePinTagMutation,
 } from '../store/tagEndpoints';
+import {AiBoostContainer} from './AiBoostContainer';
 import {ChatComposerContainer} from './ChatComposerContainer';
 
 const DEFAULT_CURRENCIES = [BASE_CURRENCY, 'USD', 'EUR'];
@@ -59,6 +60,7 @@ export function ChatContainer() {
       pinnedTag={pinnedTag}
       draftActions={draftActions}
       composer={<ChatComposerContainer />}
+      renderAiBoost={draft => <AiBoostContainer draft={draft} />}
       onSendExample={text => sendMessage({ledgerId, text})}
       onDeleteMessage={deleteMessage}
       onPinTag={tag => pinTag({ledgerId, tag})}

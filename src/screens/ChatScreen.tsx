@@ -22,7 +22,7 @@ import {useLedger} from '../contexts/LedgerContext';
 import {useDateFormat, useToday} from '../contexts/TodayContext';
 import {getTagLabel} from '../i18n/labels';
 import type {RateStatus} from '../types/rates';
-import type {ThreadItem} from '../types/thread';
+import type {DraftItem, ThreadItem} from '../types/thread';
 import {joinDetails} from '../utils/joinDetails';
 
 interface ChatScreenProps {
@@ -36,6 +36,7 @@ interface ChatScreenProps {
   pinnedTag: string | null;
   draftActions: DraftActions;
   composer: ReactNode;
+  renderAiBoost(draft: DraftItem): ReactNode;
   onSendExample(text: string): unknown;
   onDeleteMessage(key: RecordKey): unknown;
   onPinTag(tag: string | null): unknown;
@@ -52,6 +53,7 @@ export function ChatScreen({
   pinnedTag,
   draftActions,
   composer,
+  renderAiBoost,
   onSendExample,
   onDeleteMessage,
   onPinTag,
@@ -97,6 +99,7 @@ export function ChatScreen({
               suggestedCurrencies={suggestedCurrencies}
               canConfirm={canSend}
               actions={draftActions}
+              aiBoost={renderAiBoost(draft)}
               onEdit={setEditedDraftId}
             />
           )}

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useOpenExpense} from '../../contexts/OpenExpenseContext';
@@ -38,6 +38,8 @@ interface DraftCardProps {
   /** False after a change of role, which leaves only Discard. */
   canConfirm: boolean;
   actions: DraftActions;
+  /** The offer, progress or result of AI Boost. */
+  aiBoost: ReactNode;
   onEdit(draftId: string): void;
 }
 
@@ -46,6 +48,7 @@ export function DraftCard({
   suggestedCurrencies,
   canConfirm,
   actions,
+  aiBoost,
   onEdit,
 }: DraftCardProps) {
   const {t} = useTranslation();
@@ -130,6 +133,7 @@ export function DraftCard({
               }}
             />
           )}
+          {aiBoost}
           <KindSelector
             value={draft.kind}
             onChange={kind => actions.updateDraft(draft, {changes: {kind}})}
