@@ -6,6 +6,7 @@ import {createLedger} from '../../src/services/ledgers';
 import {loadPreferences} from '../../src/services/preferences';
 import {createSampleExpenses} from './sampleExpenses';
 import {SAMPLE_LEDGERS} from './sampleLedgers';
+import {createSampleReceipts} from './sampleReceipts';
 
 /** Adds the sample ledgers to the device's database. The app must not have it open. */
 export async function loadSampleData(
@@ -21,8 +22,9 @@ export async function loadSampleData(
       {ledgerId, createdBy: profile.userId},
       platform.clock,
     );
+    const receipts = await createSampleReceipts(platform, profile, expenses);
     await profile.database.runTransaction(transaction =>
-      saveLocalChanges(transaction, expenses),
+      saveLocalChanges(transaction, [...expenses, ...receipts]),
     );
   }
   await profile.database.close();

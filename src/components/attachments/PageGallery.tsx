@@ -14,7 +14,7 @@ import {spacing} from '../../styles/theme';
 import type {AttachmentSummary} from '../../types/attachment';
 import {MissingFile} from './MissingFile';
 
-const DEFAULT_MAX_SCALE = 4;
+const DEFAULT_MAX_SCALE = 3;
 
 export interface AttachmentPage {
   key: string;

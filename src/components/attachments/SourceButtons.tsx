@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../../styles/layout';
-import {radii, spacing} from '../../styles/theme';
+import {radii, sizes, spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/useTheme';
 import {AppText} from '../common/AppText';
 import {Icon, type IconName} from '../common/Icon';
@@ -25,8 +25,8 @@ export function SourceButtons({sources, pickFiles}: FilePickerControls) {
           key={source}
           onPress={() => pickFiles(source)}
           style={styles.button}>
-          <Icon name={SOURCE_ICONS[source]} color="accent" />
-          <AppText variant="captionStrong" color="accent" align="center">
+          <Icon name={SOURCE_ICONS[source]} size={18} color="accent" />
+          <AppText variant="label" color="accent" align="center">
             {t(`attachments.sources.${source}`)}
           </AppText>
         </Touchable>
@@ -38,9 +38,13 @@ export function SourceButtons({sources, pickFiles}: FilePickerControls) {
 const useStyles = createThemedStyles(({colors}) => ({
   button: {
     flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.xs,
-    paddingVertical: spacing.sm + 2,
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.xs + 2,
+    minHeight: sizes.touchTarget,
     borderRadius: radii.md,
     backgroundColor: colors.accentTint,
   },

@@ -8,6 +8,7 @@ import {layout} from '../../styles/layout';
 import {radii, spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/useTheme';
 import type {LedgerSummary} from '../../types/ledger';
+import {isolateRightToLeftText} from '../../utils/isolateRightToLeftText';
 import {AppText} from '../common/AppText';
 import {BottomSheet} from '../common/BottomSheet';
 import {Button} from '../common/Button';
@@ -28,6 +29,7 @@ function SharePreview({share: {text, files}}: {share: IncomingShare}) {
           accessibilityLabel=""
           source={image.uri}
           cachePolicy="none"
+          contentPosition="top"
           style={styles.image}
         />
       ) : (
@@ -42,7 +44,7 @@ function SharePreview({share: {text, files}}: {share: IncomingShare}) {
         )}
         {text !== '' && (
           <AppText variant="detail" color="textSecondary" numberOfLines={3}>
-            {text}
+            {isolateRightToLeftText(text)}
           </AppText>
         )}
       </View>

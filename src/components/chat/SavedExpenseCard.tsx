@@ -8,6 +8,7 @@ import {getMemberName} from '../../i18n/labels';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
 import type {WithAttachments} from '../../types/attachment';
+import {isolateRightToLeftText} from '../../utils/isolateRightToLeftText';
 import {joinDetails} from '../../utils/joinDetails';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
@@ -45,7 +46,9 @@ export function SavedExpenseCard({
             {expense.createdBy === ledger.userId
               ? t('chat.saved')
               : t('chat.savedBy', {
-                  name: getMemberName(t, ledger, expense.createdBy),
+                  name: isolateRightToLeftText(
+                    getMemberName(t, ledger, expense.createdBy),
+                  ),
                 })}
           </AppText>
         </View>
