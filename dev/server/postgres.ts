@@ -8,7 +8,9 @@ const INVALID_CATALOG_NAME = '3D000';
 export function getDevDatabaseUrl(): string {
   const url = new URL(process.env.DATABASE_URL || 'postgres://127.0.0.1:5432');
   // pg defaults the role to $USER, which containers leave unset. userInfo() returns the OS account, as libpq does.
-  url.username ||= process.env.PGUSER || userInfo().username;
+  if (!url.username && !url.searchParams.has('user')) {
+    url.searchParams.set('user', process.env.PGUSER || userInfo().username);
+  }
   if (url.pathname.length <= 1) {
     url.pathname = '/tallygoose_dev';
   }

@@ -114,6 +114,24 @@ describe('fields', () => {
 });
 
 describe('requests', () => {
+  /** Resolves with the body of a response that needs none of the request's body. */
+  async function sendHeaders(method, path, headers) {
+    const pendingRequest = request(server.url + path, {method, headers});
+    pendingRequest.flushHeaders();
+    const [response] = await once(pendingRequest, 'response');
+    return json(response).finally(() => pendingRequest.destroy());
+  }
+
+  it('need a session before a large body is read', async () => {
+    const headers = {
+      'content-type': 'application/json',
+      'content-length': 10 * MEBIBYTE,
+    };
+    expect((await sendHeaders('POST', '/ai/extract', headers)).code).toBe(
+      'unauthorized',
+    );
+  });
+
   it('take 500 changes', async () => {
     expect(await listRejectionCodes(...createList(500, createExpense))).toEqual(
       [],
@@ -154,17 +172,15 @@ describe('requests', () => {
   ])(
     '%s %s refuses an oversized %s body before reading it',
     async (method, path, type, limit) => {
-      const pendingRequest = request(server.url + path, {
-        method,
-        headers: {'content-type': type, 'content-length': limit + 1},
-      });
-      pendingRequest.flushHeaders();
-      const [response] = await once(pendingRequest, 'response');
-      expect(await json(response)).toEqual({
+      const headers = {
+        'content-type': type,
+        'content-length': limit + 1,
+        authorization: `Bearer ${owner.sessionToken}`,
+      };
+      expect(await sendHeaders(method, path, headers)).toEqual({
         code: 'payload_too_large',
         message: `body must have at most ${limit} bytes`,
       });
-      pendingRequest.destroy();
     },
   );
 });
@@ -273,6 +289,25 @@ describe('counts', () => {
       isRestoring: true,
     });
     expect(rejections).toMatchObject([{code: 'participant_limit'}]);
+  });
+
+  it('allow a restore of 1,000 active and former participants', async () => {
+    const [, ownerRecord] = await owner.pullRecords(ledgerId);
+    const createFormerParticipant = () => ({
+      ...ownerRecord,
+      id: crypto.randomUUID(),
+      role: 'viewer',
+      isActive: false,
+    });
+    const restoreBatch = () =>
+      owner.syncLedger(ledgerId, {
+        changes: createList(500, createFormerParticipant),
+        isRestoring: true,
+      });
+    expect((await restoreBatch()).rejections).toEqual([]);
+    expect((await restoreBatch()).rejections).toMatchObject([
+      {index: 499, code: 'participant_limit'},
+    ]);
   });
 
   it('allow 50 pending invites to a ledger', async () => {

@@ -5,9 +5,9 @@ import {
 } from '@nestjs/common';
 import {ApiSecurity} from '@nestjs/swagger';
 import type {Account} from '@tallygoose/core/protocol';
-import type {FastifyRequest} from 'fastify';
 
-export interface AuthenticatedRequest extends FastifyRequest {
+/** What `SessionGuard` adds to the request. */
+export interface Session {
   account: Account;
   sessionToken: string;
 }
@@ -18,10 +18,10 @@ export const IS_PUBLIC = Symbol('IS_PUBLIC');
 export const Public = () =>
   applyDecorators(SetMetadata(IS_PUBLIC, true), ApiSecurity({}));
 
-function createRequestDecorator(property: 'account' | 'sessionToken') {
+function createRequestDecorator(property: keyof Session) {
   return createParamDecorator(
     (_data: unknown, context) =>
-      context.switchToHttp().getRequest<AuthenticatedRequest>()[property],
+      context.switchToHttp().getRequest<Session>()[property],
   );
 }
 

@@ -147,14 +147,15 @@ export class RecordsRepository {
     );
   }
 
-  /** Deletes the attachments, comments and likes of `expenseIds`, and returns their references. */
+  /** Deletes the attachments, comments and likes of `expenseIds`, and returns the attachments' references. */
   deleteChildren(
     transaction: Transaction,
     ledgerId: string,
     expenseIds: readonly string[],
   ): Promise<RecordReference[]> {
     return transaction.queryRows(
-      'DELETE FROM records WHERE expense_id = ANY ($2) AND ledger_id = $1 RETURNING type, id',
+      `WITH children AS (DELETE FROM records WHERE expense_id = ANY ($2) AND ledger_id = $1 RETURNING type, id)
+       SELECT type, id FROM children WHERE type = 'attachment'`,
       [ledgerId, expenseIds],
     );
   }

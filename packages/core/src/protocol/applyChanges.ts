@@ -1,23 +1,16 @@
 /** Decides the outcome of a push to one ledger. The server and the in-memory fake only load and store the records. */
-import {LIMITS} from '../limits';
 import {createRecord, mergeRecords} from '../merge';
-import {
-  isTombstone,
-  type LiveRecord,
-  RECORD_TYPES,
-  type SyncRecord,
-} from '../records';
+import {isTombstone, RECORD_TYPES, type SyncRecord} from '../records';
 import type {Account} from './accounts';
 import {
   isChangeAuthorized,
   isRestoringOwner,
   type PushContext,
 } from './authorizeChange';
+import {findExceededLimit} from './findExceededLimit';
 import type {ParsedChange} from './parseChanges';
 import {RecordIndex} from './recordIndex';
-import type {Rejection} from './sync';
-
-type RejectionReason = Pick<Rejection, 'code' | 'message'>;
+import type {Rejection, RejectionReason} from './sync';
 
 export interface PushOutcome {
   /** What to store, each record once. Storing a tombstone also erases the children of its ledger or expense. */
@@ -157,43 +150,4 @@ function assignAuthor(
     !hasPermittedAuthor(context, records, record)
     ? {...record, createdBy: context.userId}
     : record;
-}
-
-function findExceededLimit(
-  records: RecordIndex,
-  current: LiveRecord | undefined,
-  merged: SyncRecord,
-): RejectionReason | undefined {
-  if (isTombstone(merged)) {
-    return undefined;
-  }
-  if (
-    merged.type === 'attachment' &&
-    !current &&
-    records.countLiveRecords(
-      record =>
-        record.type === 'attachment' && record.expenseId === merged.expenseId,
-    ) >= LIMITS.attachmentsPerExpense
-  ) {
-    return {
-      code: 'attachment_limit',
-      message: `an expense has at most ${LIMITS.attachmentsPerExpense} attachments`,
-    };
-  }
-  if (
-    merged.type === 'participant' &&
-    merged.isActive &&
-    records.countLiveRecords(
-      record =>
-        record.type === 'participant' &&
-        record.isActive &&
-        record.id !== merged.id,
-    ) >= LIMITS.participantsPerLedger
-  ) {
-    return {
-      code: 'participant_limit',
-      message: `a ledger has at most ${LIMITS.participantsPerLedger} participants`,
-    };
-  }
-  return undefined;
 }

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {createLazyGetter} from '../extraction/lazy';
 import {uuidSchema} from '../fieldSchemas';
 import {
   isTombstone,
@@ -31,7 +32,7 @@ const referenceSchema = z.union([
 ]);
 
 /** Over three times as fast. It is compiled on first use, because the app also loads this module. */
-let compiledRecordSchema: typeof liveRecordSchema | undefined;
+const getCompiledSchema = createLazyGetter(() => z.compile(liveRecordSchema));
 
 /** Validates each pushed change alone. An invalid change keeps its `reference` when that much of it is readable. */
 export function parseChanges(
@@ -68,8 +69,7 @@ function parseRecord(
 ): SyncRecord | string {
   const isDeletion =
     typeof change === 'object' && change !== null && 'deleted' in change;
-  compiledRecordSchema ??= z.compile(liveRecordSchema);
-  const schema = isDeletion ? tombstoneSchema : compiledRecordSchema;
+  const schema = isDeletion ? tombstoneSchema : getCompiledSchema();
   const {data: record, error} = schema.safeParse(change);
   if (error) {
     return formatValidationError(error);

@@ -121,6 +121,7 @@ export type LedgerPosition = z.infer<typeof ledgerPositionSchema>;
 export type LedgerSyncRequest = z.infer<typeof ledgerSyncRequestSchema>;
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 export type Rejection = z.infer<typeof rejectionSchema>;
+export type RejectionReason = Pick<Rejection, 'code' | 'message'>;
 export type LedgerPage = z.infer<typeof ledgerPageSchema>;
 export type LedgerFailure = z.infer<typeof ledgerFailureSchema>;
 export type LedgerSyncResult = LedgerPage | LedgerFailure;
