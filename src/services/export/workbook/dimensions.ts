@@ -4,8 +4,10 @@ import type {Cell, Sheet} from './sheet';
 
 /** Widths are in digits of the default font, and heights in points. */
 const MIN_COLUMN_WIDTHS = {form: 15, table: 6};
-const MAX_TEXT_WIDTH = 36;
-/** Includes the room for a header's filter button. */
+const MAX_TEXT_WIDTH = 32;
+/** LibreOffice does not wrap a link. */
+const MAX_LINK_WIDTH = 60;
+/** Room for a cell's indent, or a header's filter button. */
 const CELL_PADDING = 3;
 const LINE_HEIGHT = 15;
 const ROW_PADDING = 6;
@@ -41,7 +43,7 @@ function countLines(cell: Cell, width: number): number {
   }
   return sumNumbers(
     measureLines(cell).map(lineWidth =>
-      lineWidth < width - 1 ? 1 : Math.ceil(lineWidth / (0.85 * width)),
+      lineWidth <= width ? 1 : Math.ceil(lineWidth / (0.95 * width)),
     ),
   );
 }
@@ -50,10 +52,11 @@ export function measureSheet({layout, rows}: Sheet) {
   const columnWidths: number[] = [];
   for (const row of rows) {
     row.forEach(({columnSpan = 1, ...cell}, columnIndex) => {
+      const maxWidth = cell.linkedFileName ? MAX_LINK_WIDTH : MAX_TEXT_WIDTH;
       const textWidth =
         columnSpan > 1
           ? 0
-          : Math.min(Math.max(...measureLines(cell)), MAX_TEXT_WIDTH);
+          : Math.min(Math.max(...measureLines(cell)), maxWidth);
       columnWidths[columnIndex] = Math.max(
         columnWidths[columnIndex] ?? MIN_COLUMN_WIDTHS[layout],
         Math.ceil(textWidth) + CELL_PADDING,
@@ -66,7 +69,7 @@ export function measureSheet({layout, rows}: Sheet) {
       const width = sumNumbers(
         columnWidths.slice(columnIndex, columnIndex + columnSpan),
       );
-      return Math.max(minLineCount, countLines(cell, width));
+      return Math.max(minLineCount, countLines(cell, width - CELL_PADDING));
     });
     return Math.min(
       Math.max(...lineCounts) * LINE_HEIGHT + ROW_PADDING,

@@ -6,7 +6,7 @@ import {
   type LocalDate,
 } from '@tallygoose/core';
 
-export interface CellStyle {
+interface CellStyle {
   font?: 'body' | 'bold' | 'title' | 'link';
   /** By default, text is on the left and numbers are on the right. */
   align?: 'left' | 'center' | 'right';

@@ -73,12 +73,13 @@ function createStyleTable() {
         : 0;
       // quotePrefix keeps text such as =1+1 from becoming a formula when its cell is edited.
       const needsQuote = typeof value === 'string' && /^[=+\-@]/.test(value);
+      const indent = isBorderless || align === 'center' ? 0 : 1;
       return internValue(
         cellFormats,
         `<xf numFmtId="${formatId}" fontId="${Object.keys(FONTS).indexOf(font)}" fillId="${isShaded ? 2 : 0}" ` +
           `borderId="${isBorderless ? 0 : 1}" xfId="0" quotePrefix="${Number(needsQuote)}" applyNumberFormat="1" ` +
           'applyFont="1" applyFill="1" applyBorder="1" applyAlignment="1">' +
-          `<alignment horizontal="${align}" vertical="center" wrapText="1" readingOrder="1"/></xf>`,
+          `<alignment horizontal="${align}" vertical="center" wrapText="1" indent="${indent}" readingOrder="1"/></xf>`,
       );
     },
     createXml() {
@@ -128,10 +129,15 @@ export async function applyStyles(
         margins =>
           `<printOptions horizontalCentered="1"/>${margins}${pageSetup}`,
       )
-      .replace(/<c r="(\w+)"/g, (startTag, address: string) => {
-        const {r: rowIndex, c: columnIndex} = utils.decode_cell(address);
-        return `${startTag} s="${styleTable.getStyleIndex(rows[rowIndex]![columnIndex]!)}"`;
-      });
+      .replace(
+        /<c r="(\w+)"(.*?<\/c>)/g,
+        (_, address: string, content: string) => {
+          const {r: rowIndex, c: columnIndex} = utils.decode_cell(address);
+          const cell = rows[rowIndex]![columnIndex]!;
+          // An empty string becomes a blank cell, which arithmetic accepts.
+          return `<c r="${address}" s="${styleTable.getStyleIndex(cell)}"${cell.value === '' ? '/>' : content}`;
+        },
+      );
     replacePart(path, xml);
   }
   replacePart('xl/styles.xml', styleTable.createXml());

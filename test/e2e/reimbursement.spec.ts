@@ -1,0 +1,134 @@
+import {readFile} from 'node:fs/promises';
+import {openArchive, openWorkbook} from '../support/exportedFiles';
+import {
+  createFirstLedger,
+  getButton,
+  getRadio,
+  getVisibleText,
+  openTab,
+  recordExpense,
+} from './support/actions';
+import {expect, test} from './support/fixtures';
+
+const RECEIPT_PATH = 'dev/samples/synthetic-zatca.jpg';
+
+const getCard = (page, merchant) =>
+  page.getByRole('article').filter({hasText: merchant});
+
+async function addReceipt(page, merchant) {
+  const card = getCard(page, merchant);
+  await getButton(card, 'Add receipt').click();
+  const chooser = page.waitForEvent('filechooser');
+  await getButton(card, 'Photos').click();
+  await (await chooser).setFiles(RECEIPT_PATH);
+  await expect(card).toContainText(/1 (receipt|invoice)/);
+}
+
+async function downloadFile(page, buttonName) {
+  const download = page.waitForEvent('download');
+  await getButton(page, buttonName).click();
+  return readFile(await (await download).path());
+}
+
+/** Returns the number of dark pixels below the area of the original receipt. */
+const countWatermarkPixels = async (page, imageBytes) =>
+  page.evaluate(
+    async encodedImages => {
+      const [receipt, image] = await Promise.all(
+        encodedImages.map(async base64 =>
+          createImageBitmap(
+            await (await fetch(`data:image/jpeg;base64,${base64}`)).blob(),
+          ),
+        ),
+      );
+      const context = new OffscreenCanvas(image.width, image.height).getContext(
+        '2d',
+      );
+      context.drawImage(image, 0, 0);
+      const {data} = context.getImageData(
+        0,
+        receipt.height,
+        image.width,
+        image.height - receipt.height,
+      );
+      return data.filter((value, index) => index % 4 === 0 && value < 100)
+        .length;
+    },
+    [await readFile(RECEIPT_PATH, 'base64'), imageBytes.toString('base64')],
+  );
+
+test('acceptance 9: coverage lists the missing receipt; acceptance 10: Export ZIP holds a workbook and 2 watermarked images', async ({
+  page,
+}) => {
+  await createFirstLedger(page);
+  await recordExpense(page, 'Flight 2400 CNY, business');
+  await recordExpense(page, 'Hotel 1728 CNY, business');
+  await recordExpense(page, 'Taxi 108.96 CNY, business');
+  await recordExpense(page, 'Lunch 50 CNY, personal');
+  await openTab(page, 'Reimbursement');
+  await addReceipt(page, 'Flight');
+  await addReceipt(page, 'Hotel');
+  await expect(page.getByText('2/3 covered')).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'Missing a receipt'}),
+  ).toBeVisible();
+  await expect(getCard(page, 'Add receipt')).toHaveText([/Taxi/]);
+  await expect(page.getByRole('group', {name: '3 selected'})).toContainText(
+    '¥4,236.96',
+  );
+
+  await getButton(page, /^Claim form/).click();
+  await page.getByRole('textbox', {name: 'Claimant'}).fill('林伟');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Package language English').click();
+  await getRadio(page, '简体中文').click();
+  await expect(getButton(page, 'Package language 简体中文')).toBeVisible();
+  const archive = await openArchive(await downloadFile(page, 'Export ZIP'));
+  expect(archive.fileNames).toEqual(
+    [
+      /^费用报销单_林伟_.*\.xlsx$/,
+      /^[\d-]{10}_Flight_1\.jpg$/,
+      /^[\d-]{10}_Hotel_2\.jpg$/,
+    ].map(pattern => expect.stringMatching(pattern)),
+  );
+  expect(archive.workbook.listRows('报销单')).toContainEqual([
+    '报销金额（大写）',
+    '人民币肆仟贰佰叁拾陆元玖角陆分',
+  ]);
+  expect(archive.workbook.listRecords('缺票清单')[0].商户).toBe('Taxi');
+  for (const fileName of archive.fileNames.slice(1)) {
+    expect(
+      await countWatermarkPixels(page, await archive.readFile(fileName)),
+    ).toBeGreaterThan(1000);
+  }
+
+  // An expense that joins the selection after the export stays pending.
+  await openTab(page, 'Chat');
+  await recordExpense(page, 'Parking 20 CNY, business');
+  await openTab(page, 'Reimbursement');
+  await getButton(page, 'Mark submitted').click();
+  await expect(page.getByText('3 expenses marked Submitted')).toBeVisible();
+  await expect(page.getByText('0/1 covered')).toBeVisible();
+  await getButton(page, 'Undo').click();
+  await expect(page.getByText('2/4 covered')).toBeVisible();
+
+  await getCard(page, 'Parking').getByRole('checkbox').click();
+  await expect(page.getByText('2/3 covered')).toBeVisible();
+  await getButton(page, 'Mark submitted').click();
+  await expect(getButton(page, 'Export ZIP')).toBeDisabled();
+  await getButton(page, 'Pending').click();
+  await getRadio(page, 'Submitted').click();
+  await getButton(page, 'Mark reimbursed').click();
+  await expect(getVisibleText(page, 'Nothing awaits payment')).toBeVisible();
+
+  await openTab(page, 'Timeline');
+  const workbook = openWorkbook(await downloadFile(page, 'Export workbook'));
+  expect(workbook.listRecords('Expenses')).toMatchObject([
+    {Merchant: 'Flight', Status: 'Reimbursed'},
+    {Merchant: 'Hotel', Status: 'Reimbursed'},
+    {Merchant: 'Taxi', Status: 'Reimbursed'},
+    {Merchant: 'Lunch', Type: 'Personal'},
+    {Merchant: 'Parking', Status: 'Pending'},
+    {'Amount (CNY)': 4306.96},
+  ]);
+});
