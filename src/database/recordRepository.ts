@@ -17,7 +17,7 @@ import {
   likeTable,
   RECORD_TABLES,
 } from './recordTables';
-import {selectKeys} from './table';
+import {selectKeys, type Table} from './table';
 import {findTombstones, insertTombstones} from './tombstoneRepository';
 import {enqueueUploads} from './uploadRepository';
 
@@ -51,6 +51,17 @@ export async function findRecords(
     records.push(...(await table.findRows(queryable, keys)));
   }
   return records;
+}
+
+export function listExpenseChildren<Child>(
+  queryable: Queryable,
+  table: Table<Child>,
+  expenseKeys: readonly RecordKey[],
+): Promise<Child[]> {
+  return table.selectRows(
+    queryable,
+    sql`WHERE (ledger_id, expense_id) IN ${selectKeys(expenseKeys)} ORDER BY created_at`,
+  );
 }
 
 /** Leaves no tombstones, and keeps the records' children. */

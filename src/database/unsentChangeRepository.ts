@@ -6,7 +6,6 @@ import type {
   UnsentExpense,
 } from '../types/sync';
 import type {Queryable, Transaction} from './database';
-import {attachmentTable} from './recordTables';
 import {defineTable, selectKeys, selectValues} from './table';
 
 interface UnsentAttachment extends RecordKey {
@@ -80,17 +79,6 @@ export function listUnsentChangeKeys(
 ): Promise<RecordKey[]> {
   return queryable.queryRows(
     sql`SELECT ledger_id AS ledgerId, id FROM unsent_expenses ORDER BY created_at, id`,
-  );
-}
-
-/** Returns the attachments of expenses that are still in their ledger. */
-export function listExpenseAttachments(
-  queryable: Queryable,
-  expenseKeys: readonly RecordKey[],
-): Promise<Attachment[]> {
-  return attachmentTable.selectRows(
-    queryable,
-    sql`WHERE (ledger_id, expense_id) IN ${selectKeys(expenseKeys)}`,
   );
 }
 

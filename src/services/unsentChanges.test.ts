@@ -48,7 +48,7 @@ describe('listing', () => {
         reason: 'forbidden',
         ledgerName: 'Family',
         expense: {amount: '99.00'},
-        comments: [],
+        comments: ['It was 99'],
       },
     ]);
     expect(await listRecords(owner, 'comment')).toHaveLength(1);

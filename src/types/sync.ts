@@ -59,7 +59,7 @@ export interface UnsentExpense extends RecordKey {
   ledgerName: string;
   reason: UnsentReason;
   expense: Expense;
-  /** The bodies of the user's unsent comments. */
+  /** The bodies of the user's own comments on the expense. */
   comments: string[];
   createdAt: Instant;
 }

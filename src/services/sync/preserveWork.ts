@@ -8,14 +8,16 @@ import {
 } from '@tallygoose/core';
 import {listPendingWrites} from '../../database/backlogRepository';
 import type {Transaction} from '../../database/database';
-import {storeRecords} from '../../database/recordRepository';
+import {
+  listExpenseChildren,
+  storeRecords,
+} from '../../database/recordRepository';
 import {
   commentTable,
   expenseTable,
   ledgerTable,
 } from '../../database/recordTables';
 import {
-  listExpenseAttachments,
   unsentAttachmentTable,
   unsentExpenseTable,
 } from '../../database/unsentChangeRepository';
@@ -28,14 +30,7 @@ export interface LedgerScope extends Pick<Profile, 'userId' | 'getTimestamp'> {
   ledgerId: string;
 }
 
-/** For the other reasons, queued comments can still be sent. */
-const COMMENT_LOSS_REASONS: UnsentReason[] = [
-  'revoked',
-  'ledger_deleted',
-  'expense_deleted',
-  'invalid',
-];
-
+/** Each expense keeps its queued receipts, and all of the user's own receipts and comments, so a saved copy is complete. */
 export async function preserveExpenses(
   {transaction, ledgerId, userId, getTimestamp}: LedgerScope,
   expenseIds: readonly string[],
@@ -52,15 +47,10 @@ export async function preserveExpenses(
   );
   const earlierRows = await unsentExpenseTable.findRows(transaction, expenses);
   const earlierRowsById = new Map(earlierRows.map(row => [row.id, row]));
-  const writes = await listPendingWrites(transaction, ledgerId, expenseIds);
-  const comments = await commentTable.findRows(
+  const comments = await listExpenseChildren(
     transaction,
-    writes
-      .filter(
-        ({type, isOwn}) =>
-          type === 'comment' && isOwn && COMMENT_LOSS_REASONS.includes(reason),
-      )
-      .map(({id}) => toKey(id)),
+    commentTable,
+    expenses,
   );
 
   await unsentExpenseTable.upsertRows(
@@ -68,7 +58,10 @@ export async function preserveExpenses(
     expenses.map(expense => {
       const earlierRow = earlierRowsById.get(expense.id);
       const bodies = comments
-        .filter(({expenseId}) => expenseId === expense.id)
+        .filter(
+          ({expenseId, createdBy}) =>
+            expenseId === expense.id && createdBy === userId,
+        )
         .map(({body}) => body);
       return {
         ...toKey(expense.id),
@@ -82,9 +75,14 @@ export async function preserveExpenses(
     }),
   );
 
-  // The user's own receipts stay with the expense even if the server has them, so that a saved copy is complete.
+  const writes = await listPendingWrites(transaction, ledgerId, expenseIds);
   const pendingIds = new Set(writes.map(({id}) => id));
-  const attachments = await listExpenseAttachments(transaction, expenses);
+  const attachments = await listExpenseChildren(
+    transaction,
+    attachmentTable,
+    expenses,
+  );
+  // A `restored` change resolves when the server confirms its last receipt, so it takes only unconfirmed ones.
   await unsentAttachmentTable.upsertRows(
     transaction,
     attachments
