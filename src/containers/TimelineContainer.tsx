@@ -1,15 +1,12 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
-import {skipToken} from '@reduxjs/toolkit/query';
 import {useState} from 'react';
 import {useExport} from '../hooks/useExport';
 import {useReactionActions} from '../hooks/useReactionActions';
+import {useResultSummary} from '../hooks/useResultSummary';
 import {useTimelineFilter} from '../hooks/useTimelineFilter';
 import {useLocale} from '../i18n/useLocale';
 import {TimelineScreen} from '../screens/TimelineScreen';
-import {
-  useReadTimelineInfiniteQuery,
-  useSummarizeExpensesQuery,
-} from '../store/expenseEndpoints';
+import {useReadTimelineInfiniteQuery} from '../store/expenseEndpoints';
 import {useListTagsQuery} from '../store/tagEndpoints';
 import type {LedgerTabParamList} from '../types/routes';
 import {SyncBadgeContainer} from './SyncBadgeContainer';
@@ -23,18 +20,19 @@ export function TimelineContainer({
   const {setLike} = useReactionActions();
   const exportControls = useExport({filter}, useLocale());
   const timelineQuery = useReadTimelineInfiniteQuery(filter);
+  const {currentData, data, isError} = timelineQuery;
   const {data: availableTags = []} = useListTagsQuery(filter.ledgerIds);
 
-  // A count reads every match, so it follows the first page, and browsing a ledger or a tag goes without it.
+  // A count reads every match, so browsing a ledger or a tag goes without it.
   const hasSummary = Boolean(filter.searchText || selection);
-  const {currentData: summary} = useSummarizeExpensesQuery(
-    hasSummary ? filter : skipToken,
+  const summary = useResultSummary(
+    filter,
+    hasSummary ? currentData?.pages[0] : undefined,
   );
 
   // The previous list stays until the next one has loaded.
   const filterKey = JSON.stringify(filter);
   const [listKey, setListKey] = useState(filterKey);
-  const {currentData, data, isError} = timelineQuery;
   if (currentData && listKey !== filterKey) {
     setListKey(filterKey);
   }

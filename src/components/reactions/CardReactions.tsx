@@ -24,8 +24,8 @@ export function CardReactions({entry, ledger, onSetLike}: CardReactionsProps) {
   const openExpense = useOpenExpense();
   const {comments, commentCount} = entry;
   return (
-    <View style={commentCount === 0 && styles.compact}>
-      <View style={layout.row}>
+    <View style={[styles.container, commentCount === 0 && styles.compact]}>
+      <View style={[layout.row, styles.buttons]}>
         <LikeButton
           entry={entry}
           userId={ledger.userId}
@@ -62,6 +62,8 @@ export function CardReactions({entry, ledger, onSetLike}: CardReactionsProps) {
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
+  container: {pointerEvents: 'box-none'},
+  buttons: {alignSelf: 'flex-start'},
   // The buttons' touch targets extend into the card's padding.
   compact: {marginTop: -spacing.xs, marginBottom: -spacing.md},
   comments: {

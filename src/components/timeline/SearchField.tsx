@@ -11,7 +11,7 @@ import {LengthError} from '../common/FieldError';
 import {Icon} from '../common/Icon';
 import {IconButton} from '../common/IconButton';
 
-const DEBOUNCE_DELAY_MS = 180;
+const DEBOUNCE_DELAY_MS = 150;
 const MAX_LENGTH = LIMITS.merchantLength;
 
 /** It owns its text and reports it when typing pauses, so a keystroke renders nothing else. */

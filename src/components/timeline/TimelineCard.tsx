@@ -1,7 +1,7 @@
 import {getLocalTime, type RecordKey} from '@tallygoose/core';
 import {type ComponentType, memo, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   PaneExpenseIdContext,
   useOpenExpense,
@@ -44,6 +44,14 @@ export const TimelineCard = memo(function TimelineCardView({
   const isOpen = useContext(PaneExpenseIdContext) === entry.id;
   return (
     <Card role="article" style={isOpen && styles.openCard}>
+      {/* Controls cannot be nested, so this takes the presses beside the thumbnails and buttons. */}
+      <Touchable
+        role="none"
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => openExpense(entry)}
+        style={StyleSheet.absoluteFill}
+      />
       <Touchable onPress={() => openExpense(entry)} style={styles.summary}>
         <View style={[layout.wrap, styles.header]}>
           <View style={[layout.row, styles.author]}>
@@ -81,7 +89,9 @@ export const TimelineCard = memo(function TimelineCardView({
         )}
       </Touchable>
       {entry.attachments.length > 0 && (
-        <AttachmentStrip attachments={entry.attachments} />
+        <View style={styles.attachments}>
+          <AttachmentStrip attachments={entry.attachments} />
+        </View>
       )}
       {shouldShowReactions(ledger, entry) && (
         <CardReactions entry={entry} ledger={ledger} onSetLike={onSetLike} />
@@ -96,5 +106,6 @@ const useStyles = createThemedStyles(({colors}) => ({
   summary: {gap: spacing.sm, margin: -spacing.lg, padding: spacing.lg},
   header: {rowGap: spacing.xs},
   author: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
+  attachments: {alignSelf: 'flex-start', maxWidth: '100%'},
   time: {flexShrink: 0},
 }));
