@@ -26,7 +26,7 @@ export type TokenType = Token['type'];
 
 export type NumberToken = Extract<Token, {type: 'number'}>;
 
-export type TokenPredicate = (token: Token | undefined) => boolean;
+type TokenPredicate = (token: Token | undefined) => boolean;
 
 /** Indexes into a token array. Both are inclusive. */
 export interface TokenRange {

@@ -87,7 +87,8 @@ function findTrailingRole(
   tokens: readonly Token[],
   index: number,
 ): Cue | undefined {
-  const [cue, following] = [tokens[index], tokens[index + 1]];
+  const cue = tokens[index];
+  const following = tokens[index + 1];
   if (!isNounCue(cue) && cue?.type !== 'total') {
     return undefined;
   }
@@ -111,7 +112,8 @@ function findLeadingRole(
   tokens: readonly Token[],
   index: number,
 ): Cue | undefined {
-  const [previous, cue] = [tokens[index - 1], tokens[index]];
+  const previous = tokens[index - 1];
+  const cue = tokens[index];
   const endsWord =
     cue?.text.length === 1 &&
     cue.type !== 'total' &&

@@ -27,7 +27,8 @@ function startsNextPrice(
   token: Token,
   index: number,
 ): boolean {
-  const [number, following] = [tokens[index + 1], tokens[index + 2]];
+  const number = tokens[index + 1];
+  const following = tokens[index + 2];
   if (
     number?.type !== 'number' ||
     !isCodeOrSymbol(token) ||
@@ -47,11 +48,9 @@ function getSuffix(
   tokens: readonly Token[],
   index: number,
 ): CurrencyToken | null {
-  const [previous, token, next] = [
-    tokens[index - 1],
-    tokens[index],
-    tokens[index + 1],
-  ];
+  const previous = tokens[index - 1];
+  const token = tokens[index];
+  const next = tokens[index + 1];
   if (token?.type !== 'currency' || startsNextPrice(tokens, token, index)) {
     return null;
   }
@@ -89,11 +88,9 @@ function getPrefix(
 
 /** True when the token at `index` can stand between a number and its currency: `2个里亚尔`, `20 Qatar riyals`, `45, SAR`. */
 function isSuffixLink(tokens: readonly Token[], index: number): boolean {
-  const [link, currency, following] = [
-    tokens[index],
-    tokens[index + 1],
-    tokens[index + 2],
-  ];
+  const link = tokens[index];
+  const currency = tokens[index + 1];
+  const following = tokens[index + 2];
   if (link?.type === 'separator') {
     return link.text !== '\n' && (!following || following.type === 'separator');
   }

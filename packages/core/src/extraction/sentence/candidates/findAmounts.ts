@@ -23,7 +23,8 @@ const CHINESE_MAGNITUDE = /[十廿卅百千万拾佰仟点]/;
 /** `price` is a bare number. */
 function isNeverMoney(tokens: readonly Token[], price: Price): boolean {
   const {numberToken, firstIndex, lastIndex} = price;
-  const [previous, next] = [tokens[firstIndex - 1], tokens[lastIndex + 1]];
+  const previous = tokens[firstIndex - 1];
+  const next = tokens[lastIndex + 1];
   // 三里屯, 五道口
   const isPartOfName = isHanToken(numberToken)
     ? !CHINESE_MAGNITUDE.test(numberToken.foldedText)
@@ -55,11 +56,9 @@ function measuresGoods(
   tokens: readonly Token[],
   {firstIndex, lastIndex, numberToken}: Price,
 ): boolean {
-  const [unit, next, following] = [
-    tokens[lastIndex],
-    tokens[lastIndex + 1],
-    tokens[lastIndex + 2],
-  ];
+  const unit = tokens[lastIndex];
+  const next = tokens[lastIndex + 1];
+  const following = tokens[lastIndex + 2];
   if (!isSmallInteger(numberToken) || !isWordOf(unit, 'measuringCurrency')) {
     return false;
   }
@@ -78,7 +77,8 @@ function isUnlikely(
   candidate: AmountCandidate,
 ): boolean {
   const {firstIndex, lastIndex, numberToken, term, role} = candidate;
-  const [previous, next] = [tokens[firstIndex - 1], tokens[lastIndex + 1]];
+  const previous = tokens[firstIndex - 1];
+  const next = tokens[lastIndex + 1];
   if (role !== 'plain') {
     return false;
   }

@@ -44,11 +44,9 @@ function isLabelled(
 
 /** `EK306`, `42A`, `3-day` */
 function isPartOfCode(tokens: readonly Token[], index: number): boolean {
-  const [previous, number, next] = [
-    tokens[index - 1],
-    tokens[index],
-    tokens[index + 1],
-  ];
+  const previous = tokens[index - 1];
+  const number = tokens[index];
+  const next = tokens[index + 1];
   if (
     areAdjacent(previous, number) &&
     previous?.type !== 'times' &&

@@ -148,7 +148,8 @@ export function selectListedAmounts(
     if (!isBare(candidate)) {
       return 'amount';
     }
-    const [previous, next] = [candidates[index - 1], candidates[index + 1]];
+    const previous = candidates[index - 1];
+    const next = candidates[index + 1];
     const before = sliceBetween(tokens, previous, candidate);
     const after = sliceBetween(tokens, candidate, next);
     const afterNext = next

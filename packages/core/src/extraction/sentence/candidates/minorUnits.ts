@@ -61,7 +61,8 @@ function addFraction(
 }
 
 export function readMinorUnits(tokens: readonly Token[], price: Price): Price {
-  const [last, next] = [tokens[price.lastIndex], tokens[price.lastIndex + 1]];
+  const last = tokens[price.lastIndex];
+  const next = tokens[price.lastIndex + 1];
   if (!price.term || !last || !next || last.type === 'cent') {
     return price;
   }
@@ -73,7 +74,8 @@ export function readMinorUnits(tokens: readonly Token[], price: Price): Price {
   ) {
     return addFraction(price, '0.5', index);
   }
-  const [number, unit] = [tokens[index], tokens[index + 1]];
+  const number = tokens[index];
+  const unit = tokens[index + 1];
   const value = number?.type === 'number' ? number.numeral.value : null;
   if (!value || !/^\d\d?$/.test(value)) {
     return price;

@@ -82,7 +82,8 @@ function hasUncertainStart(
   tokens: readonly Token[],
   {firstIndex, term}: Price,
 ): boolean {
-  const [before, previous] = [tokens[firstIndex - 2], tokens[firstIndex - 1]];
+  const before = tokens[firstIndex - 2];
+  const previous = tokens[firstIndex - 1];
   const first = tokens[firstIndex];
   if (previous?.type === 'time') {
     const {day, isUncertain = false} = previous.expression;
@@ -111,7 +112,8 @@ function readSign(
   isFirstPrice: boolean,
 ): Price {
   const markIndex = price.firstIndex - 1;
-  const [before, mark] = [tokens[markIndex - 1], tokens[markIndex]];
+  const before = tokens[markIndex - 1];
+  const mark = tokens[markIndex];
   if (isWordOf(mark, 'bound') || hasUncertainStart(tokens, price)) {
     return {...price, isUncertain: true};
   }

@@ -23,11 +23,9 @@ function getCountAt(
   index: number,
   unit: Token | undefined,
 ): Decimal | null {
-  const [previous, token, noun] = [
-    tokens[index - 1],
-    tokens[index],
-    tokens[index + 1],
-  ];
+  const previous = tokens[index - 1];
+  const token = tokens[index];
+  const noun = tokens[index + 1];
   if (
     token?.type !== 'number' ||
     token.numeral.value === '1' ||
@@ -87,10 +85,8 @@ export function isMultiplier(tokens: readonly Token[], price: Price): boolean {
   ) {
     return true;
   }
-  const [value, otherValue] = [
-    Number(price.value),
-    Number(other.numeral.value),
-  ];
+  const value = Number(price.value);
+  const otherValue = Number(other.numeral.value);
   return (
     Number.isInteger(value) &&
     (!Number.isInteger(otherValue) ||
@@ -119,7 +115,8 @@ function readNamedUnit(
   price: Price,
   index: number,
 ): RoleAssignment | null {
-  const [cue, unit] = [tokens[index], tokens[index + 1]];
+  const cue = tokens[index];
+  const unit = tokens[index + 1];
   if (
     !unit ||
     unit.type === 'number' ||

@@ -82,7 +82,8 @@ function canDelimitDescription(
   index: number,
   phrase: Phrase,
 ): boolean {
-  const [previous, next] = [phrase[index - 1], phrase[index + 1]];
+  const previous = phrase[index - 1];
+  const next = phrase[index + 1];
   if (token.type === 'number') {
     const continuesName =
       previous?.type === 'word' || previous?.type === 'shortLabel';
