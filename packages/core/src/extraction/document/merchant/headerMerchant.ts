@@ -19,7 +19,7 @@ import {
   repairMerchantName,
 } from './merchantName';
 
-export interface HeaderName {
+interface HeaderName {
   name: string;
   /** The name has a legal form, a kind of business or a known chain in it. */
   isBusiness: boolean;
