@@ -11,8 +11,10 @@ export async function mountApp(): Promise<void> {
   // As on a phone, a link applies to one start of the app.
   const initialUrl = await Linking.getInitialURL();
   history.replaceState(null, '', '/');
-  if (initialUrl?.endsWith('?sample')) {
-    await loadSampleData(platformServices);
+  if (initialUrl?.includes('?sample')) {
+    await loadSampleData(platformServices, {
+      hasFamily: initialUrl.endsWith('=family'),
+    });
   }
   // The language selects the Chinese forms of Han characters, and the screen reader's voice.
   i18n.on('languageChanged', locale => {

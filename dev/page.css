@@ -18,6 +18,7 @@ textarea {
 
 .system-prompt {
   width: 260px;
+  overflow-wrap: anywhere;
   border: 1px solid GrayText;
   border-radius: 12px;
   font: 14px Inter;

@@ -12,7 +12,7 @@ export function DeviceControls() {
   return (
     <fieldset>
       <legend>Device</legend>
-      <button onClick={() => location.assign('/?sample')}>
+      <button onClick={() => location.assign('/?sample=family')}>
         Load sample data
       </button>
       <button onClick={() => openSecondDevice()}>Open a second device</button>

@@ -14,7 +14,7 @@ import {incomingShares} from './incomingShares';
 import {network} from './network';
 import {pdfRenderer} from './pdfRenderer';
 import {permissions} from './permissions';
-import {secureStorage} from './secureStorage';
+import {createSecureStorage} from './secureStorage';
 import {shareSheet} from './shareSheet';
 import {speech} from './speech';
 import {sqlite} from './sqlite';
@@ -42,7 +42,7 @@ export function createBrowserServices(): PlatformServices {
     network,
     pdfRenderer,
     permissions,
-    secureStorage,
+    secureStorage: createSecureStorage(localStorage),
     shareSheet,
     speech,
     sqlite,

@@ -1,4 +1,6 @@
+import {findInviteToken} from '@tallygoose/core/protocol';
 import type {ShareSheet} from '../../src/platform/shareSheet';
+import {openSecondDevice} from '../secondDevice';
 import {showSystemPrompt} from './systemPrompt';
 
 let downloadUrl = '';
@@ -12,14 +14,19 @@ function downloadFile(file: File): void {
   }).click();
 }
 
-/** Files are downloaded. Text can be copied. */
+/** Files are downloaded. An invite is copied, or opened on the second device. */
 export const shareSheet: ShareSheet = {
   async shareText(text) {
-    if (!(await showSystemPrompt(text, ['Copy']))) {
-      return 'dismissed';
+    const choice = await showSystemPrompt(text, [
+      'Open on the second device',
+      'Copy',
+    ]);
+    if (choice === 'Copy') {
+      await navigator.clipboard.writeText(text);
+    } else if (choice) {
+      openSecondDevice(`/invite/${findInviteToken(text)}`);
     }
-    await navigator.clipboard.writeText(text);
-    return 'shared';
+    return choice ? 'shared' : 'dismissed';
   },
   async createFile(fileName, mimeType) {
     const chunks: Blob[] = [];

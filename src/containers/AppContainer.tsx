@@ -1,5 +1,6 @@
 import {type PropsWithChildren, useEffect, useMemo} from 'react';
 import {QueryState} from '../components/common/QueryState';
+import {HeaderBannerContext} from '../contexts/HeaderBannerContext';
 import {LedgersContext} from '../contexts/LedgerContext';
 import {RateSourceContext} from '../contexts/RateSourceContext';
 import {useEntitlementUpdates} from '../hooks/useEntitlementUpdates';
@@ -10,7 +11,10 @@ import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {useListLedgersQuery} from '../store/ledgerEndpoints';
 import {saveManualRate} from '../store/settingsSlice';
 import type {RateSource} from '../types/rates';
+import {SyncBannerContainer} from './SyncBannerContainer';
 import {WidgetContainer} from './WidgetContainer';
+
+const SYNC_BANNER = <SyncBannerContainer />;
 
 /** Runs the app-wide effects, and provides the data that every screen needs. */
 export function AppContainer({
@@ -47,7 +51,11 @@ export function AppContainer({
   }
   return (
     <LedgersContext value={ledgersQuery.data}>
-      <RateSourceContext value={rateSource}>{children}</RateSourceContext>
+      <RateSourceContext value={rateSource}>
+        <HeaderBannerContext value={SYNC_BANNER}>
+          {children}
+        </HeaderBannerContext>
+      </RateSourceContext>
       <WidgetContainer />
     </LedgersContext>
   );

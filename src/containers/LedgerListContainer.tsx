@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
 import {useLedgers} from '../contexts/LedgerContext';
 import {useToday} from '../contexts/TodayContext';
+import {useOpenNewLedger} from '../hooks/useOpenNewLedger';
+import {useSyncStatusText} from '../hooks/useSyncStatusText';
 import {LedgerListScreen} from '../screens/LedgerListScreen';
 import {hasSucceeded} from '../store/hasSucceeded';
 import {
@@ -14,23 +15,19 @@ import {
 export function LedgerListContainer() {
   const navigation = useNavigation();
   const ledgers = useLedgers();
+  const syncStatusText = useSyncStatusText();
   const {data: monthTotals} = useGetMonthTotalsQuery(useToday());
   const [createLedger, creation] = useCreateLedgerMutation();
   const [renameLedger] = useRenameLedgerMutation();
   const [deleteLedger] = useDeleteLedgerMutation();
-
-  // A new ledger opens once the list contains it.
-  const createdLedgerId = ledgers.find(({id}) => id === creation.data)?.id;
-  useEffect(() => {
-    if (createdLedgerId) {
-      navigation.navigate('Ledger', {ledgerId: createdLedgerId});
-    }
-  }, [createdLedgerId, navigation]);
+  useOpenNewLedger(creation.data);
 
   return (
     <LedgerListScreen
       ledgers={ledgers}
       monthTotals={monthTotals}
+      syncStatusText={syncStatusText}
+      onOpenJoin={() => navigation.navigate('Join')}
       onOpenLedger={ledgerId => navigation.navigate('Ledger', {ledgerId})}
       onOpenSettings={() => navigation.navigate('Settings')}
       onCreateLedger={name => hasSucceeded(createLedger(name))}

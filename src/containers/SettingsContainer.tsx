@@ -9,6 +9,7 @@ import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {showNotice} from '../store/notices';
 import {refreshRates} from '../store/ratesSlice';
 import {updateSettings} from '../store/settingsSlice';
+import {AccountSettingsContainer} from './AccountSettingsContainer';
 import {DeviceSettingsContainer} from './DeviceSettingsContainer';
 
 export function SettingsContainer() {
@@ -24,6 +25,7 @@ export function SettingsContainer() {
 
   return (
     <SettingsScreen onBack={navigation.goBack}>
+      <AccountSettingsContainer />
       <GeneralSection
         locale={settings.locale}
         defaultCategory={settings.defaultCategory}

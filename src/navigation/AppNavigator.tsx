@@ -10,10 +10,13 @@ import {
 import {type ComponentProps, type PropsWithChildren, useMemo} from 'react';
 import {ExpenseDetailContainer} from '../containers/ExpenseDetailContainer';
 import {IncomingShareContainer} from '../containers/IncomingShareContainer';
+import {JoinContainer} from '../containers/JoinContainer';
 import {LedgerListContainer} from '../containers/LedgerListContainer';
 import {PrivacyPolicyContainer} from '../containers/PrivacyPolicyContainer';
 import {ProContainer} from '../containers/ProContainer';
 import {SettingsContainer} from '../containers/SettingsContainer';
+import {SharingContainer} from '../containers/SharingContainer';
+import {UnsentChangesContainer} from '../containers/UnsentChangesContainer';
 import {useLastLedger} from '../hooks/useLastLedger';
 import {layout} from '../styles/layout';
 import {useTheme} from '../styles/useTheme';
@@ -82,6 +85,13 @@ export function AppNavigator() {
         <Stack.Screen name="LedgerList" component={LedgerListContainer} />
         <Stack.Screen name="Ledger" component={LedgerTabs} />
         <Stack.Screen name="ExpenseDetail" component={ExpenseDetailRoute} />
+        <Stack.Screen name="Sharing" component={SharingContainer} />
+        <Stack.Screen
+          name="Join"
+          component={JoinContainer}
+          getId={({params}) => params?.link}
+        />
+        <Stack.Screen name="UnsentChanges" component={UnsentChangesContainer} />
         <Stack.Screen name="Settings" component={SettingsContainer} />
         <Stack.Screen name="Pro" component={ProContainer} />
         <Stack.Screen name="PrivacyPolicy" component={PrivacyPolicyContainer} />

@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
+import {findInviteToken} from '@tallygoose/core/protocol';
 import {useEffect} from 'react';
 import {Linking} from 'react-native';
 
 const CHAT_LINK_PATTERN = /\/chat\/([\da-f-]{36})$/;
 
-/** Opens the screen that a widget or another app links to. */
+/** Opens the screen that a widget or an invite links to. */
 export function useIncomingLinks(): void {
   const navigation = useNavigation();
   useEffect(() => {
@@ -12,6 +13,8 @@ export function useIncomingLinks(): void {
       const ledgerId = CHAT_LINK_PATTERN.exec(url)?.[1];
       if (ledgerId) {
         navigation.navigate('Ledger', {ledgerId, screen: 'Chat'}, {pop: true});
+      } else if (findInviteToken(url)) {
+        navigation.navigate('Join', {link: url});
       }
     }
     Linking.getInitialURL().then(url => url && openLink(url));

@@ -22,6 +22,8 @@ const CREATE_BUTTON_SIZE = 56;
 interface LedgerListScreenProps {
   ledgers: LedgerSummary[];
   monthTotals: MonthTotals | undefined;
+  syncStatusText: string | undefined;
+  onOpenJoin(): void;
   onOpenLedger(ledgerId: string): void;
   onOpenSettings(): void;
   onCreateLedger(name: string): Promise<boolean>;
@@ -32,6 +34,8 @@ interface LedgerListScreenProps {
 export function LedgerListScreen({
   ledgers,
   monthTotals,
+  syncStatusText,
+  onOpenJoin,
   onOpenLedger,
   onOpenSettings,
   onCreateLedger,
@@ -86,12 +90,21 @@ export function LedgerListScreen({
     <Screen>
       <ScreenHeader
         title={t('ledgers.title')}
+        hasBanner
+        subtitle={syncStatusText}
         actions={
-          <HeaderButton
-            icon="settings"
-            label={t('settings.title')}
-            onPress={onOpenSettings}
-          />
+          <>
+            <HeaderButton
+              icon="link"
+              label={t('sharing.join.title')}
+              onPress={onOpenJoin}
+            />
+            <HeaderButton
+              icon="settings"
+              label={t('settings.title')}
+              onPress={onOpenSettings}
+            />
+          </>
         }
       />
       {ledgers.length === 0 ? (

@@ -5,7 +5,10 @@ import {Button} from '../components/common/Button';
 import {ListRow} from '../components/common/ListRow';
 import {Logo} from '../components/common/Logo';
 import {Notice} from '../components/common/Notice';
-import type {QueryStatus} from '../components/common/QueryState';
+import {
+  QueryErrorNotice,
+  type QueryStatus,
+} from '../components/common/QueryState';
 import {Screen, ScreenContent} from '../components/common/Screen';
 import {ScreenHeader} from '../components/common/ScreenHeader';
 import {ListSection} from '../components/common/Section';
@@ -83,10 +86,7 @@ export function ProScreen({
               />
             )}
             {priceQuery.isError ? (
-              <Notice
-                message={t('pro.storeUnreachable')}
-                action={{label: t('common.retry'), onPress: priceQuery.refetch}}
-              />
+              <QueryErrorNotice query={priceQuery} />
             ) : (
               <Button
                 label={price ? t('pro.purchase', {price}) : t('common.loading')}

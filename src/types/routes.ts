@@ -25,6 +25,9 @@ export type RootStackParamList = {
     NavigatorScreenParams<LedgerTabParamList>
   >;
   ExpenseDetail: ExpenseDetailParams;
+  Sharing: {ledgerId: string};
+  Join: {link: string} | undefined;
+  UnsentChanges: undefined;
   Settings: undefined;
   Pro: undefined;
   PrivacyPolicy: undefined;

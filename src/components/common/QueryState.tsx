@@ -1,9 +1,13 @@
+import type {SerializedError} from '@reduxjs/toolkit';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
+import {translateMessage} from '../../i18n/labels';
 import {layout} from '../../styles/layout';
 import {useTheme} from '../../styles/useTheme';
+import type {LocalizedMessage} from '../../utils/userError';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
+import {Notice} from './Notice';
 
 interface ErrorStateProps {
   message: string;
@@ -27,6 +31,7 @@ export function ErrorState({message, actionLabel, onAction}: ErrorStateProps) {
 /** The part of a query's result that a screen needs while it has no data. */
 export interface QueryStatus {
   isError: boolean;
+  error?: LocalizedMessage | SerializedError;
   refetch(): unknown;
 }
 
@@ -41,6 +46,25 @@ export function QueryState({query}: {query: QueryStatus}) {
       aria-label={t('common.loading')}
       color={colors.accent}
       style={layout.grow}
+    />
+  );
+}
+
+/** Shows why a query failed, beside content that does not depend on it. */
+export function QueryErrorNotice({
+  query: {error, refetch},
+}: {
+  query: QueryStatus;
+}) {
+  const {t} = useTranslation();
+  return (
+    <Notice
+      message={
+        error && 'key' in error
+          ? translateMessage(t, error)
+          : t('errors.loadFailed')
+      }
+      action={{label: t('common.retry'), onPress: refetch}}
     />
   );
 }

@@ -1,7 +1,8 @@
-import type {ComponentProps, ReactNode} from 'react';
+import {type ComponentProps, type ReactNode, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {HeaderBannerContext} from '../../contexts/HeaderBannerContext';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/useTheme';
@@ -16,6 +17,8 @@ export interface ScreenHeaderProps {
   /** Makes the subtitle a selector. */
   onPressSubtitle?(): void;
   onBack?(): void;
+  /** Adds the banner of `HeaderBannerContext`. */
+  hasBanner?: boolean;
   /** `HeaderButton` elements. */
   actions?: ReactNode;
   /** Shown below the title. */
@@ -31,12 +34,14 @@ export function ScreenHeader({
   subtitle,
   onPressSubtitle,
   onBack,
+  hasBanner,
   actions,
   children,
 }: ScreenHeaderProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const banner = useContext(HeaderBannerContext);
   const subtitleText = subtitle !== undefined && (
     <AppText
       variant="detail"
@@ -77,6 +82,7 @@ export function ScreenHeader({
         <View style={styles.actions}>{actions}</View>
       </View>
       {children}
+      {hasBanner && banner}
     </View>
   );
 }

@@ -1,13 +1,38 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useLedger} from '../../contexts/LedgerContext';
 import {useBreakpoints} from '../../styles/useBreakpoints';
-import {ScreenHeader, type ScreenHeaderProps} from '../common/ScreenHeader';
+import {
+  HeaderButton,
+  ScreenHeader,
+  type ScreenHeaderProps,
+} from '../common/ScreenHeader';
 
 /** The header of a ledger's tabs. On a tablet the sidebar replaces its Back button. */
-export function LedgerHeader(props: Omit<ScreenHeaderProps, 'onBack'>) {
+export function LedgerHeader({
+  actions,
+  ...props
+}: Omit<ScreenHeaderProps, 'onBack'>) {
+  const {t} = useTranslation();
   const navigation = useNavigation();
+  const {id: ledgerId, isShared} = useLedger();
   const {isTablet} = useBreakpoints();
   const openLedgerList = () => navigation.dispatch(StackActions.popToTop());
   return (
-    <ScreenHeader {...props} onBack={isTablet ? undefined : openLedgerList} />
+    <ScreenHeader
+      {...props}
+      hasBanner
+      onBack={isTablet ? undefined : openLedgerList}
+      actions={
+        <>
+          {actions}
+          <HeaderButton
+            icon={isShared ? 'users' : 'user-plus'}
+            label={t('sharing.title')}
+            onPress={() => navigation.navigate('Sharing', {ledgerId})}
+          />
+        </>
+      }
+    />
   );
 }

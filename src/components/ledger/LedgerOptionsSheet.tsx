@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {LedgerSummary} from '../../types/ledger';
 import {BottomSheet} from '../common/BottomSheet';
-import {Dialog} from '../common/Dialog';
+import {DestructiveRow} from '../common/DestructiveRow';
 import {ListRow} from '../common/ListRow';
 import {LedgerNameDialog} from './LedgerNameDialog';
 
@@ -21,41 +21,35 @@ export function LedgerOptionsSheet({
   onClose,
 }: LedgerOptionsSheetProps) {
   const {t} = useTranslation();
-  const [dialog, setDialog] = useState<'rename' | 'delete'>();
+  const [isRenaming, setIsRenaming] = useState(false);
   return (
     <BottomSheet title={ledger.name} onRequestClose={onClose}>
       <View>
         <ListRow
           icon="edit-2"
           title={t('ledgers.rename')}
-          onPress={() => setDialog('rename')}
+          onPress={() => setIsRenaming(true)}
         />
-        <ListRow
-          isDestructive
+        <DestructiveRow
           icon="trash-2"
           title={t('common.delete')}
-          onPress={() => setDialog('delete')}
+          confirmation={{
+            title: t('ledgers.deleteTitle', {name: ledger.name}),
+            message: t(
+              ledger.isShared
+                ? 'ledgers.deleteSharedMessage'
+                : 'ledgers.deleteMessage',
+            ),
+            confirmLabel: t('common.delete'),
+          }}
+          onConfirm={onDelete}
         />
       </View>
-      {dialog === 'rename' && (
+      {isRenaming && (
         <LedgerNameDialog
           currentName={ledger.name}
           onSubmit={onRename}
           onClose={onClose}
-        />
-      )}
-      {dialog === 'delete' && (
-        <Dialog
-          title={t('ledgers.deleteTitle', {name: ledger.name})}
-          message={t(
-            ledger.isShared
-              ? 'ledgers.deleteSharedMessage'
-              : 'ledgers.deleteMessage',
-          )}
-          confirmLabel={t('common.delete')}
-          confirmVariant="destructive"
-          onConfirm={onDelete}
-          onCancel={onClose}
         />
       )}
     </BottomSheet>

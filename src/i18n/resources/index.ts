@@ -1,3 +1,4 @@
+export * as account from './account';
 export * as aiBoost from './aiBoost';
 export * as appLock from './appLock';
 export * as attachments from './attachments';
@@ -22,9 +23,12 @@ export * as rates from './rates';
 export * as reactions from './reactions';
 export * as reimbursement from './reimbursement';
 export * as settings from './settings';
+export * as sharing from './sharing';
 export * as statistics from './statistics';
 export * as sync from './sync';
+export * as syncStatus from './syncStatus';
 export * as tags from './tags';
 export * as timeline from './timeline';
+export * as unsentChanges from './unsentChanges';
 export * as widgets from './widgets';
 export * as workbook from './workbook';

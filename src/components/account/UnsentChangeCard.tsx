@@ -1,0 +1,43 @@
+import type {PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDateFormat} from '../../contexts/TodayContext';
+import type {UnsentChange} from '../../types/sync';
+import {joinDetails} from '../../utils/joinDetails';
+import {AttachmentStrip} from '../attachments/AttachmentStrip';
+import {Card} from '../common/Card';
+import {Notice} from '../common/Notice';
+import {ExpenseRow} from '../expense/ExpenseRow';
+
+/** `children` are the buttons. */
+export function UnsentChangeCard({
+  change,
+  children,
+}: PropsWithChildren<{change: UnsentChange}>) {
+  const {t} = useTranslation();
+  const {formatDateTime} = useDateFormat();
+  const {expense, attachments, comments, reason, ledgerName} = change;
+  return (
+    <Card>
+      <ExpenseRow
+        expense={expense}
+        details={joinDetails(
+          formatDateTime(expense.occurredAt, expense.utcOffsetMinutes),
+          expense.note,
+        )}
+      />
+      <AttachmentStrip attachments={attachments} />
+      {comments.map((body, index) => (
+        <Notice
+          key={index}
+          tone="neutral"
+          icon="message-circle"
+          message={body}
+        />
+      ))}
+      <Notice
+        message={t(`unsentChanges.reasons.${reason}`, {name: ledgerName})}
+      />
+      {children}
+    </Card>
+  );
+}

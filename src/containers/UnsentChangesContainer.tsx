@@ -1,0 +1,62 @@
+import {useNavigation} from '@react-navigation/native';
+import {hasPermission} from '@tallygoose/core';
+import {useTranslation} from 'react-i18next';
+import {useLedgers} from '../contexts/LedgerContext';
+import {useShowToast} from '../contexts/ToastContext';
+import {UnsentChangesScreen} from '../screens/UnsentChangesScreen';
+import {hasSucceeded} from '../store/hasSucceeded';
+import {useCreateLedgerMutation} from '../store/ledgerEndpoints';
+import {
+  useDiscardUnsentChangesMutation,
+  useReadUnsentChangesInfiniteQuery,
+  useSaveUnsentChangesMutation,
+} from '../store/syncEndpoints';
+import type {UnsentChangeSelection} from '../types/sync';
+
+export function UnsentChangesContainer() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const ledgers = useLedgers();
+  const changesQuery = useReadUnsentChangesInfiniteQuery();
+  const [createLedger] = useCreateLedgerMutation();
+  const [saveUnsentChanges] = useSaveUnsentChangesMutation();
+  const [discardUnsentChanges] = useDiscardUnsentChangesMutation();
+
+  async function saveChanges(
+    selection: UnsentChangeSelection,
+    targetLedgerId: string,
+  ) {
+    if (await hasSucceeded(saveUnsentChanges({selection, targetLedgerId}))) {
+      showToast({message: t('chat.saved')});
+    }
+  }
+
+  async function saveChangesToNewLedger(
+    selection: UnsentChangeSelection,
+    ledgerName: string,
+  ) {
+    const {data: ledgerId} = await createLedger(ledgerName);
+    if (ledgerId) {
+      saveChanges(selection, ledgerId);
+    }
+    return ledgerId !== undefined;
+  }
+
+  return (
+    <UnsentChangesScreen
+      changes={changesQuery.data?.pages.flatMap(page => page.items)}
+      changesQuery={changesQuery}
+      writableLedgers={ledgers.filter(({role}) =>
+        hasPermission(role, 'editExpenses'),
+      )}
+      onSave={saveChanges}
+      onSaveToNewLedger={saveChangesToNewLedger}
+      onDiscard={discardUnsentChanges}
+      onLoadMore={() =>
+        changesQuery.hasNextPage && changesQuery.fetchNextPage()
+      }
+      onBack={navigation.goBack}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import {useState} from 'react';
+import {EnableSyncDialog} from '../components/account/EnableSyncDialog';
+import {
+  useGetDataInventoryQuery,
+  useSignInMutation,
+} from '../store/accountEndpoints';
+import {useAppSelector} from '../store/hooks';
+
+/**
+ * `requireSync` resolves with true once sync is on and signed in, asking for consent and for a sign-in as needed.
+ * The caller renders `consentDialog`.
+ */
+export function useSyncConsent() {
+  const {account, isSyncEnabled} = useAppSelector(state => state.account);
+  const [request, setRequest] = useState<{resolve(isEnabled: boolean): void}>();
+  const {data: inventory} = useGetDataInventoryQuery(undefined, {
+    skip: !request,
+  });
+  const [signIn, {isLoading}] = useSignInMutation();
+
+  const signInForSync = async () => (await signIn('sync')).data === 'signed_in';
+
+  function closeDialog(isEnabled: boolean) {
+    request?.resolve(isEnabled);
+    setRequest(undefined);
+  }
+
+  return {
+    requireSync: () =>
+      isSyncEnabled
+        ? signInForSync()
+        : new Promise<boolean>(resolve => setRequest({resolve})),
+    consentDialog: request && inventory && (
+      <EnableSyncDialog
+        inventory={inventory}
+        isSignedIn={account !== null}
+        isBusy={isLoading}
+        onConfirm={async () => (await signInForSync()) && closeDialog(true)}
+        onCancel={() => closeDialog(false)}
+      />
+    ),
+  };
+}

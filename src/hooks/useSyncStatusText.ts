@@ -1,0 +1,37 @@
+import {useTranslation} from 'react-i18next';
+import {usePlatform} from '../contexts/PlatformContext';
+import {useDateFormat} from '../contexts/TodayContext';
+import {useAppSelector} from '../store/hooks';
+import {useGetSyncBacklogQuery} from '../store/syncEndpoints';
+import {joinDetails} from '../utils/joinDetails';
+
+/** One line on the state of sync, or undefined while sync is off. */
+export function useSyncStatusText(): string | undefined {
+  const {t} = useTranslation();
+  const {clock} = usePlatform();
+  const {formatDateTime} = useDateFormat();
+  const isSyncEnabled = useAppSelector(({account}) => account.isSyncEnabled);
+  const problem = useAppSelector(({sync}) => sync.problem);
+  const lastSyncedAt = useAppSelector(({sync}) =>
+    sync.progress ? null : sync.lastSyncedAt,
+  );
+  const {data: backlog} = useGetSyncBacklogQuery(undefined, {
+    skip: !isSyncEnabled,
+  });
+  const count = backlog ? backlog.changeCount + backlog.uploadCount : 0;
+
+  if (!isSyncEnabled) {
+    return undefined;
+  }
+  if (problem) {
+    return joinDetails(
+      t(`syncStatus.problems.${problem}`),
+      count > 0 && t('syncStatus.backlog', {count}),
+    );
+  }
+  return backlog && count === 0 && lastSyncedAt
+    ? t('syncStatus.synced', {
+        time: formatDateTime(lastSyncedAt, clock.getUtcOffsetMinutes()),
+      })
+    : t('syncStatus.syncing');
+}

@@ -1,0 +1,75 @@
+import type {Translation} from '../translation';
+
+export const en = {
+  title: 'Sharing',
+  invite: 'Invite someone',
+  access: 'Access',
+  roles: {viewer: 'Read-only', editor: 'Can edit'},
+  roleDescriptions: {
+    viewer: 'Sees expenses, receipts and statistics, and can like and comment.',
+    editor: 'Sees everything, and can also add, edit and delete expenses.',
+  },
+  shareLink: 'Share invite link',
+  inviteHint:
+    'Each link admits one person and is valid for {{days}} days. Members do not need Pro.',
+  inviteText: 'Join my ledger “{{name}}” in Tallygoose: {{url}}',
+  pendingInvites: 'Pending invites',
+  expires: 'Expires {{time}}',
+  cancelInvite: 'Cancel invite',
+  members: 'Members',
+  nameMissing: 'Members cannot see your name yet.',
+  revoke: 'Remove from ledger',
+  revokeTitle: 'Remove {{name}}?',
+  revokeMessage:
+    'The ledger will disappear from their devices. What they added stays here.',
+  remove: 'Remove',
+  leaveLedger: 'Leave this ledger',
+  leaveTitle: 'Leave “{{name}}”?',
+  leaveMessage:
+    'It will disappear from your devices, and what you added stays in it. To return, you need a new invite.',
+  leave: 'Leave',
+  join: {
+    title: 'Join a ledger',
+    link: 'Invite link',
+    placeholder: 'Paste the link or the whole message',
+    hint: 'Ask the ledger’s owner for an invite link.',
+    invitedBy: '{{name}} invites you to',
+    action: 'Join',
+  },
+};
+
+export const zh: Translation<typeof en> = {
+  title: '共享',
+  invite: '邀请成员',
+  access: '权限',
+  roles: {viewer: '仅查看', editor: '可编辑'},
+  roleDescriptions: {
+    viewer: '可以查看账目、票据和统计，也可以点赞、评论。',
+    editor: '可以查看全部内容，还可以添加、修改和删除账目。',
+  },
+  shareLink: '分享邀请链接',
+  inviteHint: '每个链接限一人使用，{{days}} 天内有效。成员无需购买 Pro。',
+  inviteText: '邀请你加入我在鸿雁账的账本“{{name}}”：{{url}}',
+  pendingInvites: '待接受的邀请',
+  expires: '{{time}} 到期',
+  cancelInvite: '撤回邀请',
+  members: '成员',
+  nameMissing: '你还没有昵称，成员认不出你。',
+  revoke: '移出账本',
+  revokeTitle: '将 {{name}} 移出账本？',
+  revokeMessage: '账本会从对方的设备上消失，对方记过的账仍会保留。',
+  remove: '移出',
+  leaveLedger: '退出这个账本',
+  leaveTitle: '退出“{{name}}”？',
+  leaveMessage:
+    '账本会从你的设备上消失，你记过的账仍会保留。再次加入需要新的邀请。',
+  leave: '退出',
+  join: {
+    title: '加入账本',
+    link: '邀请链接',
+    placeholder: '粘贴链接或整条消息',
+    hint: '请向账本的所有者索取邀请链接。',
+    invitedBy: '{{name}} 邀请你加入',
+    action: '加入',
+  },
+};

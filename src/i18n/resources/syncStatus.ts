@@ -1,0 +1,44 @@
+import type {Translation} from '../translation';
+
+export const en = {
+  title: 'Sync',
+  synced: 'Synced · {{time}}',
+  syncing: 'Syncing…',
+  progress: 'Syncing {{completedCount, number}} of {{totalCount, number}}…',
+  backlog_one: '{{count}} change not synced',
+  backlog_other: '{{count, number}} changes not synced',
+  problems: {
+    offline: 'Offline',
+    unreachable: 'Cannot reach the server',
+    needs_sign_in: 'Sign in again to keep syncing',
+    needs_update: 'Update Tallygoose to keep syncing',
+    storage_failed: 'Free up storage on this device to keep syncing',
+  },
+  ledgerProblems: {
+    unavailable: '“{{name}}” will sync again once its owner has opened the app',
+    ledger_limit:
+      '“{{name}}” is not synced, because your account has {{limit}} ledgers',
+    storage_limit:
+      'Receipts of “{{name}}” are not uploaded, because its owner’s storage is full',
+  },
+};
+
+export const zh: Translation<typeof en> = {
+  title: '同步',
+  synced: '已同步 · {{time}}',
+  syncing: '正在同步…',
+  progress: '正在同步 {{completedCount, number}} / {{totalCount, number}}…',
+  backlog_other: '{{count, number}} 项修改待同步',
+  problems: {
+    offline: '离线',
+    unreachable: '无法连接服务器',
+    needs_sign_in: '请重新登录以继续同步',
+    needs_update: '请更新鸿雁账以继续同步',
+    storage_failed: '请清理本机存储空间以继续同步',
+  },
+  ledgerProblems: {
+    unavailable: '所有者打开应用后，“{{name}}”会恢复同步',
+    ledger_limit: '账号已有 {{limit}} 个账本，“{{name}}”无法同步',
+    storage_limit: '所有者的存储空间已满，“{{name}}”的票据无法上传',
+  },
+};

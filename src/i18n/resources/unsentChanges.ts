@@ -1,0 +1,52 @@
+import type {Translation} from '../translation';
+
+export const en = {
+  title: 'Unsent changes',
+  banner_one: '{{count}} change could not be sent',
+  banner_other: '{{count, number}} changes could not be sent',
+  review: 'Review',
+  explanation:
+    'These exist only on this device. Save them to a ledger of yours, or discard them.',
+  save: 'Save to…',
+  saveAll: 'Save all to…',
+  saveTitle: 'Save to which ledger?',
+  discardAll: 'Discard all',
+  discardTitle: 'Discard for good?',
+  discardMessage:
+    'The unsent version and its receipts will be deleted from this device.',
+  emptyTitle: 'Nothing is left unsent',
+  emptyMessage: 'If a ledger cannot accept a change of yours, it waits here.',
+  reasons: {
+    forbidden: 'You can no longer edit “{{name}}”',
+    revoked: 'You are no longer a member of “{{name}}”',
+    ledger_deleted: '“{{name}}” was deleted',
+    expense_deleted: 'This expense was deleted from “{{name}}”',
+    attachment_limit: 'This expense in “{{name}}” has too many receipts',
+    invalid: 'The server did not accept this change to “{{name}}”',
+    restored: '“{{name}}” was restored from a backup that lacks this version',
+  },
+};
+
+export const zh: Translation<typeof en> = {
+  title: '未发送的修改',
+  banner_other: '有 {{count, number}} 项修改未能发送',
+  review: '查看',
+  explanation: '这些内容只存在于本机。你可以把它们存入自己的账本，也可以放弃。',
+  save: '存入…',
+  saveAll: '全部存入…',
+  saveTitle: '存入哪个账本？',
+  discardAll: '全部放弃',
+  discardTitle: '确定放弃？',
+  discardMessage: '未发送的内容及其票据将从本机删除，无法恢复。',
+  emptyTitle: '没有未发送的修改',
+  emptyMessage: '账本无法接受你的修改时，修改会保留在这里。',
+  reasons: {
+    forbidden: '你已不能编辑“{{name}}”',
+    revoked: '你已不是“{{name}}”的成员',
+    ledger_deleted: '“{{name}}”已被删除',
+    expense_deleted: '这笔账已从“{{name}}”中删除',
+    attachment_limit: '“{{name}}”中这笔账的票据已达上限',
+    invalid: '服务器未接受对“{{name}}”的这项修改',
+    restored: '“{{name}}”已从备份恢复，备份中没有这个版本',
+  },
+};

@@ -1,0 +1,95 @@
+import {LIMITS} from '@tallygoose/core';
+import type {InvitePreview} from '@tallygoose/core/protocol';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {AppText} from '../components/common/AppText';
+import {Badge} from '../components/common/Badge';
+import {Button} from '../components/common/Button';
+import {Card} from '../components/common/Card';
+import {IconCircle} from '../components/common/IconCircle';
+import {Notice} from '../components/common/Notice';
+import {
+  QueryErrorNotice,
+  type QueryStatus,
+} from '../components/common/QueryState';
+import {Screen, ScreenContent} from '../components/common/Screen';
+import {ScreenHeader} from '../components/common/ScreenHeader';
+import {Section} from '../components/common/Section';
+import {TextField} from '../components/common/TextField';
+import {sizes, spacing} from '../styles/theme';
+
+interface JoinScreenProps {
+  link: string;
+  preview: InvitePreview | undefined;
+  previewQuery: QueryStatus & {isFetching: boolean};
+  isJoining: boolean;
+  onChangeLink(link: string): void;
+  onJoin(): unknown;
+  onBack(): void;
+}
+
+export function JoinScreen({
+  link,
+  preview,
+  previewQuery,
+  isJoining,
+  onChangeLink,
+  onJoin,
+  onBack,
+}: JoinScreenProps) {
+  const {t} = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('sharing.join.title')} onBack={onBack} hasBanner />
+      <ScreenContent contentContainerStyle={styles.content}>
+        {preview ? (
+          <>
+            <Card style={styles.preview}>
+              <IconCircle icon="users" size={64} />
+              <AppText color="textSecondary" align="center">
+                {t('sharing.join.invitedBy', {
+                  name: preview.inviterName || t('ledgers.roles.owner'),
+                })}
+              </AppText>
+              <AppText role="heading" variant="title" align="center">
+                {preview.ledgerName}
+              </AppText>
+              <Badge tone="accent" label={t(`sharing.roles.${preview.role}`)} />
+              <AppText variant="detail" color="textSecondary" align="center">
+                {t(`sharing.roleDescriptions.${preview.role}`)}
+              </AppText>
+            </Card>
+            <Button
+              label={t('sharing.join.action')}
+              isBusy={isJoining}
+              onPress={onJoin}
+            />
+          </>
+        ) : (
+          <Section footnote={t('sharing.join.hint')}>
+            <TextField
+              autoFocus={link === ''}
+              autoCapitalize="none"
+              autoCorrect={false}
+              inputMode="url"
+              label={t('sharing.join.link')}
+              placeholder={t('sharing.join.placeholder')}
+              maxLength={LIMITS.messageLength}
+              value={link}
+              onChangeText={onChangeLink}
+            />
+            {previewQuery.isFetching && (
+              <Notice isBusy tone="accent" message={t('common.loading')} />
+            )}
+            {previewQuery.isError && <QueryErrorNotice query={previewQuery} />}
+          </Section>
+        )}
+      </ScreenContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {maxWidth: sizes.maxModalWidth},
+  preview: {alignItems: 'center', paddingVertical: spacing.xxl},
+});
