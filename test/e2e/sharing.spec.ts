@@ -14,6 +14,7 @@ import {
   operateDevPanel,
   recordExpense,
 } from './support/actions';
+import {chooseFiles} from './support/files';
 import {expect, TABLET_VIEWPORT, test} from './support/fixtures';
 
 const setOffline = (page, isOffline) =>
@@ -43,7 +44,7 @@ test('acceptance 7: a viewer has no Confirm or Edit, and can comment', async ({
   await acceptInvite(viewer);
 
   const editControls = viewer.getByRole('button', {
-    name: /^(Confirm|Edit|Send|Delete expense)$/,
+    name: /^(Confirm|Edit|Send|Delete)$/,
   });
   await expect(getExpenseCard(viewer, 'Careem')).toContainText('Added by Lin');
   await expect(editControls).toHaveCount(0);
@@ -124,9 +125,10 @@ test('a receipt added offline reaches the second device; signing out and deletin
   await setOffline(phone, true);
   await getExpenseCard(phone, 'Careem').click();
   await getButton(phone, 'Add receipt').click();
-  const fileChooser = phone.waitForEvent('filechooser');
-  await getButton(phone, 'Photo library').click();
-  await (await fileChooser).setFiles('dev/samples/synthetic-wechat.png');
+  await chooseFiles(
+    getButton(phone, 'Photos'),
+    'dev/samples/synthetic-wechat.png',
+  );
   await expect(phone.locator('img[src^="blob:"]').last()).toBeVisible();
   await phone.reload();
   await setOffline(phone, false);
