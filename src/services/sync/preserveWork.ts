@@ -13,6 +13,7 @@ import {
   storeRecords,
 } from '../../database/recordRepository';
 import {
+  attachmentTable,
   commentTable,
   expenseTable,
   ledgerTable,
