@@ -1,6 +1,7 @@
 import type {Locale} from '@tallygoose/core';
-import {useEffect, useRef, useState} from 'react';
+import {useContext, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AppLockContext} from '../contexts/AppLockContext';
 import {useShowToast} from '../contexts/ToastContext';
 import type {OutgoingFile} from '../platform/shareSheet';
 import {
@@ -27,26 +28,31 @@ export function useExport(
       .shareFile()
       .catch(() => showToast({message: t('exporting.errors.shareFailed')}));
 
+  // The share sheet would appear above the app lock, so it waits until the app is unlocked.
+  const lockState = useContext(AppLockContext)?.state ?? 'unlocked';
+  const sharedFileRef = useRef<OutgoingFile>(undefined);
+  useEffect(() => {
+    if (
+      lockState === 'unlocked' &&
+      state?.step === 'ready' &&
+      state.file !== sharedFileRef.current
+    ) {
+      sharedFileRef.current = state.file;
+      shareFile(state.file);
+    }
+  });
+
   function closeExport() {
     controllerRef.current?.abort();
     setState(undefined);
   }
 
   async function runExport(signal: AbortSignal) {
-    function onStateChange(nextState: ExportState | undefined) {
-      if (!signal.aborted) {
-        setState(nextState);
-        if (nextState?.step === 'ready') {
-          shareFile(nextState.file);
-        }
-      }
-    }
+    const onStateChange = (nextState?: ExportState) =>
+      !signal.aborted && setState(nextState);
     onStateChange({step: 'preparing', completedCount: 0, totalCount: 0});
-    if (
-      !(await hasSucceeded(
-        exportExpenses({...source, locale, signal, onStateChange}),
-      ))
-    ) {
+    const mutation = exportExpenses({...source, locale, signal, onStateChange});
+    if (!(await hasSucceeded(mutation))) {
       onStateChange(undefined);
     }
   }

@@ -90,5 +90,5 @@ export function ReimbursementScreen({
 }
 
 const styles = StyleSheet.create({
-  controls: {paddingTop: spacing.md},
+  controls: {paddingTop: spacing.md, paddingBottom: spacing.sm},
 });

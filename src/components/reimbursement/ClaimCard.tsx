@@ -116,7 +116,12 @@ export const ClaimCard = memo(function ClaimCardView({
 });
 
 const useStyles = createThemedStyles(({colors}) => ({
-  card: {padding: spacing.md, borderWidth: 1, borderColor: colors.surface},
+  card: {
+    gap: spacing.md,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.surface,
+  },
   flaggedCard: {borderColor: colors.warningBorder},
   openCard: {
     borderColor: colors.accent,
@@ -126,7 +131,6 @@ const useStyles = createThemedStyles(({colors}) => ({
   targets: {
     flexDirection: 'row',
     margin: -spacing.md,
-    marginBottom: -spacing.sm,
   },
   summary: {flex: 1, gap: spacing.xs, padding: spacing.md, paddingLeft: 0},
 }));

@@ -1,9 +1,10 @@
 import {REIMBURSEMENT_STATUSES} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useLedgers} from '../../contexts/LedgerContext';
 import {getMemberName, getTagLabel} from '../../i18n/labels';
 import {layout} from '../../styles/layout';
+import {spacing} from '../../styles/theme';
 import type {ClaimControls} from '../../types/claim';
 import {FilterChip} from '../common/FilterChip';
 import {DateRangeChip} from './DateRangeChip';
@@ -26,7 +27,7 @@ export function ClaimFilters({controls, availableTags}: ClaimFiltersProps) {
     ),
   );
   return (
-    <View style={layout.wrap}>
+    <View style={[layout.wrap, styles.chips]}>
       <DateRangeChip
         value={view.dateRange}
         onChange={dateRange => changeView({dateRange})}
@@ -63,3 +64,8 @@ export function ClaimFilters({controls, availableTags}: ClaimFiltersProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Each chip has a margin of its own.
+  chips: {marginBottom: -spacing.sm},
+});

@@ -47,7 +47,7 @@ function createStream(entries: readonly ArchiveEntry[], date: Date) {
 }
 
 export async function writeArchive(
-  file: OutgoingFile,
+  file: Pick<OutgoingFile, 'appendBytes'>,
   entries: readonly ArchiveEntry[],
   clock: Clock,
   {signal, onStateChange}: Omit<ExportRequest, 'locale'>,
