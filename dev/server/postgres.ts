@@ -45,8 +45,8 @@ export async function executeSql(
 export async function executeMaintenanceSql(
   databaseUrl: string,
   sql: string,
-): Promise<void> {
-  await executeSql(replaceDatabaseName(databaseUrl, 'postgres'), sql);
+): Promise<pg.QueryResult> {
+  return executeSql(replaceDatabaseName(databaseUrl, 'postgres'), sql);
 }
 
 export async function createDatabaseIfMissing(

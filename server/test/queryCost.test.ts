@@ -71,7 +71,7 @@ function measureScannedRows(statements) {
         `EXPLAIN (ANALYZE, FORMAT JSON) ${sql}`,
         values,
       );
-      rowCount += countScannedRows(result['QUERY PLAN'][0].Plan);
+      rowCount += countScannedRows(JSON.parse(result['QUERY PLAN'])[0].Plan);
     }
     await transaction.queryRows('ROLLBACK TO measurement');
     return rowCount;

@@ -79,7 +79,7 @@ describe('invite landing page', () => {
 it('explains how to delete an account', async () => {
   const {html} = await getPage('/account-deletion');
   expect(html).toMatch(
-    /删除账号.*Delete your account.*mailto:help@tallygoose\.test/s,
+    /注销账号.*Delete your account.*mailto:help@tallygoose\.test/s,
   );
 });
 

@@ -50,7 +50,7 @@ export class AuthRepository {
       expiresAt: Instant;
     }>(
       `SELECT expires_at AS "expiresAt",
-         (SELECT json_build_object('id', id, 'provider', provider, 'displayName', display_name)
+         (SELECT jsonb_build_object('id', id, 'provider', provider, 'displayName', display_name)
           FROM accounts WHERE id = account_id) AS account
        FROM sessions WHERE token_hash = $1 AND expires_at > $2`,
       [hashToken(sessionToken), now],

@@ -31,8 +31,8 @@ export class LedgersRepository {
     const cursors = positions.map(({cursor}) => parseCursor(cursor));
     const states = await queryable.queryRows<LedgerState>(
       `SELECT id AS "ledgerId", owner_id AS "ownerId", is_deleted AS "isDeleted",
-         json_build_object('version', version, 'nonce', nonce) AS head,
-         (SELECT json_build_object('role', role, 'isActive', is_active, 'isConfirmed', is_confirmed,
+         jsonb_build_object('version', version, 'nonce', nonce) AS head,
+         (SELECT jsonb_build_object('role', role, 'isActive', is_active, 'isConfirmed', is_confirmed,
                                    'removalVersion', removal_version)
           FROM memberships WHERE ledger_id = id AND user_id = $1) AS participant,
          (SELECT version >= cursor_version

@@ -23,22 +23,31 @@ export interface PageQuery {
   maxByteCount: number;
 }
 
-export interface PageRow {
-  id: string;
-  version: number;
-  /** The size of the page up to and including this record. */
+export interface RecordPage {
+  /** A JSON array. */
+  recordsJson: string;
+  uploadedAttachmentIds: string[];
+  /** Null for an empty page. */
+  lastVersion: number | null;
+  recordCount: number;
   byteCount: number;
-  json: string;
-  isUploaded: true | null;
 }
+
+export const EMPTY_PAGE: RecordPage = {
+  recordsJson: '[]',
+  uploadedAttachmentIds: [],
+  lastVersion: null,
+  recordCount: 0,
+  byteCount: 0,
+};
 
 async function queryBodies<Body extends SyncRecord>(
   queryable: Queryable,
   sql: string,
   values: unknown[],
 ): Promise<Body[]> {
-  const rows = await queryable.queryRows<{body: string}>(sql, values);
-  return rows.map(({body}) => JSON.parse(body));
+  const rows = await queryable.queryRows<{body: Body}>(sql, values);
+  return rows.map(({body}) => body);
 }
 
 @Injectable()
@@ -101,20 +110,22 @@ export class RecordsRepository {
   }
 
   /**
-   * `isUploaded` is read in the records' snapshot, so it never reports an upload that is later than `endVersion`. The
+   * The uploads are read in the records' snapshot, so the page reports none that is later than `endVersion`. The
    * limit is a subquery because the planner would otherwise sort the whole of a ledger that it estimates below the limit.
    */
-  readPage(queryable: Queryable, query: PageQuery): Promise<PageRow[]> {
-    return queryable.queryRows(
-      `SELECT id, version, byte_count AS "byteCount", body AS json,
-         CASE WHEN type = 'attachment' THEN
-           (SELECT true FROM attachment_files WHERE ledger_id = $1 AND id = page.id::uuid) END AS "isUploaded"
+  async readPage(queryable: Queryable, query: PageQuery): Promise<RecordPage> {
+    const [page = EMPTY_PAGE] = await queryable.queryRows<RecordPage>(
+      `SELECT json_agg(body) AS "recordsJson", max(version) AS "lastVersion",
+         count(*) AS "recordCount", max(byte_count) AS "byteCount",
+         array_remove(array_agg(CASE WHEN type = 'attachment' THEN
+           (SELECT id FROM attachment_files WHERE ledger_id = $1 AND id = page.id::uuid)
+         END), NULL) AS "uploadedAttachmentIds"
        FROM (
          SELECT version, type, id, body, body_bytes,
            sum(body_bytes) OVER (ORDER BY version ROWS UNBOUNDED PRECEDING) AS byte_count
          FROM records WHERE ledger_id = $1 AND version > 0 AND version > $2 AND version <= $3
          ORDER BY version LIMIT (SELECT $4::integer)
-       ) AS page WHERE byte_count - body_bytes < $5 ORDER BY version`,
+       ) AS page WHERE byte_count - body_bytes < $5 HAVING count(*) > 0`,
       [
         query.ledgerId,
         query.startVersion,
@@ -123,6 +134,7 @@ export class RecordsRepository {
         query.maxByteCount,
       ],
     );
+    return page;
   }
 
   /** Stores `records` as one commit, numbered from the ledger's version counter, and notifies the listeners. */

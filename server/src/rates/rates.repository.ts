@@ -8,7 +8,7 @@ export class RatesRepository {
 
   async findLatestRateSet(): Promise<RateSet | undefined> {
     const [row] = await this.database.queryRows<Omit<RateSet, 'base'>>(
-      `SELECT to_char(date, 'YYYY-MM-DD') AS date, rates::json, fetched_at AS "fetchedAt"
+      `SELECT to_char(date, 'YYYY-MM-DD') AS date, rates, fetched_at AS "fetchedAt"
        FROM rate_sets ORDER BY rate_sets.date DESC LIMIT 1`,
     );
     return row && {...row, base: BASE_CURRENCY};

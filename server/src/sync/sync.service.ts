@@ -16,12 +16,12 @@ import {
 } from '../ledgers/ledgers.repository';
 import {MembershipsRepository} from '../ledgers/memberships.repository';
 import {
+  EMPTY_PAGE,
   type PageQuery,
-  type PageRow,
   RecordsRepository,
 } from '../ledgers/records.repository';
 import {type PushResult, PushService} from './push.service';
-import {serializeWithArray} from './serializeWithArray';
+import {serializeWithRawField} from './serializeWithRawField';
 
 /** What is left of a response's capacity, which its ledgers share. */
 type PageBudget = Pick<PageQuery, 'maxRecordCount' | 'maxByteCount'>;
@@ -82,16 +82,16 @@ export class SyncService {
           userId,
         );
       }
-      const {records, ...page} = await this.pullPage(
+      const {recordsJson, ...page} = await this.pullPage(
         state,
         request.cursor,
         budget,
       );
       results.push(
-        serializeWithArray<LedgerPage, 'records'>(
+        serializeWithRawField<LedgerPage, 'records'>(
           {ledgerId, ...outcome, ...page},
           'records',
-          records,
+          recordsJson,
         ),
       );
     }
@@ -100,10 +100,10 @@ export class SyncService {
       userId,
       requests,
     );
-    return serializeWithArray<SyncResponse, 'ledgers'>(
+    return serializeWithRawField<SyncResponse, 'ledgers'>(
       {unlistedLedgerIds, serverTime: this.clock.getTime()},
       'ledgers',
-      results,
+      `[${results.join()}]`,
     );
   }
 
@@ -137,27 +137,22 @@ export class SyncService {
     budget: PageBudget,
   ) {
     let {version} = parseCursor(cursor);
-    let rows: PageRow[] = [];
-    if (
-      version < head.version &&
-      budget.maxRecordCount > 0 &&
-      budget.maxByteCount > 0
-    ) {
-      rows = await this.records.readPage(this.database, {
+    let page = EMPTY_PAGE;
+    const hasBudget = budget.maxRecordCount > 0 && budget.maxByteCount > 0;
+    if (version < head.version && hasBudget) {
+      page = await this.records.readPage(this.database, {
         ledgerId,
         startVersion: version,
         endVersion: head.version,
         ...budget,
       });
-      version = rows.at(-1)?.version ?? head.version;
-      budget.maxRecordCount -= rows.length;
-      budget.maxByteCount -= rows.at(-1)?.byteCount ?? 0;
+      version = page.lastVersion ?? head.version;
+      budget.maxRecordCount -= page.recordCount;
+      budget.maxByteCount -= page.byteCount;
     }
     return {
-      records: rows.map(({json}) => json),
-      uploadedAttachmentIds: rows
-        .filter(({isUploaded}) => isUploaded)
-        .map(({id}) => id),
+      recordsJson: page.recordsJson,
+      uploadedAttachmentIds: page.uploadedAttachmentIds,
       cursor: formatCursor({version, nonce: head.nonce}),
       hasMore: version < head.version,
       remainingCount: head.version - version,

@@ -3,7 +3,6 @@ import {randomUUID} from 'node:crypto';
 import type {SessionRequest, SessionResponse} from '@tallygoose/core/protocol';
 import {createCertificateChain} from '../../../dev/server/certificateChain';
 import {createFakeIntegrations} from '../../../dev/server/fakeIntegrations';
-import {executeMaintenanceSql} from '../../../dev/server/postgres';
 import {createTemporaryDatabase} from '../../../dev/server/temporaryDatabase';
 import {type Clock, systemClock} from '../../src/clock';
 import {parseConfig} from '../../src/config';
@@ -16,6 +15,7 @@ import {
   type DatabaseBackup,
   restoreBackup,
 } from './databaseBackup';
+import {terminateConnections} from './terminateConnections';
 import {createTestClient} from './testClient';
 
 export interface TestServerOptions {
@@ -110,17 +110,7 @@ export async function startTestServer({
 
     createBackup: () => createBackup(database),
     restoreBackup: (backup: DatabaseBackup) => restoreBackup(database, backup),
-
-    /** Ends every connection of the server's database, as a restart of PostgreSQL does. */
-    async terminateConnections() {
-      const name = new URL(config.DATABASE_URL).pathname.slice(1);
-      await executeMaintenanceSql(
-        config.DATABASE_URL,
-        // Waiting transactions end first, before the end of another connection releases their lock.
-        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-         WHERE datname = '${name}' AND backend_type = 'client backend' ORDER BY wait_event_type <> 'Lock'`,
-      );
-    },
+    terminateConnections: () => terminateConnections(config.DATABASE_URL),
 
     async stopServer() {
       await app.close();
