@@ -16,7 +16,7 @@ const isReceiptContent = (bytes, attachment) =>
 
 /** Reads PostgreSQL directly, so that a fault in pulling cannot hide itself. */
 export async function readServerSnapshot({database}) {
-  const rows = await database.queryRows('SELECT body::json FROM records');
+  const rows = await database.queryRows('SELECT body FROM records');
   const deletedLedgers = await database.queryRows(
     'SELECT id FROM ledgers WHERE is_deleted',
   );
