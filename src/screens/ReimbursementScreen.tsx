@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Columns} from '../components/common/Columns';
 import {QueryState, type QueryStatus} from '../components/common/QueryState';
 import {Screen} from '../components/common/Screen';
 import {LedgerSelectorHeader} from '../components/ledger/LedgerSelectorHeader';
@@ -64,15 +63,13 @@ export function ReimbursementScreen({
             <>
               <CoverageSummary summary={summary} />
               <View style={[layout.column, styles.controls]}>
-                <Columns>
-                  <ClaimFilters
-                    controls={controls}
-                    availableTags={availableTags}
-                  />
-                  {hasExpenses && (
-                    <ClaimOptions details={details} onSave={onSaveDetails} />
-                  )}
-                </Columns>
+                <ClaimFilters
+                  controls={controls}
+                  availableTags={availableTags}
+                />
+                {hasExpenses && (
+                  <ClaimOptions details={details} onSave={onSaveDetails} />
+                )}
               </View>
             </>
           }
@@ -90,5 +87,9 @@ export function ReimbursementScreen({
 }
 
 const styles = StyleSheet.create({
-  controls: {paddingTop: spacing.md, paddingBottom: spacing.sm},
+  controls: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
 });

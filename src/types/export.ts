@@ -8,7 +8,7 @@ export interface ExportProgress {
   totalCount: number;
 }
 
-export interface ExportResult {
+interface ExportResult {
   step: 'ready';
   file: OutgoingFile;
   fileName: string;
@@ -22,7 +22,7 @@ export interface ReceiptFailure {
 }
 
 /** No file was written, because it would have lacked receipts. */
-export interface IncompleteExport {
+interface IncompleteExport {
   step: 'incomplete';
   failures: ReceiptFailure[];
 }

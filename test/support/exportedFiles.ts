@@ -9,11 +9,11 @@ export function openWorkbook(bytes) {
     sheetNames,
     /** Returns a table's rows as objects with its headers as keys. The last one has the totals. */
     listRecords: sheetName => utils.sheet_to_json(sheets[sheetName]),
-    /** Returns the values of each row, without the empty ones. */
+    /** Returns the values of each row, without its blank cells. */
     listRows: sheetName =>
       utils
         .sheet_to_json(sheets[sheetName], {header: 1})
-        .map(row => row.filter(value => value !== '')),
+        .map(row => Object.values(row)),
   };
 }
 

@@ -1,10 +1,9 @@
 import {REIMBURSEMENT_STATUSES} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useLedgers} from '../../contexts/LedgerContext';
 import {getMemberName, getTagLabel} from '../../i18n/labels';
 import {layout} from '../../styles/layout';
-import {spacing} from '../../styles/theme';
 import type {ClaimControls} from '../../types/claim';
 import {FilterChip} from '../common/FilterChip';
 import {DateRangeChip} from './DateRangeChip';
@@ -27,7 +26,7 @@ export function ClaimFilters({controls, availableTags}: ClaimFiltersProps) {
     ),
   );
   return (
-    <View style={[layout.wrap, styles.chips]}>
+    <View style={layout.wrap}>
       <DateRangeChip
         value={view.dateRange}
         onChange={dateRange => changeView({dateRange})}
@@ -64,8 +63,3 @@ export function ClaimFilters({controls, availableTags}: ClaimFiltersProps) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  // Each chip has a margin of its own.
-  chips: {marginBottom: -spacing.sm},
-});

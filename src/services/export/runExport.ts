@@ -5,7 +5,7 @@ import {UserError} from '../../utils/userError';
 import {IncompleteExportError} from './incompleteExportError';
 import {assertNotAborted} from './scheduling';
 
-export interface ExportJob {
+interface ExportJob {
   fileName: string;
   mimeType: string;
   pendingKeys?: RecordKey[];

@@ -1,4 +1,5 @@
 import {createTestExpense} from '@tallygoose/core/testing';
+import JSZip from 'jszip';
 import {openWorkbook} from '../../../../test/support/exportedFiles';
 import {i18n} from '../../../i18n';
 import {createClaimItems} from '../claim';
@@ -25,7 +26,8 @@ async function createWorkbook(overridesList, locale = 'en') {
     date: '2027-01-07',
     items: createClaimItems(t, 'primary', expenses),
   };
-  return openWorkbook(await writeWorkbook(createClaimSheets(t, claim)));
+  const bytes = await writeWorkbook(createClaimSheets(t, claim));
+  return {...openWorkbook(bytes), bytes};
 }
 
 it('shows both totals, claims the settled one, and lists the missing receipts', async () => {
@@ -119,6 +121,22 @@ it.each([
     });
   },
 );
+
+it('prints the form on one A4 page, and widens a column for the largest amount', async () => {
+  const {bytes, sheets} = await createWorkbook([
+    {amount: '-999999999999.99', rateToCny: '0.5'},
+  ]);
+  const zip = await JSZip.loadAsync(bytes);
+  const readSheet = number =>
+    zip.file(`xl/worksheets/sheet${number}.xml`).async('string');
+  expect(await readSheet(1)).toMatch(
+    /fitToPage="1".*paperSize="9" orientation="portrait" fitToWidth="1" fitToHeight="1"/,
+  );
+  const [, width] = (await readSheet(2)).match(
+    /<col min="6"[^>]* width="(\d+)"/,
+  );
+  expect(Number(width)).toBeGreaterThan(sheets.Expenses.F2.w.length);
+});
 
 it('writes every merchant as text', async () => {
   const merchants = [

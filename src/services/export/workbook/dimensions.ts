@@ -1,6 +1,5 @@
 /** Estimates the column widths and row heights that fit a sheet's content. No viewer does so for merged cells. */
-import {SSF} from 'xlsx';
-import type {Cell, Sheet} from './sheet';
+import {type Cell, DATE_FORMAT, type Sheet} from './sheet';
 
 /** Widths are in digits of the default font, and heights in points. */
 const MIN_COLUMN_WIDTHS = {form: 15, table: 6};
@@ -27,10 +26,15 @@ function measureText(text: string): number {
 }
 
 function measureLines({value, numberFormat}: Cell): number[] {
-  const text: string = numberFormat
-    ? SSF.format(numberFormat, value)
-    : String(value);
-  return text.split('\n').map(measureText);
+  if (typeof value === 'string') {
+    return value.split('\n').map(measureText);
+  }
+  if (numberFormat === DATE_FORMAT) {
+    return [DATE_FORMAT.length];
+  }
+  // An amount has a separator for every three digits.
+  const amountWidth = numberFormat ? (value.toFixed(2).length * 4) / 3 : 0;
+  return [Math.max(amountWidth, String(value).length)];
 }
 
 const sumNumbers = (numbers: number[]) =>
@@ -38,9 +42,6 @@ const sumNumbers = (numbers: number[]) =>
 
 /** A wrapped line ends early, at a word boundary. */
 function countLines(cell: Cell, width: number): number {
-  if (typeof cell.value === 'number') {
-    return 1;
-  }
   return sumNumbers(
     measureLines(cell).map(lineWidth =>
       lineWidth <= width ? 1 : Math.ceil(lineWidth / (0.95 * width)),

@@ -1,10 +1,10 @@
 /** A worksheet as plain data, before it is written. */
 import {
   type Amount,
-  countDaysBetween,
   isZeroDecimalCurrency,
   type LocalDate,
 } from '@tallygoose/core';
+import {millisecondsInDay} from 'date-fns/constants';
 
 interface CellStyle {
   font?: 'body' | 'bold' | 'title' | 'link';
@@ -36,8 +36,9 @@ export interface Sheet {
 }
 
 export const AMOUNT_FORMAT = '#,##0.00';
+export const DATE_FORMAT = 'yyyy-mm-dd';
 
-const SERIAL_EPOCH = '1899-12-30';
+const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
 
 export function createLabelCell(value: string): Cell {
   return {value, font: 'bold', align: 'center', isShaded: true};
@@ -46,8 +47,8 @@ export function createLabelCell(value: string): Cell {
 /** A serial number, because xlsx converts a `Date` in the device's time zone. */
 export function createDateCell(date: LocalDate): Cell {
   return {
-    value: countDaysBetween(SERIAL_EPOCH, date),
-    numberFormat: 'yyyy-mm-dd',
+    value: (Date.parse(date) - SERIAL_EPOCH_MS) / millisecondsInDay,
+    numberFormat: DATE_FORMAT,
     align: 'center',
   };
 }

@@ -1,4 +1,5 @@
 import {type CellObject, utils, type WorkSheet, write} from 'xlsx';
+import {yieldToEventLoop} from '../scheduling';
 import {measureSheet} from './dimensions';
 import type {Cell, Sheet} from './sheet';
 import {applyStyles} from './styles';
@@ -64,9 +65,12 @@ function createWorksheet(sheet: Sheet): WorkSheet {
   return worksheet;
 }
 
-export function writeWorkbook(sheets: readonly Sheet[]): Promise<Uint8Array> {
+export async function writeWorkbook(
+  sheets: readonly Sheet[],
+): Promise<Uint8Array> {
   const workbook = utils.book_new();
   for (const sheet of sheets) {
+    await yieldToEventLoop();
     utils.book_append_sheet(workbook, createWorksheet(sheet), sheet.name);
   }
   workbook.Workbook = {
@@ -85,5 +89,8 @@ export function writeWorkbook(sheets: readonly Sheet[]): Promise<Uint8Array> {
       ),
     ),
   };
-  return applyStyles(write(workbook, {type: 'array', bookSST: true}), sheets);
+  await yieldToEventLoop();
+  const bytes: ArrayBuffer = write(workbook, {type: 'array', bookSST: true});
+  await yieldToEventLoop();
+  return applyStyles(bytes, sheets);
 }
