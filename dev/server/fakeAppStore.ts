@@ -6,7 +6,7 @@ import type {CertificateChain} from './certificateChain';
 
 const PRODUCT = {bundleId: 'dev.tallygoose', productId: 'pro'};
 
-export interface FakeAppStore extends AppStore {
+interface FakeAppStore extends AppStore {
   /** `overrides` replace fields of the valid transaction. */
   signReceipt(
     transactionId: string,

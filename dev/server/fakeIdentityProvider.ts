@@ -7,7 +7,7 @@ import type {Clock} from '../../server/src/clock';
 const ISSUER = 'https://identity.tallygoose.invalid';
 const AUDIENCE = 'tallygoose-dev';
 
-export interface FakeIdentityProvider extends IdentityProvider {
+interface FakeIdentityProvider extends IdentityProvider {
   /** `claims` override the valid issuer, audience and expiry. */
   signIdentityToken(claims: JWTPayload): Promise<string>;
 }

@@ -6,7 +6,7 @@ import {
   replaceDatabaseName,
 } from './postgres';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   /** Also ends the connections that are still open. */
   dropDatabase(): Promise<void>;
@@ -23,10 +23,11 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   }
   return {
     url,
-    dropDatabase: () =>
-      executeMaintenanceSql(
+    async dropDatabase() {
+      await executeMaintenanceSql(
         url,
         `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`,
-      ),
+      );
+    },
   };
 }

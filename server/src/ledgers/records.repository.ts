@@ -23,7 +23,7 @@ export interface PageQuery {
   maxByteCount: number;
 }
 
-export interface RecordPage {
+interface RecordPage {
   /** A JSON array. */
   recordsJson: string;
   uploadedAttachmentIds: string[];

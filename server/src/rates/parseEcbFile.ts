@@ -6,7 +6,7 @@ import {
 import {XMLParser} from 'fast-xml-parser';
 import {z} from 'zod';
 
-export interface EuroQuotes {
+interface EuroQuotes {
   date: LocalDate;
   /** Units of each currency per euro, as positive decimal strings. */
   quotes: Record<string, string>;

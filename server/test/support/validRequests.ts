@@ -4,7 +4,7 @@ import type {SharedLedger} from './sharedLedger';
 import {createJpegBytes, getAttachmentPath} from './testRecords';
 import type {TestServer} from './testServer';
 
-export interface TestRequest {
+interface TestRequest {
   method: string;
   path: string;
   body?: unknown;

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {createTextSchema, uuidSchema} from '../fieldSchemas';
 import {LIMITS} from '../limits';
 
-export const IDENTITY_PROVIDERS = ['apple', 'google'] as const;
+const IDENTITY_PROVIDERS = ['apple', 'google'] as const;
 
 const displayNameSchema = createTextSchema(LIMITS.displayNameLength);
 

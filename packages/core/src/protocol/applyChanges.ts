@@ -12,7 +12,7 @@ import type {ParsedChange} from './parseChanges';
 import {RecordIndex} from './recordIndex';
 import type {Rejection, RejectionReason} from './sync';
 
-export interface PushOutcome {
+interface PushOutcome {
   /** What to store, each record once. Storing a tombstone also erases the children of its ledger or expense. */
   changedRecords: SyncRecord[];
   rejections: Rejection[];

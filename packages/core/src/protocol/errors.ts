@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-export const HTTP_STATUS_BY_ERROR_CODE = {
+const HTTP_STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
   /** The session token is missing, unknown or expired. */
   unauthorized: 401,

@@ -11,7 +11,7 @@ export interface LedgerAccess {
   participant: Pick<Participant, 'role' | 'isActive'> | null;
 }
 
-export type SyncAccess =
+type SyncAccess =
   {status: 'ok'; role: Role} | {status: LedgerFailure['status']};
 
 /** `access` is undefined for an unknown ledger. `isCursorKnown` tells whether the cursor's commit is in its history. */

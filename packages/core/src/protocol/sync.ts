@@ -10,7 +10,7 @@ export const PROTOCOL_VERSION = 1;
 export const MAX_REQUEST_BYTES = 1024 * 1024;
 
 /** Above `LIMITS.ledgersPerAccount`, because a device also holds ledgers that the server has not accepted. */
-export const MAX_LEDGERS_PER_REQUEST = 1_000;
+const MAX_LEDGERS_PER_REQUEST = 1_000;
 
 /** How long the server holds `POST /sync/wait`: below the 30-second idle timeout of common proxies. */
 export const LONG_POLL_TIMEOUT_MS = 25_000;
