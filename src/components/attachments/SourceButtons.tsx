@@ -37,7 +37,8 @@ export function SourceButtons({sources, pickFiles}: FilePickerControls) {
 
 const useStyles = createThemedStyles(({colors}) => ({
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -11,6 +11,7 @@ import {AppText} from '../common/AppText';
 import {MessageBubble} from './MessageBubble';
 import {RejectionNotice} from './RejectionNotice';
 import {SavedExpenseCard} from './SavedExpenseCard';
+import {useEndAnchor} from './useEndAnchor';
 
 type ThreadRow = ThreadItem | {type: 'day'; id: LocalDate};
 
@@ -51,6 +52,7 @@ export function Thread({
   const {clock} = usePlatform();
   const {formatRelativeDate} = useDateFormat();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  const endAnchorProps = useEndAnchor(listRef);
   const rows = useMemo(
     () => insertDayRows(items, clock.getUtcOffsetMinutes()),
     [items, clock],
@@ -96,6 +98,7 @@ export function Thread({
 
   return (
     <FlashList
+      {...endAnchorProps}
       ref={listRef}
       data={rows}
       keyExtractor={row => row.id}
