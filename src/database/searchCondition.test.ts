@@ -194,7 +194,10 @@ describe('index maintenance', () => {
   });
 
   it('finds an invoice number in receipt text, but not a short number', async () => {
-    await storeTestRecords(expense, createAttachment(expense, 'No.884213 18:42'));
+    await storeTestRecords(
+      expense,
+      createAttachment(expense, 'No.884213 18:42'),
+    );
     expect(await searchMerchants(device, '884213')).toEqual(['Lulu']);
     expect(await searchMerchants(device, '18')).toEqual([]);
   });

@@ -5,8 +5,11 @@ import sql from 'sql-template-tag';
 import {readSyncBacklog} from '../../src/database/backlogRepository';
 import {saveLocalChanges} from '../../src/database/recordRepository';
 import {RECORD_TABLES} from '../../src/database/recordTables';
+import {
+  findUnsentChanges,
+  listUnsentChangeKeys,
+} from '../../src/database/unsentChangeRepository';
 import {getOriginalPath} from '../../src/services/attachmentPaths';
-import {readUnsentChanges} from '../../src/services/unsentChanges';
 
 export const EMPTY_BACKLOG = {
   changeCount: 0,
@@ -107,5 +110,5 @@ export const listRecords = ({context}, type) =>
 
 export const getBacklog = ({context}) => readSyncBacklog(context.database);
 
-export const listUnsentChanges = async ({context}) =>
-  (await readUnsentChanges(context, null)).items;
+export const listUnsentChanges = async ({context: {database}}) =>
+  findUnsentChanges(database, await listUnsentChangeKeys(database));

@@ -13,10 +13,19 @@ function hasWrite(snapshot, {record}) {
   const storedRecord = snapshot.records.get(formatReference(record));
   return (
     storedRecord !== undefined &&
+    (isTombstone(storedRecord) ||
+      (coversVersion(storedRecord, record) &&
+        (record.type !== 'attachment' || snapshot.hasFile(record))))
+  );
+}
+
+/** Compares the timestamps itself too, so that a fault in `mergeRecords` cannot hide a lost write. */
+function coversVersion(storedRecord, record) {
+  return (
     mergeRecords(storedRecord, record) === storedRecord &&
-    (record.type !== 'attachment' ||
-      isTombstone(storedRecord) ||
-      snapshot.hasFile(record))
+    Object.entries(record.timestamps).every(
+      ([group, timestamp]) => storedRecord.timestamps[group] >= timestamp,
+    )
   );
 }
 

@@ -1,11 +1,11 @@
 /** What the server or a device holds at one moment, in one form. */
 import {createTombstone, isTombstone, RECORD_TYPES} from '@tallygoose/core';
 import {formatReference} from '../../../src/database/recordReferences';
-import {listUnsentChanges} from '../../../src/database/unsentChangeRepository';
 import {
   getReceiptBytes,
   getReceiptPath,
   listRecords,
+  listUnsentChanges,
 } from '../../support/deviceRecords';
 
 const indexRecords = records =>
@@ -52,11 +52,7 @@ export async function readDeviceSnapshot(device) {
   for (const type of RECORD_TYPES) {
     records.push(...(await listRecords(device, type)));
   }
-  const unsentChanges = await listUnsentChanges(
-    device.context.database,
-    null,
-    1_000,
-  );
+  const unsentChanges = await listUnsentChanges(device);
   const unsentRecords = unsentChanges.flatMap(({expense, attachments}) => [
     expense,
     ...attachments,
