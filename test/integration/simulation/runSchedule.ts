@@ -7,8 +7,9 @@ import {leaveLedger} from '../../../src/services/sharing';
 import {getBacklog} from '../../support/deviceRecords';
 import {createSignedInDevice, syncDevices} from '../../support/testDevice';
 import {createTestPlatform} from '../../support/testPlatform';
-import {ACTIONS, inviteMember, renewSession} from './actions';
 import {createFaultyNetwork, ignoreInjectedFault} from './faultyNetwork';
+import {LOCAL_ACTIONS} from './localActions';
+import {inviteMember, NETWORK_ACTIONS, renewSession} from './networkActions';
 import {createOracle} from './oracle';
 import {createRandom} from './random';
 
@@ -19,6 +20,7 @@ const SUBJECTS = [
   ['Lin', 'Mum', 'Mum'],
   ['Lin', 'Mum', 'Dad'],
 ];
+const ACTIONS = {...LOCAL_ACTIONS, ...NETWORK_ACTIONS};
 const WEIGHTED_ACTION_NAMES = Object.entries(ACTIONS).flatMap(
   ([name, [weight]]) => Array(weight).fill(name),
 );

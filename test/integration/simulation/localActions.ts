@@ -1,15 +1,11 @@
-/** The steps of a schedule. Each gets the simulation and one device, and does nothing if it has nothing to act on. */
+/** The actions that need no server. */
 import {
   CATEGORIES,
   createTombstone,
   getLikeId,
-  hasPermission,
   updateRecord,
 } from '@tallygoose/core';
-import {findInviteToken} from '@tallygoose/core/protocol';
 import {findRecords} from '../../../src/database/recordRepository';
-import {makeUploadsDue} from '../../../src/database/uploadRepository';
-import {signIn} from '../../../src/services/account/accounts';
 import {deleteUnusedFiles} from '../../../src/services/attachments/attachmentFiles';
 import {
   changeExpenseStatus,
@@ -21,45 +17,16 @@ import {
   deleteLedger,
   renameLedger,
 } from '../../../src/services/ledgers';
-import {syncRecords} from '../../../src/services/sync/syncRecords';
-import {uploadNextFile} from '../../../src/services/sync/uploads';
 import {
   addComment,
   addExpense,
   addReceipt,
   createAuthoredRecord,
-  listRecords,
   saveRecord,
 } from '../../support/deviceRecords';
+import {defineLedgerAction, defineRecordAction} from './actionTargets';
 
 const MAX_CLOCK_SKEW_MS = 2 * 60 * 60_000;
-
-async function listPermittedLedgers(device, permission) {
-  return (await device.listLedgers()).filter(({role}) =>
-    hasPermission(role, permission),
-  );
-}
-
-/** Makes an action on a random ledger in which the device's user has `permission`. */
-const defineLedgerAction = (permission, act) => async (simulation, device) => {
-  const ledger = simulation.random.pickElement(
-    await listPermittedLedgers(device, permission),
-  );
-  return ledger && act(simulation, device, ledger.id);
-};
-
-/** Makes an action on a random record that the user can see. */
-const defineRecordAction = (type, permission, act) =>
-  defineLedgerAction(permission, async (simulation, device, ledgerId) => {
-    const expenseIds = (await listRecords(device, 'expense')).map(({id}) => id);
-    const records = (await listRecords(device, type)).filter(
-      record =>
-        record.ledgerId === ledgerId &&
-        expenseIds.includes(record.expenseId ?? record.id),
-    );
-    const record = simulation.random.pickElement(records);
-    return record && act(simulation, device, record);
-  });
 
 async function trackEdit({oracle}, device, record, edit) {
   await edit;
@@ -73,23 +40,8 @@ async function trackDeletion({oracle}, device, record, deleteRecord?) {
   await (deleteRecord ? deleteRecord() : saveRecord(device, tombstone));
 }
 
-function pickMember({random, devices}, owner) {
-  return random.pickElement(
-    devices.filter(({context}) => context.userId !== owner.context.userId),
-  );
-}
-
-export async function renewSession({context}) {
-  await context.accountManager.checkSession();
-  await signIn(context, 'sync');
-}
-
-export async function inviteMember(owner, member, ledgerId, role) {
-  const {url} = await owner.context.api.createInvite(ledgerId, role);
-  await member.context.api.acceptInvite(findInviteToken(url));
-}
-
-const LOCAL_ACTIONS = {
+/** Each name with its relative frequency and its function. */
+export const LOCAL_ACTIONS = {
   addExpense: [
     10,
     defineLedgerAction('editExpenses', async ({oracle}, device, ledgerId) =>
@@ -250,59 +202,3 @@ const LOCAL_ACTIONS = {
   ],
   restartApp: [2, (_simulation, device) => device.restartApp()],
 };
-
-const NETWORK_ACTIONS = {
-  syncRecords: [
-    22,
-    ({network}, device) => network.runExclusive(device, 'sync', syncRecords),
-  ],
-  uploadFile: [
-    7,
-    ({network}, device) =>
-      network.runExclusive(device, 'upload', async context => {
-        await context.database.runTransaction(makeUploadsDue);
-        await uploadNextFile(context);
-      }),
-  ],
-  repeatRequest: [3, ({network}) => network.deliverStaleRequest()],
-  renewSession: [2, (_simulation, device) => renewSession(device)],
-  inviteMember: [
-    4,
-    defineLedgerAction('manageLedger', (simulation, owner, ledgerId) =>
-      inviteMember(owner, pickMember(simulation, owner), ledgerId, 'editor'),
-    ),
-  ],
-  changeRole: [
-    6,
-    defineLedgerAction('manageLedger', (simulation, owner, ledgerId) => {
-      const {userId} = pickMember(simulation, owner).context;
-      simulation.oracle.recordAccessChange(userId);
-      return owner.context.api.changeRole(
-        {ledgerId, userId},
-        simulation.random.pickElement(['editor', 'viewer']),
-      );
-    }),
-  ],
-  revokeAccess: [
-    2,
-    defineLedgerAction('manageLedger', (simulation, owner, ledgerId) => {
-      const {userId} = pickMember(simulation, owner).context;
-      simulation.oracle.recordAccessChange(userId);
-      return owner.context.api.removeParticipant({ledgerId, userId});
-    }),
-  ],
-  createBackup: [
-    3,
-    async ({server, backups}) => backups.push(await server.createBackup()),
-  ],
-  restoreBackup: [
-    2,
-    async ({server, backups, oracle, random}) => {
-      const backup = random.pickElement(backups);
-      await oracle.recordRestore(() => server.restoreBackup(backup));
-    },
-  ],
-};
-
-/** Each name with its relative frequency and its function. */
-export const ACTIONS = {...LOCAL_ACTIONS, ...NETWORK_ACTIONS};
