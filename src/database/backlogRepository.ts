@@ -6,7 +6,7 @@ import type {Queryable} from './database';
 import {selectValues} from './table';
 
 /** A queued record or file that belongs to an expense. */
-export interface PendingWrite {
+interface PendingWrite {
   expenseId: string;
   type: 'expense' | 'attachment' | 'comment';
   id: string;

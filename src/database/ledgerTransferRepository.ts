@@ -3,7 +3,7 @@ import sql, {raw} from 'sql-template-tag';
 import type {SqlValue} from '../platform/sqlite';
 import type {Queryable, Transaction} from './database';
 
-export interface TableRows {
+interface TableRows {
   tableName: string;
   columns: string[];
   rows: Record<string, SqlValue>[];

@@ -9,7 +9,7 @@ import {
   RECORD_TABLES,
 } from './recordTables';
 
-export interface ProfileRow {
+interface ProfileRow {
   userId: string;
   serverOffsetMs: number;
   lastSyncedAt: Instant | null;

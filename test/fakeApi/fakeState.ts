@@ -11,7 +11,7 @@ import {
   type Invite,
 } from '@tallygoose/core/protocol';
 
-export interface FakeLedger {
+interface FakeLedger {
   ownerId: string;
   isDeleted: boolean;
   version: number;
@@ -23,7 +23,7 @@ export interface FakeLedger {
   files: Record<string, number[]>;
 }
 
-export interface FakeState {
+interface FakeState {
   accounts: Record<string, Account>;
   accountIdsBySessionToken: Record<string, string>;
   nonces: string[];

@@ -8,7 +8,7 @@ import {TransportError} from './errors';
 const DEFAULT_TIMEOUT_MS = 15_000;
 const NO_CONTENT = 204;
 
-export interface HttpRequest<Result> extends AxiosRequestConfig {
+interface HttpRequest<Result> extends AxiosRequestConfig {
   /** Validates the body of a successful response, which is undefined for a 204. */
   schema: z.ZodType<Result>;
   sessionToken?: string;

@@ -8,7 +8,7 @@ import {hasErrorCode} from './errors';
 
 const SECRET_KEY = 'session';
 
-export interface Session {
+interface Session {
   accountId: string;
   sessionToken: string;
 }

@@ -113,6 +113,19 @@ it.each([
   expect(await getBacklog(owner)).toEqual(EMPTY_BACKLOG);
 });
 
+it('ends the long backoff of an upload when an outage ends', async () => {
+  const error = new TransportError('unreachable', 'timeout');
+  server.setFault({method: 'uploadAttachment', error});
+  await addReceipt(owner, await addExpense(owner, ledgerId));
+  await writeExpense();
+  server.setFault({error});
+  await advanceTime(MINUTE_MS);
+  expect(await getBacklog(owner)).toMatchObject({uploadCount: 1});
+  server.setFault();
+  await advanceTime(MINUTE_MS);
+  expect(await getBacklog(owner)).toEqual(EMPTY_BACKLOG);
+});
+
 it('spreads a retry over the upper half of its delay', () => {
   jest.spyOn(Math, 'random').mockReturnValueOnce(0).mockReturnValueOnce(0.5);
   expect([

@@ -48,8 +48,8 @@ export class SyncClient {
     unsubscribeFromNetwork(): void;
   };
   private isForeground = true;
-  /** Uploads that failed on the previous connection are tried again without their backoff. */
-  private hasNewConnection = true;
+  /** After a start or an outage, the first successful sync ends the backoff of all uploads. */
+  private shouldRetryUploads = true;
   private latestRevision = 0;
   private waiters: {resolve(): void; reject(error: unknown): void}[] = [];
 
@@ -65,7 +65,7 @@ export class SyncClient {
       return;
     }
     this.host.updateStatus({problem: null});
-    this.hasNewConnection = true;
+    this.shouldRetryUploads = true;
     this.latestRevision = 0;
     this.running = {
       recordLoop: startRetryLoop(signals => this.runRecordIteration(signals)),
@@ -75,10 +75,9 @@ export class SyncClient {
           await uploadNextFile(this.host.getContext(), stopSignal),
         ),
       ),
-      unsubscribeFromNetwork: platform.network.subscribe(() => {
-        this.hasNewConnection = true;
-        this.requestSync();
-      }),
+      unsubscribeFromNetwork: platform.network.subscribe(() =>
+        this.requestSync(),
+      ),
     };
   }
 
@@ -166,14 +165,15 @@ export class SyncClient {
       const lastSyncedAt = toInstant(platform.clock.getTime());
       await database.runTransaction(async transaction => {
         await saveLastSyncTime(transaction, lastSyncedAt);
-        if (this.hasNewConnection) {
-          this.hasNewConnection = false;
+        if (this.shouldRetryUploads) {
+          this.shouldRetryUploads = false;
           await makeUploadsDue(transaction);
         }
       });
       updateStatus({...idleStatus, lastSyncedAt, problem: null});
       this.running?.uploadLoop.wakeLoop();
     } catch (error) {
+      this.shouldRetryUploads = true;
       updateStatus({
         ...idleStatus,
         problem: signal.aborted ? null : getSyncProblem(error),

@@ -20,7 +20,7 @@ import {removeLedger} from './ledgerRemoval';
 import type {LedgerScope} from './preserveWork';
 import {startRestore} from './restore';
 
-export interface RoundOutcome {
+interface RoundOutcome {
   /** Another round would push or pull more. */
   hasMore: boolean;
   transferredCount: number;

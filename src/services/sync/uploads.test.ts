@@ -6,12 +6,19 @@ import {
   addReceipt,
   EMPTY_BACKLOG,
   getBacklog,
+  getReceiptPath,
+  listRecords,
   listUnsentChanges,
   saveRecord,
 } from '../../../test/support/deviceRecords';
+import {createImportServices} from '../../../test/support/importServices';
 import {createSignedInDevice} from '../../../test/support/testDevice';
+import {readThreadPage} from '../../database/threadRepository';
 import {TransportError} from '../api/errors';
+import {deleteUnusedFiles} from '../attachments/attachmentFiles';
+import {confirmDraft} from '../drafts';
 import {deleteExpense} from '../expenses';
+import {sendFiles} from '../fileMessages';
 import {createLedger} from '../ledgers';
 import {uploadNextFile} from './uploads';
 
@@ -41,6 +48,36 @@ it('waits for the record, and keeps the entry until a sync confirms the file', a
   await device.syncAll();
   expect(await getBacklog(device)).toEqual(EMPTY_BACKLOG);
   expect(listUploadedIds()).toHaveLength(1);
+});
+
+it('uploads a receipt that was confirmed offline, after a restart and the loss of the cache directory', async () => {
+  const {platform} = device;
+  platform.network.setConnected(false);
+  await sendFiles(device.context, {
+    ledgerId,
+    files: [platform.externalFiles.addFile()],
+    text: '',
+  });
+  const {items} = await readThreadPage(device.context.database, ledgerId, null);
+  const draft = items.find(({type}) => type === 'draft');
+  await confirmDraft(device.context, {
+    ...draft,
+    changes: {amount: '30.00', currency: 'SAR', kind: 'business'},
+  });
+  platform.externalFiles = createImportServices(
+    platform.fileStorage,
+  ).externalFiles;
+  await device.restartApp();
+  await deleteUnusedFiles(device.context);
+
+  platform.network.setConnected(true);
+  await device.syncAll();
+  const [receipt] = await listRecords(device, 'attachment');
+  expect(await device.context.api.downloadAttachment(receipt)).toEqual(
+    Uint8Array.from(
+      await platform.fileStorage.readFile(getReceiptPath(device, receipt)),
+    ),
+  );
 });
 
 it('does not upload a file again when its record is edited', async () => {
