@@ -1,4 +1,5 @@
 import {StatusBar} from 'react-native';
+import {AppErrorBoundary} from './src/components/common/AppErrorBoundary';
 import {Layer} from './src/components/common/Layer';
 import {AppContainer} from './src/containers/AppContainer';
 import {AppLockContainer} from './src/containers/AppLockContainer';
@@ -19,17 +20,19 @@ export function App({platformServices, onReady}: AppProps) {
   return (
     <AppProviders platform={platformServices}>
       <StatusBar barStyle="light-content" />
-      <StoreContainer onFailure={onReady}>
-        <AppLockContainer>
-          <Layer isRoot style={layout.fill}>
-            <AppContainer onReady={onReady}>
-              <AttachmentContainer>
-                <AppNavigator />
-              </AttachmentContainer>
-            </AppContainer>
-          </Layer>
-        </AppLockContainer>
-      </StoreContainer>
+      <AppErrorBoundary onError={onReady}>
+        <StoreContainer onFailure={onReady}>
+          <AppLockContainer>
+            <Layer isRoot style={layout.fill}>
+              <AppContainer onReady={onReady}>
+                <AttachmentContainer>
+                  <AppNavigator />
+                </AttachmentContainer>
+              </AppContainer>
+            </Layer>
+          </AppLockContainer>
+        </StoreContainer>
+      </AppErrorBoundary>
     </AppProviders>
   );
 }

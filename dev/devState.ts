@@ -18,6 +18,7 @@ export interface StorePurchase {
 export interface DevState {
   apiUrl: string;
   isOffline: boolean;
+  isDiskFull: boolean;
   dayOffset: number;
   deniedPermissions: DevicePermission[];
   /** The cloud account that this device is signed in to. Without one, signing in asks for it. */
@@ -31,6 +32,7 @@ const STORAGE_KEY = 'devState';
 const DEFAULT_STATE: DevState = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000',
   isOffline: false,
+  isDiskFull: false,
   dayOffset: 0,
   deniedPermissions: [],
   testLogin: null,

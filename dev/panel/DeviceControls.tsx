@@ -8,7 +8,7 @@ function restartOnDay(dayOffset: number): void {
 }
 
 export function DeviceControls() {
-  const {isOffline, dayOffset, testLogin} = useDevState();
+  const {isOffline, isDiskFull, dayOffset, testLogin} = useDevState();
   return (
     <fieldset>
       <legend>Device</legend>
@@ -42,6 +42,14 @@ export function DeviceControls() {
           onChange={() => updateDevState({isOffline: !isOffline})}
         />{' '}
         Offline
+      </label>
+      <label>
+        <input
+          type="checkbox"
+          checked={isDiskFull}
+          onChange={() => updateDevState({isDiskFull: !isDiskFull})}
+        />{' '}
+        Full disk
       </label>
       <button onClick={() => restartOnDay(dayOffset + 1)}>
         Advance the day

@@ -9,6 +9,7 @@ import {deviceAuthentication} from './deviceAuthentication';
 import {externalFiles} from './externalFiles';
 import {filePicker} from './filePicker';
 import {fileStorage} from './fileStorage';
+import {addFullDiskSwitch} from './fullDisk';
 import {identity} from './identity';
 import {incomingShares} from './incomingShares';
 import {network} from './network';
@@ -21,7 +22,7 @@ import {sqlite} from './sqlite';
 import {createTextRecognizer} from './textRecognizer';
 
 export function createBrowserServices(): PlatformServices {
-  return {
+  return addFullDiskSwitch({
     apiUrl: getDevState().apiUrl,
     languageTag: navigator.language,
     billing,
@@ -50,5 +51,5 @@ export function createBrowserServices(): PlatformServices {
     widgets: {
       publishSnapshot: async widgetSnapshot => updateDevState({widgetSnapshot}),
     },
-  };
+  });
 }
