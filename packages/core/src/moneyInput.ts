@@ -23,8 +23,10 @@ const AMOUNT_PATTERNS = [
   /^(\d*),(\d*)$/, // 12,50
 ];
 
+/** A number that was copied from right-to-left text carries invisible direction marks. */
 function normalizeNumericInput(text: string): string {
   return normalizeArabicDigits(text.normalize('NFKC'))
+    .replace(/\p{Cf}/gu, '')
     .replace(/。/g, '.')
     .replace(/’/g, "'")
     .replace(/[−–—]/g, '-')
