@@ -7,7 +7,7 @@ import {type ExtractedDraft, FLAGGABLE_FIELDS} from './types';
  * A field keeps the flag of its source. A description (`client dinner`) does not replace the payee of the image, nor a
  * doubtful bare number (`dinner for 4`) its amount.
  */
-export function applyCaption(
+function overrideFields(
   image: ExtractedDraft,
   {draft: caption, hasStatedTime, hasNamedPayee, isRefund}: ParsedExpense,
 ): ExtractedDraft {
@@ -33,4 +33,26 @@ export function applyCaption(
       sources[field].flaggedFields.includes(field),
     ),
   };
+}
+
+/** In a list, a first expense with another amount than the image's may be unrelated to it, so it stays as typed. */
+export function applyCaption(
+  image: ExtractedDraft,
+  [first, ...others]: ParsedExpense[],
+): ExtractedDraft[] {
+  if (!first) {
+    return [image];
+  }
+  const mergedDraft = overrideFields(image, first);
+  const isMismatch =
+    others.length > 0 &&
+    image.amount !== null &&
+    mergedDraft.amount !== image.amount;
+  const flaggedFields = FLAGGABLE_FIELDS.filter(
+    field => field === 'amount' || first.draft.flaggedFields.includes(field),
+  );
+  return [
+    isMismatch ? {...first.draft, flaggedFields} : mergedDraft,
+    ...others.map(({draft}) => draft),
+  ];
 }

@@ -138,6 +138,53 @@ describe('a caption', () => {
       {amount: '20.00', merchant: 'taxi'},
     ]);
   });
+
+  it("keeps and flags the first expense of a list when it is not the image's", () => {
+    const extractCaption = caption => extractDrafts({...image, caption});
+    expect(extractCaption('taxi 30 AED, dinner 210 AED')).toMatchObject([
+      {amount: '30.00', merchant: 'taxi', flaggedFields: ['amount']},
+      {amount: '210.00'},
+    ]);
+    expect(extractCaption('dinner 210 AED, taxi 30 AED')).toMatchObject([
+      imageDraft,
+      {amount: '30.00'},
+    ]);
+  });
+});
+
+describe('pasted notices', () => {
+  const [chinese, english, labelled] = [
+    (amount, merchant) =>
+      `【招商银行】您账户1234于01月06日12:30在${merchant}消费人民币${amount}元，余额5,210.00元`,
+    (amount, merchant) =>
+      `Purchase of SAR ${amount} with card ending 1234 at ${merchant} on 06/01/2027. Available balance SAR 3,200.00`,
+    (amount, merchant) =>
+      `POS Purchase\nCard: *1234\nAmount: SAR ${amount}\nAt: ${merchant}\nOn: 2027-01-06 12:30`,
+  ].map(format => [format('45.00', 'Panda'), format('18.50', 'Careem')]);
+
+  it.each([
+    chinese.join(''),
+    english.join('\n'),
+    labelled.join('\n'),
+    `${labelled[0]}\n\n${english[1]}`,
+    `${chinese[0]}\n${english[1]}`,
+    `${english[0]}\nCareem 18.50 SAR`,
+  ])('give a draft each: %j', text => {
+    expect(extractDrafts({...CONTEXT, text})).toMatchObject([
+      {amount: '45.00', merchant: 'Panda'},
+      {amount: '18.50', merchant: 'Careem'},
+    ]);
+  });
+
+  it.each([
+    english[0].replace('. ', '.\n'),
+    `${english[0]}\nFees: SAR 2.00`,
+    `${labelled[0]}\n\nAvailable balance SAR 3,200.00`,
+  ])('give no draft for a line of their own: %j', text => {
+    expect(extractDrafts({...CONTEXT, text})).toMatchObject([
+      {amount: '45.00'},
+    ]);
+  });
 });
 
 describe('random input', () => {

@@ -1,5 +1,6 @@
 import {applyCaption} from './applyCaption';
 import {extractDocumentDraft, isPaymentNotice} from './document';
+import {extractNoticeDrafts} from './extractNoticeDrafts';
 import {parseSentence} from './sentence/parseSentence';
 import type {ExtractedDraft, ExtractionInput} from './types';
 
@@ -9,14 +10,13 @@ import type {ExtractedDraft, ExtractionInput} from './types';
  * further expenses in its caption follow.
  */
 export function extractDrafts(input: ExtractionInput): ExtractedDraft[] {
-  if (input.source === 'message' && !isPaymentNotice(input.text)) {
-    return parseSentence(input).map(({draft}) => draft);
+  if (input.source === 'message') {
+    return isPaymentNotice(input.text)
+      ? extractNoticeDrafts(input)
+      : parseSentence(input).map(({draft}) => draft);
   }
-  const documentDraft = extractDocumentDraft(input);
-  if (!input.caption) {
-    return [documentDraft];
-  }
-  return parseSentence({...input, text: input.caption}).map((expense, index) =>
-    index === 0 ? applyCaption(documentDraft, expense) : expense.draft,
+  return applyCaption(
+    extractDocumentDraft(input),
+    input.caption ? parseSentence({...input, text: input.caption}) : [],
   );
 }
