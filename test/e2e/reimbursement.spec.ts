@@ -1,6 +1,12 @@
 import {readFile} from 'node:fs/promises';
 import {openArchive, openWorkbook} from '../support/exportedFiles';
 import {
+  acceptInvite,
+  createLoginState,
+  getInvitePath,
+  shareInvite,
+} from './support/accounts';
+import {
   createFirstLedger,
   getButton,
   getRadio,
@@ -8,9 +14,10 @@ import {
   openTab,
   recordExpense,
 } from './support/actions';
+import {chooseFiles, readSample} from './support/files';
 import {expect, test} from './support/fixtures';
 
-const RECEIPT_PATH = 'dev/samples/synthetic-zatca.jpg';
+const RECEIPT_FILE = readSample('synthetic-zatca.jpg');
 
 const getCard = (page, merchant) =>
   page.getByRole('article').filter({hasText: merchant});
@@ -18,9 +25,7 @@ const getCard = (page, merchant) =>
 async function addReceipt(page, merchant) {
   const card = getCard(page, merchant);
   await getButton(card, 'Add receipt').click();
-  const chooser = page.waitForEvent('filechooser');
-  await getButton(card, 'Photos').click();
-  await (await chooser).setFiles(RECEIPT_PATH);
+  await chooseFiles(getButton(card, 'Photos'), RECEIPT_FILE);
   await expect(card).toContainText(/1 (receipt|invoice)/);
 }
 
@@ -54,7 +59,7 @@ const countWatermarkPixels = async (page, imageBytes) =>
       return data.filter((value, index) => index % 4 === 0 && value < 100)
         .length;
     },
-    [await readFile(RECEIPT_PATH, 'base64'), imageBytes.toString('base64')],
+    [RECEIPT_FILE.buffer, imageBytes].map(bytes => bytes.toString('base64')),
   );
 
 test('acceptance 9: coverage lists the missing receipt; acceptance 10: Export ZIP holds a workbook and 2 watermarked images', async ({
@@ -131,4 +136,35 @@ test('acceptance 9: coverage lists the missing receipt; acceptance 10: Export ZI
     {Merchant: 'Parking', Status: 'Pending'},
     {'Amount (CNY)': 4306.96},
   ]);
+});
+
+test('a viewer exports a package, but cannot change a status or add a receipt', async ({
+  openDevice,
+}) => {
+  const owner = await openDevice({devState: createLoginState('Lin')});
+  await createFirstLedger(owner);
+  await recordExpense(owner, 'Hotel 1728 CNY, business');
+  await recordExpense(owner, 'Taxi 108.96 CNY, business');
+  await openTab(owner, 'Reimbursement');
+  await addReceipt(owner, 'Hotel');
+  const path = getInvitePath(await shareInvite(owner, 'Read-only'));
+  // Signing in has replaced the user id in the author filter.
+  await expect(owner.getByText('1/2 covered')).toBeVisible();
+
+  const viewer = await openDevice({devState: createLoginState('Mum'), path});
+  await acceptInvite(viewer);
+  await openTab(viewer, 'Reimbursement');
+  await expect(viewer.getByText('1/2 covered')).toBeVisible();
+  await expect(getCard(viewer, 'Taxi')).toContainText('Lin');
+  await expect(getButton(viewer, /Mark submitted|Add receipt/)).toHaveCount(0);
+  const {fileNames} = await openArchive(
+    await downloadFile(viewer, 'Export ZIP'),
+  );
+  expect(fileNames).toHaveLength(2);
+  await expect(getButton(viewer, 'Share again')).toBeVisible();
+  await expect(getButton(viewer, 'Mark submitted')).toHaveCount(0);
+
+  await getButton(viewer, 'Added by').click();
+  await getRadio(viewer, 'You').click();
+  await expect(viewer.getByText('Nothing to claim')).toBeVisible();
 });
