@@ -5,6 +5,7 @@ import {
   saveTestExpenses,
 } from '../../test/support/testContext';
 import {addTestMember} from '../../test/support/testMembers';
+import {commentDraftTable} from '../database/commentDraftTable';
 import {likeTable} from '../database/recordTables';
 import {
   findExpenseEntry,
@@ -79,6 +80,17 @@ describe('addComment', () => {
       {commentCount: 0, comments: []},
     ]);
     expect((await readEntry()).comments).toHaveLength(3);
+  });
+
+  it('deletes the draft with the same commit, so that a restart does not offer it again', async () => {
+    const {database} = members.owner;
+    await database.runTransaction(transaction =>
+      commentDraftTable.upsertRows(transaction, [
+        {...expense, parentId: null, body: 'Landed?'},
+      ]),
+    );
+    await postComment(members.owner, 'Landed?');
+    expect(await commentDraftTable.findRow(database, expense)).toBeUndefined();
   });
 
   it('accepts 500 characters and rejects 501', async () => {

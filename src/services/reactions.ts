@@ -12,6 +12,7 @@ import {
   updateRecord,
 } from '@tallygoose/core';
 import {v4 as createUuid} from 'uuid';
+import {commentDraftTable} from '../database/commentDraftTable';
 import type {Queryable} from '../database/database';
 import {saveLocalChanges} from '../database/recordRepository';
 import {commentTable, expenseTable, likeTable} from '../database/recordTables';
@@ -80,6 +81,9 @@ export function addComment(
       timestamp,
     );
     await saveLocalChanges(transaction, [commentSchema.parse(comment)]);
+    await commentDraftTable.deleteRows(transaction, [
+      {ledgerId, id: expenseId},
+    ]);
   });
 }
 
