@@ -149,6 +149,7 @@ const config: ExpoConfig = {
     ],
     './plugins/withAccentColor',
     './plugins/withBackupRules',
+    './plugins/withCurrentIntent',
     './plugins/withDefaultStrings',
   ],
 };
