@@ -7,4 +7,6 @@ export interface DeviceAuthentication {
   isAvailable(): Promise<boolean>;
   /** Shows the system prompt with the localized `promptMessage`. The app is `inactive` on iOS meanwhile. */
   authenticateOwner(promptMessage: string): Promise<AuthenticationOutcome>;
+  /** Android captures its preview for the app switcher before the app can draw a cover, so it must be told in advance. */
+  setPreviewHidden?(isHidden: boolean): void;
 }
