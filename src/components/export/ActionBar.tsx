@@ -1,19 +1,13 @@
 import {View, type ViewProps} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
-import {useBreakpoints} from '../../styles/useBreakpoints';
 import {createThemedStyles} from '../../styles/useTheme';
 
-/** Stays at the bottom of a tab. On a tablet no tab bar keeps it clear of the home indicator. */
+/** Stays at the bottom of a tab. */
 export function ActionBar({children, ...props}: ViewProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const {isTablet} = useBreakpoints();
   return (
-    <View
-      {...props}
-      style={[styles.bar, isTablet && {paddingBottom: insets.bottom}]}>
+    <View {...props} style={styles.bar}>
       <View style={[layout.column, styles.content]}>{children}</View>
     </View>
   );
