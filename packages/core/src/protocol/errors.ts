@@ -49,6 +49,8 @@ export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
 export const errorResponseSchema = z.object({
   code: z.enum(Object.keys(HTTP_STATUS_BY_ERROR_CODE) as ErrorCode[]),
   message: z.string(),
+  /** The exceeded limit, when the operator sets it: the bytes of `storage_limit`. */
+  limit: z.int().optional(),
 });
 
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;
@@ -57,11 +59,17 @@ export type ErrorResponse = z.infer<typeof errorResponseSchema>;
 export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly status: number;
+  readonly limit: number | undefined;
 
-  constructor(code: ErrorCode, message: string, options?: ErrorOptions) {
+  constructor(
+    code: ErrorCode,
+    message: string,
+    options?: ErrorOptions & Pick<ErrorResponse, 'limit'>,
+  ) {
     super(message, options);
     this.name = 'ApiError';
     this.code = code;
+    this.limit = options?.limit;
     this.status = HTTP_STATUS_BY_ERROR_CODE[code];
   }
 }
