@@ -7,6 +7,8 @@ import {useSignInMutation} from '../store/accountEndpoints';
 import {useAppSelector} from '../store/hooks';
 import {useGetSyncBacklogQuery} from '../store/syncEndpoints';
 
+const BYTES_PER_GIGABYTE = 1024 ** 3;
+
 /** Shows the most urgent state of sync that needs the user's attention. Being offline is not one. */
 export function SyncBannerContainer() {
   const {t} = useTranslation();
@@ -64,6 +66,7 @@ export function SyncBannerContainer() {
         message={t(`syncStatus.ledgerProblems.${ledgerProblem.problem}`, {
           name,
           limit: LIMITS.ledgersPerAccount,
+          gigabytes: ledgerProblem.quotaBytes / BYTES_PER_GIGABYTE,
         })}
       />
     )

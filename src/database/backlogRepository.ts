@@ -48,18 +48,20 @@ export async function readSyncBacklog(
   return {
     ...(counts as SyncBacklog),
     ledgerProblems: await queryable.queryRows(sql`
-      SELECT ledger_id AS ledgerId, problem FROM ledger_cursors WHERE problem IS NOT NULL
-      UNION SELECT ledger_id, 'storage_limit' FROM uploads WHERE is_over_quota`),
+      SELECT ledger_id AS ledgerId, problem, 0 AS quotaBytes FROM ledger_cursors WHERE problem IS NOT NULL
+      UNION SELECT ledger_id, 'storage_limit', exceeded_quota_bytes FROM uploads WHERE exceeded_quota_bytes IS NOT NULL`),
   };
 }
 
-/** Tells whether deleting the database would lose work. Drafts count, because they never leave the device. */
+/** Tells whether deleting the database would lose work. Drafts and typed text count, because they never leave the device. */
 export async function hasDeviceOnlyData(
   queryable: Queryable,
 ): Promise<boolean> {
   const rows = await queryable.queryRows(sql`
     SELECT 1 FROM outbox UNION ALL SELECT 1 FROM uploads
-    UNION ALL SELECT 1 FROM unsent_expenses UNION ALL SELECT 1 FROM drafts LIMIT 1`);
+    UNION ALL SELECT 1 FROM unsent_expenses UNION ALL SELECT 1 FROM drafts
+    UNION ALL SELECT 1 FROM composer_texts WHERE trim(text) != ''
+    UNION ALL SELECT 1 FROM comment_drafts WHERE trim(body) != '' LIMIT 1`);
   return rows.length > 0;
 }
 

@@ -77,9 +77,10 @@ export function postponeUploadsOverQuota(
   transaction: Transaction,
   ledgerId: string,
   dueTime: number,
+  quotaBytes: number,
 ): Promise<void> {
   return transaction.executeStatement(
-    sql`UPDATE uploads SET is_over_quota = 1, due_time = ${dueTime} WHERE ledger_id = ${ledgerId}`,
+    sql`UPDATE uploads SET exceeded_quota_bytes = ${quotaBytes}, due_time = ${dueTime} WHERE ledger_id = ${ledgerId}`,
   );
 }
 

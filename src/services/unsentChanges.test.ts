@@ -12,6 +12,7 @@ import {
 } from '../../test/support/deviceRecords';
 import {saveTestExpenses} from '../../test/support/testContext';
 import {createSharedLedger, syncDevices} from '../../test/support/testDevice';
+import {deleteUnusedFiles} from './attachments/attachmentFiles';
 import {deleteExpense, updateExpense} from './expenses';
 import {createLedger, deleteLedger} from './ledgers';
 import {changeRole, revokeAccess} from './sharing';
@@ -201,7 +202,24 @@ describe('resolving', () => {
     expect(await listUnsentChanges(member)).toMatchObject([
       {attachments: [receipt]},
     ]);
+    await deleteUnusedFiles(member.context);
     expect(member.platform.fileStorage.files.size).toBe(1);
+  });
+
+  it('ends with one copy and one file, wherever the app closes while saving', async () => {
+    await member.syncAll();
+    for (let count = 0; (await listUnsentChanges(member)).length > 0; count++) {
+      member.process.scheduleCrash(count);
+      await Promise.allSettled([
+        saveUnsentChanges(member.context, {selection, targetLedgerId}),
+      ]);
+      await member.restartApp();
+    }
+    await deleteUnusedFiles(member.context);
+    expect(await listRecords(member, 'expense')).toHaveLength(1);
+    expect([...member.platform.fileStorage.files.values()]).toEqual([
+      getReceiptBytes(receipt),
+    ]);
   });
 
   it('reads by pages, discards one, and saves all the others', async () => {

@@ -6,8 +6,8 @@ import {
   type RecordKey,
   toInstant,
 } from '@tallygoose/core';
-import {Mutex} from 'async-mutex';
 import {v4 as createUuid} from 'uuid';
+import {enqueueFileDeletion} from '../database/fileDeletionRepository';
 import {saveLocalChanges} from '../database/recordRepository';
 import {
   findUnsentChanges,
@@ -24,14 +24,14 @@ import type {
 } from '../types/sync';
 import {copyDirectory} from '../utils/copyDirectory';
 import {getAttachmentDirectory, getOriginalPath} from './attachmentPaths';
-import {getAttachmentLocation} from './attachments/attachmentFiles';
+import {
+  getAttachmentLocation,
+  runFileOperation,
+} from './attachments/attachmentFiles';
 import type {ServiceContext} from './serviceContext';
 import {assertPermission} from './validation';
 
 const PAGE_SIZE = 50;
-
-/** A double tap must not save an expense twice, and a discard must not delete files that are being copied. */
-const resolutionMutex = new Mutex();
 
 async function omitMissingFiles(
   context: ServiceContext,
@@ -107,40 +107,30 @@ async function saveCopy(
     LIMITS.attachmentsPerExpense,
   );
   const attachments: LiveRecord[] = [];
-  try {
-    for (const source of sourceAttachments) {
-      const attachment = createRecord(
-        'attachment',
-        {...source, ...createIdentity(), expenseId},
-        timestamp,
-      );
-      attachments.push(attachment);
-      await copyDirectory(
-        fileStorage,
-        getDirectory(source),
-        getDirectory(attachment),
-      );
-    }
-    await database.runTransaction(async transaction => {
-      await assertPermission(transaction, {ledgerId, userId}, 'editExpenses');
-      await saveLocalChanges(transaction, [
-        expense,
-        ...attachments,
-        ...comments,
-      ]);
-      // Receipts beyond the limit of one expense stay listed.
-      await (sourceAttachments.length < change.attachments.length
-        ? unsentAttachmentTable.deleteRows(transaction, sourceAttachments)
-        : unsentExpenseTable.deleteRows(transaction, [change]));
-    });
-  } catch (error) {
-    await Promise.allSettled(
-      attachments.map(attachment =>
-        fileStorage.deleteDirectory(getDirectory(attachment)),
-      ),
+  for (const source of sourceAttachments) {
+    const attachment = createRecord(
+      'attachment',
+      {...source, ...createIdentity(), expenseId},
+      timestamp,
     );
-    throw error;
+    attachments.push(attachment);
+    await database.runTransaction(transaction =>
+      enqueueFileDeletion(transaction, attachment),
+    );
+    await copyDirectory(
+      fileStorage,
+      getDirectory(source),
+      getDirectory(attachment),
+    );
   }
+  await database.runTransaction(async transaction => {
+    await assertPermission(transaction, {ledgerId, userId}, 'editExpenses');
+    await saveLocalChanges(transaction, [expense, ...attachments, ...comments]);
+    // Receipts beyond the limit of one expense stay listed.
+    await (sourceAttachments.length < change.attachments.length
+      ? unsentAttachmentTable.deleteRows(transaction, sourceAttachments)
+      : unsentExpenseTable.deleteRows(transaction, [change]));
+  });
 }
 
 const listSelectedKeys = async (
@@ -148,6 +138,7 @@ const listSelectedKeys = async (
   selection: UnsentChangeSelection,
 ) => (selection === 'all' ? listUnsentChangeKeys(database) : [selection]);
 
+/** Saves and discards run one at a time, so a double tap saves one copy. */
 export function saveUnsentChanges(
   context: ServiceContext,
   {
@@ -155,34 +146,32 @@ export function saveUnsentChanges(
     targetLedgerId,
   }: {selection: UnsentChangeSelection; targetLedgerId: string},
 ): Promise<void> {
-  return resolutionMutex
-    .runExclusive(async () => {
-      for (const key of await listSelectedKeys(context, selection)) {
-        const [change] = await findUnsentChanges(context.database, [key]);
-        if (change) {
-          await saveCopy(
-            context,
-            await omitMissingFiles(context, change),
-            targetLedgerId,
-          );
-        }
+  return runFileOperation(context.database, async () => {
+    for (const key of await listSelectedKeys(context, selection)) {
+      const [change] = await findUnsentChanges(context.database, [key]);
+      if (change) {
+        await saveCopy(
+          context,
+          await omitMissingFiles(context, change),
+          targetLedgerId,
+        );
       }
-    })
-    .finally(() =>
-      context.invalidateQueries([
-        'unsentChange',
-        'expense',
-        'attachment',
-        'comment',
-      ]),
-    );
+    }
+  }).finally(() =>
+    context.invalidateQueries([
+      'unsentChange',
+      'expense',
+      'attachment',
+      'comment',
+    ]),
+  );
 }
 
 export function discardUnsentChanges(
   context: ServiceContext,
   selection: UnsentChangeSelection,
 ): Promise<void> {
-  return resolutionMutex.runExclusive(async () => {
+  return runFileOperation(context.database, async () => {
     const keys = await listSelectedKeys(context, selection);
     await context.database.runTransaction(transaction =>
       unsentExpenseTable.deleteRows(transaction, keys),

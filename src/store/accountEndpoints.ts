@@ -28,6 +28,8 @@ export const {useGetDataInventoryQuery, useHasDeviceOnlyDataQuery} =
           hasDeviceOnlyData(database),
         ),
         providesTags: ['outbox', 'unsentChange', 'draft'],
+        // Saving typed text invalidates no tag.
+        keepUnusedDataFor: 0,
       }),
     }),
   });

@@ -32,7 +32,12 @@ export interface SyncBacklog {
   changeCount: number;
   uploadCount: number;
   unsentChangeCount: number;
-  ledgerProblems: {ledgerId: string; problem: LedgerProblem}[];
+  /** `quotaBytes` is 0 unless the problem is `storage_limit`. */
+  ledgerProblems: {
+    ledgerId: string;
+    problem: LedgerProblem;
+    quotaBytes: number;
+  }[];
 }
 
 /** What turning on sync uploads. */

@@ -1,4 +1,4 @@
-import {createRecord, toInstant} from '@tallygoose/core';
+import {createRecord, LIMITS, toInstant} from '@tallygoose/core';
 import {
   ApiError,
   INVITE_LIFETIME_DAYS,
@@ -104,6 +104,12 @@ export const sharingHandlers = {
     const participant = findParticipant(ledger, userId);
     if (!participant?.isActive) {
       assertPending(invite, serverTime);
+      const activeRows = Object.values(ledger.rows).filter(
+        ({record}) => 'isActive' in record && record.isActive,
+      );
+      if (activeRows.length >= LIMITS.participantsPerLedger) {
+        throw new ApiError('participant_limit', 'ledger is full');
+      }
       invite.isUsed = true;
       const {displayName} = state.accounts[userId];
       const fields = {

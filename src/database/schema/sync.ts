@@ -52,7 +52,7 @@ CREATE TABLE uploads (
   is_restore INTEGER NOT NULL DEFAULT 0,
   attempt_count INTEGER NOT NULL DEFAULT 0,
   due_time INTEGER NOT NULL DEFAULT 0,
-  is_over_quota INTEGER NOT NULL DEFAULT 0,
+  exceeded_quota_bytes INTEGER,
   PRIMARY KEY (ledger_id, id)
 ) STRICT;
 CREATE INDEX uploads_by_due_time ON uploads (due_time);

@@ -19,7 +19,7 @@ export const en = {
     ledger_limit:
       '“{{name}}” is not synced, because your account has {{limit}} ledgers',
     storage_limit:
-      'Receipts of “{{name}}” are not uploaded, because its owner’s storage is full',
+      'Receipts of “{{name}}” are not uploaded, because its owner’s {{gigabytes, number}} GB of storage is full',
   },
 };
 
@@ -39,6 +39,7 @@ export const zh: Translation<typeof en> = {
   ledgerProblems: {
     unavailable: '所有者打开应用后，“{{name}}”会恢复同步',
     ledger_limit: '账号已有 {{limit}} 个账本，“{{name}}”无法同步',
-    storage_limit: '所有者的存储空间已满，“{{name}}”的票据无法上传',
+    storage_limit:
+      '所有者的 {{gigabytes, number}} GB 存储空间已满，“{{name}}”的票据无法上传',
   },
 };

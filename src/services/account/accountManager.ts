@@ -27,6 +27,7 @@ export async function openAccountManager(platform: PlatformServices) {
     registry.account !== null && (await loadSession(secureStorage)) !== null;
   let profileGeneration = 0;
   let hasProfileFailed = false;
+  await deleteObsoleteProfiles({isFinal: true});
   let profile = await prepareProfile();
   let stateListener: ((state: AccountState) => void) | undefined;
 
@@ -44,22 +45,26 @@ export async function openAccountManager(platform: PlatformServices) {
     registry = updatedRegistry;
   }
 
-  /** A failure does not keep the app from opening. The profile stays listed, and the next start tries again. */
-  async function deleteObsoleteProfiles() {
+  /**
+   * Only a deletion at the start is final: until then, an import or a download that was under way can write more files.
+   * A failure does not keep the app from opening. The profile stays listed, and the next start tries again.
+   */
+  async function deleteObsoleteProfiles({isFinal = false} = {}) {
     try {
       for (const storageId of registry.obsoleteStorageIds) {
         await deleteProfile(platform, storageId);
-        await updateRegistry({
-          obsoleteStorageIds: registry.obsoleteStorageIds.slice(1),
-        });
+        if (isFinal) {
+          await updateRegistry({
+            obsoleteStorageIds: registry.obsoleteStorageIds.slice(1),
+          });
+        }
       }
     } catch (error) {
       console.error('Deleting a profile failed', error);
     }
   }
 
-  async function prepareProfile(): Promise<Profile> {
-    await deleteObsoleteProfiles();
+  function prepareProfile(): Promise<Profile> {
     return openCurrentProfile(platform, registry, async sourceStorageId => {
       await updateRegistry({
         sourceStorageId: null,
@@ -76,6 +81,7 @@ export async function openAccountManager(platform: PlatformServices) {
       await profile.database.close();
       await commitChange();
     } finally {
+      await deleteObsoleteProfiles();
       profile = await prepareProfile();
       hasProfileFailed = false;
     }
@@ -148,7 +154,10 @@ export async function openAccountManager(platform: PlatformServices) {
     /** Call after a 401. A failed renewal has deleted the session by then. */
     async checkSession() {
       hasSession = (await loadSession(secureStorage)) !== null;
-      stateListener?.(getState());
+      // During a change the profile can be closed. The change publishes the state when it ends.
+      if (!mutex.isLocked()) {
+        stateListener?.(getState());
+      }
     },
     setStateListener(listener: (state: AccountState) => void) {
       stateListener = listener;

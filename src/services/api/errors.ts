@@ -46,7 +46,10 @@ const DEFAULT_MESSAGES: MessagesByCode = {
   rate_limited: {key: 'sync.errors.rateLimited'},
 };
 
-export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
+export function hasErrorCode(
+  error: unknown,
+  ...codes: ErrorCode[]
+): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
 }
 

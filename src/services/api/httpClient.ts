@@ -44,7 +44,7 @@ function parseResponse<Result>(
   } else {
     const error = errorResponseSchema.safeParse(decodeErrorBody(response)).data;
     if (error) {
-      throw new ApiError(error.code, error.message);
+      throw new ApiError(error.code, error.message, {limit: error.limit});
     }
   }
   throw new TransportError(

@@ -43,8 +43,8 @@ export interface ImportResult {
   rejections: ImportRejection[];
 }
 
-/** Keeps the queue from deleting the files of an import that has not committed yet. */
-const runFileOperation = createKeyedMutex();
+/** Keeps the queue from deleting the files of an import or a copy that has not committed yet. */
+export const runFileOperation = createKeyedMutex();
 
 export function getAttachmentLocation(
   {storageId}: Pick<ServiceContext, 'storageId'>,

@@ -116,13 +116,13 @@ it('reports a full quota, and tries one file an hour', async () => {
   await addReceipt(device, expense);
   server.setFault({
     method: 'uploadAttachment',
-    error: new ApiError('storage_limit', 'quota exceeded'),
+    error: new ApiError('storage_limit', 'quota exceeded', {limit: 2 ** 33}),
   });
   await device.syncAll();
   expect(listUploadedIds()).toHaveLength(1);
   expect(await getBacklog(device)).toMatchObject({
     uploadCount: 2,
-    ledgerProblems: [{ledgerId, problem: 'storage_limit'}],
+    ledgerProblems: [{ledgerId, problem: 'storage_limit', quotaBytes: 2 ** 33}],
   });
 
   server.setFault();

@@ -1,5 +1,5 @@
 /** Sends attachment files, apart from the records, so that a slow file never delays them. */
-import type {Attachment} from '@tallygoose/core';
+import {type Attachment, LIMITS} from '@tallygoose/core';
 import {attachmentTable} from '../../database/recordTables';
 import {
   deleteUploads,
@@ -82,6 +82,7 @@ async function sendFile(
           transaction,
           ledgerId,
           clock.getTime() + MAX_RETRY_DELAY_MS,
+          error.limit ?? LIMITS.defaultAttachmentBytesPerAccount,
         ),
       );
     } else {
