@@ -1,3 +1,5 @@
+import Feather from '@expo/vector-icons/Feather';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import {FONT_FAMILY} from '../src/styles/theme';
 
 const FONT_URLS: Record<string, string> = {
@@ -7,13 +9,15 @@ const FONT_URLS: Record<string, string> = {
   600: require('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
 };
 
-/** Registers the weights that app.config.ts embeds in the phone apps. */
+/** Registers the icon fonts, and the weights that app.config.ts embeds in the phone apps. */
 export async function loadFonts(): Promise<void> {
-  await Promise.all(
-    Object.entries(FONT_URLS).map(async ([weight, url]) =>
+  await Promise.all([
+    Feather.loadFont(),
+    Ionicons.loadFont(),
+    ...Object.entries(FONT_URLS).map(async ([weight, url]) =>
       document.fonts.add(
         await new FontFace(FONT_FAMILY, `url("${url}")`, {weight}).load(),
       ),
     ),
-  );
+  ]);
 }

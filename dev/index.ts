@@ -3,17 +3,12 @@ import '@expo/metro-runtime';
 import './page.css';
 import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web';
 import {loadFonts} from './fonts';
+import {mountApp} from './mountApp';
 
-async function startBrowserApp(): Promise<void> {
-  await Promise.all([
-    loadFonts(),
-    LoadSkiaWeb({
-      locateFile: () => require('canvaskit-wasm/bin/full/canvaskit.wasm'),
-    }),
-  ]);
-  // Skia reads the CanvasKit global when it is imported, so the app is imported only now.
-  const {mountApp}: typeof import('./mountApp') = require('./mountApp');
-  await mountApp();
-}
-
-startBrowserApp();
+// Skia reads the CanvasKit global when its module is evaluated, which inline requires defer to its first use.
+Promise.all([
+  LoadSkiaWeb({
+    locateFile: () => require('canvaskit-wasm/bin/full/canvaskit.wasm'),
+  }),
+  loadFonts(),
+]).then(mountApp);
