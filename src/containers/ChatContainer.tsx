@@ -2,9 +2,9 @@ import {BASE_CURRENCY} from '@tallygoose/core';
 import {getLocalCurrency} from '@tallygoose/core/extraction';
 import {useMemo} from 'react';
 import {useLedger} from '../contexts/LedgerContext';
-import {usePlatform} from '../contexts/PlatformContext';
-import {useToday} from '../contexts/TodayContext';
+import {useToday, useTimeZone} from '../contexts/TodayContext';
 import {useDraftActions} from '../hooks/useDraftActions';
+import {useParserWarmUp} from '../hooks/useParserWarmUp';
 import {useRateStatus} from '../hooks/useRateStatus';
 import {ChatScreen} from '../screens/ChatScreen';
 import {
@@ -26,10 +26,12 @@ const DEFAULT_CURRENCIES = [BASE_CURRENCY, 'USD', 'EUR'];
 
 export function ChatContainer() {
   const {id: ledgerId} = useLedger();
-  const {clock} = usePlatform();
+  const {timeZone} = useTimeZone();
   const rateStatus = useRateStatus();
   const draftActions = useDraftActions();
   const threadQuery = useReadThreadInfiniteQuery(ledgerId);
+  const {hasNextPage, fetchNextPage} = threadQuery;
+  useParserWarmUp(!threadQuery.isLoading);
   const {data: monthTotals} = useGetMonthTotalsQuery(useToday());
   const {data: recentCurrencies = []} = useListRecentCurrenciesQuery(ledgerId);
   const {data: availableTags = []} = useListTagsQuery([ledgerId]);
@@ -43,7 +45,7 @@ export function ChatContainer() {
     () => pages?.flatMap(page => page.items).reverse(),
     [pages],
   );
-  const localCurrency = getLocalCurrency(clock.getTimeZone());
+  const localCurrency = getLocalCurrency(timeZone);
 
   return (
     <ChatScreen
@@ -64,9 +66,7 @@ export function ChatContainer() {
       onSendExample={text => sendMessage({ledgerId, text})}
       onDeleteMessage={deleteMessage}
       onPinTag={tag => pinTag({ledgerId, tag})}
-      onLoadEarlier={() =>
-        threadQuery.hasNextPage && threadQuery.fetchNextPage()
-      }
+      onLoadEarlier={() => hasNextPage && fetchNextPage()}
     />
   );
 }

@@ -12,7 +12,13 @@ const POLL_INTERVAL_MS = 30_000;
 const [TodayContext, useToday] =
   createRequiredContext<LocalDate>('TodayContext');
 
-export {useToday};
+const [TimeZoneContext, useTimeZone] = createRequiredContext<{
+  timeZone: string;
+  utcOffsetMinutes: number;
+}>('TimeZoneContext');
+
+/** Components read the clock only through these hooks, because the React Compiler would memoize a direct read. */
+export {useTimeZone, useToday};
 
 /** Polling also covers a change of the device's clock or time zone, which a timer for midnight would miss. */
 function subscribeToClock(listener: () => void) {
@@ -27,7 +33,18 @@ function subscribeToClock(listener: () => void) {
 export function TodayProvider({children}: PropsWithChildren) {
   const {clock} = usePlatform();
   const today = useSyncExternalStore(subscribeToClock, () => getToday(clock));
-  return <TodayContext value={today}>{children}</TodayContext>;
+  const timeZone = useSyncExternalStore(subscribeToClock, clock.getTimeZone);
+  const utcOffsetMinutes = useSyncExternalStore(
+    subscribeToClock,
+    clock.getUtcOffsetMinutes,
+  );
+  return (
+    <TodayContext value={today}>
+      <TimeZoneContext value={{timeZone, utcOffsetMinutes}}>
+        {children}
+      </TimeZoneContext>
+    </TodayContext>
+  );
 }
 
 export function useDateFormat(): DateFormat {

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {usePlatform} from '../contexts/PlatformContext';
-import {useDateFormat} from '../contexts/TodayContext';
+import {useDateFormat, useTimeZone} from '../contexts/TodayContext';
 import {useAppSelector} from '../store/hooks';
 import {useGetSyncBacklogQuery} from '../store/syncEndpoints';
 import {joinDetails} from '../utils/joinDetails';
@@ -8,7 +7,7 @@ import {joinDetails} from '../utils/joinDetails';
 /** One line on the state of sync, or undefined while sync is off. */
 export function useSyncStatusText(): string | undefined {
   const {t} = useTranslation();
-  const {clock} = usePlatform();
+  const {utcOffsetMinutes} = useTimeZone();
   const {formatDateTime} = useDateFormat();
   const isSyncEnabled = useAppSelector(({account}) => account.isSyncEnabled);
   const problem = useAppSelector(({sync}) => sync.problem);
@@ -31,7 +30,7 @@ export function useSyncStatusText(): string | undefined {
   }
   return backlog && count === 0 && lastSyncedAt
     ? t('syncStatus.synced', {
-        time: formatDateTime(lastSyncedAt, clock.getUtcOffsetMinutes()),
+        time: formatDateTime(lastSyncedAt, utcOffsetMinutes),
       })
     : t('syncStatus.syncing');
 }
