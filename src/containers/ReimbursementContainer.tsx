@@ -3,9 +3,11 @@ import {useIsFocused} from '@react-navigation/native';
 import {useClaimSelection} from '../hooks/useClaimSelection';
 import {useClaimStatusActions} from '../hooks/useClaimStatusActions';
 import {useExport} from '../hooks/useExport';
+import {useListRefresh} from '../hooks/useListRefresh';
 import {useLocale} from '../i18n/useLocale';
 import {ReimbursementScreen} from '../screens/ReimbursementScreen';
 import {
+  CLAIM_TAGS,
   useGetClaimDetailsQuery,
   useReadClaimInfiniteQuery,
   useSaveClaimDetailsMutation,
@@ -22,6 +24,8 @@ export function ReimbursementContainer({
   const controls = useClaimSelection();
   const {selection} = controls;
   const listQuery = useReadClaimInfiniteQuery(selection.filter);
+  useListRefresh(listQuery.refetch, CLAIM_TAGS);
+  const {hasNextPage, fetchNextPage} = listQuery;
   const detailsQuery = useGetClaimDetailsQuery();
   // The summary reads every match, so it follows the first page, and a hidden tab goes without it.
   const summaryQuery = useSummarizeClaimQuery(selection, {
@@ -48,7 +52,7 @@ export function ReimbursementContainer({
         [summaryQuery, detailsQuery].find(({isError}) => isError) ?? listQuery
       }
       exportControls={exportControls}
-      onLoadMore={() => listQuery.hasNextPage && listQuery.fetchNextPage()}
+      onLoadMore={() => hasNextPage && fetchNextPage()}
       onSaveDetails={details => hasSucceeded(saveDetails(details))}
       onMarkSelection={markSelection}
       onMarkSubmitted={markSubmitted}

@@ -1,12 +1,16 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {useState} from 'react';
 import {useExport} from '../hooks/useExport';
+import {useListRefresh} from '../hooks/useListRefresh';
 import {useReactionActions} from '../hooks/useReactionActions';
 import {useResultSummary} from '../hooks/useResultSummary';
 import {useTimelineFilter} from '../hooks/useTimelineFilter';
 import {useLocale} from '../i18n/useLocale';
 import {TimelineScreen} from '../screens/TimelineScreen';
-import {useReadTimelineInfiniteQuery} from '../store/expenseEndpoints';
+import {
+  ENTRY_TAGS,
+  useReadTimelineInfiniteQuery,
+} from '../store/expenseEndpoints';
 import {useListTagsQuery} from '../store/tagEndpoints';
 import type {LedgerTabParamList} from '../types/routes';
 import {SyncBadgeContainer} from './SyncBadgeContainer';
@@ -20,7 +24,9 @@ export function TimelineContainer({
   const {setLike} = useReactionActions();
   const exportControls = useExport({filter}, useLocale());
   const timelineQuery = useReadTimelineInfiniteQuery(filter);
-  const {currentData, data, isError} = timelineQuery;
+  useListRefresh(timelineQuery.refetch, ENTRY_TAGS);
+  const {currentData, data, isError, hasNextPage, fetchNextPage} =
+    timelineQuery;
   const {data: availableTags = []} = useListTagsQuery(filter.ledgerIds);
 
   // A count reads every match, so browsing a ledger or a tag goes without it.
@@ -53,9 +59,7 @@ export function TimelineContainer({
       SyncBadge={SyncBadgeContainer}
       onChangeView={changeView}
       onRemoveSelection={() => navigation.setParams({selection: undefined})}
-      onLoadMore={() =>
-        timelineQuery.hasNextPage && timelineQuery.fetchNextPage()
-      }
+      onLoadMore={() => hasNextPage && fetchNextPage()}
       onSetLike={setLike}
       onOpenChat={() => navigation.navigate('Chat')}
     />

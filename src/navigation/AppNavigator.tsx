@@ -8,6 +8,7 @@ import {
   type StackScreenProps,
 } from '@react-navigation/stack';
 import {type ComponentProps, type PropsWithChildren, useMemo} from 'react';
+import {screensEnabled} from 'react-native-screens';
 import {ExpenseDetailContainer} from '../containers/ExpenseDetailContainer';
 import {IncomingShareContainer} from '../containers/IncomingShareContainer';
 import {JoinContainer} from '../containers/JoinContainer';
@@ -79,6 +80,8 @@ export function AppNavigator() {
       initialState={initialState}
       documentTitle={{enabled: false}}>
       <Stack.Navigator
+        // Without native screens a detached screen has no size, and its list would render every loaded row.
+        detachInactiveScreens={screensEnabled()}
         screenOptions={SCREEN_OPTIONS}
         layout={renderLayout}
         screenLayout={renderScreenLayout}>

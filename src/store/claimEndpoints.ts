@@ -14,6 +14,8 @@ import type {Page} from '../types/page';
 import {createQueryFn} from './createQueryFn';
 import {localApi} from './localApi';
 
+export const CLAIM_TAGS = ['expense', 'attachment'] as const;
+
 export const {
   useReadClaimInfiniteQuery,
   useSummarizeClaimQuery,
@@ -22,6 +24,7 @@ export const {
   useChangeClaimStatusMutation,
 } = localApi.injectEndpoints({
   endpoints: build => ({
+    /** `useListRefresh` keeps it current. */
     readClaim: build.infiniteQuery<
       Page<ClaimExpense, ClaimCursor>,
       ClaimFilter,
@@ -36,14 +39,13 @@ export const {
           readClaimPage(transaction, filter, pageParam),
         ),
       ),
-      providesTags: ['expense', 'attachment'],
       keepUnusedDataFor: 0,
     }),
     summarizeClaim: build.query({
       queryFn: createQueryFn(({database}, selection: ClaimSelection) =>
         summarizeClaim(database, selection),
       ),
-      providesTags: ['expense', 'attachment'],
+      providesTags: CLAIM_TAGS,
     }),
     getClaimDetails: build.query({
       queryFn: createQueryFn(({database}, _: void) =>

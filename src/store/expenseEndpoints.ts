@@ -15,10 +15,11 @@ import type {TimelinePage} from '../types/timeline';
 import {createQueryFn} from './createQueryFn';
 import {localApi} from './localApi';
 
-const ENTRY_TAGS = ['expense', 'attachment', 'comment', 'like'] as const;
+export const ENTRY_TAGS = ['expense', 'attachment', 'comment', 'like'] as const;
 
 export const expenseApi = localApi.injectEndpoints({
   endpoints: build => ({
+    /** `useListRefresh` keeps it current. */
     readTimeline: build.infiniteQuery<
       TimelinePage,
       ExpenseFilter,
@@ -33,7 +34,6 @@ export const expenseApi = localApi.injectEndpoints({
           readTimelinePage(transaction, filter, pageParam),
         ),
       ),
-      providesTags: ENTRY_TAGS,
       // A list that is opened again starts at its top, and every cached page would be read again after each edit.
       keepUnusedDataFor: 0,
     }),

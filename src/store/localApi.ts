@@ -1,5 +1,5 @@
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
-import {DATA_TAGS} from '../types/dataTags';
+import {DATA_TAGS, type DataTag} from '../types/dataTags';
 import type {LocalizedMessage} from '../utils/userError';
 
 /**
@@ -10,5 +10,13 @@ export const localApi = createApi({
   reducerPath: 'localApi',
   baseQuery: fakeBaseQuery<LocalizedMessage>(),
   tagTypes: DATA_TAGS,
-  endpoints: () => ({}),
+  endpoints: build => ({
+    /** Reads nothing. Its `requestId` changes whenever one of the tags is invalidated. */
+    watchData: build.query<null, readonly DataTag[]>({
+      queryFn: () => ({data: null}),
+      providesTags: (_result, _error, tags) => tags,
+    }),
+  }),
 });
+
+export const {useWatchDataQuery} = localApi;
