@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type {StackScreenProps} from '@react-navigation/stack';
 import type {TFunction} from 'i18next';
-import {Fragment, type PropsWithChildren, useEffect} from 'react';
+import {type PropsWithChildren, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -26,6 +26,7 @@ import type {
   LedgerTabParamList,
   RootStackParamList,
 } from '../types/routes';
+import {ScreenErrorBoundary} from './ScreenErrorBoundary';
 
 const TAB_BAR_HEIGHT = 58;
 
@@ -53,7 +54,9 @@ const renderTabBar = (props: BottomTabBarProps) => <PhoneTabBar {...props} />;
 
 /** Choosing another ledger in the sidebar keeps the tab and resets its state. */
 function LedgerScope({children}: PropsWithChildren) {
-  return <Fragment key={useLedger().id}>{children}</Fragment>;
+  return (
+    <ScreenErrorBoundary key={useLedger().id}>{children}</ScreenErrorBoundary>
+  );
 }
 
 const renderScreenLayout = (props: PropsWithChildren) => (
