@@ -25,10 +25,12 @@ export async function loadPreferences(
   };
 }
 
-export function savePreference<Key extends keyof Preferences>(
+/** Settings say when the rates were last fetched, so they are never stored without the RateSet. */
+export async function savePreferences(
   storage: KeyValueStorage,
-  key: Key,
-  value: Preferences[Key],
+  preferences: Preferences,
 ): Promise<void> {
-  return storage.setItem(key, JSON.stringify(value));
+  for (const key of ['rateSet', 'settings'] as const) {
+    await storage.setItem(key, JSON.stringify(preferences[key]));
+  }
 }

@@ -37,3 +37,17 @@ it('keeps the previous RateSet after a failure, and fetches again on the next ca
   await store.dispatch(refreshRates({isForced: false}));
   expect(store.getState().settings.lastRateFetchDay).toBe('2027-01-08');
 });
+
+it("fetches again after a restart when the day's RateSet was not stored", async () => {
+  const {platform, api, store} = await openStoreWithRates();
+  const {setItem} = platform.keyValueStorage;
+  platform.keyValueStorage.setItem = (key, value) =>
+    key === 'rateSet'
+      ? Promise.reject(new Error('disk is full'))
+      : setItem(key, value);
+  platform.clock.time += MILLISECONDS_PER_DAY;
+  await store.dispatch(refreshRates({isForced: false}));
+  const restartedStore = await openStore(platform, api);
+  await restartedStore.dispatch(refreshRates({isForced: false}));
+  expect(api.getRates).toHaveBeenCalledTimes(3);
+});
