@@ -67,6 +67,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   locales: NATIVE_TEXTS,
   extra: buildConfig,
+  experiments: {reactCompiler: true},
   ios: {
     bundleIdentifier: APP_ID,
     appleTeamId: APPLE_TEAM_ID,

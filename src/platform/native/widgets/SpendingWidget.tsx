@@ -1,4 +1,6 @@
 /** The Android widget. The library calls these components as plain functions, so they can use no hook or fragment. */
+'use no memo';
+
 import {EXPENSE_KINDS} from '@tallygoose/core';
 import {
   type ColorProp,
