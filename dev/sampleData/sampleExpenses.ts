@@ -11,7 +11,7 @@ import type {Clock} from '../../src/platform/clock';
 import {getToday} from '../../src/utils/getToday';
 import type {ExpenseTemplate, SampleLedger} from './sampleLedgers';
 
-const RATES: Record<string, string> = {
+export const SAMPLE_RATES: Record<string, string> = {
   CNY: '1',
   SAR: '1.92',
   EUR: '7.8',
@@ -58,7 +58,7 @@ export function createSampleExpenses(
         ...owner,
         amount: getAmount(template, daysAgo),
         currency,
-        rateToCny: RATES[currency],
+        rateToCny: SAMPLE_RATES[currency],
         rateDate: date,
         kind,
         status: kind === 'business' ? getStatus(daysAgo) : null,
