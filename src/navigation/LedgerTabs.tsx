@@ -8,7 +8,7 @@ import type {StackScreenProps} from '@react-navigation/stack';
 import type {TFunction} from 'i18next';
 import {type PropsWithChildren, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon} from '../components/common/Icon';
 import {TAB_ICONS} from '../components/ledger/ledgerTabs';
@@ -29,6 +29,8 @@ import type {
 import {ScreenErrorBoundary} from './ScreenErrorBoundary';
 
 const TAB_BAR_HEIGHT = 58;
+/** `SplitLayout` has applied them. */
+const SIDE_INSETS = {left: 0, right: 0};
 
 const Tabs = createBottomTabNavigator<LedgerTabParamList>();
 
@@ -46,11 +48,19 @@ const getTabOptions = (
   ),
 });
 
-function PhoneTabBar(props: BottomTabBarProps) {
-  return !useBreakpoints().isTablet && <BottomTabBar {...props} />;
+/** On a tablet the sidebar has the tabs, and this only keeps the screen above the system's bottom bar. */
+function TabBar(props: BottomTabBarProps) {
+  const {colors} = useTheme();
+  return useBreakpoints().isTablet ? (
+    <View
+      style={{height: props.insets.bottom, backgroundColor: colors.surface}}
+    />
+  ) : (
+    <BottomTabBar {...props} />
+  );
 }
 
-const renderTabBar = (props: BottomTabBarProps) => <PhoneTabBar {...props} />;
+const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 /** Choosing another ledger in the sidebar keeps the tab and resets its state. */
 function LedgerScope({children}: PropsWithChildren) {
@@ -87,6 +97,7 @@ export function LedgerTabs({
       <LedgerContext value={ledger}>
         <Tabs.Navigator
           backBehavior="none"
+          safeAreaInsets={SIDE_INSETS}
           tabBar={renderTabBar}
           screenLayout={renderScreenLayout}
           screenOptions={({route: tab}) => ({

@@ -7,6 +7,7 @@ import {
 import type {RecordKey} from '@tallygoose/core';
 import {type ReactNode, useCallback, useState} from 'react';
 import {View} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
 import {Sidebar} from '../components/ledger/Sidebar';
 import {ExpenseDetailContainer} from '../containers/ExpenseDetailContainer';
 import {useLedgers} from '../contexts/LedgerContext';
@@ -65,7 +66,8 @@ export function SplitLayout({state, children}: SplitLayoutProps) {
 
   return (
     <OpenExpenseContext value={openExpense}>
-      <View style={styles.container}>
+      {/* In landscape, an Android phone has its navigation bar and its camera at the sides. */}
+      <SafeAreaView edges={['left', 'right']} style={styles.container}>
         {ledger && (pane ? isWide : isTablet) && (
           <Sidebar
             ledgerId={ledger.id}
@@ -98,7 +100,7 @@ export function SplitLayout({state, children}: SplitLayoutProps) {
             </ScreenErrorBoundary>
           </View>
         )}
-      </View>
+      </SafeAreaView>
     </OpenExpenseContext>
   );
 }
