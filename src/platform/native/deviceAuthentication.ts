@@ -6,6 +6,11 @@ import {
 } from 'expo-local-authentication';
 import type {DeviceAuthentication} from '../deviceAuthentication';
 
+/** Implemented in modules/recents-preview. */
+interface RecentsPreviewModule {
+  setHidden(isHidden: boolean): Promise<void>;
+}
+
 const CANCELLATION_ERRORS: LocalAuthenticationError[] = [
   'user_cancel',
   'app_cancel',
@@ -30,3 +35,12 @@ export const deviceAuthentication: DeviceAuthentication = {
     return (await isAvailable()) ? 'failed' : 'unavailable';
   },
 };
+
+export function createAndroidDeviceAuthentication(
+  previewModule: RecentsPreviewModule,
+): DeviceAuthentication {
+  return {
+    ...deviceAuthentication,
+    setPreviewHidden: isHidden => previewModule.setHidden(isHidden),
+  };
+}

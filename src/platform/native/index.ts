@@ -10,7 +10,10 @@ import {createAppStoreBilling} from './appStoreBilling';
 import {type BuildConfig, getBuildConfig} from './buildConfig';
 import {createClock} from './clock';
 import {AndroidDateTimeInput, IosDateTimeInput} from './DateTimeInput';
-import {deviceAuthentication} from './deviceAuthentication';
+import {
+  createAndroidDeviceAuthentication,
+  deviceAuthentication,
+} from './deviceAuthentication';
 import {externalFiles} from './externalFiles';
 import {filePicker} from './filePicker';
 import {fileStorage} from './fileStorage';
@@ -37,7 +40,6 @@ function createCommonServices({apiUrl}: BuildConfig) {
     apiUrl,
     languageTag: getLocales()[0].languageTag,
     clock: createClock(requireNativeModule('DeviceTimeZone')),
-    deviceAuthentication,
     externalFiles,
     filePicker,
     fileStorage,
@@ -59,6 +61,7 @@ function createIosServices({appGroupId, proProductId}: BuildConfig) {
       proProductId,
     ),
     DateTimeInput: IosDateTimeInput,
+    deviceAuthentication,
     identity: createAppleIdentity(AsyncStorage),
     incomingShares: createIosIncomingShares(appGroupId),
     permissions: iosPermissions,
@@ -80,6 +83,9 @@ function createAndroidServices(
       proProductId,
     ),
     DateTimeInput: AndroidDateTimeInput,
+    deviceAuthentication: createAndroidDeviceAuthentication(
+      requireNativeModule('RecentsPreview'),
+    ),
     identity: createGoogleIdentity(
       requireNativeModule('GoogleIdentity'),
       googleWebClientId,
