@@ -52,6 +52,7 @@ export class AttachmentsService {
         throw new ApiError(
           'storage_limit',
           `the ledgers of an account hold at most ${maxByteCount} bytes of attachments`,
+          {limit: maxByteCount},
         );
       }
       await this.store.writeFile(transaction, key, content);

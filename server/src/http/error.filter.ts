@@ -37,14 +37,14 @@ function toApiError(exception: unknown, bodyLimit: number): ApiError {
 }
 
 export function sendError(reply: FastifyReply, error: ApiError): void {
-  const {status, code, message} = error;
+  const {status, code, message, limit} = error;
   if (status >= 500) {
     reply.log.error({err: error.cause ?? error}, message);
   }
   reply
     .status(status)
     .type('application/json')
-    .send({code, message} satisfies ErrorResponse);
+    .send({code, message, limit} satisfies ErrorResponse);
 }
 
 /** Gives every error the body `{code, message}`. */
