@@ -26,6 +26,7 @@ import type {
   LedgerTabParamList,
   RootStackParamList,
 } from '../types/routes';
+import {FocusScope} from './FocusScope';
 import {ScreenErrorBoundary} from './ScreenErrorBoundary';
 
 const TAB_BAR_HEIGHT = 58;
@@ -65,7 +66,9 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 /** Choosing another ledger in the sidebar keeps the tab and resets its state. */
 function LedgerScope({children}: PropsWithChildren) {
   return (
-    <ScreenErrorBoundary key={useLedger().id}>{children}</ScreenErrorBoundary>
+    <FocusScope key={useLedger().id}>
+      <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+    </FocusScope>
   );
 }
 

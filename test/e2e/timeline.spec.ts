@@ -36,6 +36,9 @@ test('the timeline survives a reload and follows each change of an expense', asy
     'rgb(21, 128, 61)',
   );
 
+  // In this window the card is visible only while the list keeps its scroll position.
+  await page.setViewportSize({width: 390, height: 380});
+
   await test.step('the status moves one step at a time', async () => {
     await openCard(page, 'Airport taxi');
     await expect(getVisibleText(page, '1 SAR = 1.92 CNY')).toBeVisible();
@@ -59,6 +62,7 @@ test('the timeline survives a reload and follows each change of an expense', asy
     await expect(settledAmountRow).toContainText('Add');
     await getButton(page, 'Back').click();
     await expect(taxiCard).toContainText(/Reimbursed.*60\.00 SAR.*¥115\.20/);
+    await expect(taxiCard).toBeInViewport({ratio: 0.9});
   });
 
   await test.step('deleting needs a confirmation', async () => {
