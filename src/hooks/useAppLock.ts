@@ -46,6 +46,10 @@ export function useAppLock(): AppLock | null {
   }, [clock, isOn]);
 
   useEffect(() => {
+    deviceAuthentication.setPreviewHidden?.(isOn);
+  }, [deviceAuthentication, isOn]);
+
+  useEffect(() => {
     if (isLocked) {
       Keyboard.dismiss();
       requestUnlock();
