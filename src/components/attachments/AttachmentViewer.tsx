@@ -14,8 +14,8 @@ import {Dialog} from '../common/Dialog';
 import {IconButton} from '../common/IconButton';
 import {Layer} from '../common/Layer';
 import {SegmentedControl} from '../common/SegmentedControl';
+import {Stepper} from '../common/Stepper';
 import {listPages, PageGallery} from './PageGallery';
-import {PageStepper} from './PageStepper';
 
 interface AttachmentViewerProps {
   attachments: readonly AttachmentSummary[];
@@ -46,6 +46,7 @@ export function AttachmentViewer({
     return null;
   }
   const {attachment} = currentPage;
+  const currentIndex = pages.indexOf(currentPage);
 
   return (
     <Modal
@@ -91,9 +92,15 @@ export function AttachmentViewer({
           />
           <View style={[layout.column, styles.footer]}>
             {pages.length > 1 && (
-              <PageStepper
-                index={pages.indexOf(currentPage)}
-                pageCount={pages.length}
+              <Stepper
+                label={t('attachments.pagePosition', {
+                  number: currentIndex + 1,
+                  total: pages.length,
+                })}
+                previousLabel={t('attachments.previousPage')}
+                nextLabel={t('attachments.nextPage')}
+                index={currentIndex}
+                itemCount={pages.length}
                 onChangeIndex={newIndex =>
                   galleryRef.current?.setIndex(newIndex)
                 }

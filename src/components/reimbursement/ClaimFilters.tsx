@@ -1,10 +1,9 @@
 import {REIMBURSEMENT_STATUSES} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useLedgers} from '../../contexts/LedgerContext';
 import {getMemberName, getTagLabel} from '../../i18n/labels';
-import {layout} from '../../styles/layout';
 import type {ClaimControls} from '../../types/claim';
+import {ChipBar} from '../common/ChipBar';
 import {FilterChip} from '../common/FilterChip';
 import {DateRangeChip} from './DateRangeChip';
 
@@ -26,7 +25,7 @@ export function ClaimFilters({controls, availableTags}: ClaimFiltersProps) {
     ),
   );
   return (
-    <View style={layout.wrap}>
+    <ChipBar>
       <DateRangeChip
         value={view.dateRange}
         onChange={dateRange => changeView({dateRange})}
@@ -60,6 +59,6 @@ export function ClaimFilters({controls, availableTags}: ClaimFiltersProps) {
           onSelect={authorId => changeView({authorId: authorId ?? undefined})}
         />
       )}
-    </View>
+    </ChipBar>
   );
 }

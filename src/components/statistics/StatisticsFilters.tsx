@@ -1,9 +1,11 @@
 import {EXPENSE_KINDS, PERIODS, REIMBURSEMENT_STATUSES} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {layout} from '../../styles/layout';
+import {spacing} from '../../styles/theme';
 import type {StatisticsSelection} from '../../types/statistics';
 import {Chip} from '../common/Chip';
+import {ChipBar} from '../common/ChipBar';
 import {FilterChip} from '../common/FilterChip';
 import {SegmentedControl} from '../common/SegmentedControl';
 
@@ -29,11 +31,11 @@ export function StatisticsFilters({
         value={selection.period}
         onChange={period => onChange({period})}
       />
-      <View style={layout.wrap}>
+      <ChipBar>
         <View
           role="radiogroup"
           aria-label={t('expense.fields.kind')}
-          style={[layout.wrap, layout.shrink]}>
+          style={styles.kinds}>
           {[undefined, ...EXPENSE_KINDS].map(kind => (
             <Chip
               key={String(kind)}
@@ -63,7 +65,11 @@ export function StatisticsFilters({
             onChange(status ? {kind: 'business', status} : {status: undefined})
           }
         />
-      </View>
+      </ChipBar>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  kinds: {flexDirection: 'row', gap: spacing.xs},
+});

@@ -1,14 +1,16 @@
 import {formatCny, type Period} from '@tallygoose/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useDateFormat} from '../../contexts/TodayContext';
 import type {DateFormat} from '../../i18n/dateFormat';
 import {layout} from '../../styles/layout';
+import {spacing} from '../../styles/theme';
 import type {Statistics} from '../../types/statistics';
 import {joinDetails} from '../../utils/joinDetails';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
+import {Stepper} from '../common/Stepper';
 import {type ChartBar, TrendChart} from './TrendChart';
 
 const AXIS_LABEL_INTERVALS: Record<Period, number> = {
@@ -68,6 +70,7 @@ export function TrendCard({
   const tappedIndex = bars.findIndex(bar => bar.start === tappedStart);
   const selectedIndex =
     tappedIndex < 0 ? values.indexOf(Math.max(...values)) : tappedIndex;
+  const selectBar = (index: number) => setTappedStart(bars[index]?.start);
 
   return (
     <Card>
@@ -81,15 +84,26 @@ export function TrendCard({
           </AppText>
         )}
       </View>
-      <AppText isTabular variant="label" color="accent">
-        {chartBars[selectedIndex]?.label}
-      </AppText>
       <TrendChart
-        label={t('statistics.trend')}
         bars={chartBars}
         selectedIndex={selectedIndex}
-        onSelect={index => setTappedStart(bars[index]?.start)}
+        onSelect={selectBar}
       />
+      <View style={styles.stepper}>
+        <Stepper
+          label={chartBars[selectedIndex]?.label ?? ''}
+          previousLabel={t('statistics.previousBar')}
+          nextLabel={t('statistics.nextBar')}
+          index={selectedIndex}
+          itemCount={bars.length}
+          onChangeIndex={selectBar}
+        />
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The card's padding belongs to the touch targets.
+  stepper: {margin: -spacing.md, marginTop: -spacing.sm},
+});

@@ -1,14 +1,16 @@
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {Bar, CartesianChart} from 'victory-native';
-import {layout} from '../../styles/layout';
 import {useTheme} from '../../styles/useTheme';
 import {AppText} from '../common/AppText';
-import {Touchable} from '../common/Touchable';
+import {findNearestBar} from './findNearestBar';
 
 const BAR_WIDTH_RATIO = 0.7;
 const MAX_BAR_WIDTH = 32;
 const ROUNDED_CORNERS = {topLeft: 3, topRight: 3};
 const AXIS_LABEL_WIDTH = 56;
+const MIN_DRAG_DISTANCE = 8;
 
 export interface ChartBar {
   value: number;
@@ -18,20 +20,27 @@ export interface ChartBar {
 }
 
 interface TrendChartProps {
-  label: string;
   bars: ChartBar[];
   selectedIndex: number;
   onSelect(index: number): void;
 }
 
-export function TrendChart({
-  label,
-  bars,
-  selectedIndex,
-  onSelect,
-}: TrendChartProps) {
+/** A bar is narrower than a finger, so the whole plot is one target that follows a tap or a horizontal drag. */
+export function TrendChart({bars, selectedIndex, onSelect}: TrendChartProps) {
   const {colors} = useTheme();
+  const [plotWidth, setPlotWidth] = useState(1);
   const values = bars.map(bar => bar.value);
+
+  const selectBar = ({x}: {x: number}) =>
+    onSelect(findNearestBar(values, x / plotWidth));
+  const gesture = Gesture.Race(
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-MIN_DRAG_DISTANCE, MIN_DRAG_DISTANCE])
+      .onUpdate(selectBar),
+    Gesture.Tap().runOnJS(true).onStart(selectBar),
+  );
+
   return (
     <View>
       <View style={styles.plot}>
@@ -65,22 +74,20 @@ export function TrendChart({
             );
           }}
         </CartesianChart>
-        <View
-          role="radiogroup"
-          aria-label={label}
-          style={[StyleSheet.absoluteFill, styles.slots]}>
-          {bars.map((bar, index) => (
-            <Touchable
-              key={index}
-              isRepeatable
-              role="radio"
-              aria-label={bar.label}
-              aria-checked={index === selectedIndex}
-              onPress={() => onSelect(index)}
-              style={layout.fill}
-            />
-          ))}
-        </View>
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View
+            accessible
+            role="img"
+            aria-label={bars
+              .filter(
+                (bar, index) => bar.value !== 0 || index === selectedIndex,
+              )
+              .map(bar => bar.label)
+              .join('; ')}
+            onLayout={({nativeEvent}) => setPlotWidth(nativeEvent.layout.width)}
+            style={StyleSheet.absoluteFill}
+          />
+        </GestureDetector>
       </View>
       <View aria-hidden style={styles.slots}>
         {bars.map(({axisLabel}, index) => (

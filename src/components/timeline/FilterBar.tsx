@@ -1,11 +1,12 @@
 import {isBuiltInTag} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {getTagLabel} from '../../i18n/labels';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
 import type {TimelineView} from '../../types/timeline';
 import {Chip} from '../common/Chip';
+import {ChipBar} from '../common/ChipBar';
 
 type TagFilter = Pick<TimelineView, 'tag' | 'isFamily'>;
 
@@ -29,35 +30,21 @@ export function FilterBar({availableTags, value, onChange}: FilterBarProps) {
   ];
   return (
     <View style={[layout.column, styles.bar]}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled">
-        <View
-          role="radiogroup"
-          aria-label={t('timeline.filters')}
-          style={[layout.row, styles.chips]}>
-          {options.map(({tag, isFamily, label}) => (
-            <Chip
-              key={JSON.stringify({tag, isFamily})}
-              role="radio"
-              label={label}
-              isSelected={tag === value.tag && isFamily === value.isFamily}
-              onPress={() => onChange({tag, isFamily})}
-            />
-          ))}
-        </View>
-      </ScrollView>
+      <ChipBar role="radiogroup" aria-label={t('timeline.filters')}>
+        {options.map(({tag, isFamily, label}) => (
+          <Chip
+            key={JSON.stringify({tag, isFamily})}
+            role="radio"
+            label={label}
+            isSelected={tag === value.tag && isFamily === value.isFamily}
+            onPress={() => onChange({tag, isFamily})}
+          />
+        ))}
+      </ChipBar>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    paddingHorizontal: 0,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
-  },
-  // With this gap the next chip shows at the edge of a phone, which reveals that the row scrolls.
-  chips: {gap: spacing.xs, paddingHorizontal: spacing.lg},
+  bar: {paddingTop: spacing.sm, paddingBottom: spacing.xs},
 });
