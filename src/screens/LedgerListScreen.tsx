@@ -2,6 +2,7 @@ import {formatCny, hasPermission} from '@tallygoose/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Grid} from '../components/common/Grid';
 import {IconButton} from '../components/common/IconButton';
 import {Screen, ScreenContent} from '../components/common/Screen';
 import {HeaderButton, ScreenHeader} from '../components/common/ScreenHeader';
@@ -54,21 +55,23 @@ export function LedgerListScreen({
   const renderSection = (title: string, sectionLedgers: LedgerSummary[]) =>
     sectionLedgers.length > 0 && (
       <Section title={title}>
-        {sectionLedgers.map(ledger => (
-          <LedgerCard
-            key={ledger.id}
-            ledger={ledger}
-            monthTotal={
-              monthTotals && (monthTotals.byLedgerId[ledger.id] ?? '0.00')
-            }
-            onOpen={() => onOpenLedger(ledger.id)}
-            onOpenOptions={
-              hasPermission(ledger.role, 'manageLedger')
-                ? () => setOptionsLedgerId(ledger.id)
-                : undefined
-            }
-          />
-        ))}
+        <Grid>
+          {sectionLedgers.map(ledger => (
+            <LedgerCard
+              key={ledger.id}
+              ledger={ledger}
+              monthTotal={
+                monthTotals && (monthTotals.byLedgerId[ledger.id] ?? '0.00')
+              }
+              onOpen={() => onOpenLedger(ledger.id)}
+              onOpenOptions={
+                hasPermission(ledger.role, 'manageLedger')
+                  ? () => setOptionsLedgerId(ledger.id)
+                  : undefined
+              }
+            />
+          ))}
+        </Grid>
       </Section>
     );
 

@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {AppText} from '../components/common/AppText';
 import {Button} from '../components/common/Button';
+import {Card} from '../components/common/Card';
+import {Columns} from '../components/common/Columns';
 import {ListRow} from '../components/common/ListRow';
 import {Logo} from '../components/common/Logo';
 import {Notice} from '../components/common/Notice';
@@ -15,7 +17,8 @@ import {ListSection} from '../components/common/Section';
 import {ProBadge} from '../components/pro/ProBadge';
 import type {PurchaseResult} from '../platform/billing';
 import {layout} from '../styles/layout';
-import {sizes, spacing} from '../styles/theme';
+import {spacing} from '../styles/theme';
+import {createThemedStyles} from '../styles/useTheme';
 
 const BENEFITS = [
   {name: 'recognition', icon: 'zap'},
@@ -46,72 +49,81 @@ export function ProScreen({
   onBack,
 }: ProScreenProps) {
   const {t} = useTranslation();
+  const styles = useStyles();
   return (
     <Screen>
       <ScreenHeader title={t('pro.title')} onBack={onBack} />
-      <ScreenContent contentContainerStyle={styles.content}>
-        <View style={styles.introduction}>
-          <Logo size={72} />
-          <ProBadge />
-          <AppText role="heading" variant="heading" align="center">
-            {t('pro.headline')}
-          </AppText>
-        </View>
-        <ListSection footnote={t('pro.freeFeatures')}>
-          {BENEFITS.map(({name, icon}) => (
-            <ListRow
-              key={name}
-              icon={icon}
-              title={t(`pro.benefits.${name}.title`)}
-              subtitle={t(`pro.benefits.${name}.description`)}
-            />
-          ))}
-        </ListSection>
-        {isPro ? (
-          <View style={layout.stack}>
-            <Notice
-              tone="success"
-              icon="check-circle"
-              message={t('pro.owned')}
-            />
-            <Button label={t('common.done')} onPress={onBack} />
-          </View>
-        ) : (
-          <View aria-live="polite" style={layout.stack}>
-            {outcome && outcome !== 'purchased' && (
-              <Notice
-                tone={outcome === 'failed' ? 'danger' : 'accent'}
-                icon="info"
-                message={t(`pro.outcomes.${outcome}`)}
-              />
-            )}
-            {priceQuery.isError ? (
-              <QueryErrorNotice query={priceQuery} />
+      <ScreenContent>
+        <Columns>
+          <Card style={styles.introduction}>
+            <Logo size={72} />
+            <ProBadge />
+            <AppText role="heading" variant="heading" align="center">
+              {t('pro.headline')}
+            </AppText>
+          </Card>
+          <>
+            <ListSection footnote={t('pro.freeFeatures')}>
+              {BENEFITS.map(({name, icon}) => (
+                <ListRow
+                  key={name}
+                  icon={icon}
+                  title={t(`pro.benefits.${name}.title`)}
+                  subtitle={t(`pro.benefits.${name}.description`)}
+                />
+              ))}
+            </ListSection>
+            {isPro ? (
+              <View style={layout.stack}>
+                <Notice
+                  tone="success"
+                  icon="check-circle"
+                  message={t('pro.owned')}
+                />
+                <Button label={t('common.done')} onPress={onBack} />
+              </View>
             ) : (
-              <Button
-                label={price ? t('pro.purchase', {price}) : t('common.loading')}
-                isBusy={isBusy || !price}
-                onPress={onPurchase}
-              />
+              <View aria-live="polite" style={layout.stack}>
+                {outcome && outcome !== 'purchased' && (
+                  <Notice
+                    tone={outcome === 'failed' ? 'danger' : 'accent'}
+                    icon="info"
+                    message={t(`pro.outcomes.${outcome}`)}
+                  />
+                )}
+                {priceQuery.isError ? (
+                  <QueryErrorNotice query={priceQuery} />
+                ) : (
+                  <Button
+                    label={
+                      price ? t('pro.purchase', {price}) : t('common.loading')
+                    }
+                    isBusy={isBusy || !price}
+                    onPress={onPurchase}
+                  />
+                )}
+                <Button
+                  variant="plain"
+                  label={t('pro.restore')}
+                  disabled={isBusy}
+                  onPress={onRestore}
+                />
+              </View>
             )}
-            <Button
-              variant="plain"
-              label={t('pro.restore')}
-              disabled={isBusy}
-              onPress={onRestore}
-            />
-          </View>
-        )}
+          </>
+        </Columns>
       </ScreenContent>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  content: {maxWidth: sizes.maxModalWidth},
+const useStyles = createThemedStyles(({colors}) => ({
   introduction: {
+    flexGrow: 1,
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.lg,
+    padding: spacing.xl,
+    backgroundColor: colors.accentTint,
   },
-});
+}));

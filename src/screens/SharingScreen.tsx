@@ -12,7 +12,6 @@ import {
   MemberSection,
 } from '../components/sharing/MemberSection';
 import {PendingInviteSection} from '../components/sharing/PendingInviteSection';
-import {layout} from '../styles/layout';
 import type {LedgerSummary} from '../types/ledger';
 
 interface SharingScreenProps {
@@ -56,7 +55,7 @@ export function SharingScreen({
           action={{label: t('settings.title'), onPress: onOpenSettings}}
         />
       )}
-      <ScreenContent contentContainerStyle={layout.fullWidth}>
+      <ScreenContent>
         <Columns>
           {canInvite && (
             <>

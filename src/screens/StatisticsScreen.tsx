@@ -13,7 +13,6 @@ import {PeriodSummary} from '../components/statistics/PeriodSummary';
 import {StatisticsFilters} from '../components/statistics/StatisticsFilters';
 import {TrendCard} from '../components/statistics/TrendCard';
 import {useLedger} from '../contexts/LedgerContext';
-import {layout} from '../styles/layout';
 import type {
   PendingReimbursements,
   Statistics,
@@ -52,7 +51,6 @@ export function StatisticsScreen({
         <QueryState query={statisticsQuery} />
       ) : (
         <ScreenContent
-          contentContainerStyle={layout.fullWidth}
           summary={
             <PeriodSummary
               statistics={statistics}

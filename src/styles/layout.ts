@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {sizes, spacing} from './theme';
+import {spacing} from './theme';
 
 /** Layout styles that many components need. */
 export const layout = StyleSheet.create({
@@ -14,12 +14,6 @@ export const layout = StyleSheet.create({
     columnGap: spacing.sm,
   },
   stack: {gap: spacing.sm},
-  fullWidth: {maxWidth: '100%'},
-  /** One centred column with the screen's side margins. */
-  column: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    alignSelf: 'center',
-    paddingHorizontal: spacing.lg,
-  },
+  /** Has the screen's side margins, and is centred when it is given a maximum width. */
+  column: {width: '100%', alignSelf: 'center', paddingHorizontal: spacing.lg},
 });

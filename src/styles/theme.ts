@@ -124,8 +124,6 @@ export const radii = {sm: 8, md: 12, lg: 16, xl: 24, round: 999};
 
 export const sizes = {
   touchTarget: 44,
-  /** Of a single column of cards or text. */
-  maxContentWidth: 720,
   maxModalWidth: 520,
 };
 

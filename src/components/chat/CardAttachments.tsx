@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {AttachmentStrip} from '../attachments/AttachmentStrip';
 
 /** Aligns with the merchant of an `ExpenseRow`. */
-export const CARD_INDENT = 52;
+const CARD_INDENT = 52;
 const THUMBNAIL_SIZE = 56;
 
 export function CardAttachments(props: ComponentProps<typeof AttachmentStrip>) {

@@ -14,6 +14,7 @@ import {AppText} from '../common/AppText';
 import {Badge} from '../common/Badge';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
+import {Columns} from '../common/Columns';
 import {Dialog} from '../common/Dialog';
 import {IconButton} from '../common/IconButton';
 import {Notice} from '../common/Notice';
@@ -134,25 +135,27 @@ export function DraftCard({
             />
           )}
           {aiBoost}
-          <KindSelector
-            value={draft.kind}
-            onChange={kind => actions.updateDraft(draft, {changes: {kind}})}
-          />
-          <View style={layout.row}>
-            <Button
-              variant="secondary"
-              label={t('common.edit')}
-              onPress={() => onEdit(draft.id)}
+          <Columns gap={spacing.sm}>
+            <KindSelector
+              value={draft.kind}
+              onChange={kind => actions.updateDraft(draft, {changes: {kind}})}
             />
-            <Button
-              label={t('common.confirm')}
-              disabled={validationError !== null}
-              onPress={() =>
-                actions.confirmDraft(draft, {changes: {}, manualRate})
-              }
-              style={layout.fill}
-            />
-          </View>
+            <View style={layout.row}>
+              <Button
+                variant="secondary"
+                label={t('common.edit')}
+                onPress={() => onEdit(draft.id)}
+              />
+              <Button
+                label={t('common.confirm')}
+                disabled={validationError !== null}
+                onPress={() =>
+                  actions.confirmDraft(draft, {changes: {}, manualRate})
+                }
+                style={layout.fill}
+              />
+            </View>
+          </Columns>
           {validationError && !isRecognizing && (
             <AppText variant="caption" color="textSecondary" align="center">
               {t(validationError)}

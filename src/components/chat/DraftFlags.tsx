@@ -4,7 +4,6 @@ import {layout} from '../../styles/layout';
 import type {Draft} from '../../types/draft';
 import {Chip, ChipView} from '../common/Chip';
 import {Notice} from '../common/Notice';
-import {Touchable} from '../common/Touchable';
 import {CurrencyPicker} from '../expense/CurrencyPicker';
 import {getFlagLabel} from '../expenseForm/flagLabels';
 
@@ -50,15 +49,15 @@ export function DraftFlags({
         </View>
       </Notice>
     ) : (
-      <Touchable key={field} hitSlop={4} onPress={onEdit}>
-        <Notice
-          message={
-            field === 'amount' && draft.recognitionStatus === 'unreadable'
-              ? t('chat.unreadable')
-              : getFlagLabel(t, draft, field)
-          }
-        />
-      </Touchable>
+      <Notice
+        key={field}
+        message={
+          field === 'amount' && draft.recognitionStatus === 'unreadable'
+            ? t('chat.unreadable')
+            : getFlagLabel(t, draft, field)
+        }
+        onPress={onEdit}
+      />
     ),
   );
 }

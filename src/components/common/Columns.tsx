@@ -3,18 +3,21 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../styles/theme';
 
 /** Puts its children side by side where the width allows, and otherwise below each other. */
-export function Columns({children}: PropsWithChildren) {
+export function Columns({
+  gap = spacing.lg,
+  children,
+}: PropsWithChildren<{gap?: number}>) {
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, {gap}]}>
       {Children.map(
         children,
-        child => child && <View style={styles.column}>{child}</View>,
+        child => child && <View style={[styles.column, {gap}]}>{child}</View>,
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg},
-  column: {flexGrow: 1, flexShrink: 1, flexBasis: 340, gap: spacing.lg},
+  container: {flexDirection: 'row', flexWrap: 'wrap'},
+  column: {flexGrow: 1, flexShrink: 1, flexBasis: 340},
 });

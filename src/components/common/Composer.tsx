@@ -13,6 +13,7 @@ import {createThemedStyles} from '../../styles/useTheme';
 import {AppTextInput} from './AppTextInput';
 import {LengthError} from './FieldError';
 import {IconButton} from './IconButton';
+import {useFocusRing} from './useFocusRing';
 
 /** The key code of a key press that an input method consumes. */
 const IME_KEY_CODE = 229;
@@ -69,6 +70,7 @@ export function Composer({
   replacement,
 }: ComposerProps) {
   const styles = useStyles();
+  const {focusHandlers, ringStyle} = useFocusRing();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(initialText);
   // A failed send reads the text long after the render in which it started.
@@ -119,8 +121,9 @@ export function Composer({
         {replacement || (
           <View style={styles.row}>
             {leading}
-            <View style={[styles.row, styles.field]}>
+            <View style={[styles.row, styles.field, ringStyle]}>
               <AppTextInput
+                {...focusHandlers}
                 ref={inputRef}
                 multiline
                 autoFocus={autoFocus}

@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    paddingVertical: spacing.xs,
   },
   titles: {maxWidth: '100%'},
 });

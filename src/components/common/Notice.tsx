@@ -14,6 +14,8 @@ interface NoticeProps {
   /** Shows a spinner instead of `icon`. */
   isBusy?: boolean;
   action?: {label: string; onPress(): unknown};
+  /** Makes the whole notice a button. */
+  onPress?(): unknown;
   /** Spans the screen below its header. */
   isBanner?: boolean;
   /** The controls that answer the notice. */
@@ -26,15 +28,17 @@ export function Notice({
   icon = 'alert-circle',
   isBusy,
   action,
+  onPress,
   isBanner,
   children,
 }: NoticeProps) {
   const {colors} = useTheme();
   const {color, tint} = TONES[tone];
-  return (
+  const notice = (
     <View
       style={[
         styles.notice,
+        onPress && styles.button,
         isBanner && styles.banner,
         {backgroundColor: colors[tint]},
       ]}>
@@ -54,10 +58,12 @@ export function Notice({
             </AppText>
           </Touchable>
         )}
+        {onPress && <Icon name="chevron-right" size={18} color={color} />}
       </View>
       {children}
     </View>
   );
+  return onPress ? <Touchable onPress={onPress}>{notice}</Touchable> : notice;
 }
 
 const styles = StyleSheet.create({
@@ -67,6 +73,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.sm,
   },
+  button: {justifyContent: 'center', minHeight: sizes.touchTarget},
   banner: {paddingHorizontal: spacing.xl, borderRadius: 0},
   action: {
     alignItems: 'flex-end',

@@ -2,11 +2,13 @@ import {Picker} from '@react-native-picker/picker';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
+import {radii, spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/useTheme';
 import type {Option} from '../../types/option';
 import {BottomSheet} from './BottomSheet';
 import {Button} from './Button';
 import {Touchable} from './Touchable';
+import {useFocusRing} from './useFocusRing';
 
 interface PickerFieldProps<Value> {
   /** The accessible name, and the title of the picker. */
@@ -40,10 +42,14 @@ function MenuPickerField<Value extends string>({
   children,
 }: PickerFieldProps<Value>) {
   const styles = useStyles();
+  const {focusHandlers, ringStyle} = useFocusRing();
   return (
     <View>
-      <View aria-hidden>{children}</View>
+      <View aria-hidden style={[styles.field, ringStyle]}>
+        {children}
+      </View>
       <Picker<Value | ''>
+        {...focusHandlers}
         accessibilityLabel={label}
         prompt={label}
         selectedValue={value ?? ''}
@@ -104,6 +110,11 @@ function WheelPickerField<Value extends string>({
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
+  field: {
+    marginHorizontal: -spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.sm,
+  },
   overlay: {
     ...StyleSheet.absoluteFill,
     width: '100%',

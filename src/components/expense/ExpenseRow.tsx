@@ -5,6 +5,7 @@ import {
   formatMoney,
   isNegativeAmount,
 } from '@tallygoose/core';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getExpenseTitle} from '../../i18n/labels';
@@ -20,7 +21,7 @@ interface ExpenseRowProps {
     'amount' | 'currency' | 'merchant' | 'category'
   > & {cnyAmount?: Amount};
   /** The line below the merchant. */
-  details: string;
+  details: ReactNode;
 }
 
 /** Category, merchant and amounts of an expense or a draft. An amount that does not fit moves to its own line. */

@@ -80,7 +80,9 @@ const useStyles = createThemedStyles(({colors}) => ({
   input: {
     ...typography.display,
     flex: 1,
-    padding: 0,
+    marginLeft: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 0,
     fontVariant: ['tabular-nums'],
   },
   compactInput: {fontSize: 20},

@@ -46,5 +46,11 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.border,
   },
-  input: {flex: 1, paddingVertical: spacing.md, textAlign: 'right'},
+  input: {
+    flex: 1,
+    marginRight: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+    textAlign: 'right',
+  },
 }));

@@ -63,7 +63,13 @@ export function LedgerCard({
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0},
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    padding: 0,
+  },
   content: {
     flex: 1,
     flexDirection: 'row',

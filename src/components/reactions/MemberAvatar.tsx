@@ -11,5 +11,11 @@ interface MemberAvatarProps {
 
 export function MemberAvatar({ledger, ...props}: MemberAvatarProps) {
   const {t} = useTranslation();
-  return <Avatar {...props} name={getMemberName(t, ledger, props.userId)} />;
+  const member = ledger.participants.find(({id}) => id === props.userId);
+  return (
+    <Avatar
+      {...props}
+      name={member?.displayName || getMemberName(t, ledger, props.userId)}
+    />
+  );
 }

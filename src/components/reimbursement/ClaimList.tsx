@@ -11,6 +11,7 @@ import {hasReceipt} from '../../utils/hasReceipt';
 import {includesKey} from '../../utils/includesKey';
 import {AppText} from '../common/AppText';
 import {Touchable} from '../common/Touchable';
+import {useIsContentWide} from '../common/useIsContentWide';
 import {ClaimCard} from './ClaimCard';
 
 type SectionName = 'missing' | 'ready';
@@ -50,6 +51,7 @@ export function ClaimList({
   onLoadMore,
 }: ClaimListProps) {
   const {t} = useTranslation();
+  const columnCount = useIsContentWide() ? 2 : 1;
   const listRef = useRef<FlashListRef<ClaimRow>>(null);
   useScrollToTop(listRef);
   const rows = useMemo(
@@ -60,7 +62,7 @@ export function ClaimList({
   const isAllChecked = isCheckedByDefault && toggledKeys.length === 0;
 
   const renderHeading = (name: SectionName, isFirst: boolean) => (
-    <View style={[layout.column, layout.row, styles.heading]}>
+    <View style={[layout.row, styles.heading]}>
       <AppText role="heading" variant="subheading" style={layout.fill}>
         {t(`reimbursement.sections.${name}`)}
       </AppText>
@@ -77,7 +79,7 @@ export function ClaimList({
   );
 
   const renderExpense = (expense: ClaimExpense) => (
-    <View style={[layout.column, styles.card]}>
+    <View style={styles.cell}>
       <ClaimCard
         expense={expense}
         isChecked={isCheckedByDefault !== includesKey(toggledKeys, expense)}
@@ -97,7 +99,13 @@ export function ClaimList({
           ? renderHeading(row, index === 0)
           : renderExpense(row)
       }
+      numColumns={columnCount}
+      overrideItemLayout={(itemLayout, row) => {
+        itemLayout.span = typeof row === 'string' ? columnCount : 1;
+      }}
+      contentContainerStyle={styles.content}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       // The dialog in the header is a descendant, so its first tap would otherwise only close the keyboard.
@@ -109,11 +117,13 @@ export function ClaimList({
 }
 
 const styles = StyleSheet.create({
-  heading: {minHeight: sizes.touchTarget},
+  content: {paddingHorizontal: spacing.sm},
+  header: {marginHorizontal: -spacing.sm},
+  heading: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm},
   selectAll: {
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
   },
-  card: {paddingBottom: spacing.sm},
+  cell: {padding: spacing.sm, paddingTop: 0},
 });

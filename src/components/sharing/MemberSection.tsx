@@ -4,11 +4,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getMemberName} from '../../i18n/labels';
 import type {LedgerSummary} from '../../types/ledger';
-import {Avatar} from '../common/Avatar';
 import {BottomSheet} from '../common/BottomSheet';
 import {DestructiveRow} from '../common/DestructiveRow';
 import {ListRow} from '../common/ListRow';
 import {ListSection} from '../common/Section';
+import {MemberAvatar} from '../reactions/MemberAvatar';
 import {RoleSelector} from './RoleSelector';
 
 export interface MemberActions {
@@ -36,16 +36,10 @@ export function MemberSection({
   return (
     <>
       <ListSection title={t('sharing.members')}>
-        {members.map(({id, displayName, role}) => (
+        {members.map(({id, role}) => (
           <ListRow
             key={id}
-            leading={
-              <Avatar
-                userId={id}
-                name={displayName || getMemberName(t, ledger, id)}
-                size={32}
-              />
-            }
+            leading={<MemberAvatar ledger={ledger} userId={id} size={32} />}
             title={getMemberName(t, ledger, id)}
             value={t(`ledgers.roles.${role}`)}
             onPress={

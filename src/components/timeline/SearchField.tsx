@@ -10,6 +10,7 @@ import {AppTextInput} from '../common/AppTextInput';
 import {LengthError} from '../common/FieldError';
 import {Icon} from '../common/Icon';
 import {IconButton} from '../common/IconButton';
+import {useFocusRing} from '../common/useFocusRing';
 
 const DEBOUNCE_DELAY_MS = 150;
 const MAX_LENGTH = LIMITS.merchantLength;
@@ -18,6 +19,7 @@ const MAX_LENGTH = LIMITS.merchantLength;
 export function SearchField({onSearch}: {onSearch(text: string): void}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {focusHandlers, ringStyle} = useFocusRing();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const reportText = useDebouncedCallback((newText: string) => {
@@ -38,10 +40,11 @@ export function SearchField({onSearch}: {onSearch(text: string): void}) {
   }
 
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, ringStyle]}>
       <View style={layout.row}>
         <Icon name="search" size={18} />
         <AppTextInput
+          {...focusHandlers}
           ref={inputRef}
           autoFocus
           autoCapitalize="none"

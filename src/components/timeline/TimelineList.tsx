@@ -2,35 +2,15 @@ import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {type ReactNode, useMemo, useRef} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
-import {useDateFormat} from '../../contexts/TodayContext';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
 import type {ExpenseEntry, TimelinePage} from '../../types/timeline';
-import {joinDetails} from '../../utils/joinDetails';
-import {
-  createTimelineRows,
-  type DayRow,
-  getRowKey,
-  type TimelineRow,
-} from './timelineRows';
-import {TotalLine} from './TotalLine';
+import {useIsContentWide} from '../common/useIsContentWide';
+import {DAY_MARGIN_WIDTH, DayHeading} from './DayHeading';
+import {createTimelineRows, getRowKey, type TimelineRow} from './timelineRows';
 
 /** At the top of the list a new expense is shown; further down, the visible cards stay in position. */
 const SCROLL_ANCHORING = {autoscrollToTopThreshold: spacing.xxl};
-
-function DayHeading({date, total}: DayRow) {
-  const {formatRelativeDate, formatPattern} = useDateFormat();
-  const weekday = formatPattern(date, 'weekday');
-  return (
-    <TotalLine
-      role="heading"
-      label={joinDetails(formatRelativeDate(date), weekday)}
-      total={total}
-      color="textSecondary"
-      style={styles.dayHeading}
-    />
-  );
-}
 
 interface TimelineListProps {
   pages: readonly TimelinePage[];
@@ -45,6 +25,7 @@ export function TimelineList({
 }: TimelineListProps) {
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
   const rows = useMemo(() => createTimelineRows(pages), [pages]);
+  const isWide = useIsContentWide();
   useScrollToTop(listRef);
   return (
     <FlashList
@@ -52,11 +33,15 @@ export function TimelineList({
       data={rows}
       keyExtractor={getRowKey}
       getItemType={row => row.type}
-      renderItem={({item: row}) => (
-        <View style={[layout.column, styles.row]}>
-          {row.type === 'day' ? <DayHeading {...row} /> : renderEntry(row)}
-        </View>
-      )}
+      renderItem={({item: row}) =>
+        row.type === 'day' ? (
+          <DayHeading {...row} isInMargin={isWide} />
+        ) : (
+          <View style={[layout.column, styles.row, isWide && styles.wideRow]}>
+            {renderEntry(row)}
+          </View>
+        )
+      }
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       onEndReached={onLoadMore}
       onEndReachedThreshold={2}
@@ -70,5 +55,5 @@ export function TimelineList({
 const styles = StyleSheet.create({
   content: {paddingBottom: spacing.md},
   row: {paddingVertical: spacing.xs},
-  dayHeading: {paddingHorizontal: spacing.xs, paddingTop: spacing.sm},
+  wideRow: {paddingLeft: DAY_MARGIN_WIDTH},
 });

@@ -39,9 +39,9 @@ export const zh: Translation<typeof en> = {
   turnOnSync: '开启同步',
   syncBenefit: '在其他设备上使用账本，并与家人共享',
   uploadSummary:
-    '以下内容将上传到我们的服务器，供你的设备和你邀请的人使用。聊天消息和草稿只留在本机。',
+    '以下内容将上传到我们的服务器，供你的设备和你邀请的人使用。记账页的消息和草稿只留在本机。',
   emptyUploadSummary:
-    '账本、账目和票据将保存在我们的服务器上，供你的设备和共享成员使用。聊天消息和草稿只留在本机。',
+    '账本、账目和票据将保存在我们的服务器上，供你的设备和共享成员使用。记账页的消息和草稿只留在本机。',
   inventory: {
     ledgerCount: '账本',
     expenseCount: '账目',
@@ -56,7 +56,7 @@ export const zh: Translation<typeof en> = {
   signOut: '退出登录',
   signOutTitle: '退出登录？',
   signOutMessages: {
-    synced: '账本和聊天消息将从本机移除。再次登录后，账本会恢复。',
+    synced: '账本和记账页的消息将从本机移除。再次登录后，账本会恢复。',
     deviceOnly:
       '有些修改或草稿只存在于本机。它们会封存在这里，直到你再次登录这个账号。',
     local: '账本会保留在本机。',
@@ -64,5 +64,5 @@ export const zh: Translation<typeof en> = {
   delete: '注销账号',
   deleteTitle: '注销账号？',
   deleteMessage:
-    '你拥有的已同步账本将从所有设备和所有成员处删除，你的名字也会从其他账本中移除。此操作无法撤销。',
+    '你拥有的已同步账本将从所有设备和所有成员处删除，你的昵称也会从其他账本中移除。此操作无法撤销。',
 };

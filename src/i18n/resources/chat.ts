@@ -56,7 +56,7 @@ export const zh: Translation<typeof en> = {
   draft: '草稿',
   draftHeading: '草稿 · 尚未入账',
   discardDraft: '放弃草稿',
-  discardTitle: '放弃这份草稿？',
+  discardTitle: '放弃这条草稿？',
   discardMessage: '草稿里的照片和文件也会从鸿雁账中删除。',
   recognizing: '正在识别票据…',
   unreadable: '没能识别出金额，请手动填写',

@@ -15,7 +15,7 @@ export const en = {
   flags: {
     amount: 'Check the amount',
     currency: 'Check the currency',
-    occurredAt: 'Check the time',
+    occurredAt: 'Check the date and time',
     missingAmount: 'How much was it?',
     missingCurrency: 'Which currency?',
   },
@@ -54,9 +54,9 @@ export const zh: Translation<typeof en> = {
   flags: {
     amount: '请核对金额',
     currency: '请核对币种',
-    occurredAt: '请核对时间',
+    occurredAt: '请核对日期和时间',
     missingAmount: '花了多少钱？',
-    missingCurrency: '用的哪种货币？',
+    missingCurrency: '是什么币种？',
   },
   amountErrors: {
     malformed: '请输入数字，例如 12.50。',

@@ -41,7 +41,7 @@ export const en = {
 };
 
 export const zh: Translation<typeof en> = {
-  section: '专业版',
+  section: 'Pro',
   title: '鸿雁账 Pro',
   badge: 'PRO',
   active: '已开通',

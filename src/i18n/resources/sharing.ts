@@ -52,7 +52,7 @@ export const zh: Translation<typeof en> = {
   inviteText: '邀请你加入我在鸿雁账的账本“{{name}}”：{{url}}',
   pendingInvites: '待接受的邀请',
   expires: '{{time}} 到期',
-  cancelInvite: '撤回邀请',
+  cancelInvite: '取消邀请',
   members: '成员',
   nameMissing: '你还没有昵称，成员认不出你。',
   revoke: '移出账本',

@@ -66,7 +66,7 @@ export const zh: Translation<typeof en> = {
       google:
         '登录需要本机装有 Google Play 服务并已添加 Google 账号。不登录也可以照常记账。',
     },
-    displayNameMissing: '请填写家人能认出你的名字。',
+    displayNameMissing: '请填写家人能认出你的昵称。',
     revoked: '你已不再是这个账本的成员。',
     ledgerDeleted: '这个账本已被删除。',
     ledgerNotSynced: '这个账本还没有同步到服务器，请同步完成后再试。',
