@@ -6,7 +6,7 @@ import {
   useState,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, Easing, ScrollView, View} from 'react-native';
+import {Animated, Easing, Keyboard, ScrollView, View} from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout} from '../../styles/layout';
@@ -48,6 +48,8 @@ export function BottomSheet({
   });
 
   useLayoutEffect(() => {
+    // KeyboardAvoidingView ignores a keyboard that opened before it was mounted.
+    Keyboard.dismiss();
     sheetRef.current?.open();
     Animated.timing(bottom, {
       toValue: 0,

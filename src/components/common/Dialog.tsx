@@ -1,7 +1,16 @@
-import type {ReactNode} from 'react';
+import {Fragment, type ReactNode, useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {FullWindowOverlay} from 'react-native-screens';
+import {useHasOpenModal} from '../../contexts/LayerStackContext';
 import {layout} from '../../styles/layout';
 import {radii, spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/useTheme';
@@ -24,7 +33,10 @@ interface DialogProps {
   onCancel(): void;
 }
 
-/** Open while it is mounted. To appear above a sheet on iOS, it must be rendered inside that sheet. */
+/**
+ * Open while it is mounted. Above another modal on iOS it is a window overlay: when two native modals unmount together,
+ * the lower one stays presented and blocks every touch.
+ */
 export function Dialog({
   title,
   message,
@@ -39,54 +51,73 @@ export function Dialog({
 }: DialogProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [isOverlay] = useState(useHasOpenModal() && Platform.OS === 'ios');
+  const Host = isOverlay ? FullWindowOverlay : Fragment;
+
+  // Unlike a native modal, an overlay leaves the input below it focused.
+  useLayoutEffect(() => {
+    if (isOverlay) {
+      Keyboard.dismiss();
+    }
+  }, [isOverlay]);
+
   return (
-    <Modal
-      isVisible
-      statusBarTranslucent
-      aria-label={title}
-      animationIn="fadeIn"
-      animationInTiming={FADE_DURATION_MS}
-      backdropTransitionInTiming={FADE_DURATION_MS}
-      backdropOpacity={1}
-      customBackdrop={<View style={styles.backdrop} />}
-      onBackButtonPress={onCancel}>
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <Layer style={styles.dialog}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
-            <AppText role="heading" variant="heading">
-              {title}
-            </AppText>
-            {message !== undefined && (
-              <AppText color="textSecondary">{message}</AppText>
-            )}
-            {children}
-          </ScrollView>
-          <View style={styles.actions}>
-            <Button
-              variant="plain"
-              label={cancelLabel ?? t('common.cancel')}
-              onPress={onCancel}
-              style={layout.grow}
-            />
-            <Button
-              variant={confirmVariant}
-              label={confirmLabel}
-              disabled={!canConfirm}
-              isBusy={isBusy}
-              onPress={onConfirm}
-              style={layout.grow}
-            />
-          </View>
-        </Layer>
-      </KeyboardAvoidingView>
-    </Modal>
+    <Host>
+      <Modal
+        isVisible
+        coverScreen={!isOverlay}
+        statusBarTranslucent
+        aria-label={title}
+        animationIn="fadeIn"
+        animationInTiming={FADE_DURATION_MS}
+        backdropTransitionInTiming={FADE_DURATION_MS}
+        backdropOpacity={1}
+        customBackdrop={<View style={styles.backdrop} />}
+        onBackButtonPress={onCancel}
+        style={styles.modal}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.container, {paddingTop: insets.top}]}>
+          <Layer style={styles.dialog}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}>
+              <AppText role="heading" variant="heading">
+                {title}
+              </AppText>
+              {message !== undefined && (
+                <AppText color="textSecondary">{message}</AppText>
+              )}
+              {children}
+            </ScrollView>
+            <View style={styles.actions}>
+              <Button
+                variant="plain"
+                label={cancelLabel ?? t('common.cancel')}
+                onPress={onCancel}
+                style={layout.grow}
+              />
+              <Button
+                variant={confirmVariant}
+                label={confirmLabel}
+                disabled={!canConfirm}
+                isBusy={isBusy}
+                onPress={onConfirm}
+                style={layout.grow}
+              />
+            </View>
+          </Layer>
+        </KeyboardAvoidingView>
+      </Modal>
+    </Host>
   );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
   backdrop: {flex: 1, backgroundColor: colors.backdrop},
+  // KeyboardAvoidingView assumes that its parent starts at the top of the window.
+  modal: {marginVertical: 0},
   container: {flex: 1, alignItems: 'center', justifyContent: 'center'},
   dialog: {
     width: '100%',

@@ -1,5 +1,5 @@
 import {useContext} from 'react';
-import {StyleSheet, View, type ViewProps} from 'react-native';
+import {Platform, StyleSheet, View, type ViewProps} from 'react-native';
 import {AppLockContext} from '../../contexts/AppLockContext';
 import {useIsTopLayer} from '../../contexts/LayerStackContext';
 import {layout} from '../../styles/layout';
@@ -17,9 +17,11 @@ export function Layer({
 }: ViewProps & {isRoot?: boolean}) {
   const isTopLayer = useIsTopLayer(isRoot);
   const appLock = useContext(AppLockContext);
+  // Hiding a collapsable view moves its children to another native parent, and Android dismisses a modal that moves.
   return (
-    <View {...props} aria-hidden={!isTopLayer}>
+    <View {...props} collapsable={false} aria-hidden={!isTopLayer}>
       <View
+        collapsable={false}
         style={[
           isRoot ? layout.fill : styles.modalContent,
           appLock?.state === 'locked' && styles.hidden,
@@ -34,5 +36,9 @@ export function Layer({
 
 const styles = StyleSheet.create({
   modalContent: {flexGrow: 1, flexShrink: 1},
-  hidden: {display: 'none'},
+  hidden: Platform.select({
+    // On iOS, `display: 'none'` unmounts the native views, open modals included.
+    ios: {...StyleSheet.absoluteFill, opacity: 0},
+    default: {display: 'none'},
+  }),
 });

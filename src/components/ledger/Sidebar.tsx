@@ -40,7 +40,7 @@ export function Sidebar({
       role="navigation"
       style={[
         styles.sidebar,
-        {paddingTop: insets.top, paddingBottom: insets.bottom + spacing.md},
+        {borderTopWidth: insets.top, paddingBottom: insets.bottom + spacing.md},
       ]}>
       <View style={styles.brand}>
         <Logo size={36} />
@@ -129,6 +129,8 @@ const useStyles = createThemedStyles(({colors}) => ({
   sidebar: {
     width: 240,
     paddingHorizontal: spacing.md,
+    // The top border lies behind the status bar, whose text is white.
+    borderTopColor: colors.header,
     borderRightWidth: 1,
     borderRightColor: colors.border,
     backgroundColor: colors.surface,
