@@ -73,10 +73,7 @@ export function StatisticsScreen({
                 </Card>
               ) : (
                 <>
-                  <TrendCard
-                    key={statistics.selection.period}
-                    statistics={statistics}
-                  />
+                  <TrendCard statistics={statistics} />
                   <CategoryCard
                     categories={statistics.categories}
                     onOpenCategory={onOpenExpenses}

@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useLedger} from '../../contexts/LedgerContext';
 import {useOpenExpense} from '../../contexts/OpenExpenseContext';
-import {usePlatform} from '../../contexts/PlatformContext';
-import {useDateFormat} from '../../contexts/TodayContext';
+import {useDateFormat, useTimeZone} from '../../contexts/TodayContext';
 import {getMemberName} from '../../i18n/labels';
 import {spacing} from '../../styles/theme';
 import type {WithAttachments} from '../../types/attachment';
@@ -23,14 +22,14 @@ export function SavedExpenseCard({
 }) {
   const {t} = useTranslation();
   const {formatDateTime} = useDateFormat();
-  const {clock} = usePlatform();
+  const timeZone = useTimeZone();
   const ledger = useLedger();
   const openExpense = useOpenExpense();
   const {occurredAt, createdAt, createdBy, utcOffsetMinutes} = expense;
   // The thread's day heading already has the date on which the expense was added.
   const isSameDay =
     getLocalDate(occurredAt, utcOffsetMinutes) ===
-    getLocalDate(createdAt, clock.getUtcOffsetMinutes());
+    getLocalDate(createdAt, timeZone.utcOffsetMinutes);
 
   const details = (
     <>

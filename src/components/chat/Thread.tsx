@@ -2,8 +2,7 @@ import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {getLocalDate, type LocalDate, type RecordKey} from '@tallygoose/core';
 import {type ReactNode, useEffect, useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {usePlatform} from '../../contexts/PlatformContext';
-import {useDateFormat} from '../../contexts/TodayContext';
+import {useDateFormat, useTimeZone} from '../../contexts/TodayContext';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
 import type {DraftItem, ThreadItem} from '../../types/thread';
@@ -49,13 +48,13 @@ export function Thread({
   onDeleteMessage,
   onLoadEarlier,
 }: ThreadProps) {
-  const {clock} = usePlatform();
+  const {utcOffsetMinutes} = useTimeZone();
   const {formatRelativeDate} = useDateFormat();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const endAnchorProps = useEndAnchor(listRef);
   const rows = useMemo(
-    () => insertDayRows(items, clock.getUtcOffsetMinutes()),
-    [items, clock],
+    () => insertDayRows(items, utcOffsetMinutes),
+    [items, utcOffsetMinutes],
   );
 
   // A new draft or reply is shown even when the user has scrolled up.

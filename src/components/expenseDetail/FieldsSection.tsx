@@ -1,7 +1,6 @@
 import {BASE_CURRENCY, type Expense, formatUtcOffset} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
-import {usePlatform} from '../../contexts/PlatformContext';
-import {useDateFormat} from '../../contexts/TodayContext';
+import {useDateFormat, useTimeZone} from '../../contexts/TodayContext';
 import {getMemberName, getTagLabel} from '../../i18n/labels';
 import type {LedgerSummary} from '../../types/ledger';
 import {joinDetails} from '../../utils/joinDetails';
@@ -15,7 +14,7 @@ interface FieldsSectionProps {
 
 export function FieldsSection({expense, ledger}: FieldsSectionProps) {
   const {t} = useTranslation();
-  const {clock} = usePlatform();
+  const deviceZone = useTimeZone();
   const {formatDate, formatDateTime} = useDateFormat();
   const {currency, rateToCny: rate, utcOffsetMinutes} = expense;
   const isForeign = currency !== BASE_CURRENCY;
@@ -24,7 +23,7 @@ export function FieldsSection({expense, ledger}: FieldsSectionProps) {
   const fields = [
     [
       'expense.fields.time',
-      utcOffsetMinutes === clock.getUtcOffsetMinutes()
+      utcOffsetMinutes === deviceZone.utcOffsetMinutes
         ? time
         : t('expenseDetail.timeWithOffset', {time, offset}),
     ],

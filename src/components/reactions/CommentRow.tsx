@@ -1,8 +1,7 @@
 import {hasPermission} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {usePlatform} from '../../contexts/PlatformContext';
-import {useDateFormat} from '../../contexts/TodayContext';
+import {useDateFormat, useTimeZone} from '../../contexts/TodayContext';
 import {layout} from '../../styles/layout';
 import {sizes, spacing} from '../../styles/theme';
 import type {LedgerSummary} from '../../types/ledger';
@@ -26,7 +25,7 @@ export function CommentRow({
   onDelete,
 }: CommentRowProps) {
   const {t} = useTranslation();
-  const {clock} = usePlatform();
+  const {utcOffsetMinutes} = useTimeZone();
   const {formatDateTime} = useDateFormat();
   const authorLabel = getAuthorLabel(t, ledger, comment);
   const canDelete =
@@ -42,7 +41,7 @@ export function CommentRow({
         <AppText selectable>{comment.body}</AppText>
         <View style={[layout.wrap, styles.footer]}>
           <AppText variant="caption" color="textSecondary">
-            {formatDateTime(comment.createdAt, clock.getUtcOffsetMinutes())}
+            {formatDateTime(comment.createdAt, utcOffsetMinutes)}
           </AppText>
           <Touchable onPress={onReply} style={styles.action}>
             <AppText variant="captionStrong">{t('reactions.reply')}</AppText>

@@ -1,7 +1,6 @@
 import type {Invite} from '@tallygoose/core/protocol';
 import {useTranslation} from 'react-i18next';
-import {usePlatform} from '../../contexts/PlatformContext';
-import {useDateFormat} from '../../contexts/TodayContext';
+import {useDateFormat, useTimeZone} from '../../contexts/TodayContext';
 import {IconButton} from '../common/IconButton';
 import {ListRow} from '../common/ListRow';
 import {QueryErrorNotice, type QueryStatus} from '../common/QueryState';
@@ -19,7 +18,7 @@ export function PendingInviteSection({
   onCancelInvite,
 }: PendingInviteSectionProps) {
   const {t} = useTranslation();
-  const {clock} = usePlatform();
+  const {utcOffsetMinutes} = useTimeZone();
   const {formatDateTime} = useDateFormat();
   if (query.isError) {
     return (
@@ -37,7 +36,7 @@ export function PendingInviteSection({
             icon="link"
             title={t(`sharing.roles.${role}`)}
             subtitle={t('sharing.expires', {
-              time: formatDateTime(expiresAt, clock.getUtcOffsetMinutes()),
+              time: formatDateTime(expiresAt, utcOffsetMinutes),
             })}
             trailing={
               <IconButton

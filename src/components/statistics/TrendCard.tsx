@@ -53,7 +53,7 @@ export function TrendCard({
 }) {
   const {t} = useTranslation();
   const dateFormat = useDateFormat();
-  const [tappedStart, setTappedStart] = useState<string>();
+  const [tapped, setTapped] = useState<{period: Period; start?: string}>();
   const {period} = selection;
 
   const chartBars = bars.map(({start, total}, index): ChartBar => {
@@ -67,10 +67,13 @@ export function TrendCard({
 
   // Until a bar is tapped, the value of the tallest one gives the chart its scale.
   const values = chartBars.map(bar => Math.abs(bar.value));
-  const tappedIndex = bars.findIndex(bar => bar.start === tappedStart);
+  const tappedIndex = bars.findIndex(
+    bar => period === tapped?.period && bar.start === tapped.start,
+  );
   const selectedIndex =
     tappedIndex < 0 ? values.indexOf(Math.max(...values)) : tappedIndex;
-  const selectBar = (index: number) => setTappedStart(bars[index]?.start);
+  const selectBar = (index: number) =>
+    setTapped({period, start: bars[index]?.start});
 
   return (
     <Card>

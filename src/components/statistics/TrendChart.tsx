@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {Bar, CartesianChart} from 'victory-native';
@@ -30,6 +30,8 @@ export function TrendChart({bars, selectedIndex, onSelect}: TrendChartProps) {
   const {colors} = useTheme();
   const [plotWidth, setPlotWidth] = useState(1);
   const values = bars.map(bar => bar.value);
+  // The first chart loads Skia and the chart library, so the figures around it are shown first.
+  const isPlotShown = useDeferredValue(true, false);
 
   const selectBar = ({x}: {x: number}) =>
     onSelect(findNearestBar(values, x / plotWidth));
@@ -44,36 +46,43 @@ export function TrendChart({bars, selectedIndex, onSelect}: TrendChartProps) {
   return (
     <View>
       <View style={styles.plot}>
-        <CartesianChart
-          data={values.map((value, index) => ({index, value}))}
-          xKey="index"
-          yKeys={['value']}
-          domain={{
-            x: [-0.5, bars.length - 0.5],
-            y: [Math.min(0, ...values), Math.max(0.01, ...values)],
-          }}
-          xAxis={{lineWidth: 0, labelOffset: 0}}
-          yAxis={[{tickValues: [0], lineColor: colors.border, labelOffset: 0}]}>
-          {({points, chartBounds}) => {
-            const slotWidth =
-              (chartBounds.right - chartBounds.left) / bars.length;
-            const barProps = {
-              chartBounds,
-              barWidth: Math.min(slotWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH),
-              roundedCorners: ROUNDED_CORNERS,
-              color: colors.accent,
-            };
-            return (
-              <>
-                <Bar {...barProps} points={points.value} opacity={0.45} />
-                <Bar
-                  {...barProps}
-                  points={points.value.slice(selectedIndex, selectedIndex + 1)}
-                />
-              </>
-            );
-          }}
-        </CartesianChart>
+        {isPlotShown && (
+          <CartesianChart
+            data={values.map((value, index) => ({index, value}))}
+            xKey="index"
+            yKeys={['value']}
+            domain={{
+              x: [-0.5, bars.length - 0.5],
+              y: [Math.min(0, ...values), Math.max(0.01, ...values)],
+            }}
+            xAxis={{lineWidth: 0, labelOffset: 0}}
+            yAxis={[
+              {tickValues: [0], lineColor: colors.border, labelOffset: 0},
+            ]}>
+            {({points, chartBounds}) => {
+              const slotWidth =
+                (chartBounds.right - chartBounds.left) / bars.length;
+              const barProps = {
+                chartBounds,
+                barWidth: Math.min(slotWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH),
+                roundedCorners: ROUNDED_CORNERS,
+                color: colors.accent,
+              };
+              return (
+                <>
+                  <Bar {...barProps} points={points.value} opacity={0.45} />
+                  <Bar
+                    {...barProps}
+                    points={points.value.slice(
+                      selectedIndex,
+                      selectedIndex + 1,
+                    )}
+                  />
+                </>
+              );
+            }}
+          </CartesianChart>
+        )}
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View
             accessible
