@@ -22,7 +22,15 @@ test('statistics follow the period and filters, and open the expenses of a categ
   await openTab(page, 'Statistics');
   await expect(total).toContainText('¥360.00');
   await expect(page.getByText('Personal ¥60.00')).toBeVisible();
-  await expect(page.getByRole('radio', {name: '¥360.00'})).toBeChecked();
+  const selectedBar = page.getByText(/^\d+ \w+ · ¥360\.00$/);
+  await expect(selectedBar).toBeVisible();
+  await page
+    .getByRole('button', {name: /^(Previous|Next) bar$/, disabled: false})
+    .first()
+    .click();
+  await expect(selectedBar).toHaveCount(0);
+  await page.getByRole('img', {name: '¥360.00'}).click();
+  await expect(selectedBar).toBeVisible();
   await expect(getButton(page, '1 expense to claim ¥300.00')).toBeVisible();
   await getRadio(page, 'Pie chart').click();
   await expect(
