@@ -1,5 +1,6 @@
 import {updateRecord} from '@tallygoose/core';
 import {ApiError} from '@tallygoose/core/protocol';
+import sql from 'sql-template-tag';
 import {createFakeServer} from '../../../test/fakeApi/fakeServer';
 import {
   addExpense,
@@ -109,6 +110,14 @@ it('lets the other files pass one that fails', async () => {
   await device.syncAll();
   expect(new Set(listUploadedIds()).size).toBe(2);
   expect(await getBacklog(device)).toMatchObject({uploadCount: 1});
+});
+
+it('sends nothing while the disk is too full to record the attempt', async () => {
+  await addReceipt(device, expense);
+  await device.syncRecords();
+  await device.context.database.queryRows(sql`PRAGMA query_only = ON`);
+  await expect(uploadNextFile(device.context)).rejects.toThrow('readonly');
+  expect(listUploadedIds()).toEqual([]);
 });
 
 it('reports a full quota, and tries one file an hour', async () => {

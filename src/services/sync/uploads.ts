@@ -64,6 +64,8 @@ async function sendFile(
       deleteUploads(transaction, [upload]),
     );
   }
+  // Before the request, or a full disk would have the same file sent again every minute.
+  await postponeBy(getRetryDelayMs(attemptCount + 1, MAX_RETRY_DELAY_MS));
   try {
     await api.uploadAttachment(
       attachment,
@@ -85,11 +87,8 @@ async function sendFile(
           error.limit ?? LIMITS.defaultAttachmentBytesPerAccount,
         ),
       );
-    } else {
-      await postponeBy(getRetryDelayMs(attemptCount + 1, MAX_RETRY_DELAY_MS));
-      if (!hasErrorCode(error, 'not_found', 'revoked', 'deleted')) {
-        throw error;
-      }
+    } else if (!hasErrorCode(error, 'not_found', 'revoked', 'deleted')) {
+      throw error;
     }
   }
   // The sync confirms the file, or brings the change for which the server refused it.
