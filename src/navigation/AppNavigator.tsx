@@ -8,7 +8,6 @@ import {
   type StackScreenProps,
 } from '@react-navigation/stack';
 import {type ComponentProps, type PropsWithChildren, useMemo} from 'react';
-import {screensEnabled} from 'react-native-screens';
 import {ExpenseDetailContainer} from '../containers/ExpenseDetailContainer';
 import {IncomingShareContainer} from '../containers/IncomingShareContainer';
 import {JoinContainer} from '../containers/JoinContainer';
@@ -22,20 +21,28 @@ import {useLastLedger} from '../hooks/useLastLedger';
 import {layout} from '../styles/layout';
 import {useTheme} from '../styles/useTheme';
 import type {RootStackParamList} from '../types/routes';
+import {FocusScope} from './FocusScope';
 import {LedgerTabs} from './LedgerTabs';
 import {ScreenErrorBoundary} from './ScreenErrorBoundary';
 import {SplitLayout} from './SplitLayout';
 
 const Stack = createStackNavigator<RootStackParamList>();
 
-const SCREEN_OPTIONS = {headerShown: false, cardStyle: layout.fill};
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  cardStyle: layout.fill,
+  // A detached screen can lose its layout, and with it the scroll position of its list.
+  detachPreviousScreen: false,
+};
 
 const renderLayout = (props: ComponentProps<typeof SplitLayout>) => (
   <SplitLayout {...props} />
 );
 
 const renderScreenLayout = ({children}: PropsWithChildren) => (
-  <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+  <FocusScope>
+    <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+  </FocusScope>
 );
 
 function ExpenseDetailRoute({
@@ -80,8 +87,6 @@ export function AppNavigator() {
       initialState={initialState}
       documentTitle={{enabled: false}}>
       <Stack.Navigator
-        // Without native screens a detached screen has no size, and its list would render every loaded row.
-        detachInactiveScreens={screensEnabled()}
         screenOptions={SCREEN_OPTIONS}
         layout={renderLayout}
         screenLayout={renderScreenLayout}>
