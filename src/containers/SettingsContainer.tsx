@@ -9,6 +9,7 @@ import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {showNotice} from '../store/notices';
 import {refreshRates} from '../store/ratesSlice';
 import {updateSettings} from '../store/settingsSlice';
+import {AccountActionsContainer} from './AccountActionsContainer';
 import {AccountSettingsContainer} from './AccountSettingsContainer';
 import {DeviceSettingsContainer} from './DeviceSettingsContainer';
 
@@ -25,26 +26,31 @@ export function SettingsContainer() {
 
   return (
     <SettingsScreen onBack={navigation.goBack}>
-      <AccountSettingsContainer />
-      <GeneralSection
-        locale={settings.locale}
-        defaultCategory={settings.defaultCategory}
-        onChangeLocale={locale => dispatch(updateSettings({locale}))}
-        onChangeDefaultCategory={defaultCategory =>
-          dispatch(updateSettings({defaultCategory}))
-        }
-      />
-      <RatesSection status={rateStatus} onRefresh={forceRateRefresh} />
-      <ProSection
-        isPro={settings.isPro}
-        aiBoost={settings.aiBoost}
-        onOpenPro={() => navigation.navigate('Pro')}
-        onChangeAiBoost={aiBoost => dispatch(updateSettings({aiBoost}))}
-      />
-      <DeviceSettingsContainer />
-      <AboutSection
-        onOpenPrivacyPolicy={() => navigation.navigate('PrivacyPolicy')}
-      />
+      <>
+        <AccountSettingsContainer />
+        <GeneralSection
+          locale={settings.locale}
+          defaultCategory={settings.defaultCategory}
+          onChangeLocale={locale => dispatch(updateSettings({locale}))}
+          onChangeDefaultCategory={defaultCategory =>
+            dispatch(updateSettings({defaultCategory}))
+          }
+        />
+        <RatesSection status={rateStatus} onRefresh={forceRateRefresh} />
+      </>
+      <>
+        <ProSection
+          isPro={settings.isPro}
+          aiBoost={settings.aiBoost}
+          onOpenPro={() => navigation.navigate('Pro')}
+          onChangeAiBoost={aiBoost => dispatch(updateSettings({aiBoost}))}
+        />
+        <DeviceSettingsContainer />
+        <AboutSection
+          onOpenPrivacyPolicy={() => navigation.navigate('PrivacyPolicy')}
+        />
+        <AccountActionsContainer />
+      </>
     </SettingsScreen>
   );
 }

@@ -1,9 +1,10 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Columns} from '../components/common/Columns';
 import {Screen, ScreenContent} from '../components/common/Screen';
 import {ScreenHeader} from '../components/common/ScreenHeader';
 
-/** `children` are the sections. */
+/** Each child is a column of sections. */
 export function SettingsScreen({
   onBack,
   children,
@@ -12,7 +13,9 @@ export function SettingsScreen({
   return (
     <Screen>
       <ScreenHeader title={t('settings.title')} onBack={onBack} />
-      <ScreenContent>{children}</ScreenContent>
+      <ScreenContent>
+        <Columns>{children}</Columns>
+      </ScreenContent>
     </Screen>
   );
 }

@@ -2,7 +2,6 @@ import {LIMITS} from '@tallygoose/core';
 import type {Account} from '@tallygoose/core/protocol';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {DestructiveRow} from '../common/DestructiveRow';
 import {IconButton} from '../common/IconButton';
 import {ListRow} from '../common/ListRow';
 import {ListSection} from '../common/Section';
@@ -12,32 +11,20 @@ interface AccountSectionProps {
   account: Account | null;
   /** Undefined while sync is off. */
   syncStatusText: string | undefined;
-  hasDeviceOnlyData: boolean;
   onEnableSync(): unknown;
   onSyncNow(): unknown;
   onChangeName(name: string): Promise<boolean>;
-  onSignOut(): unknown;
-  onDeleteAccount(): unknown;
 }
 
 export function AccountSection({
   account,
   syncStatusText,
-  hasDeviceOnlyData,
   onEnableSync,
   onSyncNow,
   onChangeName,
-  onSignOut,
-  onDeleteAccount,
 }: AccountSectionProps) {
   const {t} = useTranslation();
   const [isEditingName, setIsEditingName] = useState(false);
-  const dataState =
-    syncStatusText === undefined
-      ? 'local'
-      : hasDeviceOnlyData
-        ? 'deviceOnly'
-        : 'synced';
   return (
     <>
       <ListSection title={t('account.section')}>
@@ -69,30 +56,6 @@ export function AccountSection({
                 onPress={onSyncNow}
               />
             }
-          />
-        )}
-        {account && (
-          <DestructiveRow
-            icon="log-out"
-            title={t('account.signOut')}
-            confirmation={{
-              title: t('account.signOutTitle'),
-              message: t(`account.signOutMessages.${dataState}`),
-              confirmLabel: t('account.signOut'),
-            }}
-            onConfirm={onSignOut}
-          />
-        )}
-        {account && (
-          <DestructiveRow
-            icon="trash-2"
-            title={t('account.delete')}
-            confirmation={{
-              title: t('account.deleteTitle'),
-              message: t('account.deleteMessage'),
-              confirmLabel: t('account.delete'),
-            }}
-            onConfirm={onDeleteAccount}
           />
         )}
       </ListSection>
