@@ -50,8 +50,8 @@ const chatApi = localApi.injectEndpoints({
       queryFn: createQueryFn(({database}, ledgerId: string) =>
         findComposerText(database, ledgerId),
       ),
-      // The composer reads it once when it mounts, and holds the text from then on.
-      keepUnusedDataFor: 0,
+      // The cache holds the latest text, also when a full disk has refused it.
+      keepUnusedDataFor: Infinity,
     }),
     saveComposerText: build.mutation({
       queryFn: createQueryFn(
@@ -60,6 +60,11 @@ const chatApi = localApi.injectEndpoints({
             saveComposerText(transaction, entry),
           ),
       ),
+      onQueryStarted({ledgerId, text}, {dispatch}) {
+        dispatch(
+          chatApi.util.updateQueryData('getComposerText', ledgerId, () => text),
+        );
+      },
     }),
     deleteMessage: build.mutation({
       queryFn: createQueryFn(({database}, key: RecordKey) =>
