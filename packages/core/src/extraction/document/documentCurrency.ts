@@ -23,7 +23,7 @@ const CONTEXT_LENGTH = 12;
 const MONETARY_PREFIX =
   /(?:\d ?\(?|\(|(?:currency|amount|total|price|\bin|币种)\W{0,3}|-)$/;
 const CURRENCY_FIELD = /(?:^currency|交易币种|^币种)[ :]{0,3}(.{1,20})/m;
-const MONETARY_SUFFIX = /^[ :.)=-]{0,3}\d/;
+const MONETARY_SUFFIX = /^[ :.)=-]{0,3}\d(?!\d{7})/;
 
 /** Returns each distinct value with the sum of its weights, the heaviest first. */
 function tallyVotes<T>(votes: [T, number][]): [T, number][] {

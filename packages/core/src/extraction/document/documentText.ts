@@ -27,6 +27,10 @@ const COLUMN_SEPARATOR = '\x1f';
 /** `1O.5O`, `2O26-l2-O5`, `RMO.55`. */
 const LETTERS_IN_NUMBER =
   /(?=[oil])(?:(?<=\d[-/.,:年月]?)[oil]{1,3}(?=[-/.,:]?\d|[年月日])|(?<=\d[.,]?)o{1,3}(?![a-z])|(?:\b|(?<=\brm|sar|aed))[oil](?=\d{1,3}[-/.,:][\doil]|[.,]\d\d\b)|(?<=\d\.\d)i\b)/g;
+const LETTER_SPACED_WORD = /\b[a-z](?: [a-z]){3,15}\b/g;
+/** Any one wrong letter inside the word, or the usual confusions at its ends. */
+const MISREAD_TOTAL =
+  /[ti1][o0]ta[l1i!]|t[o0][il1]al|totl|\bt(?:\wtal|o\wal|ot\wl)\b/g;
 /** `1 234,56`, `12 500 Ft`. */
 const SPACE_GROUPED_NUMBER =
   /[1-9](?<![\d.,:/*#-].|\d .)\d{0,2}(?: \d{3}){1,3}(?=[.,]\d\d(?!\d)|(?: ?[^\s\d.,]{1,3})?(?:$|\t))/gm;
@@ -37,9 +41,10 @@ function repairText(foldedText: string): string {
     foldedText
       // The Arabic tatweel joins a preposition to a currency code.
       .replace(/\u0640/g, ' ')
-      .replace(/[ti1][o0]ta[l1i!]|t[o0][il1]al|totl/g, 'total')
+      .replace(LETTER_SPACED_WORD, word => word.replace(/ /g, ''))
+      .replace(MISREAD_TOTAL, 'total')
       .replace(
-        /(total|amount|amt|cash|change)(?=(?:r[mp]|sa?r|aed|usd|eur)(?![a-z]))/g,
+        /(total|amount|amt|cash|change|paid|due)(?=(?:r[mp]|sa?r|aed|usd|eur)(?![a-z]))/g,
         '$1 ',
       )
       .replace(/([\u4e00-\u9fff]) (?=[\u4e00-\u9fff])/g, '$1')

@@ -67,7 +67,7 @@ export const KEYWORDS = {
   change: 'change|找了|找零|找回|找我',
   /** Money that was not spent. */
   unrelated: `
-    balance|left|remaining|budget|limit|saved|saving|rate|exchange rate|余额|还剩|剩|剩下|剩余|预算|额度|省了|节省|便宜了
+    balance|bal|left|remaining|budget|limit|saved|saving|rate|exchange rate|余额|还剩|剩|剩下|剩余|预算|额度|省了|节省|便宜了
     贵了|涨了|汇率|满|income|earned|到账|收入|进账`,
   conversion: 'equivalent|equals|≈|约合|折合|合|相当于|约等于|换算|折算',
   each: `
@@ -96,7 +96,7 @@ export const COMPOUND_WORDS = `
   personal trainer|personal training|personal care|personal loan|insurance claim|baggage claim|refund fee
   returned the car|returned the rental|returned rental car|returned from|returned home|new balance|flight change
   date change|ticket change|room service|drop off|day pass|day trip|day care|top up|top-up|check in|check-in|dine in
-  dine-in|to go|one way|one-way|one time|one-time|one-off|black friday|cyber monday|sunday roast|usa today|canada goose
+  dine-in|to go|one way|one-way|one time|one-time|one-off|black friday|cyber monday|sunday roast|sunday times|usa today|canada goose
   canada dry|singapore noodles|air jordan|fish and chips|mac and cheese|pound cake|dollar store|24/7|x-ray|add-on
   一起|一块儿|一些|一直|一般|一样|一次性|一日游|一卡通|十三香|十一假期|双十一|双十二|双11|双12|零食|零钱|零件|元旦|元宵|欧洲
   剪刀|个人护理|个人所得税|私人教练|私人医院|私人诊所|商务车|商务酒店|客户端|退房|退休|退烧|退票费|退票手续费|退货运费|退改签

@@ -16,14 +16,15 @@ export interface AmountToken extends TextSpan {
   hasMinusSign: boolean;
 }
 
-/** Not a percentage, a measure or a masked card number. */
+/** Not a percentage, a measure or a masked card number. Asterisks also pad an amount: `***283.00`. */
 const NUMBER =
-  /(?<!\d|\d[.,']|[*#x]{2})(?:\d{1,13}(?:[.,']\d{1,4}){0,5}|(?<=^|[\s$(-]|aed|eur|gbp|sar|usd)\.\d\d)(?![.,']?\d| ?%|(?: ?(?:kg|km|ml|ltr)|g|l)\b| ?(?:公里|折|积分))/g;
+  /(?=[\d.])(?<!\d|\d[.,']|[*#x]{2}(?![\d,]{1,9}\.\d\d\b))(?:\d{1,13}(?:[.,']\d{1,4}){0,5}|(?<=^|[\s$(-]|aed|eur|gbp|sar|usd)\.\d\d)(?![.,']?\d| ?%|(?: ?(?:kg|km|ml|ltr)|g|l)\b| ?(?:公里|折|积分))/g;
 const NUMBER_RULES: PatternRule<string>[] = [
   {pattern: NUMBER, parseMatch: ([digits]) => digits},
 ];
-const PREFIX_GAP = /^[ :.)=-]{0,4}$/;
+const PREFIX_GAP = /^[ :.)=-]{0,4}\*{0,9}$/;
 const SUFFIX_GAP = /^ ?\(?$/;
+const AMOUNT_FIELD = /(?:金额|amount|مبلغ) ?: ?-?$/;
 const MAX_BARE_INTEGER_LENGTH = 7;
 
 export function hasSeparator({digits}: AmountToken): boolean {
@@ -97,8 +98,8 @@ function findNumberTokens(
 }
 
 /**
- * Returns the numbers with a separator or a currency term. A row without one can end in a bare integer, which is an
- * amount only if its label says so.
+ * Returns the numbers with a separator or a currency term. A row without one can have a bare integer in an amount field
+ * or at its end, which is an amount only if its label says so.
  */
 export function findAmountTokens(
   documentRow: DocumentRow,
@@ -111,8 +112,12 @@ export function findAmountTokens(
       hasSeparator(token) || token.digits.length <= MAX_BARE_INTEGER_LENGTH,
   );
   const monetaryTokens = tokens.filter(isMonetary);
-  return monetaryTokens.length > 0
-    ? monetaryTokens
+  if (monetaryTokens.length > 0) {
+    return monetaryTokens;
+  }
+  const [firstToken] = tokens;
+  return firstToken && AMOUNT_FIELD.test(row.slice(0, firstToken.start))
+    ? [firstToken]
     : tokens.slice(-1).filter(
         ({digits, start, end}) =>
           !/^0\d/.test(digits) &&

@@ -79,6 +79,31 @@ export function isRoundedFrom(
   );
 }
 
+/** True when `value` is `exactValue` rounded to a coin of 0.05, which tills do also without a rounding row. */
+function isCoinRounding(value: Thousandths, exactValue: Thousandths): boolean {
+  return (
+    value % CASH_ROUNDING_TOLERANCE === 0n &&
+    exactValue % CASH_ROUNDING_TOLERANCE !== 0n &&
+    isWithin(value, exactValue, CASH_ROUNDING_TOLERANCE)
+  );
+}
+
+function isResultOf(amount: LabelledAmount, sum: PartialSum): boolean {
+  const {value} = amount;
+  // A total plus its own net and tax is twice the total, and so is many a banknote.
+  if (
+    sum.baseValue <= 0n ||
+    value === sum.baseValue ||
+    value === 2n * sum.baseValue
+  ) {
+    return false;
+  }
+  return sum.value === sum.baseValue
+    ? (isTotal(amount) || amount.role === 'paid') &&
+        isCoinRounding(value, sum.value)
+    : isWithin(sum.value, value, SUM_TOLERANCE);
+}
+
 function applyAdjustment(
   partialSums: PartialSum[],
   {role, value, hasMinusSign}: LabelledAmount,
@@ -123,13 +148,7 @@ export function deriveAmounts(
     const {value} = amount;
     derivations.set(amount, {
       baseValues: partialSums
-        .filter(
-          sum =>
-            sum.baseValue > 0n &&
-            sum.value !== sum.baseValue &&
-            value !== sum.baseValue &&
-            isWithin(sum.value, value, SUM_TOLERANCE),
-        )
+        .filter(sum => isResultOf(amount, sum))
         .map(sum => sum.baseValue),
       hasSubtotal,
       isUnexplained:

@@ -6,6 +6,7 @@ import {compareValues, hasRole, isTotal, sumValues} from './arithmetic';
 import {correctRoles} from './contextualRoles';
 import type {LabelledAmount, Thousandths} from './labelledAmounts';
 import {MAX_LABEL_LENGTH} from './labelRole';
+import {labelSettlement} from './settlement';
 
 export interface BillSummary {
   /** The amounts from the first subtotal, tax or total on. */
@@ -23,6 +24,9 @@ const MAX_TOTAL_TO_PRICE_RATIO = 30n;
 const UNIT_PRICE = /\d ?[x*] ?\d|@/;
 const TIP_SUGGESTION =
   /^\W{0,4}(?:tip\W{0,3})?\d\d(?:\.\d\d?)? ?%.*\d[.,]\d\d.*\d[.,]\d\d/;
+
+const isTotalOrSubtotal = (amount: LabelledAmount) =>
+  isTotal(amount) || amount.role === 'subtotal';
 
 /** Reduces a row of several columns to the one that its label names. */
 function selectColumn(amount: LabelledAmount): LabelledAmount {
@@ -65,6 +69,25 @@ function restoreDecimalPoint(
     : amount;
 }
 
+/** A total between unlabelled prices, and above a larger one, is an item: `Colgate Total`. */
+function endsItems(
+  amount: LabelledAmount,
+  index: number,
+  amounts: LabelledAmount[],
+): boolean {
+  if (!isTotalOrSubtotal(amount)) {
+    return false;
+  }
+  const laterAmounts = amounts.slice(index + 1, index + MAX_SUMMARY_LENGTH);
+  return !(
+    amount.role === 'total' &&
+    laterAmounts.slice(0, 2).every(({role}) => role === null) &&
+    laterAmounts.some(
+      later => isTotalOrSubtotal(later) && later.value > 2n * amount.value,
+    )
+  );
+}
+
 export function summarizeBill(
   amounts: LabelledAmount[],
   rows: DocumentRow[],
@@ -78,7 +101,7 @@ export function summarizeBill(
     .map(({value}) => value)
     .sort(compareValues)
     .pop();
-  const billAmounts = amounts
+  const printedAmounts = amounts
     // Among prices with fractions, a bare integer is a card number or a count.
     .filter(
       amount =>
@@ -94,9 +117,8 @@ export function summarizeBill(
         ? restoreDecimalPoint(amount, largestPrice)
         : amount,
     );
-  const firstTotalIndex = billAmounts.findIndex(
-    amount => isTotal(amount) || amount.role === 'subtotal',
-  );
+  const billAmounts = labelSettlement(printedAmounts);
+  const firstTotalIndex = billAmounts.findIndex(endsItems);
   let summaryIndex =
     firstTotalIndex < 0
       ? billAmounts.findIndex(({role}) => role !== null)

@@ -33,6 +33,8 @@ const LABEL_SCORES: Partial<Record<AmountRole, number>> = {
   cash: 0,
 };
 const MAX_TENDER_COUNT = 4;
+/** A ticket can print a distance or a tariff beside its price. More figures suggest a list of items. */
+const MAX_TICKET_FIGURE_COUNT = 2;
 const EVIDENCE_SCORES = {
   settledWithChange: 7,
   settled: 4,
@@ -99,6 +101,7 @@ function selectUnlabelledAmount(
     columns.reduce((sum, {value}) => sum + value, 0n) === largest.value;
   const isOnlyPrice =
     largest.source.term !== null &&
+    amounts.length - prices.length <= MAX_TICKET_FIGURE_COUNT &&
     (largest.source.role ?? 'charge') === 'charge' &&
     columns.every(({value}) => value === largest.value);
   return {...largest, isFlagged: !isSum && !isOnlyPrice};

@@ -111,7 +111,7 @@ function labelAdjustedTotals(
       const previous = summary[index - 1];
       const isResult =
         previous !== undefined &&
-        isAdjustment(previous) &&
+        (isAdjustment(previous) || previous.role === null) &&
         !summary.slice(index).some(isTotal) &&
         baseValues.some(
           base =>

@@ -18,7 +18,9 @@ export function classifyLabel(foldedLabel: string): AmountRole | null {
   const clause =
     foldedLabel
       .slice(-MAX_LABEL_LENGTH)
-      .split(/(?:[,;。!]|(?<=\d)\. )(?=.*\p{L})(?! ?(?:in|ex)c)/u)
+      .split(
+        /(?:[,;。!](?<!(?:in|ex)cl? ?,)|(?<=\d)\. |(?<=\d{3}) (?=[a-z ]+:))(?=.*\p{L})(?! ?(?:in|ex)c)/u,
+      )
       .pop() ?? '';
   if (MASKED_CARD_NUMBER.test(clause)) {
     return 'card';

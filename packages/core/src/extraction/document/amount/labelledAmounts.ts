@@ -101,7 +101,9 @@ function classifyToken(
     return 'unrelated';
   }
   // Right-to-left layouts put the label after the amount.
-  const [followingClause = ''] = followingText.split(/[,;。]|\d{3}|\. /);
+  const [followingClause = ''] = followingText.split(
+    /[,;。]|\d{3}|\. |\([^)]*\d/,
+  );
   return classifyLabel(
     WORD.test(precedingText) ? precedingText : followingClause,
   );

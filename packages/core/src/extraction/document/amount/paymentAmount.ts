@@ -2,6 +2,7 @@
 import type {DocumentRow} from '../documentText';
 import type {AmountRole} from '../vocabulary/amountLabels';
 import {isMonetary} from './amountTokens';
+import {hasRole} from './arithmetic';
 import type {LabelledAmount} from './labelledAmounts';
 import type {SelectedAmount} from './types';
 
@@ -34,7 +35,7 @@ function rankAmount(amount: LabelledAmount, isFirst: boolean): number {
   return isHeadline ? RANKS.paid : rank;
 }
 
-/** Flags the result when another amount has an equal claim, as in a list of payments. */
+/** Flags the result when another amount has an equal claim, as in a list of payments, or only a deduction is legible. */
 export function selectPaymentAmount(
   allAmounts: LabelledAmount[],
   rows: DocumentRow[],
@@ -66,7 +67,9 @@ export function selectPaymentAmount(
       amount.value !== value &&
       (!term || !amount.term || amount.term.likeliest === term.likeliest),
   );
+  // Below a list price, the further negative amounts are its discounts.
   const isList =
+    !amounts.some(({role}) => role === 'subtotal') &&
     amounts.filter(({role, hasMinusSign}) => hasMinusSign && role === null)
       .length > 1;
   const restatedTerm =
@@ -74,6 +77,6 @@ export function selectPaymentAmount(
   return {
     value,
     source: {...best.amount, term: term ?? restatedTerm},
-    isFlagged: hasRival || isList,
+    isFlagged: hasRival || isList || hasRole(best.amount, 'discount', 'change'),
   };
 }

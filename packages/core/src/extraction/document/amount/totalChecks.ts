@@ -1,8 +1,20 @@
 /** Decides whether a bill's own arithmetic leaves its selected total in doubt. */
 import {hasSeparator} from './amountTokens';
-import {hasRole, isRoundedFrom, isTender, isTotal} from './arithmetic';
+import {hasRole, isTender, isTotal} from './arithmetic';
 import {type Bill, isDerived, isRepeated, isSuperseded} from './billEvidence';
 import type {LabelledAmount, Thousandths} from './labelledAmounts';
+
+/** A rounding below the tender adjusts the coins of the change, not the bill. */
+function isPaidExactly(
+  {summary, settledValues}: Bill,
+  value: Thousandths,
+): boolean {
+  const afterTender = summary[summary.findIndex(isTender) + 1];
+  const rounding = afterTender?.role === 'rounding' ? afterTender.value : 0n;
+  return [value, value - rounding, value + rounding].some(paidValue =>
+    settledValues.includes(paidValue),
+  );
+}
 
 /** Without a change row, cash above the total proves nothing. */
 function hasDifferentPayment(
@@ -30,7 +42,7 @@ function findRivalTotals(bill: Bill, value: Thousandths): LabelledAmount[] {
   );
 }
 
-/** True when a tip, or a rounding that the payment does not reflect, follows the last row that states `value`. */
+/** True when a tip, or a rounding or charge that the payment does not reflect, follows the last row that states `value`. */
 function hasPendingAdjustment(
   {summary, settledValues}: Bill,
   value: Thousandths,
@@ -41,7 +53,7 @@ function hasPendingAdjustment(
     next !== undefined &&
     next.value > 0n &&
     (next.role === 'tip' ||
-      (next.role === 'rounding' && !settledValues.includes(value)))
+      (hasRole(next, 'rounding', 'charge') && !settledValues.includes(value)))
   );
 }
 
@@ -74,18 +86,14 @@ export function isTotalDoubtful(
 ): boolean {
   const {summary, settledValues, hasChange, hasFractions} = bill;
   const isSum = isDerived(bill, value) || value === bill.itemSum;
-  const isSettled = settledValues.some(
-    settled =>
-      settled === value ||
-      ((isSum || isRepeated(bill, value)) && isRoundedFrom(settled, value)),
-  );
+  const isSettled = isPaidExactly(bill, value);
   const rivalTotals = findRivalTotals(bill, value);
-  // A later total that is final or was paid too is not outweighed by any evidence.
+  // A later total that is final, larger or was paid too is not outweighed by a sum.
   const hasStrongRival = rivalTotals.some(
     rival =>
       rival.rowIndex > source.rowIndex &&
       (settledValues.includes(rival.value) ||
-        (rival.role === 'grandTotal' && !isSettled)),
+        ((rival.role === 'grandTotal' || rival.value > value) && !isSettled)),
   );
   if (hasStrongRival || hasPendingAdjustment(bill, value)) {
     return true;

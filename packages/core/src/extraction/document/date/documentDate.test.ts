@@ -85,6 +85,12 @@ describe("a document's date", () => {
       '18/12/2026 10:00|13/12/2026 10:00',
       '2026-12-18 10:00',
     ],
+    ['two days with equal claims', '14/12/2026|17/12/2026', '2026-12-14 12:00'],
+    [
+      'a payment with an unreadable date field',
+      '交易提醒|交易日期：0915|交易金额：88.00元',
+      '2027-01-07 12:00',
+    ],
     ['a misread year', '18/12/2006 10:00', '2006-12-18 10:00'],
     [
       'a payment with an impossible date',

@@ -25,8 +25,10 @@ const SAUDI_UTC_OFFSET_MS = 3 * HOUR_MS;
 
 /** `Yesterday, 8:31 AM`, `19日19时10分`, `at 14:05`. A time without a word before it can be the status bar's. */
 const RELATIVE_TIME =
-  /(?:(?:to|yester|mon|tues|wednes|thurs|fri|satur|sun)day|[今昨前][天日]|(?:星期|周)[一二三四五六日]|\d\d?日|\bat|(?<=于|time|时间))[,: ]{0,3}(?:at |[上下中]午 ?)?\d\d?(?::\d\d(?::\d\d)?|时\d\d?分)(?: ?[ap]m)?|\byesterday\b|昨[天日]/;
+  /(?:(?:to|yester|mon|tues|wednes|thurs|fri|satur|sun)day|[今昨前][天日]|(?:星期|周)[一二三四五六日]|\d\d?日|\bat|(?<=于|time|时间))[,: ]{0,3}(?:at |[上下中]午 ?)?\d\d?(?::\d\d(?::\d\d)?|时\d\d?分)(?: ?[ap]m)?|(?<=[\u4e00-\u9fff])\d\d?:\d\d(?=[\u4e00-\u9fff])|\byesterday\b|昨[天日]/;
 const UNREADABLE_DATE = /\d[-/]\d\d?[-/]\d|\d年|\d月\d/;
+const DATE_FIELD =
+  /(?:交易|支付|付款|消费|转账|退款|创建)(?:时间|日期)|^(?:date|on) ?:/m;
 
 /** The printed time wins where the days agree, because it is certain to be local. */
 function mergeQrDateTime(
@@ -56,7 +58,7 @@ function mergeQrDateTime(
     : encoded;
 }
 
-/** Every bill has a date, so a missing one was unreadable. A notice without one has just arrived. */
+/** Every bill has a date, so a missing one was unreadable. A notice without a date field has just arrived. */
 function resolveUndated(
   {rows, foldedText, isPayment}: ParsedDocument,
   input: ExtractionInput,
@@ -67,6 +69,7 @@ function resolveUndated(
     occurredAt: draft?.occurredAt ?? toInstant(Date.parse(input.sentAt)),
     isFlagged:
       !isPayment ||
+      (!draft && DATE_FIELD.test(foldedText)) ||
       rows.some(
         row => row.dates.length === 0 && UNREADABLE_DATE.test(row.foldedText),
       ) ||

@@ -31,9 +31,12 @@ const MAX_PLAUSIBLE_AGE_DAYS = 12 * 365;
 const SCORES = {hasTime: 3, hasYear: 4};
 
 function findTimeOfDay(foldedText: string): number | null {
-  // 8:53:47P, 12h54m03s
+  // 8:53:47P, 12h54m03s, 10点02分
   const [time] = findTimes(
-    foldedText.replace(/(?<=:\d\d ?[ap])\b/, 'm').replace(/(?<=\dh\d\d)m/, ' '),
+    foldedText
+      .replace(/:\d\d ?[ap]\b/, '$&m')
+      .replace(/(\dh\d\d)m/, '$1 ')
+      .replace('点', '时'),
   );
   if (!time) {
     return null;
@@ -142,12 +145,26 @@ export function findPrintedDateTime(
           best.dateText.replace(/\d/g, '0') &&
         other.dateText !== best.dateText,
     );
+  const hasRival = candidates.some(
+    other =>
+      other.dateText !== best.dateText &&
+      scoreCandidate(other) === scoreCandidate(best) &&
+      resolvePrintedDate(other, order, context).epochDay !== epochDay,
+  );
+  const restatement = candidates.find(
+    other => other.dateText === best.dateText && other.timeOfDayMs !== null,
+  );
   return {
     epochDay,
-    timeOfDayMs: best.timeOfDayMs ?? findSeparateTime(rows, best.rowIndex),
+    timeOfDayMs:
+      best.timeOfDayMs ??
+      findSeparateTime(rows, best.rowIndex) ??
+      restatement?.timeOfDayMs ??
+      null,
     isFlagged:
       isFlagged ||
       isContradicted ||
+      hasRival ||
       best !== candidates[0] ||
       context.clock.today - epochDay > MAX_PLAUSIBLE_AGE_DAYS,
   };

@@ -14,6 +14,7 @@ import {cleanMerchantName, cleanPayeeName, getTextAfter} from './merchantName';
 import {
   findHeadlinePayee,
   findProsePayee,
+  findSenderPayee,
   trimDescriptor,
 } from './paymentMerchant';
 
@@ -50,24 +51,19 @@ function findFapiaoSeller(rows: DocumentRow[]): string | null {
 }
 
 function findPaymentMerchant(
-  {rows, foldedText}: ParsedDocument,
+  rows: DocumentRow[],
   amount: LabelledAmount | null,
 ): string | null {
   const headlinePayee = amount?.isAlone
     ? findHeadlinePayee(rows, amount.rowIndex)
     : null;
-  // A wallet's message names the payee under the wallet's own name.
-  const senderPayee =
-    /^(?:微信支付|支付宝|we(?:ixin|chat) pay)\n[^¥\n]+\n/.test(foldedText)
-      ? findHeadlinePayee(rows, 0)
-      : null;
   return (
     // A wallet's signed headline is under the trade name, which says more than the legal name in the fields.
     (amount?.hasMinusSign ? headlinePayee : null) ??
     findLabelledName(rows, [...MERCHANT_LABELS, ...PAYMENT_MERCHANT_LABELS]) ??
     headlinePayee ??
     findProsePayee(rows) ??
-    senderPayee ??
+    findSenderPayee(rows) ??
     // An order page names the shop with its branch.
     cleanMerchantName(
       /^[^:\n]{2,30}店\)(?=[ >]{0,2}$)/m.exec(joinRows(rows))?.[0] ?? '',
@@ -102,6 +98,6 @@ export function findDocumentMerchant(
   amount: LabelledAmount | null,
 ): string | null {
   return document.isPayment
-    ? findPaymentMerchant(document, amount)
+    ? findPaymentMerchant(document.rows, amount)
     : findBillMerchant(document);
 }

@@ -1,5 +1,7 @@
 /** Finds the payee in the prose of a bank notice, and above the amount of a payment screen. */
+import {foldText} from '../../normalize';
 import {type DocumentRow, joinRows} from '../documentText';
+import {PAYMENT_PROVIDERS} from '../vocabulary/merchantLabels';
 import {cleanPayeeName} from './merchantName';
 
 /** Each pattern captures the payee and what follows it, the most reliable first. */
@@ -9,15 +11,21 @@ const PAYEE_PATTERNS = [
   /(?:消费|支出|退款|退货|支付|扣款)\(([^)]{2,40})\)/g,
   /(?:付款给|转账?给)-?(.{2,40})/g,
   /\b(?:to|towards|transaction with|from|by) (?!(?:end|opt|stop|block|report|view|avoid|enjoy|acc|dispute|cancel|unsubscribe|be)\b)(?:vpa )?(?=(.{2,80}))/gi,
-  /(?:\bon|\bfor|\d,) (?=([A-Z][A-Z*.]{3}.{0,76}))/g,
+  /: ([^:\n]{2,40}) charged\b/g,
+  /(?:\bon|\bfor|\d,?) (?=([A-Z][A-Z*.]{3}.{0,76}))/g,
 ];
 
 /** Where the sentence goes on after the payee. */
 const PAYEE_END =
-  / (?:on|at|for|with|using|via|from|was|is|and (?:the|your)|has|in the amount|dated|ref|Ref|On|Avl|Available|Bal|Balance|by|through|exceed\w*)\b| (?:ON|AT) \d| [A-Z]{3} ?\d+\.\d|[,;!]|(?<!\b(?:D[Rr]|S[Tt]|M[Rr]))\.(?: |$|(?=[A-Z][a-z]))| \(/;
+  / (?:on|at|for|with|using|via|from|was|is|and (?:the|your)|has|in the amount|dated|ref|Ref|On|Avl|Available|Bal|Balance|by|in [A-Z]+|through|exceed\w*)\b| (?:ON|AT) \d| [A-Z]{3} ?\d+\.\d|[,;!]|(?<!\b(?:D[Rr]|S[Tt]|M[Rr]))\.(?: |$|(?=[A-Z][a-z]))| \(/;
 /** The country code that ends a card network's merchant descriptor. */
 const COUNTRY_SUFFIX =
   / (?:AE|SA|QA|KW|BH|OM|US|GB|CN|HK|SG|NL|IE|FR|ARE|SAU|USA)$/;
+
+const WALLET_NAME = /^(?:微信支付|支付宝|we(?:ixin|chat) pay)$/;
+/** The signature of a text message, or the account name above a notice's title. */
+const SENDER =
+  /^【(.{2,12}?)】|^([\u4e00-\u9fff]{2,12})\n.*(?:通知|提醒|成功)\n/;
 
 const HEADLINE_NAME_ROW_COUNT = 2;
 
@@ -38,22 +46,10 @@ export function findProsePayee(rows: DocumentRow[]): string | null {
   return null;
 }
 
-/** Looks above the amount in the row `headlineRowIndex`, then below it. */
-export function findHeadlinePayee(
-  rows: DocumentRow[],
-  headlineRowIndex: number,
-): string | null {
-  const nearbyRows = [
-    ...rows
-      .slice(
-        Math.max(0, headlineRowIndex - HEADLINE_NAME_ROW_COUNT),
-        headlineRowIndex,
-      )
-      .reverse(),
-    ...rows.slice(headlineRowIndex + 1, headlineRowIndex + 2),
-  ];
+/** Returns the first of `rows` that holds only a name. */
+function findNameRow(rows: DocumentRow[]): string | null {
   return (
-    nearbyRows
+    rows
       // Several cells are a label and its value, unless they are a card network's descriptor in capitals.
       .filter(
         ({cells, foldedText}) =>
@@ -70,4 +66,32 @@ export function findHeadlinePayee(
       )
       .find(Boolean) ?? null
   );
+}
+
+/** Looks above the amount in the row `headlineRowIndex`, then below it. */
+export function findHeadlinePayee(
+  rows: DocumentRow[],
+  headlineRowIndex: number,
+): string | null {
+  return findNameRow([
+    ...rows
+      .slice(
+        Math.max(0, headlineRowIndex - HEADLINE_NAME_ROW_COUNT),
+        headlineRowIndex,
+      )
+      .reverse(),
+    ...rows.slice(headlineRowIndex + 1, headlineRowIndex + 2),
+  ]);
+}
+
+/** A wallet names the payee under its own name. A sender that is no bank or wallet is the payee itself. */
+export function findSenderPayee(rows: DocumentRow[]): string | null {
+  if (WALLET_NAME.test(rows[0]?.foldedText ?? '')) {
+    return findNameRow(rows.slice(1, 1 + HEADLINE_NAME_ROW_COUNT));
+  }
+  const [, signature, accountName] = SENDER.exec(joinRows(rows)) ?? [];
+  const sender = signature ?? accountName ?? '';
+  return PAYMENT_PROVIDERS.test(foldText(sender))
+    ? null
+    : cleanPayeeName(sender);
 }

@@ -36,14 +36,14 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   [
     defineKeywords`
       \b(?:avl|avbl|avail|available|remaining|outstanding|opening|closing|previous|current|new|card|account|award) (?:cr |credit )?(?:bal|limit|lmt)|\blimit\b|(?:available|remaining) (?:credit|funds|amount)
-      points?\b(?! of sale)|pontos|\bqty|quantit|^total (?:items?|pcs|units?)\b(?! disc)|item count|items? sold|\b(?:no|number) of\b|^items?\b(?! (?:total|disc|sub))|total de (?:pecas|artigos)
+      \bsaldo|baki (?:kad|akaun)|points?\b(?! of sale)|\bpoin\b|pontos|\bqty|quantit|^total (?:items?|pcs|units?)\b(?! disc)|item count|items? sold|\b(?:no|number) of\b|^items?\b(?! (?:total|disc|sub))|total de (?:pecas|artigos)
       (?:exchange|fx|conversion|daily|room) rate|unit price|cap(?:ital)? soc|suggest|year to date|spent (?:today|this|at)|[领返送]$|(?:exceed(?:s|ed|ing)?|above|\bover|(?:more|greater) than)(?: your| the)?$|you save|\bref$|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
-      余额|额度|剩余|每期|面额|积分|汇率|单价|(?:件数|数量|点数|人数|号|码|满|[低高]于)$|累计|رصيد|الحد|عدد|رقم`,
+      余额|额度|剩余|每期|面额|积分|汇率|单价|(?:件数|数量|点数|人数|号|码|满|[低高]于)$|累计|待还|رصيد|الحد|عدد|رقم`,
     'unrelated',
   ],
   [defineKeywords`\bbal(?:ance)?(?: (?:is|of|now))?$`, 'balance'],
   [
-    defineKeywords`(?<!ex)chang(?:e|$)|\bchg due|^cg$|kembali|\bbaki\b|troco|\brendu|ruckgeld|zuruck|\bcambio|^resto\b|wisselgeld|para ustu|tien thua|找零|找回|找[续赎贖]|釣|钓$|거스름|เงินทอน|сдача|الباقي|المتبقي`,
+    defineKeywords`(?<!ex)chang(?:e|$)|\bchg due|^cg$|kembali|\bbaki\b|troco|\brendu|ruckgeld|zuruck|\bcambio|^resto\b|wisselgeld|para ustu|tien thua|找零|找回|退还?押金|找[续赎贖]|釣|钓$|거스름|เงินทอน|сдача|الباقي|المتبقي`,
     'change',
   ],
   [
@@ -51,13 +51,13 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     'grandTotal',
   ],
   [
-    defineKeywords`(?<![a-z])round(?! trip)|rounding|\brnd\b|\badj|pembulatan|arredond|arrondi|抹零|舍入`,
+    defineKeywords`(?<![a-z])round(?! trip)|rounding|\brnd\b|\badj|pembulatan|pelarasan|bundar|arredond|arrondi|抹零|舍入`,
     'rounding',
   ],
   [
     defineKeywords`
-      sub (?:total|ttl|tot)|\bs/total|\bsbtl|sous total|zwischensumme|subtotaal|ara toplam|excl|\bex (?:gst|vat|tax)|(?:before|without|w/o|pre|b4) (?:gst|vat|tax|disc|round)|after disc|taxable|vatable|\bgross
-      items? total|merchandise|^(?:food|liquor|beverages?)$|\bh t$|\bnetto|imponi[bv]|incidencia|total liq|\bs(?:/|em|in) iva|iliquido|(?:original|list) price|order amount|base fare
+      sub (?:total|ttl|tot)|\bs/total|\bsbtl|sous total|zwischensumme|subtotaal|ara toplam|jumlah kecil|excl|\bex (?:gst|vat|tax)|(?:before|without|w/o|pre|b4) (?:gst|vat|tax|disc|round)|after disc|taxable|vatable|\bgross
+      items? total|merchandise|^(?:food|liquor|beverages?)$|\bh t$|^net$|\bnetto|imponi[bv]|incidencia|total liq|\bs(?:/|em|in) iva|iliquido|(?:original|list) price|order amount|base fare
       小计|原价|商品(?:总[额价]|金额|合计)|订单金额|不含税|税前|税抜|[对対]象|قبل الضريبة|غير شامل|الخاضع|الفرعي`,
     'subtotal',
   ],
@@ -76,7 +76,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     'tax',
   ],
   [
-    defineKeywords`\bdisc(?!over)|discount|diskon|saving|\bsaved|promo|coupon|rebate|cashback|descont|descuento|\bdesc$|remise|rabatt|sconto|korting|potongan|hemat|poupanca|优惠(?!后)|折扣|[立满已]减|减免|抵扣|统筹|insurance share|红包$|券|[值値割]引|할인|(?<!تم )خصم`,
+    defineKeywords`\bdisc(?!over)|discount|diskon|diskaun|saving|\bsaved|promo|coupon|rebate|cashback|descont|descuento|\bdesc$|remise|rabatt|sconto|korting|potongan|hemat|poupanca|优惠(?!后)|折扣|[立满已]减|减免|已省|补贴|抵扣|统筹|insurance share|红包$|券|[值値割]引|할인|(?<!تم )خصم`,
     'discount',
   ],
   [
@@ -87,7 +87,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   [defineKeywords`(?<!no )refund(?!able)|[实应]退|退款(?:金额)?$`, 'refund'],
   [
     defineKeywords`
-      (?:total|amount|amt|balance|bal|payment) (?:due|to be paid)|payable|\bto pay\b|\bnett? (?:total|amount|amt)|total nett?\b|^nett$|^due$|final (?:total|amount)|\ba pagar|\ba payer|zu zahlen|te betalen|da pagare|totale complessivo|att betala|genel toplam|jumlah (?:besar|bersih)|total (?:belanja|tagihan|bayar)
+      (?:total|amount|amt|balance|bal|payment) (?:due|to be paid)|payable|\bto pay\b|\bnett? (?:total|amount|amt)|total nett?\b|^nett$|^due$|final (?:total|amount)|\ba pagar|\ba payer|zu zahlen|te betalen|da pagare|totale complessivo|att betala|genel toplam|jumlah (?:besar|bersih|bayaran)|total (?:belanja|tagihan|bayar)
       应[付收缴]|个人(?:现金)?支付|patient share|优惠后|折后|请求[金额]|المستحق|الصافي|к оплате`,
     'grandTotal',
   ],
@@ -97,7 +97,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   ],
   [
     defineKeywords`
-      \bpaid|paid\b|^pay\b|^compra$|payment|received|charged|debited|\bspent|purchase|used for|transaction (?:amount|of|for)|total credit|accepted|bayar|\bpago\b|pagamento|pagato|thanh toan
+      \bpaid|paid\b|^pay\b|^compra$|payment|received|charged|debited|\bspent|purchase|used for|transaction (?:amount|of|for)|total credit|accepted|bayar|diterima|\bpago\b|pagamento|pagato|thanh toan
       实[付收扣]|付款合计|实际支付|已支?付|(?:支付|付款|交易|消费|扣款|扣费|转账|缴费)金额|(?:消费|支出|支取|扣款|付款|交易)$|결제|المدفوع`,
     'paid',
   ],
@@ -106,7 +106,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     'charge',
   ],
   [
-    defineKeywords`total|\b(?:ttl|tot|tl)\b|^.?otal|^tota|totaal|jumlah|\bsumm[ea]|gesamt|toplam|\bsuma\b|razem|celkem|tong (?:cong|tien)|合 计|总[计额价数]|总金额|总费用|共计|합 계|รวม|итог|جمالي|مجموع`,
+    defineKeywords`total|\b(?:ttl|tot|tl)\b|^.?otal|^tota|totaal|jumlah|\bsumm[ea](?!r)|gesamt|toplam|\bsuma\b|razem|celkem|tong (?:cong|tien)|合 计|总[计额价数]|总金额|总费用|共计|합 계|รวม|итог|جمالي|مجموع`,
     'total',
   ],
   [
@@ -116,7 +116,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     'card',
   ],
   [
-    defineKeywords`amount|\bamt\b|\bfare\b|^price$|^sale$|betrag|montant|import[eo]\b|\bvalor\b|金 额|票价|车费|费用|收费|금액|مبلغ|بقيمة`,
+    defineKeywords`amount|\bamt\b|\bfare\b|tambang|^price$|^sale$|betrag|montant|import[eo]\b|\bvalor\b|金 额|票价|车费|费用|收费|금액|مبلغ|بقيمة`,
     'amount',
   ],
   [defineKeywords`\bbal(?:ance)?\b`, 'balance'],

@@ -3,7 +3,7 @@ import {defineKeywords, type Keywords} from '../keywords';
 /** Labels of dates on which nothing was paid. */
 export const UNRELATED_DATE_LABELS = defineKeywords`
   \bdue\b|expir|\bexp\b|valid|until|\btill\W*$|\bbefore\b|(?:pay|return|use|redeem) by|\bthru\b|effective|\bsince\b|birth|\bdob\b|warranty|promo(?!ter)|next (?:bill|pay)|vencimento|\bate\b|fallig|echeance
-  有效|到期|截止|还款日|账单日|出生|生产日期|预计|下次`;
+  有效|到期|截止|还款日(?!期)|最[后迟]还款|账单日|出生|生产日期|预计|下次`;
 
 /** The first entry that matches a date's label scores it. An unlabelled date scores 0. */
 export const DATE_LABEL_SCORES: readonly [Keywords, number][] = [

@@ -20,15 +20,15 @@ export const NOTICE_TRAITS: readonly Keywords[] = [
   defineKeywords`\byour\b.{0,40}\b(?:card|account|acct|a/c|wallet|payment|purchase|transaction|order|receipt)|\byou(?:'ve|\shave)? (?:just )?(?:made|paid|sent|spent|authori[sz]ed)|thank you for using|您`,
   // A bank's verbs
   defineKeywords`
-    \bdebited|\b(?:was|been|is) (?:successfully )?(?:used|made|approved|authori[sz]ed|declined|processed|credited|charged|reversed|refunded|completed)
+    \bdebited|\b(?:was|been|is) (?:successfully )?(?:used|sent|spent|posted|deducted|withdrawn|made|approved|authori[sz]ed|declined|processed|credited|charged|reversed|refunded|completed)
     \b(?:purchase|transaction|trx|txn|payment|charge|refund) (?:of|for|amount)\b|\b(?:pos|online|internet|card|international|local) (?:purchase|transaction|withdrawal|charge)
-    (?:payment|transaction|transfer) (?:is |was )?(?:successful|completed)|(?:支付|付款|交易|消费|扣款|扣费|退款|缴费)成功|(?:消费|支出|支取)(?:人民币|rmb)|快捷支付|成功(?:支付|扣款)|已支付¥|\bspent today|شراء|سداد`,
+    (?:payment|transaction|transfer) (?:is |was )?(?:successful|completed)|(?:支付|付款|交易|消费|扣款|扣费|退款|缴费)成功|(?:消费|支出|支取)(?:人民币|rmb)|快捷支付|成功(?:支付|扣款)|已支付¥|\bspent today|شراء|سداد|حوالة|سحب`,
   // A labelled field
   defineKeywords`\b(?:amount|amt) :|金额:|مبلغ`,
-  defineKeywords`^(?:at|from|by|via|merchant|biller|card) :|商户|收款方|(?:支付|付款)(?:方式|时间)|لدى|بطاقة`,
+  defineKeywords`^(?:at|from|by|via|merchant|biller|card) :|商户|收款方|(?:支付|付款)(?:方式|时间)|لدى|بطاقة|^(?:من|عبر|[إا]لى) :`,
   // A balance, or a sender
-  defineKeywords`\bbal(?:ance)? (?:is|:)|\b(?:remaining|current|new) (?:balance|limit)|余额[为:]?(?:人民币)?\d|\bnot you\b|\bref (?:no|#|:)`,
-  defineKeywords`^[a-z\s.]{0,20}(?:bank|alert|amex|chase|citi|bofa|paypal|venmo|revolut|capital one|wells fargo|discover)[a-z\s]{0,16}:`,
+  defineKeywords`\bbal(?:ance)? (?:is|:)|\b(?:bal|avail|avl)\b|\b(?:remaining|current|new) (?:balance|limit)|余额[为:]?(?:人民币)?\d|\bnot you\b|\bref (?:no|#|:)`,
+  defineKeywords`^[a-z\s.]{0,20}(?:bank|alert|amex|chase|citi|bofa|paypal|venmo|revolut|capital one|wells fargo|discover)[a-z\s]{0,16}:|^[a-z\s.]{2,20}:\syou|^【[^】\n]{2,10}】`,
 ];
 
 /** Banks print dates. A screen's "Yesterday" has a clock time after it. */
@@ -37,6 +37,7 @@ export const CONVERSATIONAL_DAYS = defineKeywords`
 
 export const PAYMENT_SCREEN_MARKERS = defineKeywords`
   (?:账单|交易|消费|支付|订单|转账|退款)详情|当前状态|(?:交易|订单)状态|(?:支付|付款|交易|扣款|扣费|退款|转账|缴费|充值)成功|已支付|收单机构|商户全称|商家订单号|转账单号|^微信支付$|通知$|提醒$|^we(?:ixin|chat) pay$|全部账单|订单已完成|再来一单
+  退款(?:到账|方式)|(?:支付|创建|到账)时间|等待(?:发货|确认收货)|商品说明|交易对象
   (?:payment|transaction|transfer|refund) (?:was )?(?:successful|success|complete|sent)|(?:transaction|transfer|bill) details|\bpaid to\b|\byou (?:paid|sent)|\bacquirer|^status\W{1,3}(?:approved|completed|pending|paid)|upi transaction`;
 
 /** Wording of a printed bill, which can also say that a payment succeeded. */
@@ -52,7 +53,7 @@ export const TILL_MARKERS = defineKeywords`
   simplifi|مبسطة|cashier|\bchange\b|\btable\b|\bserver\b|\btill\b|\bpos\b|\bcash\b|come again|troco|recibo|\bmesa\b`;
 
 export const PAYMENT_REFUND_MARKERS = defineKeywords`
-  (?<!申请|理由|无忧|发起|不|极速|(?:可|支持|如需|若|扫码)[^\n,。\d]{0,10})(?:退款|退货)(?!规则|政策|/售后|包运费|宝)|退回|冲正|消费撤销
+  (?<!申请|理由|无忧|发起|不|极速|(?:可|支持|如需|若|扫码)[^\n,。\d]{0,10})(?:退款|退货)(?!规则|政策|/售后|包运费|宝)|退[回还]|冲正|消费撤销
   (?<!(?:request|no|for|get) (?:a )?)refund(?!able| policy)|\brevers(?:al|e)|استرداد|استرجاع|مرتجع`;
 
 export const REFUND_TITLES = defineKeywords`
@@ -61,11 +62,11 @@ export const REFUND_TITLES = defineKeywords`
 
 /** The notice reports no completed expense, or a refund of only a part. */
 export const UNSETTLED_PAYMENT_MARKERS = defineKeywords`
-  declined|\bfailed|unsuccessful|insufficient|\brejected|\b(?:otp|code) (?:is|for|:)|is (?:your|the) (?:otp|one time)|partial(?:ly)? refund|\b(?:minimum|min) (?:amount |amt |payment )?due|will be (?:debited|charged)
+  declined|\bfailed|unsuccessful|insufficient|\brejected|\bcancell?(?:ed|ation)(?! (?:fee|policy))|\bvoided|\b(?:otp|code) (?:is|for|:)|is (?:your|the) (?:otp|one time)|partial(?:ly)? refund|\b(?:minimum|min) (?:amount |amt |payment )?due|will be (?:debited|charged)
   失败|余额不足|交易关闭|已取消|待支付|待付款|验证码[为是:]?\d|部分退款|已退款 \(?¥|最低还款|مرفوض`;
 
 export const INCOME_MARKERS = defineKeywords`
-  credited (?:to|in|into) your|(?:account|a/c).{0,24}(?:is|was|been) credited|\bsalary|\bdeposited|\byou(?:'ve|\shave)? received|incoming transfer
+  credited (?:to|in|into) your|(?:account|a/c).{0,24}(?:is|was|been) credited|\bsalary|\bdeposited|\byou(?:'ve|\shave)? received|incoming transfer|^cash back$
   收入|存入|转入|汇入|工资|收款(?:成功|到账)|入账(?:人民币|金额|\d)|إيداع|حوالة واردة`;
 
 /** Forms whose layout gives the category, whatever the merchant's name suggests. */

@@ -3,20 +3,23 @@ import {defineKeywords, type Keywords} from '../keywords';
 /** Labels that start a cell and precede the payee, the most specific first. */
 export const MERCHANT_LABELS: readonly Keywords[] = [
   defineKeywords`
-    (?:销售?方(?:信息)? 名称|销售方(?=:)|商户(?:名称|全称|简称|名)|(?:交易|服务|消费|收款)(?:商户|商家|门店)|收款(?:方全称|方(?!式|备注|服务|账)|单位)|交易对[象方]|对方户名|填开单位|(?:商家|门店|店铺|酒店)名称|商[户家](?=:|$)|店名)(?:\(merchant name\))?
+    (?:销售?方(?:信息)? 名称|销售方(?=:)|商户(?:名称|全称|简称|名)|(?:交易|服务|消费|收款)(?:商户|商家|门店)|收款(?:方全称|方(?!式|备注|服务|账)|单位)|交易对[象方]|对方户名|填开单位|(?:商家|店铺|[店站场])名称|^停车场(?=:)|商[户家](?=:|$)|^商[户家](?=\s)|店名)(?:\(merchant name\))?
     \b(?:merchant|seller|supplier|vendor|payee|biller|beneficiary|recipient|trading partner|counterparty)(?: name)? (?=:|$)|^(?:paid to|sold by|payment to)\b|^at (?=:)|^(?:لدى|التاجر|اسم (?:التاجر|المورد|البائع))`,
 ];
 
 /** Labels that name the payee only in a payment. */
 export const PAYMENT_MERCHANT_LABELS: readonly Keywords[] = [
-  defineKeywords`^at\b|^(?:to|location|where|store) (?=:|$)|支付场景|交易地点|消费(?:门店|地点)|收款人|^(?:من|عند|إلى|الى)(?=:|\s)`,
-  defineKeywords`交易(?:说明|摘要)|\b(?:description|info) (?=:)|^from (?=:)`,
+  defineKeywords`^at\b|^(?:to|location|where|store) (?=:|$)|支付场景|交易地点|消费(?:门店|地点)|收款人|^(?:من|عند|إلى|الى)(?=:|\s)|^ل\u0640`,
+  defineKeywords`交易(?:说明|摘要)|\b(?:description|info) (?=:)|^(?:from|transaction) (?=:)`,
 ];
 
 /** Field values and screen furniture that name nobody. */
 export const PLACEHOLDER_NAMES = defineKeywords`
-  点击|查看|详情$|账单$|成功|通知$|提醒$|凭证$|金额|^(?:主页|返回|完成|微信支付|支付宝|支出|已支付)$|盖章|^\(?章|\d月\d|\d:\d\d
-  ^(?:your|the|a|an)$|\byour\b|(?:credit|debit) card|\b(?:card|account|a/c) (?:ending|no|[*x\d])|^[*x]{0,12}\d{3}[\d*]*(?![\d*]|\s[a-z])|details$|success|purchase$|^available|completed?$|^(?:done|back|amount|total|paid|you paid|receipt|payment|transaction)$`;
+  点击|查看|详情$|账单$|成功|通知$|提醒$|凭证$|金额|^(?:主页|返回|完成|微信支付|支付宝|支出|消费|已支付)$|^使用.*支付$|尾号|您|¥|盖章|^\(?章|\d月\d|\d:\d\d
+  ^(?:your|the|a|an)$|\byour\b|(?:credit|debit) card|\b(?:card|account|a/c) (?:ending|no|[*x\d])|^[*x]{0,12}\d{3}[\d*]*(?![\d*]|\s[a-z])|details$|success|purchase$|^available|completed?$|^(?:done|back|debit|amount|total|paid|you paid|receipt|payment|transaction)$`;
+
+/** Senders that report a payment to someone else. */
+export const PAYMENT_PROVIDERS = defineKeywords`银行|[工农中建交招]行|信用|农[信商金]|银联|支付|[闪月]付|白条|花呗|钱包|余额|零钱|金融|人民币|助手|卡$|^中国(?:移动|联通|电信)`;
 
 /** Payment processors that banks print before the payee: `支付宝-某某公司`, `SQ *BLUE DOOR`. */
 export const PROCESSOR_PREFIXES = defineKeywords`
@@ -34,7 +37,7 @@ export const BUSINESS_WORDS = defineKeywords`
 /** Greetings and labels that lead into the name. */
 export const NAME_PREFIXES = defineKeywords`
   ^\W{0,9}(?:welcome to|thanks? (?:you )?for (?:shopping|dining|choosing|visiting|riding|staying|flying)(?: (?:at|with))?|willkommen (?:bei|im)|bienvenue (?:chez|au?)\b|bem vindo ao?\b|(?:your )?receipt from|欢迎光临|欢迎惠顾)
-  ^(?:(?:own(?:ed)?|operated|managed) by|dimiliki(?: oleh)?|de(?=:))\W*|^#\d+\s`;
+  ^(?:(?:own(?:ed)?|operated|managed) by|by(?=\s.*(?:bhd|ltd|l l c))|dimiliki(?: oleh)?|de(?=:))\W*|^#\d+\s`;
 
 /** Registration, branch and telephone numbers and titles that follow the name in its row. */
 export const NAME_SUFFIXES = defineKeywords`
@@ -42,17 +45,17 @@ export const NAME_SUFFIXES = defineKeywords`
 
 /** Rows that are a name only together with the row above. */
 export const NAME_CONTINUATIONS = defineKeywords`
-  ^&|^(?:of|and|enterprise|trading)\b|^[^(]*\)|^(?:co )?(?:\([a-z\s.]{1,16}\) |(?:enterprise|trading|marketing|holdings|services?|restaurants?|centre) )?(?:sdn bhd|bhd|s/b|l l c|pte ltd|ltd)\W*$
+  ^&|^(?:of|and|enterprise|trading)\b|^[^(]*\)|^(?:co )?(?:\([a-z\s.]{1,16}\) |(?:enterprises?|trading|marketing|holdings?|services?|restaurants?|centre|suppl(?:y|ies)|industries|international|group|ventures?|resources|retail|stores?|hardware|engineering|corporation) )?(?:sdn bhd|bhd|s/b|l l c|pte ltd|ltd)\W*$
   ^(?:enterprise|trading|restaurant|tavern|cafe|grill|hotel|supermarket|hypermarket|(?:bar|restaurant) (?:&|and) (?:grill|bar)|有限公司)$`;
 
 /** Titles, greetings and fields in the head of a bill. */
 export const HEADER_BOILERPLATE = defineKeywords`
   invoice|receipt|\bfolio\b|\bcopy\W*$|reprint|duplica|^\W*original\W*$|^\W*(?:cash|sales?|bill|order|check|table|store|ticket|cash (?:sales?|bill)|guest check|posted|paid|refund|credit note|us|logo)\W*$|\blogo$|welcome|thank|\btq\b|come again|please|goods sold|returnable|formerly|^(?:mada|visa)$|bill to|buy one|survey|tell us|^w/|expires|licensee
-  \b(?:dine|eat) in\b|^\W*(?:take (?:away|out)|to go)|\byour\b|\b(?:order|check|table|guest|store|ticket|bill|room|queue) (?:#|:|no\b|number|\d)|cashier|server|^\W*(?:date|time)\b|\b(?:tel|fax|ph|trn|nif|gstin|abn)\b|\b(?:gst|vat|tax|co|company|br|roc|cr) (?:id|no|reg|#|number)|www\.|@\w+\.|https?:
+  \b(?:dine|eat) in\b|^\W*(?:take (?:away|out)|to go|drive thr|carry out|(?:delivery|pick up)\W*$)|\byour\b|\b(?:order|check|table|guest|store|ticket|bill|room|queue) (?:#|:|no\b|number|\d)|cashier|server|^\W*(?:date|time)\b|\b(?:tel|fax|ph|trn|nif|gstin|abn)\b|\b(?:gst|vat|tax|co|company|br|roc|cr) (?:id|no|reg|#|number)|www\.|@\w+\.|https?:
   fac?tura|rechnung|quittung|kassenbon|\bbeleg|documento|contribuinte|^\W*(?:销售|购物|收银|消费|结账|结算|预结|宾客)?(?:小票|单|账单|凭证|收据)\W*$|发票|领[収收]|签购单|存根|行程单|税务|监制|电话|单号|فاتورة`;
 
 export const ADDRESS_WORDS = defineKeywords`
-  \b(?:jalan|jln|jl|lorong|taman|lot|level|floor|flr|suite|unit|rua|avenida|calle|rue|p o box)\b|^no\W{0,2}\d|^\d{1,5}[a-z]?,?\s.*\b(?:st|street|rd|road|ave|avenue|blvd|dr|drive|hwy|highway|way|lane)\b|\b(?:road|street|district)\b(?:,|$)|^(?:av|r|urb|bandar)\b[.\s]|stra(?:ss|ß)e|\b\d{5}\b|\b\d{4}-\d{3}\b
+  \b(?:jalan|jln|jl|lorong|taman|lot|level|floor|flr|suite|unit|p o box)\b|\b(?:rua|avenida|calle|rue)\b(?!$)|^no\W{0,2}\d|^\d{1,5}[a-z]?,?\s.*\b(?:st|street|rd|road|ave|avenue|blvd|dr|drive|hwy|highway|way|lane)\b|\b(?:road|street|district)\b(?:,|$)|^(?:av|r|urb|bandar)\b[.\s]|stra(?:ss|ß)e|\b\d{5}\b|\b\d{4}-\d{3}\b
   地址|[路街道]\d+号`;
 
 /** Rows that introduce the customer, whose name can look like the merchant's. */

@@ -29,6 +29,7 @@ export interface ResolvedMerchant {
   isPayee: boolean;
 }
 
+const isChain = matchTypes('chain');
 const isName = matchTypes('word', 'chain');
 
 function endsName(token: Token, index: number, name: Phrase): boolean {
@@ -47,7 +48,7 @@ function endsName(token: Token, index: number, name: Phrase): boolean {
   );
 }
 
-/** `lunch at Najd Village`, `在老王面馆吃饭`, but not `at the airport` or `在多哈`. */
+/** `lunch at Najd Village`, `在老王面馆吃饭`, but not `at the airport`, `在多哈` or `Costa at Marina Walk`. */
 function findVenue(phrase: Phrase, isJourney: boolean): Phrase | null {
   const cueIndex = phrase.findIndex(token => isWordOf(token, 'venue'));
   if (cueIndex < 0 || isJourney) {
@@ -63,9 +64,10 @@ function findVenue(phrase: Phrase, isJourney: boolean): Phrase | null {
     token => isName(token) || (token.type === 'term' && isCapitalized(token)),
   );
   const name = joinTokens(venue);
-  return (isProperName || SHOP_SUFFIX.test(name)) && !GENERIC_PLACE.test(name)
-    ? venue
-    : null;
+  const isLocation =
+    GENERIC_PLACE.test(name) ||
+    (isChain(phrase[cueIndex - 1]) && !venue.some(isChain));
+  return (isProperName || SHOP_SUFFIX.test(name)) && !isLocation ? venue : null;
 }
 
 /** A known chain is the payee, unless a journey merely starts or ends there: `taxi to IKEA`. */

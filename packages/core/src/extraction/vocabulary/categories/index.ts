@@ -12,8 +12,3 @@ export const CATEGORY_VOCABULARY: CategoryVocabulary = {
   ...LEISURE_VOCABULARY,
   ...BUSINESS_VOCABULARY,
 };
-
-/** The chains of every category, as phrases for `createPhraseMatcher`. */
-export const CHAIN_NAMES = Object.values(CATEGORY_VOCABULARY)
-  .map(({chains = ''}) => chains)
-  .join('|');
