@@ -70,6 +70,7 @@ export function ChatScreen({
   return (
     <Screen>
       <LedgerHeader
+        canSubtitleWrap
         title={ledger.name}
         subtitle={joinDetails(monthName, monthTotal && formatCny(monthTotal))}
         actions={

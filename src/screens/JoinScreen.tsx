@@ -1,7 +1,7 @@
 import {LIMITS} from '@tallygoose/core';
 import type {InvitePreview} from '@tallygoose/core/protocol';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../components/common/AppText';
 import {Badge} from '../components/common/Badge';
 import {Button} from '../components/common/Button';
@@ -14,7 +14,6 @@ import {
 } from '../components/common/QueryState';
 import {Screen, ScreenContent} from '../components/common/Screen';
 import {ScreenHeader} from '../components/common/ScreenHeader';
-import {Section} from '../components/common/Section';
 import {TextField} from '../components/common/TextField';
 import {sizes, spacing} from '../styles/theme';
 
@@ -66,7 +65,13 @@ export function JoinScreen({
             />
           </>
         ) : (
-          <Section footnote={t('sharing.join.hint')}>
+          <Card>
+            <View style={styles.preview}>
+              <IconCircle icon="link" size={64} />
+              <AppText color="textSecondary" align="center">
+                {t('sharing.join.hint')}
+              </AppText>
+            </View>
             <TextField
               autoFocus={link === ''}
               autoCapitalize="none"
@@ -82,7 +87,7 @@ export function JoinScreen({
               <Notice isBusy tone="accent" message={t('common.loading')} />
             )}
             {previewQuery.isError && <QueryErrorNotice query={previewQuery} />}
-          </Section>
+          </Card>
         )}
       </ScreenContent>
     </Screen>
@@ -91,5 +96,5 @@ export function JoinScreen({
 
 const styles = StyleSheet.create({
   content: {maxWidth: sizes.maxModalWidth},
-  preview: {alignItems: 'center', paddingVertical: spacing.xxl},
+  preview: {alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xl},
 });

@@ -12,6 +12,7 @@ import {OptionSheet} from '../components/common/OptionSheet';
 import {QueryState, type QueryStatus} from '../components/common/QueryState';
 import {Screen} from '../components/common/Screen';
 import {ScreenHeader} from '../components/common/ScreenHeader';
+import {useIsContentWide} from '../components/common/useIsContentWide';
 import {LedgerNameDialog} from '../components/ledger/LedgerNameDialog';
 import {layout} from '../styles/layout';
 import {spacing} from '../styles/theme';
@@ -44,6 +45,7 @@ export function UnsentChangesScreen({
   onBack,
 }: UnsentChangesScreenProps) {
   const {t} = useTranslation();
+  const columnCount = useIsContentWide() ? 2 : 1;
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
   const [prompt, setPrompt] = useState<{
     action: 'save' | 'discard';
@@ -86,6 +88,7 @@ export function UnsentChangesScreen({
       ) : (
         <FlashList
           data={changes}
+          numColumns={columnCount}
           keyExtractor={({ledgerId, id}) => ledgerId + id}
           ListHeaderComponent={
             <View style={styles.row}>
@@ -103,7 +106,7 @@ export function UnsentChangesScreen({
             </View>
           )}
           onEndReached={onLoadMore}
-          contentContainerStyle={{paddingBottom}}
+          contentContainerStyle={{paddingHorizontal: spacing.sm, paddingBottom}}
         />
       )}
       {prompt?.action === 'save' &&
@@ -141,5 +144,5 @@ export function UnsentChangesScreen({
 }
 
 const styles = StyleSheet.create({
-  row: {...layout.column, gap: spacing.sm, paddingTop: spacing.md},
+  row: {gap: spacing.sm, paddingHorizontal: spacing.sm, paddingTop: spacing.md},
 });

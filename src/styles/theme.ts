@@ -125,6 +125,8 @@ export const radii = {sm: 8, md: 12, lg: 16, xl: 24, round: 999};
 export const sizes = {
   touchTarget: 44,
   maxModalWidth: 520,
+  /** Large text stops growing here, so that titles and amounts stay whole. */
+  maxFontSize: 36,
 };
 
 export const FONT_FAMILY = 'Inter';
@@ -132,7 +134,7 @@ export const FONT_FAMILY = 'Inter';
 export const typography = {
   display: {fontSize: 36, fontWeight: '300'},
   title: {fontSize: 24, lineHeight: 30, fontWeight: '400'},
-  figure: {fontSize: 24, lineHeight: 30, fontWeight: '300'},
+  figure: {fontSize: 24, fontWeight: '300'},
   heading: {fontSize: 18, lineHeight: 24, fontWeight: '600'},
   subheading: {fontSize: 16, lineHeight: 22, fontWeight: '600'},
   bodyStrong: {fontSize: 16, lineHeight: 22, fontWeight: '500'},

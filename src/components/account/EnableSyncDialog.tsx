@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {usePlatform} from '../../contexts/PlatformContext';
 import type {DataInventory} from '../../types/sync';
-import {joinDetails} from '../../utils/joinDetails';
 import {Dialog} from '../common/Dialog';
 import {ListRow} from '../common/ListRow';
 
@@ -54,10 +53,10 @@ export function EnableSyncDialog({
           <ListRow
             icon="paperclip"
             title={t('account.inventory.attachmentCount')}
-            value={joinDetails(
-              String(attachmentCount),
-              megabytes > 0 && t('account.megabytes', {megabytes}),
-            )}
+            subtitle={
+              megabytes > 0 ? t('account.megabytes', {megabytes}) : undefined
+            }
+            value={String(attachmentCount)}
           />
         </View>
       )}

@@ -11,18 +11,16 @@ import type {Draft, ExpenseEdit} from '../../types/draft';
 import type {DraftItem} from '../../types/thread';
 import {joinDetails} from '../../utils/joinDetails';
 import {AppText} from '../common/AppText';
-import {Badge} from '../common/Badge';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
 import {Columns} from '../common/Columns';
 import {Dialog} from '../common/Dialog';
 import {IconButton} from '../common/IconButton';
 import {Notice} from '../common/Notice';
-import {ExpenseRow} from '../expense/ExpenseRow';
 import {KindSelector} from '../expense/KindSelector';
 import {ManualRateField} from '../expenseForm/ManualRateField';
 import {useConversionPreview} from '../expenseForm/useConversionPreview';
-import {CardAttachments} from './CardAttachments';
+import {CardSummary} from './CardSummary';
 import {DraftFlags} from './DraftFlags';
 
 /** The writes resolve with false when they fail. */
@@ -82,24 +80,16 @@ export function DraftCard({
           }
         />
       </View>
-      <ExpenseRow
+      <CardSummary
         expense={{...draft, merchant: title, cnyAmount: conversion?.cnyAmount}}
         details={joinDetails(
           formatDateTime(draft.occurredAt, draft.utcOffsetMinutes),
           t(`categories.${draft.category}`),
+          ...draft.tags.map(tag => getTagLabel(t, tag)),
         )}
-      />
-      <CardAttachments
         attachments={draft.attachments}
         isEditable={canConfirm}
       />
-      {draft.tags.length > 0 && (
-        <View style={[layout.wrap, layout.stack]}>
-          {draft.tags.map(tag => (
-            <Badge key={tag} icon="tag" label={getTagLabel(t, tag)} />
-          ))}
-        </View>
-      )}
       {canConfirm && (
         <>
           {isRecognizing ? (

@@ -11,9 +11,7 @@ import {isolateRightToLeftText} from '../../utils/isolateRightToLeftText';
 import {joinDetails} from '../../utils/joinDetails';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
-import {Touchable} from '../common/Touchable';
-import {ExpenseRow} from '../expense/ExpenseRow';
-import {CardAttachments} from './CardAttachments';
+import {CardSummary} from './CardSummary';
 
 export function SavedExpenseCard({
   expense,
@@ -53,16 +51,16 @@ export function SavedExpenseCard({
 
   return (
     <Card style={styles.card}>
-      <Touchable onPress={() => openExpense(expense)} style={styles.summary}>
-        <ExpenseRow expense={expense} details={details} />
-      </Touchable>
-      <CardAttachments attachments={expense.attachments} />
+      <CardSummary
+        expense={expense}
+        details={details}
+        attachments={expense.attachments}
+        onPress={() => openExpense(expense)}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: {paddingVertical: spacing.md},
-  // The touch target includes the card's padding.
-  summary: {margin: -spacing.md, padding: spacing.md},
 });

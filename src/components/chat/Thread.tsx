@@ -1,16 +1,18 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {getLocalDate, type LocalDate, type RecordKey} from '@tallygoose/core';
-import {type ReactNode, useEffect, useMemo, useRef} from 'react';
+import {useEffect, useMemo, useRef, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDateFormat, useTimeZone} from '../../contexts/TodayContext';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
 import type {DraftItem, ThreadItem} from '../../types/thread';
 import {AppText} from '../common/AppText';
+import {Chip} from '../common/Chip';
+import {useEndAnchor} from '../common/useEndAnchor';
 import {MessageBubble} from './MessageBubble';
 import {RejectionNotice} from './RejectionNotice';
 import {SavedExpenseCard} from './SavedExpenseCard';
-import {useEndAnchor} from './useEndAnchor';
 
 type ThreadRow = ThreadItem | {type: 'day'; id: LocalDate};
 
@@ -18,6 +20,8 @@ const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.2,
 };
+
+const VIEWABILITY = {itemVisiblePercentThreshold: 25};
 
 function insertDayRows(
   items: readonly ThreadItem[],
@@ -48,10 +52,14 @@ export function Thread({
   onDeleteMessage,
   onLoadEarlier,
 }: ThreadProps) {
+  const {t} = useTranslation();
   const {utcOffsetMinutes} = useTimeZone();
   const {formatRelativeDate} = useDateFormat();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
-  const endAnchorProps = useEndAnchor(listRef);
+  const endAnchorProps = useEndAnchor(
+    () => listRef.current?.getNativeScrollRef()?.scrollToEnd({animated: false}),
+    {startsAtEnd: true},
+  );
   const rows = useMemo(
     () => insertDayRows(items, utcOffsetMinutes),
     [items, utcOffsetMinutes],
@@ -66,6 +74,13 @@ export function Thread({
       listRef.current?.scrollToEnd();
     }
   }, [lastLocalItemId]);
+
+  // A batch of receipts is taller than the screen, and its first drafts are easily overlooked.
+  const [firstVisibleId, setFirstVisibleId] = useState<string>();
+  const firstVisibleIndex = rows.findIndex(row => row.id === firstVisibleId);
+  const earlierDrafts = rows.filter(
+    (row, index) => row.type === 'draft' && index < firstVisibleIndex,
+  );
 
   function renderRow(row: ThreadRow) {
     switch (row.type) {
@@ -96,24 +111,50 @@ export function Thread({
   }
 
   return (
-    <FlashList
-      {...endAnchorProps}
-      ref={listRef}
-      data={rows}
-      keyExtractor={row => row.id}
-      getItemType={row => row.type}
-      renderItem={({item}) => (
-        <View style={[layout.column, styles.row]}>{renderRow(item)}</View>
+    <View style={layout.fill}>
+      <FlashList
+        {...endAnchorProps}
+        ref={listRef}
+        data={rows}
+        keyExtractor={row => row.id}
+        getItemType={row => row.type}
+        renderItem={({item}) => (
+          <View style={[layout.column, styles.row]}>{renderRow(item)}</View>
+        )}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onStartReached={onLoadEarlier}
+        keyboardShouldPersistTaps="handled"
+        viewabilityConfig={VIEWABILITY}
+        onViewableItemsChanged={({viewableItems}) =>
+          setFirstVisibleId(viewableItems[0]?.key)
+        }
+        contentContainerStyle={styles.content}
+      />
+      {earlierDrafts.length > 0 && (
+        <View style={styles.shortcut}>
+          <Chip
+            isSelected
+            icon="arrow-up"
+            label={t('chat.earlierDrafts', {count: earlierDrafts.length})}
+            onPress={() =>
+              listRef.current?.scrollToIndex({
+                index: rows.findIndex(row => row.type === 'draft'),
+              })
+            }
+          />
+        </View>
       )}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onStartReached={onLoadEarlier}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   content: {paddingBottom: spacing.sm},
   row: {paddingVertical: spacing.xs},
+  shortcut: {
+    position: 'absolute',
+    top: spacing.xs,
+    alignSelf: 'center',
+    maxWidth: '100%',
+  },
 });

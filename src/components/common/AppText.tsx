@@ -1,5 +1,10 @@
 import {StyleSheet, Text, type TextProps} from 'react-native';
-import {type ColorName, FONT_FAMILY, typography} from '../../styles/theme';
+import {
+  FONT_FAMILY,
+  sizes,
+  typography,
+  type ColorName,
+} from '../../styles/theme';
 import {useTheme} from '../../styles/useTheme';
 
 export interface AppTextProps extends TextProps {
@@ -21,6 +26,7 @@ export function AppText({
   const {colors} = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={sizes.maxFontSize / typography[variant].fontSize}
       {...props}
       style={[
         styles.text,

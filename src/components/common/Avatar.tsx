@@ -1,6 +1,7 @@
 import type {HueName} from '../../styles/theme';
 import {useTheme} from '../../styles/useTheme';
 import {AppText} from './AppText';
+import {Icon} from './Icon';
 import {Circle} from './IconCircle';
 
 const AVATAR_HUES: HueName[] = [
@@ -17,6 +18,7 @@ const AVATAR_HUES: HueName[] = [
 interface AvatarProps {
   /** Selects the colour, which is then the same on every device. */
   userId: string;
+  /** Empty for a user who has not signed in, or has no display name. */
   name: string;
   size?: number;
 }
@@ -24,15 +26,19 @@ interface AvatarProps {
 export function Avatar({userId, name, size = 28}: AvatarProps) {
   const hueIndex = parseInt(userId.slice(0, 4), 16) % AVATAR_HUES.length;
   const {color, tint} = useTheme().hues[AVATAR_HUES[hueIndex] ?? 'slate'];
-  const [initial = ''] = name;
+  const [initial] = name;
   return (
     <Circle size={size} backgroundColor={tint}>
-      <AppText
-        variant={size < 36 ? 'captionStrong' : 'subheading'}
-        allowFontScaling={false}
-        style={{color}}>
-        {initial.toUpperCase()}
-      </AppText>
+      {initial ? (
+        <AppText
+          variant={size < 36 ? 'captionStrong' : 'subheading'}
+          allowFontScaling={false}
+          style={{color}}>
+          {initial.toUpperCase()}
+        </AppText>
+      ) : (
+        <Icon name="user" size={size / 2} color="text" />
+      )}
     </Circle>
   );
 }

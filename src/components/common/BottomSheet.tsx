@@ -130,6 +130,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     alignItems: 'center',
     paddingLeft: spacing.xl,
     paddingRight: spacing.sm,
+    paddingBottom: spacing.xs,
   },
   content: {gap: spacing.sm, paddingHorizontal: spacing.xl},
   footer: {

@@ -19,18 +19,14 @@ export function LockOverlay({state, requestUnlock}: AppLock) {
       <Logo size={104} />
       {state === 'locked' && (
         <>
-          <AppText
-            role="heading"
-            variant="title"
-            color="onPrimary"
-            align="center">
+          <AppText role="heading" variant="title" align="center">
             {t('appLock.locked')}
           </AppText>
           <Button
-            variant="secondary"
             icon="unlock"
             label={t('appLock.unlock')}
             onPress={requestUnlock}
+            style={styles.button}
           />
         </>
       )}
@@ -45,6 +41,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     justifyContent: 'center',
     gap: spacing.xl,
     padding: spacing.xl,
-    backgroundColor: colors.header,
+    backgroundColor: colors.background,
   },
+  button: {width: 240},
 }));

@@ -14,6 +14,8 @@ import {Touchable} from './Touchable';
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
+  /** For a subtitle with an amount, which must not be cut. */
+  canSubtitleWrap?: boolean;
   /** Makes the subtitle a selector. */
   onPressSubtitle?(): void;
   onBack?(): void;
@@ -32,6 +34,7 @@ export function HeaderButton(props: ComponentProps<typeof IconButton>) {
 export function ScreenHeader({
   title,
   subtitle,
+  canSubtitleWrap,
   onPressSubtitle,
   onBack,
   hasBanner,
@@ -46,7 +49,7 @@ export function ScreenHeader({
     <AppText
       variant="detail"
       color="onPrimary"
-      numberOfLines={1}
+      numberOfLines={canSubtitleWrap ? 2 : 1}
       style={layout.shrink}>
       {subtitle}
     </AppText>

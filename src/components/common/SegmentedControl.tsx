@@ -5,6 +5,8 @@ import type {Option} from '../../types/option';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
+const SEGMENT_GAP = 6;
+
 interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */
   label: string;
@@ -20,30 +22,33 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  // Segments share the width equally, and wrap when a label needs more.
+  const minWidth = `${Math.floor(100 / options.length)}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            disabled={option.isDisabled}
-            onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              isSelected
-                ? styles.selectedSegment
-                : option.isDisabled && styles.disabledSegment,
-            ]}>
-            <AppText
-              variant="label"
-              color={isSelected ? 'accent' : 'text'}
-              align="center">
-              {option.label}
-            </AppText>
-          </Touchable>
+          <View key={option.value} style={[styles.cell, {minWidth}]}>
+            <Touchable
+              role="radio"
+              aria-checked={isSelected}
+              disabled={option.isDisabled}
+              onPress={() => onChange(option.value)}
+              style={[
+                styles.segment,
+                isSelected
+                  ? styles.selectedSegment
+                  : option.isDisabled && styles.disabledSegment,
+              ]}>
+              <AppText
+                variant="label"
+                color={isSelected ? 'accent' : 'text'}
+                align="center">
+                {option.label}
+              </AppText>
+            </Touchable>
+          </View>
         );
       })}
     </View>
@@ -51,9 +56,10 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  group: {flexDirection: 'row', gap: spacing.sm - 2},
+  group: {flexDirection: 'row', flexWrap: 'wrap', margin: -SEGMENT_GAP / 2},
+  cell: {flexGrow: 1, padding: SEGMENT_GAP / 2},
   segment: {
-    flex: 1,
+    paddingHorizontal: spacing.xs,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     borderWidth: 1,

@@ -1,8 +1,13 @@
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
-import {radii, spacing} from '../../styles/theme';
+import {radii, spacing, typography} from '../../styles/theme';
+import {useFittedFontSize} from '../../styles/useFittedFontSize';
 import {createThemedStyles} from '../../styles/useTheme';
 import {AppText} from './AppText';
+import {CARD_MARGINS} from './Card';
+
+/** Figures of different sizes share one line. */
+const MIN_LINE_HEIGHT = 30;
 
 /** The translucent card on the header's colour, at the top of a screen's scrolling content. Its figures wrap when they do not fit side by side. */
 export function SummaryCard({children}: PropsWithChildren) {
@@ -22,6 +27,8 @@ interface SummaryFigureProps {
 
 export function SummaryFigure({label, value, isPrimary}: SummaryFigureProps) {
   const styles = useStyles();
+  const variant = isPrimary ? 'figure' : 'body';
+  const fontSize = useFittedFontSize(value, typography[variant], CARD_MARGINS);
   return (
     <View role="group" aria-label={label} style={styles.figure}>
       <AppText variant="overline" color="onPrimary">
@@ -29,9 +36,13 @@ export function SummaryFigure({label, value, isPrimary}: SummaryFigureProps) {
       </AppText>
       <AppText
         isTabular
-        variant={isPrimary ? 'figure' : 'body'}
+        variant={variant}
         color="onPrimary"
-        style={styles.value}>
+        allowFontScaling={false}
+        style={{
+          fontSize,
+          lineHeight: Math.max(MIN_LINE_HEIGHT, fontSize + spacing.xs),
+        }}>
         {value}
       </AppText>
     </View>
@@ -57,5 +68,4 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.headerOverlay,
   },
   figure: {gap: 2, maxWidth: '100%'},
-  value: {lineHeight: 30},
 }));

@@ -22,15 +22,20 @@ interface ExpenseRowProps {
   > & {cnyAmount?: Amount};
   /** The line below the merchant. */
   details: ReactNode;
+  hasIcon?: boolean;
 }
 
 /** Category, merchant and amounts of an expense or a draft. An amount that does not fit moves to its own line. */
-export function ExpenseRow({expense, details}: ExpenseRowProps) {
+export function ExpenseRow({
+  expense,
+  details,
+  hasIcon = true,
+}: ExpenseRowProps) {
   const {t} = useTranslation();
   const {amount, currency, cnyAmount} = expense;
   return (
     <View style={styles.row}>
-      <CategoryIcon category={expense.category} />
+      {hasIcon && <CategoryIcon category={expense.category} />}
       <View style={layout.fill}>
         <View style={styles.line}>
           <AppText numberOfLines={2} style={styles.description}>

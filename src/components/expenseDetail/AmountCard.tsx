@@ -10,16 +10,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getExpenseTitle} from '../../i18n/labels';
 import {layout} from '../../styles/layout';
-import {spacing} from '../../styles/theme';
+import {spacing, typography} from '../../styles/theme';
+import {useFittedFontSize} from '../../styles/useFittedFontSize';
 import {AppText} from '../common/AppText';
 import {Badge} from '../common/Badge';
-import {Card} from '../common/Card';
+import {Card, CARD_MARGINS} from '../common/Card';
 import {CategoryIcon} from '../expense/CategoryIcon';
 import {ExpenseBadges} from '../timeline/ExpenseBadges';
-
-/** The largest type in which the amount fits one line at 320 points. */
-const getAmountVariant = ({length}: string) =>
-  length <= 12 ? 'display' : length <= 17 ? 'figure' : 'subheading';
 
 interface AmountCardProps {
   expense: Expense;
@@ -29,6 +26,11 @@ interface AmountCardProps {
 export function AmountCard({expense, syncBadge}: AmountCardProps) {
   const {t} = useTranslation();
   const amountText = formatMoney(expense.amount, expense.currency);
+  const fontSize = useFittedFontSize(
+    amountText,
+    typography.display,
+    CARD_MARGINS,
+  );
   return (
     <Card>
       <View style={styles.icon}>
@@ -41,9 +43,11 @@ export function AmountCard({expense, syncBadge}: AmountCardProps) {
         <AppText
           selectable
           isTabular
-          variant={getAmountVariant(amountText)}
+          variant="display"
           color={isNegativeAmount(expense.amount) ? 'success' : 'text'}
-          align="center">
+          align="center"
+          allowFontScaling={false}
+          style={{fontSize}}>
           {amountText}
         </AppText>
         {expense.currency !== BASE_CURRENCY && (

@@ -43,7 +43,9 @@ export function SettledAmountDialog({
   return (
     <Dialog
       title={title}
-      message={t('expenseDetail.settled.hint')}
+      message={t('expenseDetail.settled.hint', {
+        amount: formatCny(expense.cnyAmount),
+      })}
       confirmLabel={t('common.save')}
       canConfirm={isValid}
       onConfirm={submitAmount}
@@ -53,9 +55,7 @@ export function SettledAmountDialog({
         selectTextOnFocus
         inputMode="decimal"
         label={t('expenseDetail.settled.label')}
-        placeholder={t('expenseDetail.settled.placeholder', {
-          amount: formatCny(expense.cnyAmount),
-        })}
+        placeholder={t('common.optional')}
         maxLength={Infinity}
         value={text}
         onChangeText={setText}

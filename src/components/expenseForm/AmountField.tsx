@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../../styles/layout';
 import {radii, spacing, typography} from '../../styles/theme';
+import {useFittedFontSize} from '../../styles/useFittedFontSize';
 import {createThemedStyles} from '../../styles/useTheme';
 import {joinDetails} from '../../utils/joinDetails';
 import {AppText} from '../common/AppText';
@@ -14,7 +15,8 @@ import {CurrencyPicker} from '../expense/CurrencyPicker';
 import type {ExpenseForm} from './useExpenseForm';
 
 const AMOUNT_PLACEHOLDER = '0.00';
-const MAX_LARGE_TEXT_LENGTH = 9;
+/** The margins and the currency chip. */
+const RESERVED_WIDTH = 176;
 
 interface AmountFieldProps {
   form: ExpenseForm;
@@ -28,6 +30,11 @@ export function AmountField({form, conversion, flagLabel}: AmountFieldProps) {
   const styles = useStyles();
   const isFlagged = flagLabel !== '';
   const {currency} = form.fields;
+  const fontSize = useFittedFontSize(
+    form.amountText,
+    typography.display,
+    RESERVED_WIDTH,
+  );
   // The input is not a child of the notice, so that it keeps the focus when recognition adds or removes a flag.
   return (
     <View style={isFlagged && styles.flagged}>
@@ -41,11 +48,8 @@ export function AmountField({form, conversion, flagLabel}: AmountFieldProps) {
             placeholder={AMOUNT_PLACEHOLDER}
             value={form.amountText}
             onChangeText={form.changeAmountText}
-            style={[
-              styles.input,
-              form.amountText.length > MAX_LARGE_TEXT_LENGTH &&
-                styles.compactInput,
-            ]}
+            allowFontScaling={false}
+            style={[styles.input, {fontSize}]}
           />
           <CurrencyPicker
             value={currency}
@@ -85,5 +89,4 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingVertical: 0,
     fontVariant: ['tabular-nums'],
   },
-  compactInput: {fontSize: 20},
 }));

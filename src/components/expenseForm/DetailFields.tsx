@@ -62,7 +62,7 @@ export function DetailFields({
         <FormTextRow
           multiline
           label={t('expense.fields.note')}
-          placeholder={t('expenseForm.notePlaceholder')}
+          placeholder={t('common.optional')}
           maxLength={LIMITS.noteLength}
           value={fields.note}
           onChangeText={note => changeFields({note})}

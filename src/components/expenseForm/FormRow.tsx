@@ -43,6 +43,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     justifyContent: 'space-between',
     columnGap: spacing.md,
     minHeight: 52,
+    paddingVertical: spacing.xs,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.border,
   },
@@ -50,7 +51,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     flex: 1,
     marginRight: -spacing.sm,
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.md - 1,
     textAlign: 'right',
   },
 }));

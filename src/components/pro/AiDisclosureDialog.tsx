@@ -30,7 +30,10 @@ export function AiDisclosureDialog({
   const {formatDateTime} = useDateFormat();
   const {sentAt, utcOffsetMinutes} = content;
   const texts = {
-    time: `${formatDateTime(sentAt, utcOffsetMinutes)} (UTC${formatUtcOffset(utcOffsetMinutes)})`,
+    time: t('expenseDetail.timeWithOffset', {
+      time: formatDateTime(sentAt, utcOffsetMinutes),
+      offset: formatUtcOffset(utcOffsetMinutes),
+    }),
     ...content,
   };
   return (
@@ -40,9 +43,13 @@ export function AiDisclosureDialog({
       onConfirm={onSend}
       onCancel={onCancel}>
       <AppText variant="detail" color="textSecondary">
-        {t('aiBoost.disclosure.message')}{' '}
-        {needsSignIn && t('aiBoost.disclosure.signIn')}
+        {t('aiBoost.disclosure.message')}
       </AppText>
+      {needsSignIn && (
+        <AppText variant="detail" color="textSecondary">
+          {t('aiBoost.disclosure.signIn')}
+        </AppText>
+      )}
       {image && (
         <DisclosedItem label={t('aiBoost.disclosure.image')}>
           <Image

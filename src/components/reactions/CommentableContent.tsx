@@ -17,6 +17,7 @@ import type {
 import {Composer, type ComposerHandle} from '../common/Composer';
 import {Notice} from '../common/Notice';
 import {ScreenContent} from '../common/Screen';
+import {useEndAnchor} from '../common/useEndAnchor';
 import {CommentSection} from './CommentSection';
 import {groupCommentThreads} from './commentThreads';
 
@@ -50,6 +51,11 @@ export function CommentableContent({
   const [parentId, setParentId] = useState(initialDraft.parentId);
   const parent = entry.comments.find(({id}) => id === parentId);
   const threads = groupCommentThreads(entry.comments);
+
+  const endAnchorProps = useEndAnchor(
+    () => scrollViewRef.current?.scrollToEnd({animated: false}),
+    {startsAtEnd: false},
+  );
 
   useEffect(() => {
     if (focus) {
@@ -99,6 +105,7 @@ export function CommentableContent({
   return (
     <>
       <ScreenContent
+        {...endAnchorProps}
         ref={scrollViewRef}
         onContentSizeChange={handleContentSizeChange}
         contentContainerStyle={styles.content}>

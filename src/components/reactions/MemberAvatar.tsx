@@ -1,5 +1,3 @@
-import {useTranslation} from 'react-i18next';
-import {getMemberName} from '../../i18n/labels';
 import type {LedgerSummary} from '../../types/ledger';
 import {Avatar} from '../common/Avatar';
 
@@ -10,12 +8,6 @@ interface MemberAvatarProps {
 }
 
 export function MemberAvatar({ledger, ...props}: MemberAvatarProps) {
-  const {t} = useTranslation();
   const member = ledger.participants.find(({id}) => id === props.userId);
-  return (
-    <Avatar
-      {...props}
-      name={member?.displayName || getMemberName(t, ledger, props.userId)}
-    />
-  );
+  return <Avatar {...props} name={member?.displayName ?? ''} />;
 }

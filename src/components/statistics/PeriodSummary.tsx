@@ -11,7 +11,7 @@ import {
 } from '@tallygoose/core';
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useDateFormat} from '../../contexts/TodayContext';
 import type {DateFormat} from '../../i18n/dateFormat';
 import {layout} from '../../styles/layout';
@@ -20,6 +20,8 @@ import type {Statistics, StatisticsSelection} from '../../types/statistics';
 import {AppText} from '../common/AppText';
 import {HeaderButton} from '../common/ScreenHeader';
 import {SummaryCard, SummaryFigure} from '../common/SummaryCard';
+
+const MIN_CHANGE_WIDTH = 96;
 
 function formatPeriod(
   {formatPattern, formatDateRange}: DateFormat,
@@ -54,6 +56,7 @@ interface PeriodSummaryProps {
 
 export function PeriodSummary({statistics, onChangeDate}: PeriodSummaryProps) {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   const dateFormat = useDateFormat();
   const {selection, total, kindTotals} = statistics;
   const {period, date} = selection;
@@ -90,7 +93,7 @@ export function PeriodSummary({statistics, onChangeDate}: PeriodSummaryProps) {
         variant="caption"
         color="onPrimary"
         align="right"
-        style={styles.change}>
+        style={[styles.change, {flexBasis: MIN_CHANGE_WIDTH * fontScale}]}>
         {describeChange(t, statistics)}
       </AppText>
       <View style={styles.kindTotals}>
@@ -116,7 +119,6 @@ const styles = StyleSheet.create({
   change: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 96,
     alignSelf: 'flex-end',
     paddingBottom: spacing.xs,
   },

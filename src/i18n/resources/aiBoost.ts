@@ -8,7 +8,8 @@ export const en = {
     title: 'Send this to AI Boost?',
     message:
       'Only the following goes to our server, which passes it to an AI service and keeps no copy.',
-    signIn: 'You will be asked to sign in; that uploads no ledger.',
+    signIn:
+      'You will be asked to sign in first. Your ledgers are not uploaded.',
     text: 'Your message',
     image: 'Image',
     recognizedText: 'Text read from the file',
@@ -35,7 +36,7 @@ export const en = {
 export const zh: Translation<typeof en> = {
   title: 'AI 增强',
   settingHint:
-    '打开开关不会发送任何内容，只会在草稿上增加一个按钮；每次发送前都会征求你的同意。',
+    '开启后不会自动发送任何内容，只会在草稿上增加一个按钮；每次发送前都会征求你的同意。',
   disclosure: {
     title: '发送给 AI 识别？',
     message: '只有以下内容会经我们的服务器转交给 AI 服务，服务器不会留存。',

@@ -3,7 +3,7 @@ import type {Translation} from '../translation';
 export const en = {
   title: 'Receipts',
   add: 'Add receipt',
-  kind: 'Kind of document',
+  kind: 'Document type',
   kinds: {receipt: 'Receipt', invoice: 'Invoice', screenshot: 'Screenshot'},
   thumbnail: '{{kind}} {{number}} of {{total}}',
   pdf: 'PDF',

@@ -11,8 +11,7 @@ export const en = {
   settled: {
     title: 'Charged to card',
     refundTitle: 'Refunded to card',
-    hint: 'Enter the amount on your card statement to claim it instead of the converted one. Statistics do not change.',
-    placeholder: 'Leave empty to claim {{amount}}',
+    hint: 'Enter the amount on your card statement to claim it instead of {{amount}}. Statistics do not change.',
     label: 'Amount in CNY',
     notApplicable:
       'Only a business expense in a foreign currency has a card amount.',
@@ -44,8 +43,7 @@ export const zh: Translation<typeof en> = {
   settled: {
     title: '银行实扣金额',
     refundTitle: '银行实退金额',
-    hint: '填写银行账单上的人民币金额，报销时将用它代替折算金额，统计不受影响。',
-    placeholder: '留空则按 {{amount}} 报销',
+    hint: '填写银行账单上的人民币金额，报销时将用它代替折算的 {{amount}}，统计不受影响。',
     label: '人民币金额',
     notApplicable: '只有外币的商务账目才能填写银行实扣金额。',
   },

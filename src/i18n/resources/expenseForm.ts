@@ -5,7 +5,6 @@ export const en = {
   editExpense: 'Edit expense',
   saveDraft: 'Keep draft',
   merchantPlaceholder: 'Who was paid',
-  notePlaceholder: 'Optional',
   missing: {
     amount: 'Enter the amount.',
     currency: 'Choose a currency.',
@@ -44,7 +43,6 @@ export const zh: Translation<typeof en> = {
   editExpense: '编辑账目',
   saveDraft: '存草稿',
   merchantPlaceholder: '付给了谁',
-  notePlaceholder: '选填',
   missing: {
     amount: '请填写金额。',
     currency: '请选择币种。',
@@ -65,7 +63,7 @@ export const zh: Translation<typeof en> = {
     tooLarge: '金额及折合人民币都须小于一万亿。',
   },
   manualRate: {
-    title: '本机没有 {{currency}} 的汇率，请手动填写',
+    title: '缺少 {{currency}} 汇率，请手动填写',
     label: '汇率',
     prefix: '1 {{currency}} =',
     invalid: '请输入大于 0 的汇率，例如 1.92。',

@@ -33,7 +33,7 @@ export const en = {
 
 export const zh: Translation<typeof en> = {
   title: '账本',
-  tagline: '一句话、一张小票，就记好一笔账。自动折合人民币，离线也能用。',
+  tagline: '一句话、一张小票，就记好一笔账。\n自动折合人民币，离线也能用。',
   createFirst: '创建第一个账本',
   createTitle: '新建账本',
   create: '创建',

@@ -23,7 +23,7 @@ export const en = {
   empty: {
     ledger: {
       title: 'No expenses yet',
-      message: 'Every confirmed expense appears here by itself.',
+      message: 'Every confirmed expense appears here automatically.',
     },
     family: {
       title: 'No family spending yet',

@@ -42,7 +42,7 @@ export const zh: Translation<typeof en> = {
   emptyMessage: '账本无法接受你的修改时，修改会保留在这里。',
   reasons: {
     forbidden: '你已不能编辑“{{name}}”',
-    revoked: '你已不是“{{name}}”的成员',
+    revoked: '你已不再是“{{name}}”的成员',
     ledger_deleted: '“{{name}}”已被删除',
     expense_deleted: '这笔账已从“{{name}}”中删除',
     attachment_limit: '“{{name}}”中这笔账的票据已达上限',

@@ -1,14 +1,14 @@
-import type {FlashListRef} from '@shopify/flash-list';
-import {type RefObject, useRef} from 'react';
+import {useRef} from 'react';
 import type {ScrollViewProps} from 'react-native';
 
 const END_TOLERANCE = 24;
 
 /** Returns list props that keep the end in view when the keyboard or the composer takes some of the list's height. */
-export function useEndAnchor<Item>(
-  listRef: RefObject<FlashListRef<Item> | null>,
+export function useEndAnchor(
+  scrollToEnd: () => void,
+  {startsAtEnd}: {startsAtEnd: boolean},
 ): Pick<ScrollViewProps, 'onScroll' | 'onLayout'> {
-  const isAtEndRef = useRef(true);
+  const isAtEndRef = useRef(startsAtEnd);
   const heightRef = useRef(0);
   return {
     onScroll({nativeEvent: {contentSize, contentOffset, layoutMeasurement}}) {
@@ -16,11 +16,12 @@ export function useEndAnchor<Item>(
         contentSize.height - contentOffset.y - layoutMeasurement.height <
         END_TOLERANCE;
     },
-    onLayout({nativeEvent: {layout}}) {
-      if (isAtEndRef.current && layout.height < heightRef.current) {
-        listRef.current?.getNativeScrollRef()?.scrollToEnd({animated: false});
+    onLayout({nativeEvent}) {
+      const {height} = nativeEvent.layout;
+      if (isAtEndRef.current && height < heightRef.current) {
+        scrollToEnd();
       }
-      heightRef.current = layout.height;
+      heightRef.current = height;
     },
   };
 }
