@@ -242,3 +242,55 @@ describe('resolving', () => {
     expect(await listUnsentChanges(member)).toEqual([]);
   });
 });
+
+describe('saving to the ledger that still has the expense', () => {
+  const saveToSameLedger = () =>
+    saveUnsentChanges(member.context, {
+      selection: 'all',
+      targetLedgerId: ledgerId,
+    });
+
+  it("applies the edit and its receipts to that expense, and keeps another member's edit", async () => {
+    const receipts = [await addReceipt(member, expense)];
+    await addComment(member, expense, 'It was 99');
+    await member.syncAll();
+    receipts.push(await addReceipt(member, expense));
+    await member.syncRecords();
+    receipts.push(await addReceipt(member, expense));
+    await updateExpense(member.context, {
+      ...expense,
+      changes: {amount: '99.00'},
+    });
+    await updateExpense(owner.context, {...expense, changes: {note: 'Late'}});
+    await demoteMember();
+    await member.syncAll();
+    await changeRole(owner.context, {...memberKey, role: 'editor'});
+    await member.syncAll();
+
+    await saveToSameLedger();
+    await syncDevices(member, owner);
+    expect(await listRecords(owner, 'expense')).toMatchObject([
+      {id: expense.id, amount: '99.00', note: 'Late'},
+    ]);
+    expect(await listRecords(owner, 'comment')).toHaveLength(1);
+    const files = await Promise.all(
+      (await listRecords(owner, 'attachment')).map(attachment =>
+        owner.context.api.downloadAttachment(attachment),
+      ),
+    );
+    expect(files.sort()).toEqual(receipts.map(getReceiptBytes).sort());
+    expect(await getBacklog(member)).toEqual(EMPTY_BACKLOG);
+  });
+
+  it('keeps a receipt listed while the expense has no room for it', async () => {
+    for (let count = 0; count <= LIMITS.attachmentsPerExpense; count++) {
+      await addReceipt(member, expense);
+    }
+    await member.syncAll();
+    await expect(saveToSameLedger()).rejects.toThrow('attachment_limit');
+    expect(await listRecords(member, 'expense')).toEqual([expense]);
+    expect(await listUnsentChanges(member)).toMatchObject([
+      {attachments: [{}]},
+    ]);
+  });
+});

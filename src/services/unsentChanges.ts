@@ -1,19 +1,9 @@
-/** What the user can do with work that the server refused: save it as a new expense, or discard it. */
-import {
-  createRecord,
-  LIMITS,
-  type LiveRecord,
-  type RecordKey,
-  toInstant,
-} from '@tallygoose/core';
-import {v4 as createUuid} from 'uuid';
-import {enqueueFileDeletion} from '../database/fileDeletionRepository';
-import {saveLocalChanges} from '../database/recordRepository';
+/** What the user can do with work that the server refused: save it to a ledger, or discard it. */
+import {LIMITS} from '@tallygoose/core';
 import {
   findUnsentChanges,
   listUnsentChangeKeys,
   listUnsentChanges,
-  unsentAttachmentTable,
   unsentExpenseTable,
 } from '../database/unsentChangeRepository';
 import type {Page} from '../types/page';
@@ -22,14 +12,14 @@ import type {
   UnsentChangeCursor,
   UnsentChangeSelection,
 } from '../types/sync';
-import {copyDirectory} from '../utils/copyDirectory';
-import {getAttachmentDirectory, getOriginalPath} from './attachmentPaths';
+import {UserError} from '../utils/userError';
+import {getOriginalPath} from './attachmentPaths';
 import {
   getAttachmentLocation,
   runFileOperation,
 } from './attachments/attachmentFiles';
+import {saveUnsentChange} from './saveUnsentChange';
 import type {ServiceContext} from './serviceContext';
-import {assertPermission} from './validation';
 
 const PAGE_SIZE = 50;
 
@@ -71,68 +61,6 @@ export async function readUnsentChanges(
   };
 }
 
-/** The copy has new ids, because the originals may have tombstones. It keeps the saved rate and CNY amount. */
-async function saveCopy(
-  context: ServiceContext,
-  change: UnsentChange,
-  ledgerId: string,
-) {
-  const {database, userId} = context;
-  const {fileStorage} = context.platform;
-  const timestamp = context.getTimestamp();
-  const getDirectory = (key: RecordKey) =>
-    getAttachmentDirectory(getAttachmentLocation(context, key));
-  const createIdentity = () => ({
-    ledgerId,
-    id: createUuid(),
-    createdBy: userId,
-  });
-  const createdAt = toInstant(timestamp);
-
-  const expense = createRecord(
-    'expense',
-    {...change.expense, ...createIdentity(), createdAt},
-    timestamp,
-  );
-  const expenseId = expense.id;
-  const comments = change.comments.map(body =>
-    createRecord(
-      'comment',
-      {...createIdentity(), expenseId, parentId: null, body, createdAt},
-      timestamp,
-    ),
-  );
-  const sourceAttachments = change.attachments.slice(
-    0,
-    LIMITS.attachmentsPerExpense,
-  );
-  const attachments: LiveRecord[] = [];
-  for (const source of sourceAttachments) {
-    const attachment = createRecord(
-      'attachment',
-      {...source, ...createIdentity(), expenseId},
-      timestamp,
-    );
-    attachments.push(attachment);
-    await database.runTransaction(transaction =>
-      enqueueFileDeletion(transaction, attachment),
-    );
-    await copyDirectory(
-      fileStorage,
-      getDirectory(source),
-      getDirectory(attachment),
-    );
-  }
-  await database.runTransaction(async transaction => {
-    await assertPermission(transaction, {ledgerId, userId}, 'editExpenses');
-    await saveLocalChanges(transaction, [expense, ...attachments, ...comments]);
-    // Receipts beyond the limit of one expense stay listed.
-    await (sourceAttachments.length < change.attachments.length
-      ? unsentAttachmentTable.deleteRows(transaction, sourceAttachments)
-      : unsentExpenseTable.deleteRows(transaction, [change]));
-  });
-}
-
 const listSelectedKeys = async (
   {database}: ServiceContext,
   selection: UnsentChangeSelection,
@@ -147,15 +75,25 @@ export function saveUnsentChanges(
   }: {selection: UnsentChangeSelection; targetLedgerId: string},
 ): Promise<void> {
   return runFileOperation(context.database, async () => {
+    let incompleteChange: UnsentChange | undefined;
     for (const key of await listSelectedKeys(context, selection)) {
       const [change] = await findUnsentChanges(context.database, [key]);
       if (change) {
-        await saveCopy(
+        const isComplete = await saveUnsentChange(
           context,
           await omitMissingFiles(context, change),
           targetLedgerId,
         );
+        if (!isComplete) {
+          incompleteChange = change;
+        }
       }
+    }
+    if (incompleteChange) {
+      throw new UserError('unsentChanges.reasons.attachment_limit', {
+        name: incompleteChange.ledgerName,
+        limit: LIMITS.attachmentsPerExpense,
+      });
     }
   }).finally(() =>
     context.invalidateQueries([
