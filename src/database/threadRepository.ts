@@ -16,7 +16,7 @@ const PAGE_SIZE = 30;
 
 const getSortKey = ({createdAt, id}: ThreadCursor) => createdAt + id;
 
-async function toDraftItems(
+export async function toDraftItems(
   queryable: Queryable,
   drafts: Draft[],
 ): Promise<DraftItem[]> {

@@ -1,5 +1,6 @@
 import {
   createRecord,
+  type Expense,
   expenseSchema,
   getInitialStatus,
   type RecordKey,
@@ -36,43 +37,46 @@ export function updateDraft(
   });
 }
 
-/** Replaces the draft with an expense that has its id, attachments and position in the thread. A repeated call does nothing. */
+/** Replaces the draft with an expense that has its id, attachments and position in the thread. A repeated call returns null. */
 export function confirmDraft(
   context: ServiceContext,
   {ledgerId, id, changes, manualRate}: RecordKey & ExpenseEdit,
-): Promise<void> {
+): Promise<Expense | null> {
   const {database, userId, getTimestamp} = context;
   return database.runTransaction(async transaction => {
     await assertPermission(transaction, {ledgerId, userId}, 'editExpenses');
     const draft = await draftTable.findRow(transaction, {ledgerId, id});
     if (!draft) {
-      return;
+      return null;
     }
     const fields = completeExpenseFields(context, {
       ...draft,
       ...changes,
       manualRate,
     });
-    const expense = createRecord(
-      'expense',
-      {
-        ...fields,
-        ledgerId,
-        id,
-        status: getInitialStatus(fields.kind),
-        createdBy: userId,
-        createdAt: draft.createdAt,
-      },
-      getTimestamp(),
+    const expense = expenseSchema.parse(
+      createRecord(
+        'expense',
+        {
+          ...fields,
+          ledgerId,
+          id,
+          status: getInitialStatus(fields.kind),
+          createdBy: userId,
+          createdAt: draft.createdAt,
+        },
+        getTimestamp(),
+      ),
     );
     const attachments = await listDraftAttachments(transaction, draft);
     await saveLocalChanges(transaction, [
-      expenseSchema.parse(expense),
+      expense,
       ...attachments.map(attachment =>
         createAttachmentRecord(context, attachment),
       ),
     ]);
     await draftTable.deleteRows(transaction, [draft]);
+    return expense;
   });
 }
 

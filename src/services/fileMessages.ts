@@ -71,7 +71,7 @@ export async function storeFileMessage(
     limit,
   });
   const messageId = caption.text
-    ? await thread.appendMessage({text: caption.text})
+    ? (await thread.appendMessage({text: caption.text})).id
     : null;
 
   for (const [index, attachment] of accepted.attachments.entries()) {
@@ -81,7 +81,7 @@ export async function storeFileMessage(
     };
     // Until the file is read, its draft has what the caption states.
     const initialDraft = extractFileDraft(fileContext, NO_CONTENT);
-    const expenseId = await thread.appendDraft(
+    const {id: expenseId} = await thread.appendDraft(
       initialDraft,
       messageId,
       'pending',

@@ -4,10 +4,15 @@ import {v4 as createUuid} from 'uuid';
 import {draftTable, messageTable} from '../database/chatTables';
 import type {Transaction} from '../database/database';
 import {findPinnedTag} from '../database/tagRepository';
-import {findLastMessageTime} from '../database/threadRepository';
+import {
+  findLastMessageTime,
+  saveComposerText,
+  toDraftItems,
+} from '../database/threadRepository';
 import {resolveLocale} from '../i18n/resolveLocale';
 import type {MessageContext} from '../types/attachment';
 import type {Draft, Message} from '../types/draft';
+import type {ThreadItem} from '../types/thread';
 import {UserError} from '../utils/userError';
 import {suggestDraftFields} from './draftSuggestions';
 import type {ServiceContext} from './serviceContext';
@@ -27,7 +32,7 @@ export function getMessageContext({
   };
 }
 
-/** Returns functions that append to a thread and resolve with the new id. Throws unless the user may add expenses. */
+/** Returns functions that append to a thread and resolve with the new item. Throws unless the user may add expenses. */
 export async function createThreadWriter(
   transaction: Transaction,
   context: ServiceContext,
@@ -62,7 +67,7 @@ export async function createThreadWriter(
         ...content,
       };
       await messageTable.upsertRows(transaction, [message]);
-      return message.id;
+      return message;
     },
     async appendDraft(
       extractedDraft: ExtractedDraft,
@@ -80,16 +85,17 @@ export async function createThreadWriter(
         editedFields: [],
       };
       await draftTable.upsertRows(transaction, [draft]);
-      return draft.id;
+      return draft;
     },
   };
 }
 
-/** Stores a typed, spoken or pasted message, with a draft for each expense that it lists. */
+/** Stores a typed, spoken or pasted message, with a draft for each expense that it lists. Returns them newest first. */
 export async function sendMessage(
   context: ServiceContext,
-  input: {ledgerId: string; text: string},
-): Promise<void> {
+  input: {ledgerId: string; text: string; clearsComposer?: boolean},
+): Promise<ThreadItem[]> {
+  const {ledgerId} = input;
   const text = validateText(input.text, LIMITS.messageLength);
   const extractedDrafts = extractDrafts({
     ...getMessageContext(context),
@@ -99,15 +105,19 @@ export async function sendMessage(
   if (extractedDrafts.length > LIMITS.draftsPerMessage) {
     throw new UserError('chat.tooManyDrafts', {limit: LIMITS.draftsPerMessage});
   }
-  await context.database.runTransaction(async transaction => {
-    const thread = await createThreadWriter(
-      transaction,
-      context,
-      input.ledgerId,
-    );
-    const messageId = await thread.appendMessage({text});
+  return context.database.runTransaction(async transaction => {
+    const thread = await createThreadWriter(transaction, context, ledgerId);
+    const message = await thread.appendMessage({text});
+    const drafts: Draft[] = [];
     for (const extractedDraft of extractedDrafts) {
-      await thread.appendDraft(extractedDraft, messageId);
+      drafts.unshift(await thread.appendDraft(extractedDraft, message.id));
     }
+    if (input.clearsComposer) {
+      await saveComposerText(transaction, {ledgerId, text: ''});
+    }
+    return [
+      ...(await toDraftItems(transaction, drafts)),
+      {...message, type: 'message'},
+    ];
   });
 }
