@@ -30,22 +30,20 @@ export function ChatComposerContainer() {
     !isLoading && (
       <ChatComposer
         initialText={initialText}
-        onChangeText={text => {
-          saveText(text);
+        onChangeText={saveText}
+        onSendText={text =>
+          hasSucceeded(sendMessage({ledgerId, text, clearsComposer: true}))
+        }
+        onSendFiles={(files, text) => {
           // Text that was just sent must not return after a restart.
-          if (text === '') {
-            saveText.flush();
-          }
-        }}
-        onSendText={text => hasSucceeded(sendMessage({ledgerId, text}))}
-        onSendFiles={(files, text) =>
-          trackImport(
+          saveText.flush();
+          return trackImport(
             {targetId: ledgerId, fileCount: files.length},
             async observer =>
               (await sendFiles({...observer, ledgerId, files, text})).data ??
               false,
-          )
-        }
+          );
+        }}
       />
     )
   );

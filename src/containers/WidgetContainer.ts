@@ -3,10 +3,10 @@ import {useEffect} from 'react';
 import {useLedgers} from '../contexts/LedgerContext';
 import {usePlatform} from '../contexts/PlatformContext';
 import {useToday} from '../contexts/TodayContext';
+import {useLastLedger} from '../hooks/useLastLedger';
 import {useLocale} from '../i18n/useLocale';
 import {useAppSelector} from '../store/hooks';
 import {useGetWidgetSnapshotQuery} from '../store/statisticsEndpoints';
-import {useLastLedger} from '../hooks/useLastLedger';
 
 /** Publishes a new snapshot whenever the widgets' ledger, its expenses, the day or a setting changes. */
 export function WidgetContainer() {

@@ -20,6 +20,7 @@ import type {ThreadCursor, ThreadItem} from '../types/thread';
 import {createQueryFn} from './createQueryFn';
 import {localApi} from './localApi';
 import {taskApi} from './taskApi';
+import {appendItems, dropEarlierPages, replaceDraft} from './threadUpdates';
 
 const chatApi = localApi.injectEndpoints({
   endpoints: build => ({
@@ -76,6 +77,24 @@ const chatApi = localApi.injectEndpoints({
     }),
     sendMessage: build.mutation({
       queryFn: createQueryFn(sendMessage),
+      async onQueryStarted({ledgerId}, {dispatch, queryFulfilled}) {
+        // The thread scrolls to the new draft, so only its last page has to be read again.
+        dispatch(
+          chatApi.util.updateQueryData(
+            'readThread',
+            ledgerId,
+            dropEarlierPages,
+          ),
+        );
+        const items = (await queryFulfilled.catch(() => null))?.data;
+        if (items) {
+          dispatch(
+            chatApi.util.updateQueryData('readThread', ledgerId, thread =>
+              appendItems(thread, items),
+            ),
+          );
+        }
+      },
       invalidatesTags: ['draft'],
     }),
     updateDraft: build.mutation({
@@ -92,6 +111,16 @@ const chatApi = localApi.injectEndpoints({
     }),
     confirmDraft: build.mutation({
       queryFn: createQueryFn(confirmDraft),
+      async onQueryStarted({ledgerId}, {dispatch, queryFulfilled}) {
+        const expense = (await queryFulfilled.catch(() => null))?.data;
+        if (expense) {
+          dispatch(
+            chatApi.util.updateQueryData('readThread', ledgerId, thread =>
+              replaceDraft(thread, expense),
+            ),
+          );
+        }
+      },
       invalidatesTags: ['draft', 'expense', 'attachment'],
     }),
     stopRecognition: build.mutation({
