@@ -106,6 +106,7 @@ export function LedgerTabs({
           screenOptions={({route: tab}) => ({
             ...getTabOptions(t, tab.name),
             headerShown: false,
+            tabBarAllowFontScaling: false,
             tabBarLabelPosition: 'below-icon',
             tabBarActiveTintColor: colors.accent,
             tabBarInactiveTintColor: colors.textSecondary,
