@@ -6,9 +6,11 @@ import {loadFonts} from './fonts';
 import {mountApp} from './mountApp';
 
 // Skia reads the CanvasKit global when its module is evaluated, which inline requires defer to its first use.
-Promise.all([
-  LoadSkiaWeb({
-    locateFile: () => require('canvaskit-wasm/bin/full/canvaskit.wasm'),
-  }),
-  loadFonts(),
-]).then(mountApp);
+mountApp(
+  Promise.all([
+    LoadSkiaWeb({
+      locateFile: () => require('canvaskit-wasm/bin/full/canvaskit.wasm'),
+    }),
+    loadFonts(),
+  ]),
+);

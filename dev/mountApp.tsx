@@ -6,8 +6,15 @@ import {DevPanel} from './panel/DevPanel';
 import {createBrowserServices} from './platform';
 import {loadSampleData} from './sampleData/loadSampleData';
 
-export async function mountApp(): Promise<void> {
+/** The database opens while the assets load. No screen is shown, and nothing uses Skia, before both are ready. */
+export async function mountApp(assetsLoaded: Promise<unknown>): Promise<void> {
   const platformServices = createBrowserServices();
+  const {sqlite} = platformServices;
+  platformServices.sqlite = {
+    ...sqlite,
+    openDatabase: fileName =>
+      sqlite.openDatabase(fileName).finally(() => assetsLoaded),
+  };
   // As on a phone, a link applies to one start of the app.
   const initialUrl = await Linking.getInitialURL();
   history.replaceState(null, '', '/');
