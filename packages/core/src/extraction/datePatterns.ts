@@ -141,6 +141,9 @@ export function createClockTime(
   };
 }
 
+/** Every rule of `TIME_RULES` needs this. */
+const CLOCK_HINT = /\d(?:[:h时]\d| ?[ap]\.?m)/;
+
 const TIME_RULES: PatternRule<ClockTime>[] = [
   {
     // 18:07, 8:47:10 PM
@@ -173,5 +176,7 @@ export function findDates(foldedText: string): TextMatch<CalendarDate>[] {
 }
 
 export function findTimes(foldedText: string): TextMatch<ClockTime>[] {
-  return findPatternMatches(foldedText, TIME_RULES);
+  return CLOCK_HINT.test(foldedText)
+    ? findPatternMatches(foldedText, TIME_RULES)
+    : [];
 }

@@ -20,11 +20,19 @@ export function createDecimal(
   while (fractionDigits[fractionLength - 1] === '0') {
     fractionLength--;
   }
-  const integerPart =
-    integerDigits.replace(/\D/g, '').replace(/^0+/, '') || '0';
+  const integerPart = integerDigits.replace(/^[^1-9]+|\D/g, '') || '0';
   return fractionLength > 0
     ? `${integerPart}.${fractionDigits.slice(0, fractionLength)}`
     : integerPart;
+}
+
+export function splitDecimal(
+  decimal: Decimal,
+): [integerDigits: string, fractionDigits: string] {
+  const pointIndex = decimal.indexOf('.');
+  return pointIndex < 0
+    ? [decimal, '']
+    : [decimal.slice(0, pointIndex), decimal.slice(pointIndex + 1)];
 }
 
 function fromFraction(numerator: bigint, denominator: bigint): Decimal {
@@ -46,8 +54,8 @@ export function parseDecimal(
   text: string,
   currency: string | null,
 ): Decimal | null {
-  if (/^\d+$/.test(text)) {
-    return createDecimal(text, '');
+  if (/^\d+(?:\.\d\d?)?$/.test(text)) {
+    return createDecimal(...splitDecimal(text));
   }
   const hasThreeDecimals =
     isThreeDecimalCurrency(currency) && /^\d+\.\d{3}$/.test(text);
@@ -102,7 +110,7 @@ export function toAmount(decimal: Decimal | null): Amount | null {
   if (decimal === null || decimal === '0') {
     return null;
   }
-  const [integerDigits = '', fractionDigits = ''] = decimal.split('.');
+  const [integerDigits, fractionDigits] = splitDecimal(decimal);
   return fractionDigits.length > 2 ||
     integerDigits.length > LIMITS.amountIntegerDigits
     ? null

@@ -6,8 +6,8 @@ import {CHARACTER_VARIANT_PAIRS} from './vocabulary/characterVariants';
 /** Soft hyphen, zero-width characters, bidirectional controls and the byte order mark. */
 const INVISIBLE_CHARACTERS =
   /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
-/** Anything but printable ASCII, line feeds and common Han characters, with single spaces. */
-const UNNORMALIZED_TEXT = /[^ -~\n\u4e00-\u9fff]| {2}/;
+/** Anything but printable ASCII, line feeds, common symbols and Han characters, with single spaces. */
+const UNNORMALIZED_TEXT = /[^\n -~£¥€、。【】\u4e00-\u9fff]| {2}/;
 
 const getSimplifiedCharacters = createLazyGetter(
   () =>
@@ -48,6 +48,9 @@ function foldCharacter(character: string): string {
 
 /** Lower case, no accents, simplified Chinese. The length is unchanged, so an index applies to both strings. */
 export function foldText(normalizedText: string): string {
+  if (!getFoldableCharacters().test(normalizedText)) {
+    return normalizedText.toLowerCase();
+  }
   // U+0130 is the only character whose lower case is longer than itself.
   return normalizedText
     .replace(/İ/g, 'i')

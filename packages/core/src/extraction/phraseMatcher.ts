@@ -14,9 +14,11 @@ export interface PhraseMatcher<T> {
 }
 
 interface TrieNode<T> {
-  children?: Map<string | number, TrieNode<T>>;
-  terminal?: {value: T};
+  children: Map<string | number, TrieNode<T>> | null;
+  terminal: {value: T} | null;
 }
+
+const SPACE_CODE = 0x20;
 
 export function splitPhrases(phrases: string): string[] {
   return phrases
@@ -48,8 +50,12 @@ function getSegmentKey(
   return end - start === 1 ? text.charCodeAt(start) : text.slice(start, end);
 }
 
+function createNode<T>(): TrieNode<T> {
+  return {children: null, terminal: null};
+}
+
 function buildTrie<T>(entries: Iterable<PhraseEntry<T>>): TrieNode<T> {
-  const root: TrieNode<T> = {};
+  const root = createNode<T>();
   for (const [phrases, value] of entries) {
     const terminal = {value};
     for (const phrase of splitPhrases(foldText(phrases))) {
@@ -58,7 +64,7 @@ function buildTrie<T>(entries: Iterable<PhraseEntry<T>>): TrieNode<T> {
         const end = findSegmentEnd(phrase, start);
         const key = getSegmentKey(phrase, start, end);
         node.children ??= new Map();
-        const child = node.children.get(key) ?? {};
+        const child = node.children.get(key) ?? createNode<T>();
         node.children.set(key, child);
         node = child;
         start = end;
@@ -95,7 +101,8 @@ export function createPhraseMatcher<T>(
       index < foldedText.length;
       index = findSegmentEnd(foldedText, index)
     ) {
-      const match = matchAt(foldedText, index);
+      const match =
+        foldedText.charCodeAt(index) > SPACE_CODE && matchAt(foldedText, index);
       if (match) {
         return match;
       }

@@ -67,7 +67,6 @@ export function findPlausibleTerms(
   foldedText: string,
   {regionCurrency, timeZone}: ParsedDocument,
 ): TextMatch<CurrencyTerm>[] {
-  const expectedCurrency = regionCurrency ?? getLocalCurrency(timeZone) ?? '';
   return findCurrencyTerms(foldedText).filter(({start, end, value: term}) => {
     const termText = foldedText.slice(start, end);
     const precedesNumber = MONETARY_SUFFIX.test(
@@ -78,7 +77,9 @@ export function findPlausibleTerms(
       (termText !== 'bhd' || regionCurrency !== 'MYR');
     return (
       UNMISTAKABLE_TERM.test(termText) ||
-      term.currencies.includes(expectedCurrency) ||
+      term.currencies.includes(
+        regionCurrency ?? getLocalCurrency(timeZone) ?? '',
+      ) ||
       (!term.isHomograph &&
         (isCode ||
           (regionCurrency === null &&

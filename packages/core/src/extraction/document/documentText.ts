@@ -24,6 +24,8 @@ export interface DocumentText {
 /** The ASCII unit separator marks a column gap, because `normalizeText` collapses spaces and tabs. */
 const COLUMN_SEPARATOR = '\x1f';
 
+const CELL = /\S(?:[^\t]*\S)?/g;
+
 /** `1O.5O`, `2O26-l2-O5`, `RMO.55`. */
 const LETTERS_IN_NUMBER =
   /(?=[oil])(?:(?<=\d[-/.,:年月]?)[oil]{1,3}(?=[-/.,:]?\d|[年月日])|(?<=\d[.,]?)o{1,3}(?![a-z])|(?:\b|(?<=\brm|sar|aed))[oil](?=\d{1,3}[-/.,:][\doil]|[.,]\d\d\b)|(?<=\d\.\d)i\b)/g;
@@ -62,11 +64,7 @@ function repairText(foldedText: string): string {
   );
 }
 
-const splitCells = (line = '') =>
-  line
-    .split('\t')
-    .map(cell => cell.trim())
-    .filter(Boolean);
+const splitCells = (line = ''): string[] => line.match(CELL) ?? [];
 
 export function parseDocumentText(text: string): DocumentText {
   const displayText = normalizeText(

@@ -29,15 +29,18 @@ export function defineKeywords(template: TemplateStringsArray): Keywords {
       ),
   );
 
-  function findFirst(foldedText: string): RegExpExecArray | null {
+  function resetPattern(): RegExp {
     const pattern = getPattern();
     pattern.lastIndex = 0;
-    return pattern.exec(foldedText);
+    return pattern;
   }
 
   return {
-    findFirst,
-    test: foldedText => findFirst(foldedText) !== null,
-    countDistinct: foldedText => new Set(foldedText.match(getPattern())).size,
+    findFirst: foldedText => resetPattern().exec(foldedText),
+    test: foldedText => resetPattern().test(foldedText),
+    countDistinct: foldedText =>
+      resetPattern().test(foldedText)
+        ? new Set(foldedText.match(getPattern())).size
+        : 0,
   };
 }

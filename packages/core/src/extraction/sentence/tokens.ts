@@ -20,7 +20,12 @@ export type Lexeme =
   | {type: 'number'; numeral: Numeral}
   | {type: 'time'; expression: TimeExpression};
 
-export type Token = Lexeme & TextSpan & {text: string; foldedText: string};
+export type Token = Lexeme &
+  TextSpan & {
+    text: string;
+    foldedText: string;
+    wordClasses?: readonly string[];
+  };
 
 export type TokenType = Token['type'];
 
@@ -38,23 +43,45 @@ export function matchTypes(...types: TokenType[]): TokenPredicate {
   return token => token !== undefined && types.includes(token.type);
 }
 
-const getWordsByClass = createLazyGetter(
-  () =>
-    new Map(
-      Object.entries(WORD_CLASSES).map(([wordClass, words]) => [
-        wordClass,
-        splitPhrases(words),
-      ]),
-    ),
-);
+const getClassesByWord = createLazyGetter(() => {
+  const classesByWord = new Map<string, string[]>();
+  for (const [wordClass, words] of Object.entries(WORD_CLASSES)) {
+    for (const word of splitPhrases(words)) {
+      classesByWord.set(word, [...(classesByWord.get(word) ?? []), wordClass]);
+    }
+  }
+  return classesByWord;
+});
+
+/** Every token has every field, because property access is fastest when objects share one shape. */
+export function createToken(
+  lexeme: Lexeme,
+  {start, end}: TextSpan,
+  text: string,
+  foldedText: string,
+): Token {
+  const fields: Partial<Record<string, unknown>> = lexeme;
+  const {type, isCarrier, currency, term, numeral, expression} = fields;
+  return {
+    type,
+    start,
+    end,
+    text,
+    foldedText,
+    wordClasses: getClassesByWord().get(foldedText),
+    isCarrier,
+    currency,
+    term,
+    numeral,
+    expression,
+  } as Token;
+}
 
 export function isWordOf(
   token: Token | undefined,
   wordClass: WordClass,
 ): boolean {
-  return Boolean(
-    token && getWordsByClass().get(wordClass)?.includes(token.foldedText),
-  );
+  return token?.wordClasses?.includes(wordClass) === true;
 }
 
 export const isClauseBreak = matchTypes('separator', 'conjunction', 'plus');

@@ -61,12 +61,15 @@ export function createBill(
       rowCounts.set(value, (rowCounts.get(value) ?? 0) + 1);
     }
   }
+  const {itemSum, isItemSumReliable, hasFractions} = billSummary;
   return {
-    ...billSummary,
+    itemSum,
+    isItemSumReliable,
+    hasFractions,
     summary,
     settledValues,
     rowCounts,
-    derivations: deriveAmounts(summary, billSummary.itemSum),
+    derivations: deriveAmounts(summary, itemSum),
     hasChange: summary.some(({role, value}) => role === 'change' && value > 0n),
   };
 }

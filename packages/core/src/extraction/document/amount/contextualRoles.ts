@@ -132,15 +132,13 @@ export function correctRoles(
 ): LabelledAmount[] {
   const corrected: LabelledAmount[] = [];
   for (const [index, amount] of summary.entries()) {
-    corrected.push({
-      ...amount,
-      role: classifyByPosition(
-        amount,
-        corrected,
-        summary.slice(index + 1),
-        taxSummaryRowIndex,
-      ),
-    });
+    const role = classifyByPosition(
+      amount,
+      corrected,
+      summary.slice(index + 1),
+      taxSummaryRowIndex,
+    );
+    corrected.push(role === amount.role ? amount : {...amount, role});
   }
   return labelAdjustedTotals(corrected, itemSum);
 }

@@ -1,6 +1,10 @@
 /** Pairs each amount of a document with the role that its label gives it. */
-import {toFraction} from '../../../money';
-import {createDecimal, type Decimal, parseDecimal} from '../../decimals';
+import {
+  createDecimal,
+  type Decimal,
+  parseDecimal,
+  splitDecimal,
+} from '../../decimals';
 import {findPlausibleTerms} from '../documentCurrency';
 import type {DocumentRow} from '../documentText';
 import type {ParsedDocument} from '../types';
@@ -34,8 +38,8 @@ const DECIMAL_POINT_CURRENCIES =
 const WORD = /\p{L}{2}|[\u4e00-\u9fff]/u;
 
 export function toThousandths(decimal: Decimal): Thousandths {
-  const {numerator, denominator} = toFraction(decimal);
-  return (numerator * 1000n) / denominator;
+  const [integerDigits, fractionDigits] = splitDecimal(decimal);
+  return BigInt(integerDigits + `${fractionDigits}000`.slice(0, 3));
 }
 
 export function fromThousandths(value: Thousandths): Decimal {
@@ -144,7 +148,19 @@ function findRowAmounts(
       ? (classifyLabelAbove(document.rows, rowIndex, currency) ??
         classifyLabelBelow(document.rows, rowIndex))
       : classifyToken(precedingText, followingText);
-    amounts.push({value, role, rowIndex, isAlone, furtherValues: [], ...token});
+    const {digits, start, end, term, hasMinusSign} = token;
+    amounts.push({
+      digits,
+      start,
+      end,
+      term,
+      hasMinusSign,
+      value,
+      role,
+      rowIndex,
+      isAlone,
+      furtherValues: [],
+    });
   }
   return amounts;
 }

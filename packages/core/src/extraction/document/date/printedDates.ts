@@ -16,7 +16,8 @@ import {
 import {FOREIGN_MONTH_NAMES} from '../vocabulary/dateLabels';
 
 /** Rules out most rows, whose only numbers are prices and identifiers, before any date rule runs. */
-const DATE_HINT = /(?<![\d.,])\d\d?(?!\d|[.,]\d\d(?![\d.,]))|20\d\d/;
+const DATE_HINT =
+  /\d ?[-/] ?\d|\d ?\. ?\d\d? ?\. ?\d|[年月]|20\d\d|^\d\d \d\d |\d(?:\W{0,2}| de )[a-z0][a-z01]{2,8}(?:\W{0,3}| de )\d\d(?![\d.,:])|(?:\b|\d|st|nd|rd|th)(?:jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)/;
 const ERA_OFFSETS = {minguo: 1911, reiwa: 2018, buddhist: -543};
 
 const foreignMonthMatcher = createPhraseMatcher(() =>

@@ -64,11 +64,11 @@ function readNameText({cells, foldedCells}: DocumentRow): string {
 function isName(text: string): boolean {
   const foldedText = foldText(text);
   return !(
-    cleanMerchantName(text) === null ||
     /:|\d[.,/:-]\d\d|\d{5}/.test(foldedText) ||
     findPrintedDates(foldedText).length > 0 ||
     HEADER_BOILERPLATE.test(foldedText) ||
-    (ADDRESS_WORDS.test(foldedText) && !LEGAL_FORMS.test(foldedText))
+    (ADDRESS_WORDS.test(foldedText) && !LEGAL_FORMS.test(foldedText)) ||
+    cleanMerchantName(text) === null
   );
 }
 
@@ -88,12 +88,12 @@ function listHeaderTexts(
     const previous = headerTexts[headerTexts.length - 1];
     const continuesName =
       previous &&
-      isName(previous.text) &&
-      isName(text) &&
       (NAME_CONTINUATIONS.test(foldText(text)) ||
         /^[A-Z]{1,8}\n[A-Z]{1,12}$|(?:&|\bSDN\.?)\n/.test(
           `${previous.text}\n${text}`,
-        ));
+        )) &&
+      isName(previous.text) &&
+      isName(text);
     if (continuesName) {
       previous.text += ` ${text}`;
     } else {

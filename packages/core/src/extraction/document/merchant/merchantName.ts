@@ -23,6 +23,9 @@ export function cleanMerchantName(text: string): string | null {
 
 /** Corrects digits that were read in place of letters, and a misread Malaysian legal form. */
 export function repairMerchantName(text: string): string {
+  if (!/[01]|S[DO][NH]/.test(text)) {
+    return text;
+  }
   return text
     .replace(
       /(?<=[A-Z])0{1,2}(?=[A-Z])|(?<=[A-Z]{2}|\bC)0\b|\b0(?=[A-Z]{2})/g,

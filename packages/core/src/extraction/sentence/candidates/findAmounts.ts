@@ -111,10 +111,24 @@ export function findAmounts(tokens: readonly Token[]): AmountCandidate[] {
     }
     const price = readPrice(tokens, token, index, minIndex);
     if (price.term || !isNeverMoney(tokens, price)) {
-      const candidate = Object.assign(
+      const {role, count, firstIndex, lastIndex} = assignRole(
+        tokens,
         price,
-        assignRole(tokens, price, likelyCandidates.at(-1), minIndex),
+        likelyCandidates.at(-1),
+        minIndex,
       );
+      const {numberToken, value, term, hasMinusSign, isUncertain} = price;
+      const candidate = {
+        role,
+        count,
+        firstIndex,
+        lastIndex,
+        numberToken,
+        value,
+        term,
+        hasMinusSign,
+        isUncertain,
+      };
       candidates.push(candidate);
       if (!isUnlikely(tokens, candidate)) {
         likelyCandidates.push(candidate);

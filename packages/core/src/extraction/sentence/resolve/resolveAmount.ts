@@ -35,6 +35,9 @@ const BASE_ROLES: readonly AmountRole[] = [
 function selectSource(
   amounts: readonly AmountCandidate[],
 ): AmountCandidate | undefined {
+  if (amounts.length < 2) {
+    return amounts[0];
+  }
   const findRole = (role: AmountRole) =>
     amounts.find(amount => amount.role === role);
   // With change given, the sum that was handed over is not the price.

@@ -1,6 +1,6 @@
 /** Finds the payee that an expense names, or else the short description that the user gave. */
 import {LIMITS} from '../../../limits';
-import {sanitizeText, truncateText} from '../../../text';
+import {isStorableText, sanitizeText, truncateText} from '../../../text';
 import {GENERIC_PLACE, SHOP_SUFFIX} from '../../vocabulary/wordClasses';
 import {
   areAdjacent,
@@ -127,10 +127,9 @@ function findLeadingName(untrimmedPhrase: Phrase): Phrase | null {
 }
 
 function formatMerchant(phrase: Phrase): string | null {
-  return (
-    sanitizeText(truncateText(joinTokens(phrase), LIMITS.merchantLength)) ||
-    null
-  );
+  const name = truncateText(joinTokens(phrase), LIMITS.merchantLength);
+  // A phrase can end between the two code units of one character.
+  return (isStorableText(name) ? name : sanitizeText(name)).trim() || null;
 }
 
 /** In a journey (`isJourney`), the names after `from` and `to` are places, not payees. */

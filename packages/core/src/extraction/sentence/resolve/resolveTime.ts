@@ -136,6 +136,9 @@ export function resolveTime(
   order: DateOrder | null,
   clock: SenderClock,
 ): ResolvedTime {
+  if (expressions.length === 0) {
+    return {occurredAt: toInstant(clock.sentAtMs), isFlagged: false};
+  }
   const day = selectDay(expressions, order, clock);
   const {dayPart} = expressions.find(expression => expression.dayPart) ?? {};
   const {clockTime, isSpokenTime = false} =

@@ -2,6 +2,7 @@
 import {addDecimals} from '../../decimals';
 import type {AmountCandidate, AmountRole} from '../candidates/types';
 import {
+  createToken,
   getFirstClause,
   getLastClause,
   isClauseBreak,
@@ -174,9 +175,8 @@ export function splitExpenses(
         !nextAmount && nextExpenseAmount
           ? gap.splice(findBoundary(gap, opening))
           : [];
-      const {start, end} = amount.numberToken;
       expenseTokens.push(
-        {start, end, text: ',', foldedText: '', type: 'separator'},
+        createToken({type: 'separator'}, amount.numberToken, ',', ''),
         ...gap,
       );
     });

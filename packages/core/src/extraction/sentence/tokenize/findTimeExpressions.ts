@@ -19,6 +19,10 @@ const TRAILING_NUMBER = /(?<![\d:/.])\d+(?:\.\d+)? ?$/;
 const LEADING_NUMBER = new RegExp(`^ ?\\d+(?= ?${MONTH_NAME_SOURCE})`);
 const MAX_PREFIX_TERM_LENGTH = 3;
 
+/** Every date and time rule needs one of these, and most sentences have none. */
+const TIME_HINT =
+  /[-/:.]\d\d?[-/.:]|\d[-/:h]\d|^\d|[月日号点时周期拜前]|\d(?:st|nd|rd|th)|(?:\b|\d)(?:[ap]\.?m|jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)|\b(?:mon|tue|wed|thu|fri|sat|sun|weekend|at|around|about|ago|back|half|quarter|on the|morning|evening|night)|noon|clock/m;
+
 const CONVERSATIONAL_RULES = [
   ...SHORT_DATE_RULES,
   ...DAY_RULES,
@@ -70,6 +74,9 @@ function isNumericName(foldedText: string, {start, end}: TextSpan): boolean {
 export function findTimeExpressions(
   foldedText: string,
 ): TextMatch<TimeExpression>[] {
+  if (!TIME_HINT.test(foldedText)) {
+    return [];
+  }
   const maskedText = maskDigits(foldedText, findPriceSpans(foldedText));
   const dates = findDates(maskedText);
   return removeOverlaps<TextMatch<TimeExpression>>([

@@ -1,7 +1,7 @@
 /** Reads one number at a position, in digits, Chinese numerals or English words. */
 import {parseChineseNumber} from '../../chineseNumerals';
 import {type Decimal, multiplyDecimals, parseDecimal} from '../../decimals';
-import {isDigitAt, isLetterAt} from '../../normalize';
+import {isDigitAt, isHanAt, isLetterAt} from '../../normalize';
 import {findSegmentEnd} from '../../phraseMatcher';
 import {matchPatternAt, type TextMatch} from '../../textMatch';
 import {matchEnglishNumber} from './englishNumerals';
@@ -131,11 +131,11 @@ export function matchNumeral(
   start: number,
   allowsSpaceGrouping: boolean,
 ): TextMatch<Numeral> | null {
-  if (!isLetterAt(foldedText, start)) {
-    return (
-      matchChineseNumber(foldedText, start) ??
-      matchDigits(foldedText, start, allowsSpaceGrouping)
-    );
+  if (isLetterAt(foldedText, start)) {
+    return matchNumberWords(foldedText, start);
   }
-  return matchNumberWords(foldedText, start);
+  const chineseMatch = matchChineseNumber(foldedText, start);
+  return chineseMatch || isHanAt(foldedText, start)
+    ? chineseMatch
+    : matchDigits(foldedText, start, allowsSpaceGrouping);
 }

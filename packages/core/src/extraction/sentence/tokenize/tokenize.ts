@@ -4,6 +4,7 @@ import {foldText, isHanAt, normalizeText} from '../../normalize';
 import {findSegmentEnd} from '../../phraseMatcher';
 import {matchPatternAt, type TextMatch} from '../../textMatch';
 import {
+  createToken,
   type Lexeme,
   isWordOf,
   isDescriptive,
@@ -153,13 +154,14 @@ export function tokenize(sentence: string): Token[] {
         isLatinMeasure ? null : lexicon.matchAt(foldedText, start),
         timeMatch ? null : matchNumber(foldedText, start, previous),
       ].reduce(selectLonger) ?? matchUnknown(foldedText, start);
-    tokens.push({
-      start,
-      end,
-      text: text.slice(start, end),
-      foldedText: foldedText.slice(start, end),
-      ...value,
-    });
+    tokens.push(
+      createToken(
+        value,
+        {start, end},
+        text.slice(start, end),
+        foldedText.slice(start, end),
+      ),
+    );
     start = text[end] === ' ' ? end + 1 : end;
   }
   return tokens;
