@@ -11,6 +11,9 @@ export const TRANSCRIBED_DOCUMENTS = readCases('../documents/transcripts');
 /** The output of the app's text recognition for rendered, blurred and tilted transcripts. */
 export const RECOGNIZED_DOCUMENTS = readCases('../documents/recognized');
 
+/** Bank and wallet messages whose wording or layout differs from the usual. */
+export const NOTICES = readCases('../documents/notices');
+
 /** Reads recognized text whose rows are separated by `|`, sent from Riyadh at noon on 7 January 2027. */
 export function extractRows(
   rows: string,

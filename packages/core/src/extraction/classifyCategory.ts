@@ -25,6 +25,7 @@ const DESTINATION_PREFIX =
   /(?:\b(?:to|from|near|after|before|during) (?:the |my |our |a )?|[去到回从往])$/;
 const ORIGIN_SUFFIX = /^(?:到|附近|楼下|门口|旁边|对面)/;
 const VENUE_PREFIX = /(?:\b(?:at|in|on) (?:the )?|在)$/;
+const LESSON_SUFFIX = /^(?:[课班]| lesson)/;
 const DISH_SUFFIX = /^(?: [a-z]|[饭面粉汤饼粥串羹包饺炒泡盖拌火汉沙披])/;
 
 /** Appends a copy of `phrases` in which the last English word of each is plural. */
@@ -58,7 +59,7 @@ const categoryMatcher = createPhraseMatcher(() => {
   return [...weakEntries, ...entries];
 });
 
-/** Lowers a phrase that only says where the expense occurred, and reads an ingredient before a dish as that dish. */
+/** Lowers a phrase that only says where the expense occurred, and lets a dish or a lesson override its modifier. */
 function weighInContext(
   foldedText: string,
   {start, end, value}: TextMatch<CategoryEvidence>,
@@ -76,6 +77,9 @@ function weighInContext(
     DISH_SUFFIX.test(suffix)
   ) {
     return {category: 'food', weight: value.weight};
+  }
+  if (value.category === 'entertainment' && LESSON_SUFFIX.test(suffix)) {
+    return {category: 'education', weight: value.weight};
   }
   const isLocation =
     (DESTINATION_PREFIX.test(prefix) && !suffix.startsWith('买')) ||

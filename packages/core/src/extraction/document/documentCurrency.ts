@@ -24,6 +24,8 @@ const MONETARY_PREFIX =
   /(?:\d ?\(?|\(|(?:currency|amount|total|price|\bin|币种)\W{0,3}|-)$/;
 const CURRENCY_FIELD = /(?:^currency|交易币种|^币种)[ :]{0,3}(.{1,20})/m;
 const MONETARY_SUFFIX = /^[ :.)=-]{0,3}\d(?!\d{7})/;
+/** In a payment, this makes a code of a word such as `try` or `mad`. */
+const PRICE_SUFFIX = /^ ?[\d,]+\.\d/;
 
 /** Returns each distinct value with the sum of its weights, the heaviest first. */
 function tallyVotes<T>(votes: [T, number][]): [T, number][] {
@@ -65,17 +67,16 @@ export function inferRegionCurrency(
 /** Omits a word or abbreviation that the issuer's country contradicts: `SR` is also a tax code, `BHD` a legal form. */
 export function findPlausibleTerms(
   foldedText: string,
-  {regionCurrency, timeZone}: ParsedDocument,
+  {isPayment, regionCurrency, timeZone}: ParsedDocument,
 ): TextMatch<CurrencyTerm>[] {
   return findCurrencyTerms(foldedText).filter(({start, end, value: term}) => {
     const termText = foldedText.slice(start, end);
-    const precedesNumber = MONETARY_SUFFIX.test(
-      foldedText.slice(end, end + CONTEXT_LENGTH),
-    );
+    const suffix = foldedText.slice(end, end + CONTEXT_LENGTH);
     const isCode =
       termText.toUpperCase() === term.likeliest &&
       (termText !== 'bhd' || regionCurrency !== 'MYR');
     return (
+      (isCode && isPayment && PRICE_SUFFIX.test(suffix)) ||
       UNMISTAKABLE_TERM.test(termText) ||
       term.currencies.includes(
         regionCurrency ?? getLocalCurrency(timeZone) ?? '',
@@ -83,7 +84,7 @@ export function findPlausibleTerms(
       (!term.isHomograph &&
         (isCode ||
           (regionCurrency === null &&
-            precedesNumber &&
+            MONETARY_SUFFIX.test(suffix) &&
             /^[a-z]/.test(termText))))
     );
   });

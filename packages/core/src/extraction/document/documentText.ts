@@ -58,6 +58,7 @@ function repairText(foldedText: string): string {
         /(\d)(?<!\.\d{1,3})(?: ([.,]) ?|([.,]) )(?=\d\d(?: ?[^\s\d]{1,3})?(?:$|\t))/gm,
         '$1$2$3',
       )
+      .replace(/(\d)元(\d)角(?:(\d)分)?/g, '$1.$2$3元')
       // 13 : 49
       .replace(/\b(\d\d?)(?: ?: | :)(?=[0-5]\d(?![\d.,/-]))/g, '$1:')
       .replace(SPACE_GROUPED_NUMBER, digits => digits.replace(/ /g, ''))

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {findFailures} from '../../../../../test/extraction/corpus';
 import {
   extractRows,
+  NOTICES,
   RECOGNIZED_DOCUMENTS,
   TRANSCRIBED_DOCUMENTS,
 } from '../../../../../test/extraction/documents';
@@ -12,6 +13,7 @@ import {extractDocumentDraft} from './extractDocumentDraft';
 describe.each([
   ['transcript', TRANSCRIBED_DOCUMENTS],
   ['recognized text', RECOGNIZED_DOCUMENTS],
+  ['text', NOTICES],
 ])('the %s', (_name, documents) => {
   it.each(documents)('of $id gives its labelled draft', labelledCase => {
     const failedMetrics = Object.entries(findFailures([labelledCase])).flatMap(

@@ -131,7 +131,10 @@ function findRowAmounts(
     }
     const value = toThousandths(decimal);
     const precedingText = row.slice(tokens[index - 1]?.end ?? 0, token.start);
-    const previousAmount = WORD.test(precedingText) ? undefined : amounts.pop();
+    const previousAmount =
+      WORD.test(precedingText) || (token.term && precedingText === ': ')
+        ? undefined
+        : amounts.pop();
     if (previousAmount) {
       amounts.push(addColumn(previousAmount, token, value));
       continue;

@@ -72,11 +72,20 @@ export function selectPaymentAmount(
     !amounts.some(({role}) => role === 'subtotal') &&
     amounts.filter(({role, hasMinusSign}) => hasMinusSign && role === null)
       .length > 1;
+  const mayPrecedeDiscount =
+    best.rank === RANKS.total &&
+    others.some(
+      ({amount}) => amount.role === 'discount' && amount.rowIndex > rowIndex,
+    );
   const restatedTerm =
     amounts.find(amount => amount.value === value && amount.term)?.term ?? null;
   return {
     value,
     source: {...best.amount, term: term ?? restatedTerm},
-    isFlagged: hasRival || isList || hasRole(best.amount, 'discount', 'change'),
+    isFlagged:
+      hasRival ||
+      isList ||
+      mayPrecedeDiscount ||
+      hasRole(best.amount, 'discount', 'change'),
   };
 }

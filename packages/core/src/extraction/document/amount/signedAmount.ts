@@ -6,11 +6,14 @@ import type {ParsedDocument} from '../types';
 import {
   INCOME_MARKERS,
   PAYMENT_REFUND_MARKERS,
+  REFUND_STATUSES,
   REFUND_TITLES,
   UNSETTLED_PAYMENT_MARKERS,
 } from '../vocabulary/documentMarkers';
 import {fromThousandths, type LabelledAmount} from './labelledAmounts';
 import type {SelectedAmount} from './types';
+
+const SENTENCE_END = /[。!]|\. (?=[a-z])/;
 
 /** True when a lone separator before three digits is unusual for `currency`, so it can be either kind. */
 function isSeparatorAmbiguous(
@@ -39,6 +42,24 @@ function isRefundBill(
   );
 }
 
+/** A refund word counts above the amount, in its sentence and in a status. Elsewhere it can be advice or an offer. */
+function isRefundPayment(
+  {source}: SelectedAmount,
+  {rows, foldedText}: ParsedDocument,
+): boolean {
+  const texts = rows
+    .slice(0, source ? source.rowIndex + 1 : undefined)
+    .map(row => row.foldedText);
+  const amountSentence = texts
+    .pop()
+    ?.split(SENTENCE_END)
+    .find(sentence => sentence.includes(source?.digits ?? ''));
+  return (
+    PAYMENT_REFUND_MARKERS.test([...texts, amountSentence].join('\n')) ||
+    REFUND_STATUSES.test(foldedText)
+  );
+}
+
 /** The sign comes from the status words, because wallets print an ordinary payment with a minus. */
 export function resolveSignedAmount(
   selected: SelectedAmount | null,
@@ -52,14 +73,15 @@ export function resolveSignedAmount(
     return {amount: null, isFlagged: true};
   }
   const isRefund = isPayment
-    ? PAYMENT_REFUND_MARKERS.test(foldedText)
+    ? isRefundPayment(selected, document)
     : isRefundBill(selected, amounts, document);
   const hasMinusSign = selected.source?.hasMinusSign === true;
   // A minus beside refund words marks the screen of the original payment. On a bill, it suggests a refund.
   const isSignDoubtful = isPayment
     ? isRefund
       ? hasMinusSign
-      : INCOME_MARKERS.test(foldedText)
+      : INCOME_MARKERS.test(foldedText) ||
+        PAYMENT_REFUND_MARKERS.test(foldedText)
     : hasMinusSign && !isRefund && selected.source?.role !== 'card';
   return {
     amount: isRefund ? negateAmount(amount) : amount,

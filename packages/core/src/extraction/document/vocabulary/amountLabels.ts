@@ -37,7 +37,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     defineKeywords`
       \b(?:avl|avbl|avail|available|remaining|outstanding|opening|closing|previous|current|new|card|account|award) (?:cr |credit )?(?:bal|limit|lmt)|\blimit\b|(?:available|remaining) (?:credit|funds|amount)
       \bsaldo|baki (?:kad|akaun)|points?\b(?! of sale)|\bpoin\b|pontos|\bqty|quantit|^total (?:items?|pcs|units?)\b(?! disc)|item count|items? sold|\b(?:no|number) of\b|^items?\b(?! (?:total|disc|sub))|total de (?:pecas|artigos)
-      (?:exchange|fx|conversion|daily|room) rate|unit price|cap(?:ital)? soc|suggest|year to date|spent (?:today|this|at)|[领返送]$|(?:exceed(?:s|ed|ing)?|above|\bover|(?:more|greater) than)(?: your| the)?$|you save|\bref$|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
+      (?:exchange|fx|conversion|daily|room) rate|unit price|cap(?:ital)? soc|suggest|year to date|spent (?:today|this|at)|[领返送]$|(?:exceed(?:s|ed|ing)?|above|\bover|(?:more|greater) than)(?: your| the)?$|instal+ments of$|you save|\bref$|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
       余额|额度|剩余|每期|面额|积分|汇率|单价|(?:件数|数量|点数|人数|号|码|满|[低高]于)$|累计|待还|رصيد|الحد|عدد|رقم`,
     'unrelated',
   ],
@@ -76,7 +76,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     'tax',
   ],
   [
-    defineKeywords`\bdisc(?!over)|discount|diskon|diskaun|saving|\bsaved|promo|coupon|rebate|cashback|descont|descuento|\bdesc$|remise|rabatt|sconto|korting|potongan|hemat|poupanca|优惠(?!后)|折扣|[立满已]减|减免|已省|补贴|抵扣|统筹|insurance share|红包$|券|[值値割]引|할인|(?<!تم )خصم`,
+    defineKeywords`\bdisc(?!over)|discount|diskon|diskaun|saving|\bsaved|promo|coupon|rebate|cashback|descont|descuento|\bdesc$|remise|rabatt|sconto|korting|potongan|hemat|poupanca|优惠(?!后)|折扣|[立满已]减|减免|已省|补贴|抵扣|统筹|医保|insurance share|红包$|券|[值値割]引|할인|(?<!تم )خصم`,
     'discount',
   ],
   [
@@ -98,7 +98,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   [
     defineKeywords`
       \bpaid|paid\b|^pay\b|^compra$|payment|received|charged|debited|\bspent|purchase|used for|transaction (?:amount|of|for)|total credit|accepted|bayar|diterima|\bpago\b|pagamento|pagato|thanh toan
-      实[付收扣]|付款合计|实际支付|已支?付|(?:支付|付款|交易|消费|扣款|扣费|转账|缴费)金额|(?:消费|支出|支取|扣款|付款|交易)$|결제|المدفوع`,
+      实[付收扣]|自[费付](?:支付|金额)|付款合计|实际支付|已支?付|(?:支付|付款|交易|消费|扣款|扣费|转账|缴费)金额|(?:消费|支出|支取|扣款|付款|交易)$|결제|المدفوع`,
     'paid',
   ],
   [

@@ -7,8 +7,8 @@ export const DECISIVE_NOTICE_MARKERS = defineKeywords`
   [【[][^】\]\n]{0,10}(?:银行|农信|农商|农金|信用社|信用卡|银联|云闪付|支付宝|微信支付|月付|白条|花呗)[^】\]\n]{0,4}[】\]]
   (?:您|贵(?=[账卡])|閣下).{0,16}(?:尾号|尾数|末四位|账户|账号|卡号|信用卡|借记卡|储蓄卡|银行卡|贷记卡)|本次(?:消费|交易|扣款|支付)(?:金额)?:
   (?:交易|扣款|扣费|动账|消费|付款|支付|退款)(?:成功|结果|完成|到账)?(?:提醒|通知|凭证)|交易(?:金额|单号|时间)|商户单号|可用(?:余额|额度)|[你您].{0,20}有一笔\d|^微信支付\n
-  \b(?:avl|avbl|avail|available) (?:cr |credit )?(?:bal|limit|lmt)|\b(?:reply|txt|text) stop\b|\bstop to (?:end|opt|cancel)|\bdear (?:customer|card ?(?:holder|member))
-  \b(?:transaction|purchase|card|account) alert|\bupi ref|الرصيد المتاح|عملية شراء|نقاط (?:ال)?بيع`;
+  \b(?:avl|avbl|avail|available) (?:cr |credit )?(?:bal|limit|lmt)|\b(?:reply|txt|text) (?:stop|help|yes or no)\b|\b(?:transaction|txn) id\b|\bstop to (?:end|opt|cancel)|\bdear (?:customer|card ?(?:holder|member))
+  \b(?:transaction|purchase|card|account) alert|^you(?:'ve|\shave)? (?:just )?(?:paid|sent|spent)\b|\bupi ref|الرصيد المتاح|عملية شراء|نقاط (?:ال)?بيع`;
 
 /** A typed sentence can have one of these traits. A notice has several. */
 export const NOTICE_TRAITS: readonly Keywords[] = [
@@ -22,12 +22,14 @@ export const NOTICE_TRAITS: readonly Keywords[] = [
   defineKeywords`
     \bdebited|\b(?:was|been|is) (?:successfully )?(?:used|sent|spent|posted|deducted|withdrawn|made|approved|authori[sz]ed|declined|processed|credited|charged|reversed|refunded|completed)
     \b(?:purchase|transaction|trx|txn|payment|charge|refund) (?:of|for|amount)\b|\b(?:pos|online|internet|card|international|local) (?:purchase|transaction|withdrawal|charge)
-    (?:payment|transaction|transfer) (?:is |was )?(?:successful|completed)|(?:支付|付款|交易|消费|扣款|扣费|退款|缴费)成功|(?:消费|支出|支取)(?:人民币|rmb)|快捷支付|成功(?:支付|扣款)|已支付¥|\bspent today|شراء|سداد|حوالة|سحب`,
+    (?:payment|transaction|transfer) (?:is |was )?(?:successful|completed)|(?:支付|付款|交易|消费|扣款|扣费|退款|缴费)成功|(?:消费|支出|支取)(?:人民币|rmb)|快捷支付|成功(?:支付|扣款)|已支付¥|\bspent today|\b(?:trx|txn)\b|(?:charge|purchase|transaction) approved|\bpurchase\s[a-z]{3}\s\d|شراء|سداد|حوالة|سحب`,
+  // An amount with its cents, directly before the payee
+  defineKeywords`\d\.\d\d\d?\s(?:[a-z]{3}\s)?(?:(?:spent|paid|charged)\s(?:at|to)|at(?!\s\d))\b`,
   // A labelled field
   defineKeywords`\b(?:amount|amt) :|金额:|مبلغ`,
-  defineKeywords`^(?:at|from|by|via|merchant|biller|card) :|商户|收款方|(?:支付|付款)(?:方式|时间)|لدى|بطاقة|^(?:من|عبر|[إا]لى) :`,
+  defineKeywords`^(?:at|from|by|via|merchant|biller|beneficiary|card) :|商户|收款方|(?:支付|付款)(?:方式|时间)|لدى|بطاقة|^(?:من|عبر|[إا]لى) :`,
   // A balance, or a sender
-  defineKeywords`\bbal(?:ance)? (?:is|:)|\b(?:bal|avail|avl)\b|\b(?:remaining|current|new) (?:balance|limit)|余额[为:]?(?:人民币)?\d|\bnot you\b|\bref (?:no|#|:)`,
+  defineKeywords`\bbal(?:ance)? (?:is|:)|\b(?:bal|avail|avl)\b|\b(?:remaining|current|new) (?:balance|limit)|余额[为:]?(?:人民币)?\d|\bnot you\b|\bref (?:no|#|:|\d{6})`,
   defineKeywords`^[a-z\s.]{0,20}(?:bank|alert|amex|chase|citi|bofa|paypal|venmo|revolut|capital one|wells fargo|discover)[a-z\s]{0,16}:|^[a-z\s.]{2,20}:\syou|^【[^】\n]{2,10}】`,
 ];
 
@@ -54,7 +56,11 @@ export const TILL_MARKERS = defineKeywords`
 
 export const PAYMENT_REFUND_MARKERS = defineKeywords`
   (?<!申请|理由|无忧|发起|不|极速|(?:可|支持|如需|若|扫码)[^\n,。\d]{0,10})(?:退款|退货)(?!规则|政策|/售后|包运费|宝)|退[回还]|冲正|消费撤销
-  (?<!(?:request|no|for|get) (?:a )?)refund(?!able| policy)|\brevers(?:al|e)|استرداد|استرجاع|مرتجع`;
+  (?<!(?:request|no|for|get) (?:a )?)refund(?!able| policy)|\brevers(?:al|e)|\b(?:credit|return) of\b.{0,80}\bcard\b|عكس|استرداد|استرجاع|مرتجع`;
+
+export const REFUND_STATUSES = defineKeywords`
+  (?:状态|类型|摘要|用途|status|type).{0,24}(?:退[款货回]|冲正|消费撤销|refund|revers)|退款(?:成功|方式|时间|单号|原因)|已(?:全额|部分|原路)?退[款回还]
+  (?:^|(?:was|been|is) )(?:refunded|reversed)|^refund(?: success| complete|$)`;
 
 export const REFUND_TITLES = defineKeywords`
   ^\W{0,9}(?:(?:sales? |tax |customer )?(?:refund|credit note)|(?:sales? )?return)(?: (?:receipt|invoice|slip|voucher|transaction))?(?:[^a-z\n]{0,30}$| (?:no\b|#))
@@ -62,11 +68,11 @@ export const REFUND_TITLES = defineKeywords`
 
 /** The notice reports no completed expense, or a refund of only a part. */
 export const UNSETTLED_PAYMENT_MARKERS = defineKeywords`
-  declined|\bfailed|unsuccessful|insufficient|\brejected|\bcancell?(?:ed|ation)(?! (?:fee|policy))|\bvoided|\b(?:otp|code) (?:is|for|:)|is (?:your|the) (?:otp|one time)|partial(?:ly)? refund|\b(?:minimum|min) (?:amount |amt |payment )?due|will be (?:debited|charged)
+  declined|\bfailed|unsuccessful|insufficient|\brejected|\bcancell?(?:ed|ation)(?! (?:fee|policy))|\bvoided|\b(?:otp|code) (?:is|for|:)|is (?:your|the) (?:otp|one time)|partial(?:ly)? refund|\b(?:minimum|min) (?:amount |amt |payment )?due|will be (?:debited|charged)|did you (?:attempt|try)|[إا]لغاء
   失败|余额不足|交易关闭|已取消|待支付|待付款|验证码[为是:]?\d|部分退款|已退款 \(?¥|最低还款|مرفوض`;
 
 export const INCOME_MARKERS = defineKeywords`
-  credited (?:to|in|into) your|(?:account|a/c).{0,24}(?:is|was|been) credited|\bsalary|\bdeposited|\byou(?:'ve|\shave)? received|incoming transfer|^cash back$
+  credited (?:to|in|into) your|(?:is|was|been) credited|\bsalary|\bdeposited|\byou(?:'ve|\shave)? received|\bcredit of\b|incoming transfer|^cash back$
   收入|存入|转入|汇入|工资|收款(?:成功|到账)|入账(?:人民币|金额|\d)|إيداع|حوالة واردة`;
 
 /** Forms whose layout gives the category, whatever the merchant's name suggests. */

@@ -9,14 +9,14 @@ export const MERCHANT_LABELS: readonly Keywords[] = [
 
 /** Labels that name the payee only in a payment. */
 export const PAYMENT_MERCHANT_LABELS: readonly Keywords[] = [
-  defineKeywords`^at\b|^(?:to|location|where|store) (?=:|$)|支付场景|交易地点|消费(?:门店|地点)|收款人|^(?:من|عند|إلى|الى)(?=:|\s)|^ل\u0640`,
+  defineKeywords`^at\b|^(?:to|location|where|store) (?=:|$)|支付场景|交易地[点址]|消费地点|门店(?=:)|[缴收]费单位|收款人|^(?:من|عند|إلى|الى)(?=:|\s)|^ل\u0640`,
   defineKeywords`交易(?:说明|摘要)|\b(?:description|info) (?=:)|^(?:from|transaction) (?=:)`,
 ];
 
 /** Field values and screen furniture that name nobody. */
 export const PLACEHOLDER_NAMES = defineKeywords`
   点击|查看|详情$|账单$|成功|通知$|提醒$|凭证$|金额|^(?:主页|返回|完成|微信支付|支付宝|支出|消费|已支付)$|^使用.*支付$|尾号|您|¥|盖章|^\(?章|\d月\d|\d:\d\d
-  ^(?:your|the|a|an)$|\byour\b|(?:credit|debit) card|\b(?:card|account|a/c) (?:ending|no|[*x\d])|^[*x]{0,12}\d{3}[\d*]*(?![\d*]|\s[a-z])|details$|success|purchase$|^available|completed?$|^(?:done|back|debit|amount|total|paid|you paid|receipt|payment|transaction)$`;
+  ^(?:your|the|a|an)$|\byour\b|(?:credit|debit) card|\b(?:card|account|a/c|checking|savings) (?:ending|no|[*x\d])|^[*x]{0,12}\d{3}[\d*]*(?![\d*]|\s[a-z])|details$|success|purchase$|^available|completed?$|^(?:done|back|debit|amount|total|paid|you paid|receipt|payment|transaction)$`;
 
 /** Senders that report a payment to someone else. */
 export const PAYMENT_PROVIDERS = defineKeywords`银行|[工农中建交招]行|信用|农[信商金]|银联|支付|[闪月]付|白条|花呗|钱包|余额|零钱|金融|人民币|助手|卡$|^中国(?:移动|联通|电信)`;

@@ -104,8 +104,9 @@ function canDelimitDescription(
   if (token.type === 'per') {
     return isHanToken(token) && next !== undefined;
   }
-  // 花 means "to spend" after the goods, and "flower" inside a word.
-  const isSpendingVerb = token.text === '花' && isKnownPurchase(previous);
+  // After the goods, 花 means "to spend" and 满 "to spend at least". Elsewhere they are parts of words.
+  const isSpendingVerb =
+    '花满'.includes(token.text) && isKnownPurchase(previous);
   return (
     !isFunctionWord(token) &&
     !isSpendingVerb &&

@@ -39,7 +39,7 @@ export function findPlaces(
   return places;
 }
 
-/** True for a currency that is stated apart from its number: `45, paid in euros`, `都是里亚尔`, but not `剪刀`. */
+/** True for a currency that is stated apart from its number: `45, paid in euros`, `都是里亚尔`, but not `剪刀` or `pounds of`. */
 export function isDetachedCurrency(
   tokens: readonly Token[],
   index: number,
@@ -50,6 +50,7 @@ export function isDetachedCurrency(
     !token.term.isHomograph &&
     token.text.length >= (isHanToken(token) ? 2 : 3) &&
     !isDescriptive(tokens[index + 1]) &&
+    tokens[index + 1]?.foldedText !== 'of' &&
     (tokens[index - 1]?.type !== 'word' || token.text === token.term.likeliest)
   );
 }
