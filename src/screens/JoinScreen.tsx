@@ -27,6 +27,9 @@ interface JoinScreenProps {
   onBack(): void;
 }
 
+const isInviteUnusable = ({error}: QueryStatus) =>
+  error && 'key' in error && error.key.startsWith('sync.errors.invite');
+
 export function JoinScreen({
   link,
   preview,
@@ -86,7 +89,12 @@ export function JoinScreen({
             {previewQuery.isFetching && (
               <Notice isBusy tone="accent" message={t('common.loading')} />
             )}
-            {previewQuery.isError && <QueryErrorNotice query={previewQuery} />}
+            {previewQuery.isError && (
+              <QueryErrorNotice
+                query={previewQuery}
+                canRetry={!isInviteUnusable(previewQuery)}
+              />
+            )}
           </Card>
         )}
       </ScreenContent>

@@ -42,8 +42,14 @@ export function AppText({
 
 const styles = StyleSheet.create({
   ...typography,
-  // Both UI languages read from the left, also around an Arabic merchant name.
-  text: {fontFamily: FONT_FAMILY, textAlign: 'left'},
+  text: {
+    // A long word or amount breaks instead of leaving its container.
+    minWidth: 0,
+    maxWidth: '100%',
+    fontFamily: FONT_FAMILY,
+    // Both UI languages read from the left, also around an Arabic merchant name.
+    textAlign: 'left',
+  },
   center: {textAlign: 'center'},
   right: {textAlign: 'right'},
   tabular: {fontVariant: ['tabular-nums']},

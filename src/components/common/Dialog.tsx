@@ -5,9 +5,9 @@ import {
   KeyboardAvoidingView,
   Platform,
   ScrollView,
+  useWindowDimensions,
   View,
 } from 'react-native';
-import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {FullWindowOverlay} from 'react-native-screens';
 import {useHasOpenModal} from '../../contexts/LayerStackContext';
@@ -17,6 +17,7 @@ import {createThemedStyles} from '../../styles/useTheme';
 import {AppText} from './AppText';
 import {Button, type ButtonVariant} from './Button';
 import {Layer} from './Layer';
+import Modal from 'react-native-modal';
 
 const FADE_DURATION_MS = 120;
 
@@ -51,6 +52,7 @@ export function Dialog({
 }: DialogProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {width, height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [isOverlay] = useState(useHasOpenModal() && Platform.OS === 'ios');
   const Host = isOverlay ? FullWindowOverlay : Fragment;
@@ -72,6 +74,9 @@ export function Dialog({
         animationIn="fadeIn"
         animationInTiming={FADE_DURATION_MS}
         backdropTransitionInTiming={FADE_DURATION_MS}
+        // The backdrop follows a rotation only through these.
+        deviceWidth={width}
+        deviceHeight={height}
         backdropOpacity={1}
         customBackdrop={<View style={styles.backdrop} />}
         onBackButtonPress={onCancel}
@@ -126,12 +131,12 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderRadius: radii.xl,
     backgroundColor: colors.surface,
   },
-  content: {gap: spacing.md, padding: spacing.xl},
+  content: {gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.sm},
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     gap: spacing.sm,
     padding: spacing.xl,
-    paddingTop: 0,
+    paddingTop: spacing.md,
   },
 }));

@@ -26,8 +26,8 @@ export function Layer({
           isRoot ? layout.fill : styles.modalContent,
           appLock?.state === 'locked' && styles.hidden,
         ]}>
+        {isTopLayer && <Toast isInRootLayer={isRoot} />}
         {children}
-        {isTopLayer && <Toast isBelowHeader={isRoot} />}
       </View>
       {appLock && appLock.state !== 'unlocked' && <LockOverlay {...appLock} />}
     </View>

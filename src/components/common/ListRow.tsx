@@ -15,6 +15,7 @@ export interface ListRowProps extends Partial<
   /** Takes the position of `icon`. */
   leading?: ReactNode;
   value?: string;
+  badge?: ReactNode;
   /** Defaults to a chevron on a row that can be pressed. */
   trailing?: ReactNode;
   isDestructive?: boolean;
@@ -28,6 +29,7 @@ export function ListRow({
   icon,
   leading,
   value,
+  badge,
   trailing,
   isDestructive,
   onPress,
@@ -58,6 +60,7 @@ export function ListRow({
             {value}
           </AppText>
         )}
+        {badge}
       </View>
       {trailing ?? (onPress && !isDestructive && <Chevron />)}
     </>

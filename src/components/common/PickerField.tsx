@@ -5,8 +5,7 @@ import {Platform, StyleSheet, View} from 'react-native';
 import {radii, spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/useTheme';
 import type {Option} from '../../types/option';
-import {BottomSheet} from './BottomSheet';
-import {Button} from './Button';
+import {Dialog} from './Dialog';
 import {Touchable} from './Touchable';
 import {useFocusRing} from './useFocusRing';
 
@@ -75,7 +74,7 @@ function WheelPickerField<Value extends string>({
   const {t} = useTranslation();
   const styles = useStyles();
   const [wheelValue, setWheelValue] = useState<Value>();
-  const closeSheet = () => setWheelValue(undefined);
+  const closeDialog = () => setWheelValue(undefined);
   return (
     <>
       <Touchable
@@ -85,25 +84,21 @@ function WheelPickerField<Value extends string>({
         {children}
       </Touchable>
       {wheelValue !== undefined && (
-        <BottomSheet
+        <Dialog
           title={label}
-          onRequestClose={closeSheet}
-          footer={
-            <Button
-              label={t('common.done')}
-              onPress={() => {
-                closeSheet();
-                return onChange(wheelValue);
-              }}
-            />
-          }>
+          confirmLabel={t('common.done')}
+          onConfirm={() => {
+            closeDialog();
+            return onChange(wheelValue);
+          }}
+          onCancel={closeDialog}>
           <Picker
             selectedValue={wheelValue}
             onValueChange={setWheelValue}
             itemStyle={styles.wheelItem}>
             {renderItems(options)}
           </Picker>
-        </BottomSheet>
+        </Dialog>
       )}
     </>
   );

@@ -53,8 +53,10 @@ export function QueryState({query}: {query: QueryStatus}) {
 /** Shows why a query failed, beside content that does not depend on it. */
 export function QueryErrorNotice({
   query: {error, refetch},
+  canRetry = true,
 }: {
   query: QueryStatus;
+  canRetry?: boolean;
 }) {
   const {t} = useTranslation();
   return (
@@ -64,7 +66,9 @@ export function QueryErrorNotice({
           ? translateMessage(t, error)
           : t('errors.loadFailed')
       }
-      action={{label: t('common.retry'), onPress: refetch}}
+      action={
+        canRetry ? {label: t('common.retry'), onPress: refetch} : undefined
+      }
     />
   );
 }

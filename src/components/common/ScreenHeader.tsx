@@ -11,6 +11,9 @@ import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Touchable} from './Touchable';
 
+/** The header does not scroll, so like the system's own bars it leaves the room to the content. */
+const MAX_FONT_SCALE = 1.25;
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -49,6 +52,7 @@ export function ScreenHeader({
     <AppText
       variant="detail"
       color="onPrimary"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       numberOfLines={canSubtitleWrap ? 2 : 1}
       style={layout.shrink}>
       {subtitle}
@@ -70,6 +74,7 @@ export function ScreenHeader({
             role="heading"
             variant="title"
             color="onPrimary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             numberOfLines={1}>
             {title}
           </AppText>

@@ -1,4 +1,3 @@
-import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {radii} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/useTheme';
@@ -6,15 +5,14 @@ import {ListRow, type ListRowProps} from './ListRow';
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'icon' | 'disabled'
+  'title' | 'subtitle' | 'icon' | 'badge' | 'disabled'
 > {
-  badge?: ReactNode;
   isOn: boolean;
   onChange(isOn: boolean): unknown;
 }
 
 /** The whole row is the control. A `Switch` inside it would be a second one, with a touch target below 44 points. */
-export function SwitchRow({badge, isOn, onChange, ...props}: SwitchRowProps) {
+export function SwitchRow({isOn, onChange, ...props}: SwitchRowProps) {
   const styles = useStyles();
   return (
     <ListRow
@@ -23,12 +21,9 @@ export function SwitchRow({badge, isOn, onChange, ...props}: SwitchRowProps) {
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
       trailing={
-        <>
-          {badge}
-          <View style={[styles.track, isOn && styles.activeTrack]}>
-            <View style={styles.thumb} />
-          </View>
-        </>
+        <View style={[styles.track, isOn && styles.activeTrack]}>
+          <View style={styles.thumb} />
+        </View>
       }
     />
   );

@@ -9,13 +9,16 @@ import {Touchable} from './Touchable';
 
 const HEADER_HEIGHT = 74;
 
-/** At the top of its layer, where the keyboard cannot cover it. */
-export function Toast({isBelowHeader}: {isBelowHeader?: boolean}) {
+/**
+ * At the top of its layer, where the keyboard cannot cover it. It floats below the root's header, and takes a row of a modal.
+ * A toast with an action belongs to the screen, so no modal shows it.
+ */
+export function Toast({isInRootLayer}: {isInRootLayer: boolean}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useContext(CurrentToastContext);
   const showToast = useShowToast();
-  if (!toast) {
+  if (!toast || (toast.action && !isInRootLayer)) {
     return null;
   }
   const {message, action} = toast;
@@ -23,7 +26,7 @@ export function Toast({isBelowHeader}: {isBelowHeader?: boolean}) {
     <View
       style={[
         styles.container,
-        isBelowHeader && {marginTop: insets.top + HEADER_HEIGHT},
+        isInRootLayer && [styles.overlay, {top: insets.top + HEADER_HEIGHT}],
       ]}>
       <View role="status" style={styles.toast}>
         <View style={styles.message}>
@@ -50,13 +53,12 @@ export function Toast({isBelowHeader}: {isBelowHeader?: boolean}) {
 
 const useStyles = createThemedStyles(({colors}) => ({
   container: {
-    position: 'absolute',
-    top: spacing.sm,
-    left: spacing.lg,
-    right: spacing.lg,
     alignItems: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
     pointerEvents: 'box-none',
   },
+  overlay: {position: 'absolute', left: 0, right: 0, zIndex: 1},
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

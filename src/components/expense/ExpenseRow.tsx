@@ -7,13 +7,15 @@ import {
 } from '@tallygoose/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {getExpenseTitle} from '../../i18n/labels';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
 import type {ExpenseFields} from '../../types/draft';
 import {AppText} from '../common/AppText';
 import {CategoryIcon} from './CategoryIcon';
+
+const MIN_DESCRIPTION_WIDTH = 80;
 
 interface ExpenseRowProps {
   expense: Pick<
@@ -32,13 +34,18 @@ export function ExpenseRow({
   hasIcon = true,
 }: ExpenseRowProps) {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   const {amount, currency, cnyAmount} = expense;
+  const descriptionStyle = [
+    styles.description,
+    {flexBasis: MIN_DESCRIPTION_WIDTH * fontScale},
+  ];
   return (
     <View style={styles.row}>
       {hasIcon && <CategoryIcon category={expense.category} />}
       <View style={layout.fill}>
         <View style={styles.line}>
-          <AppText numberOfLines={2} style={styles.description}>
+          <AppText numberOfLines={2} style={descriptionStyle}>
             {getExpenseTitle(t, expense)}
           </AppText>
           {amount !== null && (
@@ -55,7 +62,7 @@ export function ExpenseRow({
             variant="caption"
             color="textSecondary"
             numberOfLines={2}
-            style={styles.description}>
+            style={descriptionStyle}>
             {details}
           </AppText>
           {cnyAmount !== undefined && currency !== BASE_CURRENCY && (
@@ -72,5 +79,5 @@ export function ExpenseRow({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   line: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
-  description: {flexGrow: 1, flexShrink: 1, flexBasis: 80},
+  description: {flexGrow: 1, flexShrink: 1},
 });

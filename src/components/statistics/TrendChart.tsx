@@ -122,5 +122,9 @@ const styles = StyleSheet.create({
   plot: {height: 120},
   slots: {flexDirection: 'row'},
   axisSlot: {flex: 1, alignItems: 'center'},
-  axisLabel: {width: AXIS_LABEL_WIDTH, marginTop: 4},
+  axisLabel: {
+    width: AXIS_LABEL_WIDTH,
+    maxWidth: AXIS_LABEL_WIDTH,
+    marginTop: 4,
+  },
 });

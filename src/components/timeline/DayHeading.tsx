@@ -14,14 +14,12 @@ interface DayHeadingProps extends DayRow {
 
 export function DayHeading({date, total, isInMargin}: DayHeadingProps) {
   const {formatRelativeDate, formatPattern} = useDateFormat();
+  const weekday = formatPattern(date, 'weekday');
   return (
     <View style={styles.row}>
       <TotalLine
         role="heading"
-        label={joinDetails(
-          formatRelativeDate(date),
-          formatPattern(date, 'weekday'),
-        )}
+        label={joinDetails(formatRelativeDate(date), weekday)}
         total={total}
         color={isInMargin ? 'text' : 'textSecondary'}
         style={isInMargin && styles.marginHeading}

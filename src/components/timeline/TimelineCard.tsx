@@ -105,7 +105,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   // The card's padding belongs to the touch target.
   summary: {gap: spacing.sm, margin: -spacing.lg, padding: spacing.lg},
   header: {rowGap: spacing.xs},
-  author: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
+  author: {flexGrow: 1, flexShrink: 1},
   attachments: {alignSelf: 'flex-start', maxWidth: '100%'},
   time: {flexShrink: 0},
 }));

@@ -3,7 +3,7 @@ import type {Translation} from '../translation';
 export const en = {
   message: 'Message',
   placeholder: 'What did you spend?',
-  shortPlaceholder: 'Expense…',
+  shortPlaceholder: 'Add an expense',
   send: 'Send',
   attach: 'Attach',
   takePhoto: 'Take a photo',

@@ -6,8 +6,10 @@ export const en = {
   access: 'Access',
   roles: {viewer: 'Read-only', editor: 'Can edit'},
   roleDescriptions: {
-    viewer: 'Sees expenses, receipts and statistics, and can like and comment.',
-    editor: 'Sees everything, and can also add, edit and delete expenses.',
+    viewer:
+      'A viewer sees expenses, receipts and statistics, and can like and comment.',
+    editor:
+      'An editor sees everything, and can also add, edit and delete expenses.',
   },
   shareLink: 'Share invite link',
   inviteHint:
