@@ -1,5 +1,6 @@
 import {type Category, formatCny} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
+import {AfterPaint} from '../components/common/AfterPaint';
 import {Card} from '../components/common/Card';
 import {Columns} from '../components/common/Columns';
 import {EmptyState} from '../components/common/EmptyState';
@@ -81,7 +82,7 @@ export function StatisticsScreen({
                 </>
               )}
             </>
-            <>
+            <AfterPaint>
               {pending && (
                 <ExpenseSection
                   title={t('statistics.pending')}
@@ -109,7 +110,7 @@ export function StatisticsScreen({
                   />
                 </ExpenseSection>
               )}
-            </>
+            </AfterPaint>
           </Columns>
         </ScreenContent>
       )}

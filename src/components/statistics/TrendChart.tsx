@@ -1,8 +1,9 @@
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {Bar, CartesianChart} from 'victory-native';
 import {useTheme} from '../../styles/useTheme';
+import {AfterPaint} from '../common/AfterPaint';
 import {AppText} from '../common/AppText';
 import {findNearestBar} from './findNearestBar';
 
@@ -30,8 +31,6 @@ export function TrendChart({bars, selectedIndex, onSelect}: TrendChartProps) {
   const {colors} = useTheme();
   const [plotWidth, setPlotWidth] = useState(1);
   const values = bars.map(bar => bar.value);
-  // The first chart loads Skia and the chart library, so the figures around it are shown first.
-  const isPlotShown = useDeferredValue(true, false);
 
   const selectBar = ({x}: {x: number}) =>
     onSelect(findNearestBar(values, x / plotWidth));
@@ -46,7 +45,8 @@ export function TrendChart({bars, selectedIndex, onSelect}: TrendChartProps) {
   return (
     <View>
       <View style={styles.plot}>
-        {isPlotShown && (
+        {/* The first chart loads Skia and the chart library. */}
+        <AfterPaint>
           <CartesianChart
             data={values.map((value, index) => ({index, value}))}
             xKey="index"
@@ -82,7 +82,7 @@ export function TrendChart({bars, selectedIndex, onSelect}: TrendChartProps) {
               );
             }}
           </CartesianChart>
-        )}
+        </AfterPaint>
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View
             accessible
