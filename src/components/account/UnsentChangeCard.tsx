@@ -1,3 +1,4 @@
+import {LIMITS} from '@tallygoose/core';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDateFormat} from '../../contexts/TodayContext';
@@ -35,7 +36,10 @@ export function UnsentChangeCard({
         />
       ))}
       <Notice
-        message={t(`unsentChanges.reasons.${reason}`, {name: ledgerName})}
+        message={t(`unsentChanges.reasons.${reason}`, {
+          name: ledgerName,
+          limit: LIMITS.attachmentsPerExpense,
+        })}
       />
       {children}
     </Card>

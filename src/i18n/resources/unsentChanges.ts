@@ -21,7 +21,8 @@ export const en = {
     revoked: 'You are no longer a member of “{{name}}”',
     ledger_deleted: '“{{name}}” was deleted',
     expense_deleted: 'This expense was deleted from “{{name}}”',
-    attachment_limit: 'This expense in “{{name}}” has too many receipts',
+    attachment_limit:
+      'This expense in “{{name}}” has reached the limit of {{limit}} receipts',
     invalid: 'The server did not accept this change to “{{name}}”',
     restored: '“{{name}}” was restored from a backup that lacks this version',
   },
@@ -45,7 +46,7 @@ export const zh: Translation<typeof en> = {
     revoked: '你已不再是“{{name}}”的成员',
     ledger_deleted: '“{{name}}”已被删除',
     expense_deleted: '这笔账已从“{{name}}”中删除',
-    attachment_limit: '“{{name}}”中这笔账的票据已达上限',
+    attachment_limit: '“{{name}}”中这笔账的票据已达 {{limit}} 张的上限',
     invalid: '服务器未接受对“{{name}}”的这项修改',
     restored: '“{{name}}”已从备份恢复，备份中没有这个版本',
   },
