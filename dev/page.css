@@ -7,6 +7,11 @@ textarea {
   field-sizing: content;
 }
 
+/* A phone detaches the tabs behind the open one, so the keyboard cannot reach their controls. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}
+
 .date-time-input {
   box-sizing: border-box;
   min-height: 44px;

@@ -105,9 +105,22 @@ test('the edit sheet validates amounts, asks before discarding, and saves every 
   await page.keyboard.press('Enter');
   await getButton(sheet, 'Keep draft').click();
   await expect(getDraft(page)).toContainText(
-    /Al Noor−12\.50 SAR29 Feb 2020 23:45 · Office.*−¥24\.00.*Dubai, January/,
+    /Al Noor−12\.50 SAR29 Feb 2020 23:45 · Office · Dubai, January−¥24\.00/,
   );
   await expect(getRadio(page, 'Business')).toBeChecked();
+});
+
+test('drafts above the visible thread are counted, and the first is one tap away', async ({
+  page,
+}) => {
+  await sendMessage(page, 'taxi 30, lunch 60, coffee 18, dinner 90');
+  const shortcut = page.getByRole('button', {name: /drafts? to confirm/});
+  await expect(getDraft(page).filter({hasText: 'dinner'})).toBeInViewport({
+    ratio: 0.9,
+  });
+  await shortcut.click();
+  await expect(getDraft(page).filter({hasText: 'taxi'})).toBeInViewport();
+  await expect(shortcut).toHaveCount(0);
 });
 
 test('Pinyin composition survives a thread update, and its Enter does not send', async ({
