@@ -21,13 +21,13 @@ export interface Profile extends ServerClock {
 }
 
 /**
- * Exclusive locking lets the write-ahead log work without shared memory. FULL makes a commit survive a power loss.
- * Large pages and a cache of 24 MB halve the time that a first sync spends writing.
+ * Exclusive locking lets the write-ahead log work without shared memory, and must precede any pragma that reads the file.
+ * FULL makes a commit survive a power loss. Large pages and a cache of 24 MB halve a first sync's writing time.
  */
 const CONNECTION_PRAGMAS = `
+  PRAGMA locking_mode = EXCLUSIVE;
   PRAGMA page_size = 16384;
   PRAGMA cache_size = -24000;
-  PRAGMA locking_mode = EXCLUSIVE;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA temp_store = MEMORY;`;
