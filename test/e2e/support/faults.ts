@@ -1,0 +1,62 @@
+/** Causes faults in a page from outside the app. */
+import {expect} from '@playwright/test';
+
+/** Closes the page without warning, and returns a new page on the same storage. */
+export async function reopenApp(page) {
+  await page.close();
+  const newPage = await page.context().newPage();
+  await newPage.goto('/');
+  return newPage;
+}
+
+/** Runs `action`, and resolves when the app sends SQLite's worker a statement with `sqlText`, which is never run. */
+export async function interruptSql(page, sqlText, action) {
+  await page.evaluate(text => {
+    const {postMessage} = Worker.prototype;
+    Worker.prototype.postMessage = function (message, ...args) {
+      window.isInterrupted ||= JSON.stringify(message).includes(text);
+      return window.isInterrupted || postMessage.call(this, message, ...args);
+    };
+  }, sqlText);
+  await action();
+  await page.waitForFunction(() => window.isInterrupted);
+}
+
+/** Runs `action`, and resolves when the server has handled a matching request, whose response the page never gets. */
+export async function withholdResponse(page, matchesRequest, action) {
+  let isHandled = false;
+  await page.route('**', async route => {
+    if (!matchesRequest(route.request())) {
+      return route.fallback();
+    }
+    await route.fetch();
+    isHandled = true;
+  });
+  await action();
+  await expect.poll(() => isHandled).toBe(true);
+}
+
+/** Makes whichever component renders `text` throw. Null ends the fault. */
+export const setRenderingFault = (page, text) =>
+  page.evaluate(faultyText => {
+    const descriptor = Object.getOwnPropertyDescriptor(
+      Node.prototype,
+      'textContent',
+    );
+    Object.defineProperty(Element.prototype, 'textContent', {
+      ...descriptor,
+      set(value) {
+        if (value === faultyText) {
+          throw new Error('Rendering fault');
+        }
+        descriptor.set.call(this, value);
+      },
+    });
+  }, text);
+
+/** Removes the expected errors from `pageErrors`. There must be at least one. */
+export function takeExpectedErrors(pageErrors, pattern) {
+  const errors = pageErrors.splice(0);
+  expect(errors).toContainEqual(expect.stringMatching(pattern));
+  pageErrors.push(...errors.filter(error => !pattern.test(error)));
+}
