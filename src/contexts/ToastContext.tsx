@@ -1,6 +1,7 @@
 import {
   createContext,
   type PropsWithChildren,
+  type SetStateAction,
   useEffect,
   useState,
 } from 'react';
@@ -18,7 +19,7 @@ export const CurrentToastContext = createContext<ToastContent | null>(null);
 
 /** The function replaces the current toast; null hides it. */
 const [ShowToastContext, useShowToast] =
-  createRequiredContext<(toast: ToastContent | null) => void>(
+  createRequiredContext<(toast: SetStateAction<ToastContent | null>) => void>(
     'ShowToastContext',
   );
 

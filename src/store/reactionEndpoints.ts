@@ -6,13 +6,7 @@ import {createQueryFn} from './createQueryFn';
 import {expenseApi} from './expenseEndpoints';
 import {getServiceContext} from './serviceContext';
 
-export const {
-  useSetLikeMutation,
-  useAddCommentMutation,
-  useDeleteCommentMutation,
-  useGetCommentDraftQuery,
-  useSaveCommentDraftMutation,
-} = expenseApi.injectEndpoints({
+const reactionApi = expenseApi.injectEndpoints({
   endpoints: build => ({
     setLike: build.mutation({
       queryFn: createQueryFn(setLike),
@@ -50,12 +44,12 @@ export const {
       queryFn: createQueryFn(deleteComment),
       invalidatesTags: ['comment'],
     }),
-    // Read once when the composer opens, which then owns the text.
     getCommentDraft: build.query({
       queryFn: createQueryFn(({database}, expenseKey: RecordKey) =>
         commentDraftTable.findRow(database, expenseKey),
       ),
-      keepUnusedDataFor: 0,
+      // The cache holds the latest text, also when a full disk has refused it.
+      keepUnusedDataFor: Infinity,
     }),
     saveCommentDraft: build.mutation({
       queryFn: createQueryFn(({database}, draft: RecordKey & CommentDraft) =>
@@ -63,6 +57,24 @@ export const {
           commentDraftTable.upsertRows(transaction, [draft]),
         ),
       ),
+      onQueryStarted(draft, {dispatch}) {
+        const {ledgerId, id} = draft;
+        dispatch(
+          reactionApi.util.updateQueryData(
+            'getCommentDraft',
+            {ledgerId, id},
+            () => draft,
+          ),
+        );
+      },
     }),
   }),
 });
+
+export const {
+  useSetLikeMutation,
+  useAddCommentMutation,
+  useDeleteCommentMutation,
+  useGetCommentDraftQuery,
+  useSaveCommentDraftMutation,
+} = reactionApi;
