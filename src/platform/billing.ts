@@ -14,13 +14,16 @@ export interface Billing {
   getProPrice(): Promise<string>;
   /**
    * Reads the store's cache on the device, so it works offline. Resolves with null if Pro is not owned or was refunded.
-   * Rejects if the store cannot tell; the last known entitlement then still applies.
+   * Rejects if the query fails; the last known entitlement then still applies.
    */
   getEntitlement(): Promise<PurchaseReceipt | null>;
   /** Never rejects. */
   purchasePro(): Promise<PurchaseResult>;
   /** Like `getEntitlement`, after refreshing the cache. May prompt for the store account, so call it on request only. */
   restorePurchases(): Promise<PurchaseReceipt | null>;
-  /** Calls `listener` after an approval, a refund or a purchase elsewhere. Returns the function that unsubscribes. */
+  /**
+   * Calls `listener` after an approval, a refund or a purchase elsewhere, including one made while the app was suspended.
+   * Returns the function that unsubscribes.
+   */
   subscribe(listener: (receipt: PurchaseReceipt | null) => void): () => void;
 }

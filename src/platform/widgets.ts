@@ -2,13 +2,10 @@
  * The home screen widgets display a snapshot that the app has localized and formatted. They compute nothing: they pick
  * the entry of the device's current date. targets/widget/WidgetSnapshot.swift decodes the same structure from JSON.
  */
-import type {LocalDate} from '@tallygoose/core';
+import type {ExpenseKind, LocalDate} from '@tallygoose/core';
 
 /** Formatted totals such as `¥1,280.00`, or masks while the app lock is on. */
-export interface WidgetAmounts {
-  personal: string;
-  business: string;
-}
+export type WidgetAmounts = Record<ExpenseKind, string>;
 
 export const WIDGET_PERIODS = ['day', 'week', 'month'] as const;
 
@@ -25,7 +22,7 @@ export interface WidgetSnapshot {
   /** What a tap opens: `tallygoose://chat/<ledgerId>`. */
   url: string;
   /** `Today`, `This week`, `This month`, `Personal` and `Business` in the app's language. */
-  labels: Record<WidgetPeriod | keyof WidgetAmounts, string>;
+  labels: Record<WidgetPeriod | ExpenseKind, string>;
   /**
    * At least one, in ascending order. Start with yesterday, which is the date after a flight westward. The last entry
    * is shown indefinitely, so end with a day on which all totals are zero.

@@ -2,7 +2,7 @@ import type {Attachment, RecordKey} from '@tallygoose/core';
 import type {ExtractionInput} from '@tallygoose/core/extraction';
 import type {en} from '../i18n/resources/attachments';
 
-/** What it takes to show an attachment. Lists read no more, because `ocrText` can be long. */
+/** The fields that displaying an attachment needs. Lists read no more, because `ocrText` can be long. */
 export type AttachmentSummary = Pick<
   Attachment,
   'ledgerId' | 'id' | 'expenseId' | 'kind' | 'mimeType' | 'pageCount'
@@ -24,7 +24,7 @@ export interface AttachmentUris {
   pageUris: string[];
 }
 
-/** The circumstances of a message, which the parser needs again once the message's image has been read. */
+/** The parser input of a message, which is needed again once the message's image has been read. */
 export type MessageContext = Pick<
   ExtractionInput,
   'caption' | 'sentAt' | 'timeZone' | 'locale'

@@ -44,3 +44,11 @@ export interface Draft extends RecordKey, ExpenseFields {
   recognitionStatus: 'pending' | 'unreadable' | null;
   createdAt: Instant;
 }
+
+/** Each resolves with false when the change was not stored. */
+export interface DraftActions {
+  updateDraft(draft: Draft, edit: ExpenseEdit): Promise<boolean>;
+  confirmDraft(draft: Draft, edit: ExpenseEdit): Promise<boolean>;
+  discardDraft(draft: Draft): Promise<boolean>;
+  stopRecognition(draft: Draft): Promise<boolean>;
+}

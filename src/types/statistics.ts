@@ -19,7 +19,7 @@ export interface StatisticsSelection extends Pick<
 
 export type TrendInterval = 'hour' | 'day' | 'month';
 
-export interface TrendBar {
+interface TrendBar {
   /** The start of the interval: `HH:00` for an hour, and otherwise a date. */
   start: string;
   total: Amount;

@@ -24,7 +24,7 @@ export interface SyncStatus {
   problem: SyncProblem | null;
 }
 
-/** Why the server takes nothing of a ledger, or for `storage_limit`, none of its receipts. */
+/** Why the server accepts no record of a ledger, or for `storage_limit`, none of its receipts. */
 export type LedgerProblem = 'unavailable' | 'ledger_limit' | 'storage_limit';
 
 /** What the server does not have yet. */

@@ -8,7 +8,7 @@ export interface ThreadCursor {
   id: string;
 }
 
-export interface MessageItem extends Message {
+interface MessageItem extends Message {
   type: 'message';
 }
 

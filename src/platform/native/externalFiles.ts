@@ -1,4 +1,4 @@
-import {read, readFile, stat} from '@dr.pogodin/react-native-fs';
+import {read, stat} from '@dr.pogodin/react-native-fs';
 import {scaleSize, type Size} from '@tallygoose/core/recognition';
 import {Mutex} from 'async-mutex';
 import {toByteArray} from 'base64-js';
@@ -9,15 +9,10 @@ import {
   SaveFormat,
 } from 'expo-image-manipulator';
 import type {ExternalFiles, TranscodeOptions} from '../externalFiles';
-import {deleteIfExists} from './fileSystem';
+import {deleteIfExists, readBytes, toFilePath} from './fileSystem';
 
 // A decoded photo takes up to 440 MB, so only one is in memory at a time.
 const transcodeMutex = new Mutex();
-
-/** react-native-fs does not percent-decode URIs. */
-function toFilePath(fileUri: string): string {
-  return decodeURIComponent(fileUri.replace(/^file:\/\//, ''));
-}
 
 async function withRenderedImage<Result>(
   context: ImageManipulatorContext,
@@ -78,7 +73,7 @@ export const externalFiles: ExternalFiles = {
       saveTranscodedImage(uri, options),
     );
     try {
-      return toByteArray(await readFile(path, 'base64'));
+      return await readBytes(path);
     } finally {
       await deleteIfExists(path);
     }

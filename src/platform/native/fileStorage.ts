@@ -4,13 +4,12 @@ import {
   mkdir,
   moveFile,
   readDir,
-  readFile,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import {Mutex} from 'async-mutex';
-import {fromByteArray, toByteArray} from 'base64-js';
+import {fromByteArray} from 'base64-js';
 import type {FileStorage} from '../fileStorage';
-import {deleteIfExists, toFileUri} from './fileSystem';
+import {deleteIfExists, readBytes, toFileUri} from './fileSystem';
 
 /** plugins/withBackupRules.js names this directory too. */
 const ROOT_DIRECTORY = `${DocumentDirectoryPath}/Attachments`;
@@ -45,8 +44,7 @@ export const fileStorage: FileStorage = {
       await deleteIfExists(targetPath);
       await moveFile(TEMPORARY_PATH, targetPath);
     }),
-  readFile: async path =>
-    toByteArray(await readFile(resolvePath(path), 'base64')),
+  readFile: path => readBytes(resolvePath(path)),
   hasFile: path => exists(resolvePath(path)),
   listFiles,
   getFileUri: async path => toFileUri(resolvePath(path)),

@@ -13,7 +13,7 @@ export function observeEntitlement<Payloads>(
   getEntitlement: Billing['getEntitlement'],
   listener: (receipt: PurchaseReceipt | null) => void,
 ): () => void {
-  // When the store cannot tell, the listener keeps the last known entitlement.
+  // When the query fails, the listener keeps the last known entitlement.
   const notifyListener = () => getEntitlement().then(listener, () => {});
   const storeSubscription = storeModule.addListener(eventName, notifyListener);
   const unsubscribeFromForeground = subscribeToForeground(notifyListener);

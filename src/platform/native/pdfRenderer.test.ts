@@ -21,7 +21,7 @@ it('passes the URI and the page to each native call', async () => {
 it.each([
   ['ERR_ENCRYPTED_PDF', true],
   ['ERR_INVALID_PDF', false],
-])('tells %s from other failures', async (code, isEncrypted) => {
+])('distinguishes %s from other failures', async (code, isEncrypted) => {
   const renderer = createPdfRenderer({
     getPageCount: () => Promise.reject({code}),
   });
