@@ -1,3 +1,4 @@
+import type {SerializedError} from '@reduxjs/toolkit';
 import type {ParseKeys} from 'i18next';
 
 /** A message for the user, translated when it is shown. */
@@ -14,4 +15,11 @@ export class UserError extends Error {
     super(key);
     this.localizedMessage = {key, values};
   }
+}
+
+/** Returns undefined for an error that RTK Query raised itself, such as an abort. */
+export function getQueryErrorMessage(
+  error: LocalizedMessage | SerializedError | undefined,
+): LocalizedMessage | undefined {
+  return error && 'key' in error ? error : undefined;
 }
