@@ -3,9 +3,9 @@ import {Mutex} from 'async-mutex';
 import {ToastAndroid} from 'react-native';
 import ReceiveSharingIntent from 'react-native-receive-sharing-intent';
 import {i18n} from '../../i18n';
+import {createEmitter} from '../../utils/emitter';
 import {subscribeToForeground} from '../../utils/subscribeToForeground';
 import type {IncomingShares} from '../incomingShares';
-import {createEmitter} from './emitter';
 import {deleteShare, enqueueShare, listShares} from './shareQueue';
 
 /** One file, or the text, of an Android share intent. The library declares no type for it. */

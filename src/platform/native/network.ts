@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
+import {createEmitter} from '../../utils/emitter';
 import type {NetworkMonitor} from '../network';
-import {createEmitter} from './emitter';
 
 export function createNetworkMonitor(): NetworkMonitor {
   // The reachability test would poll a Google server.
