@@ -291,6 +291,11 @@ describe("a bill's amount", () => {
       '115.00',
     ],
     ['an amount above the limit', 'Total  9,999,999,999,999.00', null],
+    [
+      'a tax below the sum paid',
+      'Fare  210.00|Total paid  241.50|VAT  31.50',
+      '241.50',
+    ],
     ['a total of zero', 'Total  0.00', null],
   ])('is flagged for %s', (_name, rows, expectedAmount) => {
     const draft = extractRows(rows);

@@ -1,6 +1,6 @@
 /** Recovers an unknown or illegible label from the sum tendered − change = total. */
 import type {AmountRole} from '../vocabulary/amountLabels';
-import {hasRole, isTender, isTotal} from './arithmetic';
+import {hasRole, isAdjustment, isTender, isTotal} from './arithmetic';
 import type {LabelledAmount} from './labelledAmounts';
 
 function replaceRole(
@@ -28,7 +28,12 @@ export function labelSettlement(amounts: LabelledAmount[]): LabelledAmount[] {
     }
     const hasDueLabel = isTotal(due) || hasRole(due, 'subtotal', 'amount');
     const hasChangeLabel = change.role === 'change';
-    if (hasDueLabel && isTender(tender) && !isTotal(change)) {
+    if (
+      hasDueLabel &&
+      isTender(tender) &&
+      !isTotal(change) &&
+      !isAdjustment(change)
+    ) {
       return replaceRole(amounts, change, 'change');
     }
     if (hasDueLabel && hasChangeLabel) {
