@@ -9,6 +9,7 @@ import {
   type Account,
   assertLedgerPermission,
   type Invite,
+  type InviteState,
 } from '@tallygoose/core/protocol';
 
 interface FakeLedger {
@@ -28,7 +29,7 @@ interface FakeState {
   accountIdsBySessionToken: Record<string, string>;
   nonces: string[];
   ledgers: Record<string, FakeLedger>;
-  invites: (Invite & {ledgerId: string; token: string; isUsed: boolean})[];
+  invites: (Invite & InviteState & {ledgerId: string; token: string})[];
 }
 
 /** The first argument of each handler. */

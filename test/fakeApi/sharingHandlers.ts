@@ -1,6 +1,9 @@
-import {createRecord, LIMITS, toInstant} from '@tallygoose/core';
+import {toInstant} from '@tallygoose/core';
 import {
+  admitParticipant,
   ApiError,
+  assertAccessChangeable,
+  assertInviteUsable,
   INVITE_LIFETIME_DAYS,
   inviteSchema,
 } from '@tallygoose/core/protocol';
@@ -24,15 +27,6 @@ function getInvite({state}: FakeRequest, token: string) {
 const isPending = ({isUsed, expiresAt}, serverTime: number) =>
   !isUsed && Date.parse(expiresAt) > serverTime;
 
-function assertPending(invite, serverTime: number) {
-  if (!isPending(invite, serverTime)) {
-    throw new ApiError(
-      invite.isUsed ? 'invite_used' : 'invite_expired',
-      'invite is not pending',
-    );
-  }
-}
-
 function updateAccess(
   request: FakeRequest,
   permission,
@@ -40,19 +34,13 @@ function updateAccess(
   changes,
 ) {
   const ledger = authorizeLedger(request, ledgerId, permission);
-  const participant = findParticipant(ledger, userId);
-  if (!participant || (changes.role && !participant.isActive)) {
-    throw new ApiError('not_found', 'participant not found');
-  }
-  if (participant.role === 'owner') {
-    throw new ApiError('forbidden', "the owner's access cannot be changed");
-  }
+  assertAccessChangeable(findParticipant(ledger, userId), changes);
   updateParticipant(ledger, userId, changes, request.serverTime);
 }
 
 export function previewInvite(request: FakeRequest, token: string) {
   const invite = getInvite(request, token);
-  assertPending(invite, request.serverTime);
+  assertInviteUsable(invite, request.serverTime);
   const {ledgerId, role, expiresAt} = invite;
   const ledger = request.state.ledgers[ledgerId];
   const ledgerName = ledger.rows[`ledger:${ledgerId}`].record.name;
@@ -62,7 +50,7 @@ export function previewInvite(request: FakeRequest, token: string) {
 
 export const sharingHandlers = {
   createInvite(request: FakeRequest, ledgerId: string, role) {
-    authorizeLedger(request, ledgerId, 'manageLedger');
+    const ledger = authorizeLedger(request, ledgerId, 'manageLedger');
     const {state, serverTime} = request;
     const token = crypto.randomUUID().replaceAll('-', '');
     const invite = {
@@ -73,7 +61,13 @@ export const sharingHandlers = {
         serverTime + INVITE_LIFETIME_DAYS * millisecondsInDay,
       ),
     };
-    state.invites.push({...invite, ledgerId, token, isUsed: false});
+    state.invites.push({
+      ...invite,
+      ledgerId,
+      ledgerVersion: ledger.version,
+      token,
+      isUsed: false,
+    });
     return {...invite, url: `https://tallygoose.test/invite/${token}`};
   },
 
@@ -101,32 +95,18 @@ export const sharingHandlers = {
     const invite = getInvite(request, token);
     const {ledgerId, role} = invite;
     const ledger = state.ledgers[ledgerId];
-    const participant = findParticipant(ledger, userId);
-    if (!participant?.isActive) {
-      assertPending(invite, serverTime);
-      const activeRows = Object.values(ledger.rows).filter(
-        ({record}) => 'isActive' in record && record.isActive,
-      );
-      if (activeRows.length >= LIMITS.participantsPerLedger) {
-        throw new ApiError('participant_limit', 'ledger is full');
-      }
+    if (!findParticipant(ledger, userId)?.isActive) {
+      const removalVersion = ledger.rows[`participant:${userId}`]?.version;
+      assertInviteUsable(invite, serverTime, removalVersion);
+      const participants = Object.values(ledger.rows)
+        .map(({record}) => record)
+        .filter(({type}) => type === 'participant');
+      const {id, displayName} = state.accounts[userId];
+      const invitee = {ledgerId, id, displayName, role};
+      commitRecords(ledger, [
+        admitParticipant(participants, invitee, serverTime),
+      ]);
       invite.isUsed = true;
-      const {displayName} = state.accounts[userId];
-      const fields = {
-        ledgerId,
-        id: userId,
-        displayName,
-        role,
-        isActive: true,
-        joinedAt: toInstant(serverTime),
-      };
-      if (participant) {
-        updateParticipant(ledger, userId, fields, serverTime);
-      } else {
-        commitRecords(ledger, [
-          createRecord('participant', fields, serverTime),
-        ]);
-      }
     }
     return {ledgerId};
   },

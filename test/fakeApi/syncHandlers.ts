@@ -3,11 +3,12 @@ import {
   ApiError,
   applyChanges,
   assertAttachmentContent,
+  assertProtocolVersion,
   getInitialRecords,
   getSyncAccess,
+  isLedgerOutdated,
   MAX_REQUEST_BYTES,
   parseChanges,
-  PROTOCOL_VERSION,
   syncRequestSchema,
 } from '@tallygoose/core/protocol';
 import {
@@ -105,12 +106,7 @@ function syncLedger(request: FakeRequest, entry, maxRecordCount: number) {
 }
 
 function validateSyncRequest(body) {
-  if (body.protocolVersion < PROTOCOL_VERSION) {
-    throw new ApiError(
-      'upgrade_required',
-      `protocolVersion must be ${PROTOCOL_VERSION}`,
-    );
-  }
+  assertProtocolVersion(body.protocolVersion);
   if (
     new TextEncoder().encode(JSON.stringify(body)).length > MAX_REQUEST_BYTES
   ) {
@@ -148,13 +144,12 @@ export const syncHandlers = {
 
   /** Answers at once. The fake server repeats it while the long poll lasts. */
   waitForChanges(request: FakeRequest, {ledgers: positions}) {
-    const isOutdated = position => {
-      const {status} = getAccess(request, position);
-      return status === 'ok'
-        ? getCursorVersion(position.cursor) <
-            request.state.ledgers[position.ledgerId].version
-        : status !== 'unavailable';
-    };
+    const isOutdated = position =>
+      isLedgerOutdated(
+        getAccess(request, position),
+        getCursorVersion(position.cursor) ===
+          request.state.ledgers[position.ledgerId]?.version,
+      );
     const hasChanges =
       positions.some(isOutdated) ||
       listUnlistedLedgerIds(request, positions).length > 0;

@@ -7,6 +7,7 @@ import {
 } from '@tallygoose/core';
 import {findInviteToken, PROTOCOL_VERSION} from '@tallygoose/core/protocol';
 import {createTestExpense, createTestLedger} from '@tallygoose/core/testing';
+import {millisecondsInWeek} from 'date-fns/constants';
 import {beforeEach, describe, expect, it} from 'vitest';
 import {createTestClock} from '../../server/test/support/testClock';
 import {loadSession} from '../../src/services/api/session';
@@ -14,8 +15,6 @@ import {createFakeServer} from '../fakeApi/fakeServer';
 import {addReceipt, getReceiptBytes} from '../support/deviceRecords';
 import {createSignedInDevice} from '../support/testDevice';
 import {shareRealServer} from './support/realServer';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 const clock = createTestClock();
 const realServer = shareRealServer({clock});
@@ -93,7 +92,7 @@ describe.each([
     );
   });
 
-  it('refuses a deleted session', async () => {
+  it('rejects a deleted session', async () => {
     ownerDevice.platform.identity.isSilent = false;
     await owner.deleteSession(
       (await loadSession(ownerDevice.platform.secureStorage)).sessionToken,
@@ -164,7 +163,7 @@ describe.each([
     ]);
   });
 
-  it('tells why a ledger does not sync', async () => {
+  it('reports a ledger as unavailable, revoked or deleted', async () => {
     expect(await syncLedger(member)).toEqual({ledgerId, status: 'unavailable'});
     await joinLedger('editor');
     expect(
@@ -241,13 +240,21 @@ describe.each([
     await expectError(member.acceptInvite(token), 'invite_used');
   });
 
+  it('readmits a removed member only with a later invite', async () => {
+    const earlierToken = await createToken('editor');
+    await joinLedger('viewer');
+    await owner.removeParticipant(memberKey);
+    await expectError(member.acceptInvite(earlierToken), 'invite_expired');
+    expect(await joinLedger('viewer')).toEqual({ledgerId});
+  });
+
   it('lists an invite until it is cancelled or expires', async () => {
     const {url, ...invite} = await owner.createInvite(ledgerId, 'viewer');
     expect(await owner.listInvites(ledgerId)).toEqual({invites: [invite]});
     await owner.cancelInvite(ledgerId, invite.id);
     await expectError(member.previewInvite(findInviteToken(url)), 'not_found');
     const token = await createToken('viewer');
-    clock.advanceTime(7 * DAY_MS);
+    clock.advanceTime(millisecondsInWeek);
     await expectError(member.acceptInvite(token), 'invite_expired');
     expect(await owner.listInvites(ledgerId)).toEqual({invites: []});
   });

@@ -73,3 +73,12 @@ export class ApiError extends Error {
     this.status = HTTP_STATUS_BY_ERROR_CODE[code];
   }
 }
+
+/** Names the first invalid field and its rule. */
+export function formatValidationError({
+  issues: [issue],
+}: {
+  issues: readonly {path?: readonly unknown[]; message: string}[];
+}): string {
+  return [issue?.path?.join('.'), issue?.message].filter(Boolean).join(': ');
+}

@@ -5,6 +5,7 @@ export * from './applyChanges';
 export * from './attachments';
 export * from './errors';
 export * from './ledgerAccess';
+export * from './membership';
 export * from './parseChanges';
 export * from './purchases';
 export * from './sharing';

@@ -36,6 +36,14 @@ export function getSyncAccess(
   return isActive ? {status: 'ok', role} : {status: 'revoked'};
 }
 
+/** Tells whether a sync of the ledger would return anything new, which ends a long poll. */
+export function isLedgerOutdated(
+  {status}: SyncAccess,
+  isAtHead: boolean,
+): boolean {
+  return status === 'ok' ? !isAtHead : status !== 'unavailable';
+}
+
 /** Authorizes a request other than `/sync`. A caller who never took part cannot tell whether the ledger exists. */
 export function assertLedgerPermission(
   access: LedgerAccess | undefined,

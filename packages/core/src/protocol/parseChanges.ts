@@ -9,6 +9,7 @@ import {
   type SyncRecord,
   tombstoneSchema,
 } from '../records';
+import {formatValidationError} from './errors';
 
 /**
  * Far beyond any wrong clock. Without a moving bound, a timestamp at the schema's maximum would leave no valid
@@ -50,15 +51,6 @@ export function parseChanges(
         }
       : {index, reference: result, record: result};
   });
-}
-
-/** Names the first invalid field and its rule. */
-export function formatValidationError({
-  issues: [issue],
-}: {
-  issues: readonly {path?: readonly unknown[]; message: string}[];
-}): string {
-  return [issue?.path?.join('.'), issue?.message].filter(Boolean).join(': ');
 }
 
 /** Returns the record, or an error message. */

@@ -3,6 +3,7 @@ import {uuidSchema} from '../fieldSchemas';
 import {LIMITS} from '../limits';
 import {ROLES} from '../permissions';
 import {liveRecordSchema, tombstoneSchema} from '../records';
+import {ApiError} from './errors';
 
 export const PROTOCOL_VERSION = 1;
 
@@ -128,3 +129,13 @@ export type LedgerSyncResult = LedgerPage | LedgerFailure;
 export type SyncResponse = z.infer<typeof syncResponseSchema>;
 export type WaitRequest = z.infer<typeof waitRequestSchema>;
 export type WaitResponse = z.infer<typeof waitResponseSchema>;
+
+/** Call before validating the body, whose shape may differ in another version. */
+export function assertProtocolVersion(version: unknown): void {
+  if (typeof version === 'number' && version !== PROTOCOL_VERSION) {
+    throw new ApiError(
+      version < PROTOCOL_VERSION ? 'upgrade_required' : 'invalid_request',
+      `protocolVersion must be ${PROTOCOL_VERSION}, got ${version}`,
+    );
+  }
+}
