@@ -1,5 +1,6 @@
 /** `FileStorage` on the origin private file system. */
 import type {FileStorage} from '../../src/platform/fileStorage';
+import {readBlob} from './externalFiles';
 
 const objectUrls = new Map<string, string>();
 
@@ -55,8 +56,7 @@ export const fileStorage: FileStorage = {
       .pipeTo(await handle.createWritable());
     revokeObjectUrls(path);
   },
-  readFile: async path =>
-    new Uint8Array(await (await openFile(path)).arrayBuffer()),
+  readFile: async path => readBlob(await openFile(path)),
   // An interrupted first write leaves an empty file.
   hasFile: async path =>
     Boolean((await openFile(path).catch(ignoreNotFound))?.size),

@@ -19,7 +19,7 @@ import {createSecureStorage} from './secureStorage';
 import {shareSheet} from './shareSheet';
 import {speech} from './speech';
 import {sqlite} from './sqlite';
-import {createTextRecognizer} from './textRecognizer';
+import {textRecognizer} from './textRecognizer';
 
 export function createBrowserServices(): PlatformServices {
   return addFullDiskSwitch({
@@ -47,7 +47,7 @@ export function createBrowserServices(): PlatformServices {
     shareSheet,
     speech,
     sqlite,
-    textRecognizer: createTextRecognizer(),
+    textRecognizer,
     widgets: {
       publishSnapshot: async widgetSnapshot => updateDevState({widgetSnapshot}),
     },

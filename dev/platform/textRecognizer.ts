@@ -1,6 +1,5 @@
 import type {Tensor} from 'onnxruntime-web';
 import {createOnnxTextRecognizer} from '../../src/platform/onnxTextRecognizer';
-import type {TextRecognizer} from '../../src/platform/textRecognizer';
 import {externalFiles} from './externalFiles';
 import {importVendorModule} from './importVendorModule';
 
@@ -14,6 +13,7 @@ async function loadRuntime() {
   return runtime;
 }
 
-export function createTextRecognizer(): TextRecognizer {
-  return createOnnxTextRecognizer<Tensor>(externalFiles, loadRuntime);
-}
+export const textRecognizer = createOnnxTextRecognizer<Tensor>(
+  externalFiles,
+  loadRuntime,
+);

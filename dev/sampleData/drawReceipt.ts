@@ -1,3 +1,5 @@
+import {readBlob} from '../platform/externalFiles';
+
 /** A row with only a label is centred, and an empty row is a rule. */
 export type ReceiptRow = [] | [label: string, value?: string];
 
@@ -25,10 +27,7 @@ export async function drawReceipt(
     PAPER_WIDTH + 2 * MARGIN,
     paperHeight + 2 * MARGIN,
   );
-  const context = canvas.getContext('2d', {willReadFrequently: true});
-  if (!context) {
-    throw new Error('OffscreenCanvas has no 2d context');
-  }
+  const context = canvas.getContext('2d', {willReadFrequently: true})!;
   context.fillStyle = TABLE_COLORS[variant % TABLE_COLORS.length] ?? 'gray';
   context.fillRect(0, 0, canvas.width, canvas.height);
   context.translate(MARGIN, MARGIN);
@@ -66,6 +65,7 @@ export async function drawReceipt(
       drawText(value, 'right', PAPER_WIDTH - PADDING, y);
     }
   }
-  const blob = await canvas.convertToBlob({type: 'image/jpeg', quality: 0.85});
-  return new Uint8Array(await blob.arrayBuffer());
+  return readBlob(
+    await canvas.convertToBlob({type: 'image/jpeg', quality: 0.85}),
+  );
 }

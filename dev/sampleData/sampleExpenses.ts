@@ -44,14 +44,7 @@ export function createSampleExpenses(
   const utcOffsetMinutes = clock.getUtcOffsetMinutes();
   const expenses = templates.flatMap(template =>
     template.daysAgo.map(daysAgo => {
-      const {
-        merchant,
-        category,
-        currency,
-        time,
-        tags = [],
-        note = '',
-      } = template;
+      const {merchant, category, currency, time, tags, note = ''} = template;
       const date = addPeriods(getToday(clock), 'day', -daysAgo);
       const occurredAt = combineDateAndTime(date, time, utcOffsetMinutes);
       return createTestExpense({

@@ -1,11 +1,7 @@
 /** Mum and Dad join a sample ledger, and like and comment, through the real server. */
-import {
-  createRecord,
-  type Expense,
-  getLikeId,
-  type Locale,
-  type SyncRecord,
-} from '@tallygoose/core';
+import type {Expense, Locale} from '@tallygoose/core';
+import {findInviteToken} from '@tallygoose/core/protocol';
+import {createTestComment, createTestLike} from '@tallygoose/core/testing';
 import type {PlatformServices} from '../../src/platform';
 import {signIn} from '../../src/services/account/accounts';
 import {createHttpApi} from '../../src/services/api/httpApi';
@@ -60,27 +56,6 @@ async function createMemberApi(platform: PlatformServices, login: TestLogin) {
   return {api, userId: account.id};
 }
 
-function createReactions(
-  {ledgerId, id: expenseId, createdAt}: Expense,
-  createdBy: string,
-  body: string,
-): SyncRecord[] {
-  const fields = {ledgerId, expenseId, createdBy, createdAt};
-  const timestamp = Date.parse(createdAt);
-  return [
-    createRecord(
-      'like',
-      {...fields, id: getLikeId(expenseId, createdBy), isLiked: true},
-      timestamp,
-    ),
-    createRecord(
-      'comment',
-      {...fields, id: crypto.randomUUID(), parentId: null, body},
-      timestamp,
-    ),
-  ];
-}
-
 export async function shareWithFamily(
   getContext: () => ServiceContext,
   {
@@ -96,12 +71,20 @@ export async function shareWithFamily(
   for (const {login, role, comments} of MEMBERS) {
     const {url} = await createInvite(context, {ledgerId, role});
     const {api, userId} = await createMemberApi(context.platform, login);
-    await api.acceptInvite(url.slice(url.lastIndexOf('/') + 1));
+    await api.acceptInvite(findInviteToken(url)!);
     const changes = Object.entries(comments).flatMap(([merchant, bodies]) => {
       const expense = expenses.find(
         candidate => candidate.merchant === merchant,
       );
-      return expense ? createReactions(expense, userId, bodies[locale]) : [];
+      return expense
+        ? [
+            createTestLike(expense, userId),
+            createTestComment(expense, {
+              createdBy: userId,
+              body: bodies[locale],
+            }),
+          ]
+        : [];
     });
     await api.syncLedgers({
       ...createSyncRequest([]),

@@ -1,7 +1,7 @@
 /** Three months of an engineer who lives in Riyadh and travels for work. */
 import type {Category, ExpenseKind} from '@tallygoose/core';
 
-export const SAMPLE_DAY_COUNT = 92;
+const SAMPLE_DAY_COUNT = 92;
 
 export interface ExpenseTemplate {
   merchant: string;
@@ -12,7 +12,7 @@ export interface ExpenseTemplate {
   time: string;
   /** Each occurrence, in days before today. */
   daysAgo: number[];
-  tags?: string[];
+  tags: string[];
   note?: string;
 }
 

@@ -14,7 +14,7 @@ export type Conversion = Pick<
   | 'settledCnyAmount'
 >;
 
-export interface ConversionInput {
+interface ConversionInput {
   amount: Amount;
   currency: string;
   /** Used only when the RateSet lacks `currency`. */

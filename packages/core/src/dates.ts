@@ -4,6 +4,7 @@
  */
 import {UTCDateMini} from '@date-fns/utc/date/mini';
 import {add} from 'date-fns/add';
+import {millisecondsInMinute} from 'date-fns/constants';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {startOfDay} from 'date-fns/startOfDay';
 import {startOfISOWeek} from 'date-fns/startOfISOWeek';
@@ -29,8 +30,6 @@ export const PERIODS = ['day', 'week', 'month', 'year'] as const;
 
 export type Period = (typeof PERIODS)[number];
 
-const MILLISECONDS_PER_MINUTE = 60_000;
-
 const START_OF_PERIOD = {
   day: startOfDay,
   week: startOfISOWeek,
@@ -43,7 +42,7 @@ const formatIsoDate = (date: Date): LocalDate =>
 
 function applyUtcOffset(instant: Instant, utcOffsetMinutes: number): Date {
   return new Date(
-    Date.parse(instant) + utcOffsetMinutes * MILLISECONDS_PER_MINUTE,
+    Date.parse(instant) + utcOffsetMinutes * millisecondsInMinute,
   );
 }
 

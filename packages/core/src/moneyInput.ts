@@ -8,10 +8,10 @@ import {
 } from './money';
 import {normalizeArabicDigits} from './text';
 
-export type AmountInputError =
+type AmountInputError =
   'missing' | 'malformed' | 'zero' | 'tooManyDecimals' | 'tooLarge';
 
-export type AmountInputResult =
+type AmountInputResult =
   {amount: Amount; error: null} | {amount: null; error: AmountInputError};
 
 /** Each pattern captures the integer and the fraction part. The first match wins, so `1,234` is 1234. */

@@ -22,7 +22,7 @@ export const rateSetSchema = z.object({
 
 export type RateSet = z.infer<typeof rateSetSchema>;
 
-export interface DatedRate {
+interface DatedRate {
   rateToCny: Rate;
   rateDate: LocalDate;
 }

@@ -38,7 +38,7 @@ const timestampSchema = z.int().min(0).max(Date.UTC(3000, 0));
 
 const keyShape = {ledgerId: uuidSchema, id: uuidSchema};
 
-export const ledgerSchema = z
+const ledgerSchema = z
   .object({
     type: z.literal('ledger'),
     ...keyShape,
@@ -50,7 +50,7 @@ export const ledgerSchema = z
   .refine(({id, ledgerId}) => id === ledgerId, 'id must equal ledgerId');
 
 /** `id` is the user id. Revoking or leaving clears `isActive`, so that the name stays and the user can join again. */
-export const participantSchema = z.object({
+const participantSchema = z.object({
   type: z.literal('participant'),
   ...keyShape,
   displayName: createTextSchema(LIMITS.displayNameLength),

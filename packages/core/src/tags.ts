@@ -5,7 +5,7 @@ export const BUILT_IN_TAGS = [
   'life_abroad',
 ] as const;
 
-export type BuiltInTag = (typeof BUILT_IN_TAGS)[number];
+type BuiltInTag = (typeof BUILT_IN_TAGS)[number];
 
 export function isBuiltInTag(tag: string): tag is BuiltInTag {
   return BUILT_IN_TAGS.some(builtInTag => builtInTag === tag);

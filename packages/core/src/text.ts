@@ -4,12 +4,8 @@ const UNSTORABLE_CHARACTERS = /[\0\p{Surrogate}]/gu;
 const ZERO_WIDTH_SPACES = /[\u200b\u2060\ufeff]/g;
 
 /** Counts Unicode code points, as PostgreSQL's `char_length` does. */
-export function countCharacters(text: string): number {
-  return Array.from(text).length;
-}
-
 export function exceedsLength(text: string, maxLength: number): boolean {
-  return text.length > maxLength && countCharacters(text) > maxLength;
+  return text.length > maxLength && Array.from(text).length > maxLength;
 }
 
 export function truncateText(text: string, maxLength: number): string {

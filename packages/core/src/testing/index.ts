@@ -1,8 +1,15 @@
-/** Record factories for the tests and benchmarks of every workspace. */
+/** Record factories for the tests, benchmarks and sample data. */
 import {getInitialStatus} from '../classification';
 import {createRecord} from '../merge';
 import {convertToCny} from '../money';
-import type {Expense, Ledger} from '../records';
+import {
+  type Attachment,
+  type Comment,
+  type Expense,
+  getLikeId,
+  type Ledger,
+  type Like,
+} from '../records';
 
 const CREATED_AT = '2027-01-07T06:30:00.000Z';
 
@@ -49,4 +56,49 @@ export function createTestExpense(overrides: Partial<Expense> = {}): Expense {
     Date.parse(CREATED_AT),
   );
   return {...expense, ...overrides};
+}
+
+function getChildFields({ledgerId, id, createdBy, createdAt}: Expense) {
+  return {
+    ledgerId,
+    id: crypto.randomUUID(),
+    expenseId: id,
+    createdBy,
+    createdAt,
+  };
+}
+
+export function createTestAttachment(
+  expense: Expense,
+  overrides?: Partial<Attachment>,
+): Attachment {
+  const file = {
+    kind: 'receipt',
+    mimeType: 'image/jpeg',
+    byteSize: 16,
+    pageCount: 1,
+    ocrText: 'TOTAL 56.75',
+  } as const;
+  return createRecord(
+    'attachment',
+    {...getChildFields(expense), ...file, ...overrides},
+    1,
+  );
+}
+
+export function createTestComment(
+  expense: Expense,
+  overrides?: Partial<Comment>,
+): Comment {
+  const fields = {...getChildFields(expense), parentId: null, body: '一路平安'};
+  return createRecord('comment', {...fields, ...overrides}, 1);
+}
+
+export function createTestLike(expense: Expense, createdBy: string): Like {
+  const id = getLikeId(expense.id, createdBy);
+  return createRecord(
+    'like',
+    {...getChildFields(expense), id, createdBy, isLiked: true},
+    1,
+  );
 }
