@@ -1,8 +1,6 @@
 /** Runs the app's recognition pipeline in Node, on the WebAssembly builds of ONNX Runtime and Skia. */
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
-import {getSkiaExports} from '@shopify/react-native-skia/lib/commonjs/headless';
-import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/commonjs/web/LoadSkiaWeb';
 import {
   loadModels,
   type RecognitionModels,
@@ -13,6 +11,7 @@ import * as onnxRuntime from 'onnxruntime-web';
 import dictionary from '../assets/models/dictionary.json';
 import {withImageSource} from '../src/utils/images/imageSource';
 import type {SkiaApi} from '../src/utils/images/skiaImages';
+import {loadSkia} from './loadSkia';
 
 export interface RecognitionRuntime {
   models: RecognitionModels;
@@ -22,14 +21,13 @@ export interface RecognitionRuntime {
 const MODEL_DIRECTORY = path.join(__dirname, '../assets/models');
 
 export async function loadRecognitionRuntime(): Promise<RecognitionRuntime> {
-  await LoadSkiaWeb();
   onnxRuntime.env.wasm.numThreads = 1;
   const models = await loadModels<onnxRuntime.Tensor>(onnxRuntime, {
     detectionUri: path.join(MODEL_DIRECTORY, 'detection.onnx'),
     recognitionUri: path.join(MODEL_DIRECTORY, 'recognition.onnx'),
     dictionary,
   });
-  return {models, skia: getSkiaExports().Skia};
+  return {models, skia: await loadSkia()};
 }
 
 let runtimePromise: Promise<RecognitionRuntime> | undefined;
