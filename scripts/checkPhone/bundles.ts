@@ -79,6 +79,8 @@ export function buildBundle(
 
 export function findDevelopmentFiles({paths}: Bundle): string[] {
   return paths.filter(path =>
-    /^(dev|test|bench)\/|^(src|packages)\/.*(\/testing\/|\.test\.)/.test(path),
+    /^(dev|test|bench)\/|^(src|packages)\/.*(\/testing[/.]|\.test\.)/.test(
+      path,
+    ),
   );
 }

@@ -15,6 +15,7 @@ it("finds the project's development files, and not those of packages", () => {
     'dev/samples/a.png',
     'test/support/a.ts',
     'packages/core/src/testing/index.ts',
+    'packages/core/src/recognition/testing.ts',
     'src/a.test.ts',
   ];
   const paths = [
