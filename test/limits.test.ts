@@ -210,15 +210,15 @@ describe.each([
         await member.stopApp();
       }),
   ],
-])('the %s', (_, limit, limitPattern, operate) => {
+])('the %s', (_, limit, limitPattern, applyInput) => {
   it(`may be ${limit}, which is stored and synced`, async () => {
-    await operate(limit);
+    await applyInput(limit);
     await device.syncAll();
     expect(await getBacklog(device)).toEqual(EMPTY_BACKLOG);
   });
 
   it('may not be one more, and the message names the limit', async () => {
-    expect(await describeFailure(operate(limit + 1))).toEqual({
+    expect(await describeFailure(applyInput(limit + 1))).toEqual({
       en: expect.stringMatching(limitPattern),
       zh: expect.stringMatching(limitPattern),
     });

@@ -124,6 +124,6 @@ it('gives the same total in the list, pie, bars, Ledger list and workbooks', asy
         await context.database.close();
       },
     ),
-    {numRuns: 25},
+    {seed: 20270107, numRuns: 25},
   );
 });

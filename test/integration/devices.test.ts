@@ -76,7 +76,7 @@ it("sends a member's last changes before they leave", async () => {
   expect(await listRecords(owner, 'expense')).toEqual([expense]);
 });
 
-it('explains a bad invite, and lists none for a ledger that has not synced yet', async () => {
+it('rejects a malformed or unknown invite, and lists none for a ledger that has not synced yet', async () => {
   const {context} = await createSignedInDevice(server, 'Lin');
   await expect(previewInvite(context, 'hello')).rejects.toThrow(
     'sync.errors.inviteLinkInvalid',
@@ -97,28 +97,28 @@ it('resumes a first sync of 11,000 expenses that a crash interrupted, in both di
     amount: `${index + 1}.25`,
   }));
   const expenses = await saveTestExpenses(phone.context, ledgerId, amounts);
-  const summarize = records => [
+  const getCountAndTotal = records => [
     records.length,
     sumAmounts(records.map(({cnyAmount}) => cnyAmount)),
   ];
 
   for (const device of [phone, tablet]) {
-    const crashHalfway = ({completedCount}) =>
+    const scheduleCrash = ({completedCount}) =>
       completedCount >= 5_000 && device.process.scheduleCrash(14);
     await expect(
-      syncRecords(device.context, {reportProgress: crashHalfway}),
+      syncRecords(device.context, {reportProgress: scheduleCrash}),
     ).rejects.toThrow(CrashError);
     await device.restartApp();
     const reportProgress = vi.fn();
     await syncRecords(device.context, {reportProgress});
     expect(reportProgress.mock.lastCall[0].totalCount).toBeLessThan(7_000);
-    expect(summarize(await listRecords(device, 'expense'))).toEqual(
-      summarize(expenses),
+    expect(getCountAndTotal(await listRecords(device, 'expense'))).toEqual(
+      getCountAndTotal(expenses),
     );
   }
 });
 
-it("goes on syncing after the server's database connections were cut", async () => {
+it("continues to sync after the server's database connections are terminated", async () => {
   const {owner, member, ledgerId} = await startLiveDevices();
   const expense = await addExpense(owner, ledgerId);
   await Promise.all([

@@ -8,17 +8,17 @@ async function listPermittedLedgers(device, permission) {
   );
 }
 
-/** Makes an action on a random ledger in which the device's user has `permission`. */
+/** Defines an action on a random ledger in which the device's user has `permission`. */
 export const defineLedgerAction =
-  (permission, act) => async (simulation, device) => {
+  (permission, runAction) => async (simulation, device) => {
     const ledger = simulation.random.pickElement(
       await listPermittedLedgers(device, permission),
     );
-    return ledger && act(simulation, device, ledger.id);
+    return ledger && runAction(simulation, device, ledger.id);
   };
 
-/** Makes an action on a random record that the user can see. */
-export const defineRecordAction = (type, permission, act) =>
+/** Defines an action on a random record that the user can see. */
+export const defineRecordAction = (type, permission, runAction) =>
   defineLedgerAction(permission, async (simulation, device, ledgerId) => {
     const expenseIds = (await listRecords(device, 'expense')).map(({id}) => id);
     const records = (await listRecords(device, type)).filter(
@@ -27,5 +27,5 @@ export const defineRecordAction = (type, permission, act) =>
         expenseIds.includes(record.expenseId ?? record.id),
     );
     const record = simulation.random.pickElement(records);
-    return record && act(simulation, device, record);
+    return record && runAction(simulation, device, record);
   });

@@ -11,10 +11,10 @@ const MAX_OPERATIONS_BEFORE_CRASH = 25;
 
 /** Rethrows every error that the injected faults do not explain. */
 export function ignoreInjectedFault(error) {
-  const isRefusal =
+  const isRejection =
     error instanceof ApiError && [401, 403, 404].includes(error.status);
   if (
-    !isRefusal &&
+    !isRejection &&
     !(error instanceof InjectedTransportError) &&
     !(error instanceof CrashError)
   ) {
@@ -56,8 +56,8 @@ export function createFaultyNetwork({random, runStep, recordEvent}) {
       }
       await transmitMessage('request');
       const response = await deliverRequest();
-      response?.ledgers.forEach(({status, rejections = []}) => {
-        recordEvent(`status ${status}`, device);
+      response?.ledgers.forEach(({status, hasMore, rejections = []}) => {
+        recordEvent(hasMore ? 'partial page' : `status ${status}`, device);
         rejections.forEach(({code}) =>
           recordEvent(`rejection ${code}`, device),
         );

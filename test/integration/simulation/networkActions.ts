@@ -12,6 +12,18 @@ function pickMember({random, devices}, owner) {
   );
 }
 
+/** Defines an owner's action on the access of a random member. */
+const defineAccessAction = changeAccess =>
+  defineLedgerAction('manageLedger', (simulation, owner, ledgerId) => {
+    const {userId} = pickMember(simulation, owner).context;
+    simulation.oracle.recordAccessChange(userId);
+    return changeAccess(
+      owner.context.api,
+      {ledgerId, userId},
+      simulation.random,
+    );
+  });
+
 export async function renewSession({context}) {
   await context.accountManager.checkSession();
   await signIn(context, 'sync');
@@ -46,22 +58,13 @@ export const NETWORK_ACTIONS = {
   ],
   changeRole: [
     6,
-    defineLedgerAction('manageLedger', (simulation, owner, ledgerId) => {
-      const {userId} = pickMember(simulation, owner).context;
-      simulation.oracle.recordAccessChange(userId);
-      return owner.context.api.changeRole(
-        {ledgerId, userId},
-        simulation.random.pickElement(['editor', 'viewer']),
-      );
-    }),
+    defineAccessAction((api, memberKey, random) =>
+      api.changeRole(memberKey, random.pickElement(['editor', 'viewer'])),
+    ),
   ],
   revokeAccess: [
     2,
-    defineLedgerAction('manageLedger', (simulation, owner, ledgerId) => {
-      const {userId} = pickMember(simulation, owner).context;
-      simulation.oracle.recordAccessChange(userId);
-      return owner.context.api.removeParticipant({ledgerId, userId});
-    }),
+    defineAccessAction((api, memberKey) => api.removeParticipant(memberKey)),
   ],
   createBackup: [
     3,

@@ -60,13 +60,13 @@ function isRestorable(server, deviceSnapshots, write) {
 
 export function createOracle({server, devices, recordEvent}) {
   let writes = [];
-  /** Likes and deletions have no content to list in Unsent changes, so these users' may be refused. */
+  /** Likes and deletions have no content to list in Unsent changes, so these users' may be rejected. */
   const restrictedUserIds = new Set();
 
   const readDeviceSnapshots = () =>
     Promise.all(devices.map(readDeviceSnapshot));
 
-  function mayBeRefused({device, record}) {
+  function mayBeRejected({device, record}) {
     return (
       (record.type === 'like' || isTombstone(record)) &&
       restrictedUserIds.has(device.context.userId)
@@ -89,7 +89,7 @@ export function createOracle({server, devices, recordEvent}) {
       recordEvent('write', device, formatReference(record));
     },
 
-    /** Call before the deletion. It supersedes the writes that the user could see, even if it is refused later. */
+    /** Call before the deletion. It supersedes the writes that the user could see, even if it is rejected later. */
     async recordDeletion(device, tombstone) {
       const snapshot = await readDeviceSnapshot(device);
       const {expenseId} = snapshot.records.get(formatReference(tombstone));
@@ -134,7 +134,7 @@ export function createOracle({server, devices, recordEvent}) {
       const deviceSnapshots = await readDeviceSnapshots();
       for (const [
         index,
-        {device, records, strayFiles},
+        {device, records, unreferencedFiles},
       ] of deviceSnapshots.entries()) {
         const expectedRecords = [...serverSnapshot.records].filter(
           ([, record]) =>
@@ -149,10 +149,13 @@ export function createOracle({server, devices, recordEvent}) {
           await getBacklog(device),
           `queues of device ${index}`,
         ).toMatchObject({changeCount: 0, uploadCount: 0});
-        expect(strayFiles, `unreferenced files of device ${index}`).toEqual([]);
+        expect(
+          unreferencedFiles,
+          `unreferenced files of device ${index}`,
+        ).toEqual([]);
       }
       const absentWrites = writes.filter(
-        write => !isOnServer(serverSnapshot, write) && !mayBeRefused(write),
+        write => !isOnServer(serverSnapshot, write) && !mayBeRejected(write),
       );
       absentWrites.forEach(({device}) => recordEvent('unsent write', device));
       const lostWrites = absentWrites.filter(

@@ -66,7 +66,7 @@ export async function readDeviceSnapshot(device) {
     device,
     records: indexRecords(records),
     hasFile,
-    strayFiles: [...device.platform.fileStorage.files.keys()].filter(
+    unreferencedFiles: [...device.platform.fileStorage.files.keys()].filter(
       path =>
         ![...records, ...unsentRecords].some(
           record => getReceiptPath(device, record) === path,

@@ -1,22 +1,24 @@
 import initializeSqlJs from 'sql.js';
-import {afterAll, beforeAll, beforeEach} from 'vitest';
-import {startTestServer} from '../../../server/test/support/testServer';
+import {beforeAll, beforeEach} from 'vitest';
+import {shareTestServer} from '../../../server/test/support/serverLifecycle';
+import {createTestClock} from '../../../server/test/support/testClock';
 import {createHttpApi} from '../../../src/services/api/httpApi';
 
 /** Returns the real server, with the interface of the fake one. Its database is empty at the start of each test. */
 export function shareRealServer(options?) {
-  const server = {
-    createApi: platform => createHttpApi({...platform, apiUrl: server.url}),
-    clearDatabase: () => server.restoreBackup(emptyBackup),
-  };
+  const server = Object.assign(
+    shareTestServer({clock: createTestClock(), ...options}),
+    {
+      createApi: platform => createHttpApi({...platform, apiUrl: server.url}),
+      clearDatabase: () => server.restoreBackup(emptyBackup),
+    },
+  );
   let emptyBackup;
   beforeAll(async () => {
     // createTestPlatform reads the global, which the environment defines in Jest.
     globalThis.SqlJs = await initializeSqlJs();
-    Object.assign(server, await startTestServer(options));
     emptyBackup = await server.createBackup();
   });
   beforeEach(server.clearDatabase);
-  afterAll(() => server.stopServer?.());
   return server;
 }
