@@ -7,8 +7,20 @@ import {shareRealServer} from './support/realServer';
 vi.mock('../../src/services/import', () => ({}));
 
 const FIRST_SEED = Number(process.env.SIMULATION_SEED ?? 1);
-const SCHEDULE_COUNT = Number(process.env.SIMULATION_SCHEDULES ?? 25);
+const DEFAULT_SCHEDULE_COUNT = 25;
+const SCHEDULE_COUNT = Number(
+  process.env.SIMULATION_SCHEDULES ?? DEFAULT_SCHEDULE_COUNT,
+);
 const TIMEOUT_PER_SCHEDULE_MS = 10_000;
+/** A run in which one of these never happens no longer tests it. */
+const REQUIRED_EVENTS = [
+  'crash',
+  'dropped response',
+  'partial page',
+  'rejection forbidden',
+  'status reset',
+  'status revoked',
+];
 
 const clock = createTestClock();
 const server = shareRealServer({clock, environment: {LOG_LEVEL: 'error'}});
@@ -39,6 +51,11 @@ it(
       throw firstError;
     }
     expect(server.logLines).toEqual([]);
+    if (SCHEDULE_COUNT >= DEFAULT_SCHEDULE_COUNT) {
+      expect(Object.keys(eventCounts)).toEqual(
+        expect.arrayContaining(REQUIRED_EVENTS),
+      );
+    }
   },
   SCHEDULE_COUNT * TIMEOUT_PER_SCHEDULE_MS,
 );

@@ -2,6 +2,7 @@ import {Injectable} from '@nestjs/common';
 import {LIMITS} from '@tallygoose/core';
 import {
   getSyncAccess,
+  isLedgerOutdated,
   type LedgerPage,
   type LedgerPosition,
   type LedgerSyncRequest,
@@ -26,11 +27,8 @@ import {serializeWithRawField} from './serializeWithRawField';
 /** What is left of a response's capacity, which its ledgers share. */
 type PageBudget = Pick<PageQuery, 'maxRecordCount' | 'maxByteCount'>;
 
-const RESPONSE_BUDGET: PageBudget = {
-  maxRecordCount: LIMITS.recordsPerSyncPage,
-  // Bounds a page of attachments, whose recognized text can reach 80 kB each.
-  maxByteCount: 2 * 1024 * 1024,
-};
+/** Bounds a page of attachments, whose recognized text can reach 80 kB each. */
+const MAX_RESPONSE_BYTES = 2 * 1024 * 1024;
 
 const EMPTY_PUSH_RESULT: PushResult = {status: 'ok', rejections: []};
 
@@ -61,7 +59,10 @@ export class SyncService {
       userId,
       requests,
     );
-    const budget = {...RESPONSE_BUDGET};
+    const budget: PageBudget = {
+      maxRecordCount: LIMITS.recordsPerSyncPage,
+      maxByteCount: MAX_RESPONSE_BYTES,
+    };
     const results: string[] = [];
     for (const request of requests) {
       const {ledgerId} = request;
@@ -119,10 +120,10 @@ export class SyncService {
     );
     const isOutdated = (position: LedgerPosition) => {
       const state = states.get(position.ledgerId);
-      const {status} = getSyncAccess(position, state);
-      return status === 'ok'
-        ? parseCursor(position.cursor).version !== state?.head.version
-        : status !== 'unavailable';
+      return isLedgerOutdated(
+        getSyncAccess(position, state),
+        parseCursor(position.cursor).version === state?.head.version,
+      );
     };
     return (
       positions.some(isOutdated) ||
