@@ -32,9 +32,13 @@ it.each([
   expect(parseInvalidConfig).not.toThrow(value);
 });
 
-it('rejects a half-configured integration', () => {
-  expect(() => parseConfig({...REQUIRED_VARIABLES, AI_MODEL: 'model'})).toThrow(
-    'AI_MODEL requires AI_COMPLETIONS_URL',
+it.each([
+  ['AI_MODEL', 'model', 'AI_COMPLETIONS_URL'],
+  ['AI_API_KEY', 'key', 'AI_COMPLETIONS_URL'],
+  ['PLAY_SERVICE_ACCOUNT_EMAIL', 'server@tallygoose.test', 'PLAY_LICENSE_KEY'],
+])('rejects an integration with only %s', (name, value, missingName) => {
+  expect(() => parseConfig({...REQUIRED_VARIABLES, [name]: value})).toThrow(
+    `${name} requires ${missingName}`,
   );
 });
 

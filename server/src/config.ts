@@ -101,9 +101,11 @@ const PREREQUISITES: [keyof Config, (keyof Config)[]][] = [
       'PLAY_SERVICE_ACCOUNT_KEY',
     ],
   ],
+  ['PLAY_SERVICE_ACCOUNT_EMAIL', ['PLAY_LICENSE_KEY']],
   ['PLAY_SERVICE_ACCOUNT_KEY', ['PLAY_LICENSE_KEY']],
   ['AI_COMPLETIONS_URL', ['AI_MODEL']],
   ['AI_MODEL', ['AI_COMPLETIONS_URL']],
+  ['AI_API_KEY', ['AI_COMPLETIONS_URL']],
 ];
 
 const configSchema = variablesSchema.superRefine((config, context) => {
