@@ -54,7 +54,7 @@ export class Database implements Queryable, OnApplicationShutdown {
       max: config.DATABASE_POOL_SIZE,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       query_timeout: QUERY_TIMEOUT_MS,
-      // Releases the ledger locks of an instance that vanished without closing its sockets.
+      // Releases the ledger locks of an instance that terminated without closing its sockets.
       idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
     });
     const logError = (err: Error) =>

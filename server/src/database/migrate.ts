@@ -1,6 +1,7 @@
 import {runner} from 'node-pg-migrate';
 import type {Logger} from 'pino';
 import {MIGRATIONS_DIRECTORY} from '../paths';
+import {CONNECTION_TIMEOUT_MS} from './database';
 
 /** Applies the pending migrations in one transaction. Instances that start together wait on an advisory lock. */
 export async function runMigrations(
@@ -10,7 +11,7 @@ export async function runMigrations(
   const migrations = await runner({
     databaseUrl: {
       connectionString: databaseUrl,
-      connectionTimeoutMillis: 10_000,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     },
     dir: MIGRATIONS_DIRECTORY,
     migrationsTable: 'migrations',

@@ -1,14 +1,11 @@
 import {Injectable} from '@nestjs/common';
 import type {RecordKey} from '@tallygoose/core';
-import type {Invite} from '@tallygoose/core/protocol';
+import type {Invite, InviteState} from '@tallygoose/core/protocol';
 import type {Queryable, Transaction} from '../database/database';
 import {hashToken} from '../tokens';
 
-export interface StoredInvite extends Invite {
+export interface StoredInvite extends Invite, InviteState {
   ledgerId: string;
-  /** The ledger's version when the invite was created. */
-  ledgerVersion: number;
-  isUsed: boolean;
 }
 
 const INVITE_COLUMNS =

@@ -12,7 +12,7 @@ import {CurrentAccount, Public} from '../auth/decorators';
 import {JsonResponse} from '../http/decorators';
 import {JoinService} from './join.service';
 
-/** Tokens travel in the body, which proxies do not log. */
+/** Tokens are sent in the body, which proxies do not log. */
 @Controller('invites')
 export class JoinController {
   constructor(private readonly join: JoinService) {}

@@ -1,8 +1,10 @@
 import {Injectable} from '@nestjs/common';
-import {createRecord, LIMITS, toInstant, updateRecord} from '@tallygoose/core';
+import {LIMITS} from '@tallygoose/core';
 import {
   type Account,
+  admitParticipant,
   ApiError,
+  assertInviteUsable,
   type InviteAcceptance,
   type InvitePreview,
 } from '@tallygoose/core/protocol';
@@ -30,7 +32,7 @@ export class JoinService {
 
   async previewInvite(token: string): Promise<InvitePreview> {
     const invite = await this.getInvite(this.database, token);
-    this.assertPending(invite);
+    assertInviteUsable(invite, this.clock.getTime());
     const {ledgerId, role, expiresAt} = invite;
     const ledger = await this.records.findLiveRecord(this.database, 'ledger', {
       ledgerId,
@@ -68,13 +70,11 @@ export class JoinService {
       // Another request may have used or cancelled the invite before the lock was granted.
       const invite = await this.getInvite(transaction, token);
       if (!state?.participant?.isActive) {
-        this.assertPending(invite);
-        if (invite.ledgerVersion < (state?.participant?.removalVersion ?? 0)) {
-          throw new ApiError(
-            'invite_expired',
-            "invite predates the caller's removal",
-          );
-        }
+        assertInviteUsable(
+          invite,
+          this.clock.getTime(),
+          state?.participant?.removalVersion,
+        );
         await this.addParticipant(transaction, account, invite);
         await this.invites.markInviteUsed(transaction, invite.id);
       }
@@ -100,29 +100,13 @@ export class JoinService {
       transaction,
       ledgerId,
     );
-    const activeCount = participants.filter(({isActive}) => isActive).length;
-    if (activeCount >= LIMITS.participantsPerLedger) {
-      throw new ApiError(
-        'participant_limit',
-        `a ledger has at most ${LIMITS.participantsPerLedger} participants`,
-      );
-    }
-    const now = this.clock.getTime();
-    const fields = {
-      ledgerId,
-      id,
-      displayName,
-      role,
-      isActive: true,
-      joinedAt: toInstant(now),
-    };
-    const formerRecord = participants.find(
-      participant => participant.id === id,
+    const participant = admitParticipant(
+      participants,
+      {ledgerId, id, displayName, role},
+      this.clock.getTime(),
     );
     await this.ledgersService.commitRecords(transaction, ledgerId, [
-      formerRecord
-        ? updateRecord(formerRecord, fields, now)
-        : createRecord('participant', fields, now),
+      participant,
     ]);
   }
 
@@ -135,14 +119,5 @@ export class JoinService {
       throw new ApiError('not_found', 'invite not found');
     }
     return invite;
-  }
-
-  private assertPending({isUsed, expiresAt}: StoredInvite): void {
-    if (isUsed) {
-      throw new ApiError('invite_used', 'invite was already used');
-    }
-    if (Date.parse(expiresAt) <= this.clock.getTime()) {
-      throw new ApiError('invite_expired', `invite expired at ${expiresAt}`);
-    }
   }
 }

@@ -1,6 +1,10 @@
 import {Injectable} from '@nestjs/common';
-import type {Participant, Permission, RecordKey} from '@tallygoose/core';
-import {ApiError, type MemberRole} from '@tallygoose/core/protocol';
+import type {Permission, RecordKey} from '@tallygoose/core';
+import {
+  type AccessChange,
+  assertAccessChangeable,
+  type MemberRole,
+} from '@tallygoose/core/protocol';
 import {Database} from '../database/database';
 import {LedgersService} from '../ledgers/ledgers.service';
 import {RecordsRepository} from '../ledgers/records.repository';
@@ -31,7 +35,7 @@ export class ParticipantsService {
     callerId: string,
     permission: Permission,
     key: RecordKey,
-    changes: Partial<Participant>,
+    changes: AccessChange,
   ): Promise<void> {
     return this.database.runInTransaction(async transaction => {
       await this.ledgers.authorizeWrite(
@@ -45,13 +49,7 @@ export class ParticipantsService {
         'participant',
         key,
       );
-      // Repeating a removal succeeds, but a former participant has no role to change.
-      if (!participant || (changes.role && !participant.isActive)) {
-        throw new ApiError('not_found', 'participant not found');
-      }
-      if (participant.role === 'owner') {
-        throw new ApiError('forbidden', "the owner's access cannot be changed");
-      }
+      assertAccessChangeable(participant, changes);
       await this.ledgers.updateParticipant(transaction, key, changes);
     });
   }

@@ -3,7 +3,7 @@ import {
   type ExecutionContext,
   Injectable,
 } from '@nestjs/common';
-import {ApiError, PROTOCOL_VERSION} from '@tallygoose/core/protocol';
+import {assertProtocolVersion} from '@tallygoose/core/protocol';
 import type {FastifyRequest} from 'fastify';
 
 type UnvalidatedRequest = FastifyRequest<{
@@ -15,13 +15,7 @@ type UnvalidatedRequest = FastifyRequest<{
 export class ProtocolVersionGuard implements CanActivate {
   canActivate(context: ExecutionContext): boolean {
     const {body} = context.switchToHttp().getRequest<UnvalidatedRequest>();
-    const version = body?.protocolVersion;
-    if (typeof version === 'number' && version !== PROTOCOL_VERSION) {
-      throw new ApiError(
-        version < PROTOCOL_VERSION ? 'upgrade_required' : 'invalid_request',
-        `protocolVersion must be ${PROTOCOL_VERSION}, got ${version}`,
-      );
-    }
+    assertProtocolVersion(body?.protocolVersion);
     return true;
   }
 }
