@@ -1,12 +1,14 @@
 import {createTombstone, LIMITS} from '@tallygoose/core';
-import {createTestExpense} from '@tallygoose/core/testing';
+import {
+  createTestAttachment,
+  createTestExpense,
+} from '@tallygoose/core/testing';
 import {beforeEach, describe, expect, it} from 'vitest';
 import {shareTestServer} from './support/serverLifecycle';
 import {
   addMember,
   createJpegBytes,
   createLedger,
-  createTestAttachment,
   getAttachmentPath,
 } from './support/testRecords';
 

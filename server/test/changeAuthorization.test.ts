@@ -1,14 +1,14 @@
 import {createTombstone, updateRecord} from '@tallygoose/core';
-import {createTestExpense} from '@tallygoose/core/testing';
-import {beforeAll, beforeEach, describe, expect, it} from 'vitest';
-import {shareTestServer} from './support/serverLifecycle';
-import {createSharedLedger} from './support/sharedLedger';
 import {
   createTestAttachment,
   createTestComment,
+  createTestExpense,
   createTestLike,
-  getAttachmentPath,
-} from './support/testRecords';
+} from '@tallygoose/core/testing';
+import {beforeAll, beforeEach, describe, expect, it} from 'vitest';
+import {shareTestServer} from './support/serverLifecycle';
+import {createSharedLedger} from './support/sharedLedger';
+import {getAttachmentPath} from './support/testRecords';
 
 // The outcome for the owner, an editor and a viewer.
 const PARTICIPANTS = ['ok', 'ok', 'ok'];
@@ -19,8 +19,7 @@ const NOBODY = ['forbidden', 'forbidden', 'forbidden'];
 const server = shareTestServer();
 let shared, other, ledgerId, storedRecords, backup;
 
-const editRecord = (record, changes) =>
-  updateRecord(record, changes, Date.now());
+const editRecord = (record, changes) => updateRecord(record, changes, 0);
 
 function editParticipant({id}, changes) {
   const findRecord = userId =>

@@ -76,7 +76,7 @@ beforeAll(async () => {
 
 beforeEach(() => server.restoreBackup(backup));
 
-/** Sends the request as each of CALLERS, from the same state, and asserts that a refusal writes nothing. */
+/** Sends the request as each of CALLERS, from the same state, and asserts that a rejected request writes nothing. */
 async function collectOutcomes({method, path, body}) {
   const initialState = await server.createBackup();
   const outcomes = [];
@@ -126,7 +126,7 @@ it('lets every participant but the owner leave', async () => {
 });
 
 it.each(Object.keys(LEDGER_ENDPOINTS))(
-  'refuses %s on a deleted ledger',
+  'rejects %s on a deleted ledger',
   async endpoint => {
     await ledger.owner.pushChanges(
       ledger.ledgerId,

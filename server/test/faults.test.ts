@@ -24,7 +24,7 @@ beforeEach(async () => {
   });
 });
 
-it('answers 503 when connections are cut during a push, and stores the retry once', async () => {
+it('answers 503 when connections are terminated during a push, and stores the retry once', async () => {
   const {waitForBlockedTransactions} = await blockWrites(server.databaseUrl);
   const failure = owner
     .pushChanges(ledgerId, expense)

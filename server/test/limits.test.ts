@@ -1,16 +1,19 @@
 import {once} from 'node:events';
 import {request} from 'node:http';
 import {json} from 'node:stream/consumers';
-import {createTombstone, updateRecord} from '@tallygoose/core';
-import {createTestExpense, createTestLedger} from '@tallygoose/core/testing';
+import {createTombstone, fromMinorUnits, updateRecord} from '@tallygoose/core';
+import {
+  createTestAttachment,
+  createTestComment,
+  createTestExpense,
+  createTestLedger,
+} from '@tallygoose/core/testing';
 import {beforeEach, describe, expect, it} from 'vitest';
 import {shareTestServer} from './support/serverLifecycle';
 import {
   addMember,
   createInvite,
   createLedger,
-  createTestAttachment,
-  createTestComment,
   getAttachmentPath,
 } from './support/testRecords';
 
@@ -25,7 +28,6 @@ const createList = (length, createItem) =>
 const createText = length => '𠮷'.repeat(length);
 const createExpense = (overrides = {}) =>
   createTestExpense({ledgerId, createdBy: owner.id, ...overrides});
-const formatCents = cents => String(cents).replace(/\d\d$/, '.$&');
 
 async function listRejectionCodes(...changes) {
   const {rejections} = await owner.pushChanges(ledgerId, ...changes);
@@ -93,9 +95,9 @@ describe('fields', () => {
   it.each([
     ['amount', '0.5', 1e14],
     ['cnyAmount', '2', 5e13],
-  ])('keeps %s below 10^12', async (field, rateToCny, cents) => {
-    const changes = [cents - 1, cents].map(value =>
-      createExpense({amount: formatCents(value), rateToCny}),
+  ])('keeps %s below 10^12', async (field, rateToCny, minorUnits) => {
+    const changes = [minorUnits - 1, minorUnits].map(value =>
+      createExpense({amount: fromMinorUnits(value), rateToCny}),
     );
     const {rejections} = await owner.pushChanges(ledgerId, ...changes);
     expect(rejections).toMatchObject([
@@ -170,7 +172,7 @@ describe('requests', () => {
       10 * MEBIBYTE,
     ],
   ])(
-    '%s %s refuses an oversized %s body before reading it',
+    '%s %s rejects an oversized %s body before reading it',
     async (method, path, type, limit) => {
       const headers = {
         'content-type': type,

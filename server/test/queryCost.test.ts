@@ -1,14 +1,14 @@
 import {createTombstone} from '@tallygoose/core';
-import {createTestExpense} from '@tallygoose/core/testing';
+import {
+  createTestAttachment,
+  createTestComment,
+  createTestExpense,
+} from '@tallygoose/core/testing';
 import {beforeAll, describe, expect, it} from 'vitest';
 import {formatCursor} from '../src/ledgers/cursor';
 import {recordStatements} from './support/recordStatements';
 import {shareTestServer} from './support/serverLifecycle';
-import {
-  createLedger,
-  createTestAttachment,
-  createTestComment,
-} from './support/testRecords';
+import {createLedger} from './support/testRecords';
 
 const FILLER_RECORD_COUNT = 25_000;
 

@@ -1,14 +1,17 @@
 import {createTombstone, updateRecord} from '@tallygoose/core';
-import {createTestExpense, createTestLedger} from '@tallygoose/core/testing';
+import {
+  createTestAttachment,
+  createTestComment,
+  createTestExpense,
+  createTestLedger,
+  createTestLike,
+} from '@tallygoose/core/testing';
 import {beforeEach, describe, expect, it} from 'vitest';
 import {shareTestServer} from './support/serverLifecycle';
 import {
   addMember,
   createJpegBytes,
   createLedger,
-  createTestAttachment,
-  createTestComment,
-  createTestLike,
   getAttachmentPath,
 } from './support/testRecords';
 
@@ -219,7 +222,7 @@ describe('deletion', () => {
     await owner.pushChanges(ledgerId, createTombstone('expense', expense));
     const page = await owner.pushChanges(
       ledgerId,
-      updateRecord(expense, {note: 'Late'}, Date.now()),
+      updateRecord(expense, {note: 'Late'}, 0),
       createTestComment(expense),
     );
     expect(listCodes(page)).toEqual([

@@ -1,8 +1,7 @@
 /** The axios client against a local stub that answers as proxies, captive portals and broken servers do. */
-import {once} from 'node:events';
-import {createServer} from 'node:http';
-import {afterAll, beforeAll, beforeEach, expect, it, vi} from 'vitest';
+import {beforeEach, expect, it, vi} from 'vitest';
 import {z} from 'zod';
+import {startStubServer} from '../../server/test/support/stubServer';
 import {createHttpApi} from '../../src/services/api/httpApi';
 import {createHttpClient} from '../../src/services/api/httpClient';
 import {loadSession, saveSession} from '../../src/services/api/session';
@@ -23,45 +22,30 @@ const file = {
   byteSize: 3,
 };
 
-let platform, api, handleRequest;
-
-const stubServer = createServer((request, response) => {
-  const [status, body] =
-    handleRequest(request.url, request.headers.authorization, request) ?? [];
-  if (status) {
-    response
-      .writeHead(status)
-      .end(typeof body === 'string' ? body : JSON.stringify(body));
-  }
-});
+let platform, api, handleRequest, requests;
 
 /** Accepts only the session token `second`, which a renewal returns. */
-function answerAsOurServer(url, authorization) {
+function getServerResponse({url, headers = {}}) {
   if (url === '/auth/nonce') {
-    return [200, {nonce: 'nonce'}];
+    return {body: {nonce: 'nonce'}};
   }
   if (url === '/auth/session') {
-    return [200, {account, sessionToken: 'second', serverTime: 0}];
+    return {body: {account, sessionToken: 'second', serverTime: 0}};
   }
-  return authorization === 'Bearer second'
-    ? [200, account]
-    : [401, {code: 'unauthorized', message: 'expired'}];
+  return headers.authorization === 'Bearer second'
+    ? {body: account}
+    : {status: 401, body: {code: 'unauthorized', message: 'expired'}};
 }
 
 const countRequests = url =>
-  handleRequest.mock.calls.filter(call => call[0] === url).length;
-
-beforeAll(() => once(stubServer.listen(0, '127.0.0.1'), 'listening'));
-
-afterAll(() => {
-  stubServer.close();
-  stubServer.closeAllConnections();
-});
+  requests.filter(request => request.url === url).length;
 
 beforeEach(async () => {
-  handleRequest = vi.fn(answerAsOurServer);
+  handleRequest = vi.fn(getServerResponse);
+  const stubServer = await startStubServer(handleRequest);
+  requests = stubServer.requests;
   platform = createTestPlatform({
-    apiUrl: `http://127.0.0.1:${stubServer.address().port}`,
+    apiUrl: stubServer.url,
     identity: createTestIdentity({signIdentityToken: () => 'token'}, 'Lin'),
   });
   api = createHttpApi(platform);
@@ -76,7 +60,7 @@ it.each([
   ["a proxy's 403", 403, {message: 'Forbidden'}],
   ["a gateway's 502", 502, '<h1>Bad Gateway</h1>'],
 ])('treats %s as no answer, and keeps the session', async (_, status, body) => {
-  handleRequest.mockReturnValue([status, body]);
+  handleRequest.mockReturnValue({status, body});
   const results = await Promise.allSettled([
     api.getRates(),
     api.syncLedgers(createSyncRequest([])),
@@ -94,7 +78,7 @@ it.each([
   [429, 'rate_limited'],
   [500, 'internal_error'],
 ])('reports our own %i by its code', async (status, code) => {
-  handleRequest.mockReturnValue([status, {code, message: code}]);
+  handleRequest.mockReturnValue({status, body: {code, message: code}});
   await expect(api.getAccount()).rejects.toMatchObject({
     name: 'ApiError',
     code,
@@ -105,13 +89,13 @@ it('sends no token with the rates request, and nothing while offline', async () 
   await Promise.allSettled([api.getRates()]);
   platform.network.setConnected(false);
   await expect(api.getAccount()).rejects.toMatchObject({reason: 'offline'});
-  expect(handleRequest.mock.calls.map(call => call.slice(0, 2))).toEqual([
-    ['/rates', undefined],
-  ]);
+  expect(
+    requests.map(({url, headers}) => [url, headers.authorization]),
+  ).toEqual([['/rates', undefined]]);
 });
 
 it('ends a request that gets no answer at its timeout', async () => {
-  handleRequest.mockReturnValue(undefined);
+  handleRequest.mockReturnValue(null);
   const request = createHttpClient(platform)({
     url: '/rates',
     schema: z.unknown(),
@@ -126,7 +110,7 @@ it.each([
 ])(
   'ends a request as %s when its connection is lost',
   async (reason, dropConnection) => {
-    handleRequest.mockImplementation((_url, _authorization, request) => {
+    handleRequest.mockImplementation(request => {
       dropConnection(request);
     });
     await expect(api.getAccount()).rejects.toMatchObject({reason});
@@ -141,8 +125,8 @@ it('renews the session once for concurrent requests', async () => {
   expect(countRequests('/auth/session')).toBe(1);
 });
 
-it('does not renew again when the new token is refused too', async () => {
-  handleRequest.mockImplementation(url => answerAsOurServer(url));
+it('does not renew again when the new token is rejected too', async () => {
+  handleRequest.mockImplementation(({url}) => getServerResponse({url}));
   await expect(api.getAccount()).rejects.toMatchObject({code: 'unauthorized'});
   expect([countRequests('/account'), countRequests('/auth/session')]).toEqual([
     2, 1,
@@ -150,17 +134,17 @@ it('does not renew again when the new token is refused too', async () => {
 });
 
 it("renews later when the provider's key server is down", async () => {
-  const outage = [
-    503,
-    {code: 'service_unavailable', message: 'key server is unreachable'},
-  ];
-  handleRequest.mockImplementation(url =>
-    url === '/auth/session' ? outage : answerAsOurServer(url),
+  const outage = {
+    status: 503,
+    body: {code: 'service_unavailable', message: 'key server is unreachable'},
+  };
+  handleRequest.mockImplementation(({url}) =>
+    url === '/auth/session' ? outage : getServerResponse({url}),
   );
   await expect(api.getAccount()).rejects.toMatchObject({
     code: 'service_unavailable',
   });
-  handleRequest.mockImplementation(answerAsOurServer);
+  handleRequest.mockImplementation(getServerResponse);
   expect(await api.getAccount()).toEqual(account);
 });
 

@@ -1,12 +1,14 @@
-import {createTestExpense} from '@tallygoose/core/testing';
+import {
+  createTestAttachment,
+  createTestComment,
+  createTestExpense,
+  createTestLike,
+} from '@tallygoose/core/testing';
 import {
   addMember,
   createInvite,
   createJpegBytes,
   createLedger,
-  createTestAttachment,
-  createTestComment,
-  createTestLike,
   getAttachmentPath,
 } from './testRecords';
 import type {TestServer} from './testServer';

@@ -1,6 +1,6 @@
 import {once} from 'node:events';
 import {createServer, type IncomingHttpHeaders} from 'node:http';
-import type {AddressInfo} from 'node:net';
+import type {AddressInfo, Socket} from 'node:net';
 import {text} from 'node:stream/consumers';
 import {onTestFinished} from 'vitest';
 
@@ -8,6 +8,7 @@ interface StubRequest {
   url?: string;
   headers: IncomingHttpHeaders;
   body: string;
+  socket: Socket;
 }
 
 interface StubResponse {
@@ -16,7 +17,7 @@ interface StubResponse {
   body?: string | object;
 }
 
-/** Plays an outside party over HTTP until the test ends. When `getResponse` returns null, the request hangs. */
+/** Stubs an outside party over HTTP until the test ends. When `getResponse` returns null, the request hangs. */
 export async function startStubServer(
   getResponse: (request: StubRequest) => StubResponse | null,
 ) {
@@ -25,6 +26,7 @@ export async function startStubServer(
     const request = {
       url: incoming.url,
       headers: incoming.headers,
+      socket: incoming.socket,
       body: await text(incoming),
     };
     requests.push(request);
