@@ -9,15 +9,12 @@ export interface AttachmentLocation {
 
 export type AttachmentMimeType = Attachment['mimeType'];
 
-export function getLedgerDirectory({
+export function getAttachmentDirectory({
   storageId,
   ledgerId,
-}: Omit<AttachmentLocation, 'attachmentId'>): string {
-  return `${storageId}/${ledgerId}`;
-}
-
-export function getAttachmentDirectory(location: AttachmentLocation): string {
-  return `${getLedgerDirectory(location)}/${location.attachmentId}`;
+  attachmentId,
+}: AttachmentLocation): string {
+  return `${storageId}/${ledgerId}/${attachmentId}`;
 }
 
 /** The file that is uploaded and downloaded. All other files are derived from it. */

@@ -16,7 +16,7 @@ import {completeExpenseFields, validateTextFields} from './expenseFields';
 import type {ServiceContext} from './serviceContext';
 import {assertExists, assertPermission} from './validation';
 
-/** Setting a flagged field answers its flag, even when the value stays the same. */
+/** Setting a flagged field clears its flag, even when the value stays the same. */
 export function updateDraft(
   {database}: ServiceContext,
   {ledgerId, id, changes}: RecordKey & ExpenseEdit,
@@ -80,7 +80,7 @@ export function confirmDraft(
   });
 }
 
-/** The message goes with its last draft, so that a pasted bank notice can be removed from the device. */
+/** The message is deleted with its last draft, so that a pasted bank notice can be removed from the device. */
 export function discardDraft(
   {database}: ServiceContext,
   key: RecordKey,

@@ -1,12 +1,7 @@
 /** The rules that confirming a draft and editing an expense share. */
-import {
-  type Conversion,
-  isWithinAmountLimit,
-  LIMITS,
-  type Rate,
-  resolveConversion,
-} from '@tallygoose/core';
+import {type Conversion, LIMITS, type Rate} from '@tallygoose/core';
 import type {ExpenseFields} from '../types/draft';
+import {checkRequiredFields} from '../utils/checkRequiredFields';
 import {getToday} from '../utils/getToday';
 import {UserError} from '../utils/userError';
 import type {ServiceContext} from './serviceContext';
@@ -29,26 +24,13 @@ export function completeExpenseFields(
   fields: ExpenseFields & {manualRate?: Rate | null},
   savedConversion?: Conversion,
 ) {
-  const {amount, currency, kind, manualRate = null} = fields;
-  if (amount === null) {
-    throw new UserError('expenseForm.missing.amount');
-  }
-  if (currency === null) {
-    throw new UserError('expenseForm.missing.currency');
-  }
-  if (kind === null) {
-    throw new UserError('expenseForm.missing.kind');
-  }
-  const conversion = resolveConversion(
-    {amount, currency, manualRate},
+  const {validationError, conversion, kind} = checkRequiredFields(
+    fields,
     {rateSet, today: getToday(platform.clock)},
     savedConversion,
   );
-  if (conversion === null) {
-    throw new UserError('expenseForm.missing.rate');
-  }
-  if (!isWithinAmountLimit(conversion.cnyAmount)) {
-    throw new UserError('expenseForm.amountErrors.tooLarge');
+  if (validationError !== null) {
+    throw new UserError(validationError);
   }
   const {occurredAt, utcOffsetMinutes, category} = fields;
   return {

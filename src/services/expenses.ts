@@ -17,6 +17,7 @@ import {
 import {saveLocalChanges} from '../database/recordRepository';
 import {expenseTable} from '../database/recordTables';
 import type {ExpenseEdit} from '../types/draft';
+import {getRecordKey} from '../utils/recordKeys';
 import {UserError} from '../utils/userError';
 import {completeExpenseFields} from './expenseFields';
 import type {ServiceContext} from './serviceContext';
@@ -110,7 +111,7 @@ export function changeExpenseStatus(
       .filter(expense => !expectedStatus || expense.status === expectedStatus)
       .map(expense => updateRecord(expense, {status}, timestamp));
     await saveLocalChanges(transaction, updatedExpenses);
-    return updatedExpenses.map(({ledgerId, id}) => ({ledgerId, id}));
+    return updatedExpenses.map(getRecordKey);
   });
 }
 

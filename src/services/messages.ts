@@ -50,7 +50,7 @@ export async function createThreadWriter(
       ? Date.parse(lastMessageTime) + LIMITS.draftsPerMessage + 1
       : 0,
   );
-  const createIdentity = () => ({
+  const createBaseFields = () => ({
     ledgerId,
     id: createUuid(),
     createdAt: toInstant(nextTime++),
@@ -61,7 +61,7 @@ export async function createThreadWriter(
       content: Partial<Pick<Message, 'text' | 'rejections'>>,
     ) {
       const message = {
-        ...createIdentity(),
+        ...createBaseFields(),
         text: '',
         rejections: [],
         ...content,
@@ -76,7 +76,7 @@ export async function createThreadWriter(
     ) {
       const draft: Draft = {
         ...(await suggestDraftFields(transaction, context, extractedDraft)),
-        ...createIdentity(),
+        ...createBaseFields(),
         sourceMessageId,
         recognitionStatus,
         utcOffsetMinutes: platform.clock.getUtcOffsetMinutes(),

@@ -3,7 +3,7 @@ import {type RateSet, rateSetSchema} from '@tallygoose/core';
 import type {KeyValueStorage} from '../platform/keyValueStorage';
 import {type Settings, settingsSchema} from '../types/settings';
 
-export interface Preferences {
+interface Preferences {
   settings: Settings;
   rateSet: RateSet | null;
 }

@@ -76,7 +76,7 @@ export async function assignProfile(
   return {...profile, userId: accountId};
 }
 
-/** The profile must be closed. A repeated call does no harm. */
+/** The profile must be closed. Idempotent. */
 export async function deleteProfile(
   {sqlite, fileStorage}: Pick<PlatformServices, 'sqlite' | 'fileStorage'>,
   storageId: string,

@@ -40,7 +40,7 @@ interface FileCopy {
   key: RecordKey;
 }
 
-const createIdentity = (context: ServiceContext, ledgerId: string) => ({
+const createBaseFields = (context: ServiceContext, ledgerId: string) => ({
   ledgerId,
   id: createUuid(),
   createdBy: context.userId,
@@ -93,12 +93,12 @@ async function prepareExpense(
       )
     : createRecord(
         'expense',
-        {...expense, ...createIdentity(context, ledgerId)},
+        {...expense, ...createBaseFields(context, ledgerId)},
         timestamp,
       );
 }
 
-/** Returns the records for which `expense` has room. */
+/** Returns the records that fit within the attachment limit of `expense`. */
 async function prepareAttachments(
   queryable: Queryable,
   {userId, getTimestamp}: ServiceContext,
@@ -112,7 +112,7 @@ async function prepareAttachments(
   return copies.flatMap(({source, key}) => {
     const original = originals.find(({id}) => id === source.id);
     if (original) {
-      // The server returns a record with a later timestamp, and thereby tells whether its file has to be uploaded.
+      // The server returns a record with a later timestamp, and thereby reports whether its file has to be uploaded.
       const timestamp = Math.max(...Object.values(original.timestamps)) + 1;
       return {source, record: createRecord('attachment', original, timestamp)};
     }
@@ -146,7 +146,7 @@ async function prepareComments(
       createRecord(
         'comment',
         {
-          ...createIdentity(context, expense.ledgerId),
+          ...createBaseFields(context, expense.ledgerId),
           expenseId: expense.id,
           parentId: null,
           body,

@@ -85,7 +85,7 @@ export function previewInvite(
   );
 }
 
-/** Returns the ledger's id once the ledger is on the device. Sync must be turned on. A repeated call does no harm. */
+/** Returns the ledger's id once the ledger is on the device. Sync must be turned on. Idempotent. */
 export function acceptInvite(
   context: ServiceContext,
   link: string,

@@ -55,7 +55,7 @@ describe('listing', () => {
     expect(await listRecords(owner, 'comment')).toHaveLength(1);
   });
 
-  it('brings back an expense with its children when its deletion is rejected', async () => {
+  it('restores an expense with its children when its deletion is rejected', async () => {
     const children = [
       await addReceipt(owner, expense),
       await addComment(owner, expense, 'Taxi'),
@@ -282,7 +282,7 @@ describe('saving to the ledger that still has the expense', () => {
     expect(await getBacklog(member)).toEqual(EMPTY_BACKLOG);
   });
 
-  it('keeps a receipt listed while the expense has no room for it', async () => {
+  it('keeps a receipt listed while the expense is at its attachment limit', async () => {
     for (let count = 0; count <= LIMITS.attachmentsPerExpense; count++) {
       await addReceipt(member, expense);
     }

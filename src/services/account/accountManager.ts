@@ -9,7 +9,7 @@ import {loadSession, saveSession} from '../api/session';
 import {assignProfile, deleteProfile, type Profile} from '../profile';
 import {openCurrentProfile} from './openCurrentProfile';
 import {
-  claimProfile,
+  registerProfile,
   discardProfile,
   getSyncAccountId,
   loadRegistry,
@@ -106,13 +106,13 @@ export async function openAccountManager(platform: PlatformServices) {
     },
 
     async enableSync(accountId: string) {
-      const claimedRegistry = claimProfile(registry, accountId);
-      if (claimedRegistry.storageId !== registry.storageId) {
-        return switchProfile(() => updateRegistry(claimedRegistry));
+      const nextRegistry = registerProfile(registry, accountId);
+      if (nextRegistry.storageId !== registry.storageId) {
+        return switchProfile(() => updateRegistry(nextRegistry));
       }
-      // Until the registry says so, the account's id is just the local user's, and nothing is uploaded.
+      // Until the registry is updated, the account's id is just the local user's, and nothing is uploaded.
       profile = await assignProfile(profile, accountId);
-      return updateRegistry(claimedRegistry);
+      return updateRegistry(nextRegistry);
     },
 
     /** Unless `shouldErase` is set, a profile with unsent work is kept, closed, for the account's next sign-in. */

@@ -151,7 +151,7 @@ describe('signIn', () => {
     expect(getState().account).toBeNull();
   });
 
-  it('keeps the name that the provider tells only once across a failed request and a restart', async () => {
+  it('keeps the name that the provider returns only once across a failed request and a restart', async () => {
     const credential = {
       identityToken: 'unused',
       displayName: '林薇',

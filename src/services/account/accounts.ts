@@ -37,7 +37,7 @@ async function detachAccount(context: ServiceContext, shouldErase: boolean) {
     }
   });
   if (session && !shouldErase) {
-    // Signing out works offline too. The device has forgotten the token, and on the server it expires.
+    // Signing out works offline too. The device has deleted the token, and on the server it expires.
     api.deleteSession(session.sessionToken).catch(() => {});
   }
 }
@@ -80,7 +80,7 @@ async function requestSession(
 
 async function enableSync(context: ServiceContext) {
   const {accountManager} = context;
-  // An empty sync tells the server's time, at which the timestamps of the ledgers are capped.
+  // An empty sync returns the server's time, at which the timestamps of the ledgers are capped.
   await callApi(context, api =>
     accountManager
       .getProfile()

@@ -1,4 +1,4 @@
-/** Carries out what the registry says. Every step can be repeated, so the next start completes an interrupted change. */
+/** Applies the state of the registry. Every step is idempotent, so the next start completes an interrupted change. */
 import {
   exportLedgerRows,
   importLedgerRows,
@@ -23,7 +23,7 @@ async function readSourceRows(
   }
 }
 
-/** `finishTransfer` must clear `sourceStorageId`: a repeat after the profile was used would bring back deleted rows. */
+/** `finishTransfer` must clear `sourceStorageId`: a repeat after the profile was used would restore deleted rows. */
 export async function openCurrentProfile(
   platform: PlatformServices,
   registry: Registry,

@@ -7,7 +7,7 @@ const STORAGE_KEY = 'profiles';
 
 const registrySchema = z.object({
   account: accountSchema.nullable().default(null),
-  /** Apple tells the name once, so it is kept until the server has it. */
+  /** Apple returns the name only once, so it is kept until the server has it. */
   pendingDisplayName: z.string().nullable().default(null),
   /** The open profile. */
   storageId: z.string().default('primary'),
@@ -48,7 +48,10 @@ export function getSyncAccountId({
 }
 
 /** Gives the open profile to the account, or moves its ledgers into the profile that was kept for the account. */
-export function claimProfile(registry: Registry, accountId: string): Registry {
+export function registerProfile(
+  registry: Registry,
+  accountId: string,
+): Registry {
   const {storageId, storageIdsByAccountId} = registry;
   const keptStorageId = storageIdsByAccountId[accountId];
   return keptStorageId

@@ -40,7 +40,7 @@ export interface Api {
 
   createNonce(): Promise<NonceResponse>;
   createSession(request: SessionRequest): Promise<SessionResponse>;
-  /** Takes the token itself, because the device forgets it without waiting for the server. */
+  /** Takes the token itself, because the device deletes it without waiting for the server. */
   deleteSession(sessionToken: string): Promise<void>;
   getAccount(): Promise<Account>;
   updateAccount(update: AccountUpdate): Promise<Account>;

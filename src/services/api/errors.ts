@@ -46,6 +46,14 @@ const DEFAULT_MESSAGES: MessagesByCode = {
   rate_limited: {key: 'sync.errors.rateLimited'},
 };
 
+/** After one of these, each further request would fail in the same way, perhaps only after a timeout. */
+export const CONNECTION_ERROR_KEYS: LocalizedMessage['key'][] = [
+  'sync.errors.offline',
+  'sync.errors.unreachable',
+  'sync.errors.rateLimited',
+  'sync.errors.signInRequired',
+];
+
 export function hasErrorCode(
   error: unknown,
   ...codes: ErrorCode[]

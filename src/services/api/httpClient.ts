@@ -1,12 +1,15 @@
 /** Sends one request, and accepts only what our server can have answered: a captive portal or a proxy proves nothing. */
 import {ApiError, errorResponseSchema} from '@tallygoose/core/protocol';
-import axios, {type AxiosRequestConfig, type AxiosResponse} from 'axios';
+import axios, {
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  HttpStatusCode,
+} from 'axios';
 import type {z} from 'zod';
 import type {PlatformServices} from '../../platform';
 import {TransportError} from './errors';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
-const NO_CONTENT = 204;
 
 interface HttpRequest<Result> extends AxiosRequestConfig {
   /** Validates the body of a successful response, which is undefined for a 204. */
@@ -37,7 +40,9 @@ function parseResponse<Result>(
 ): Result {
   const {status, data} = response;
   if (status >= 200 && status < 300) {
-    const result = schema.safeParse(status === NO_CONTENT ? undefined : data);
+    const result = schema.safeParse(
+      status === HttpStatusCode.NoContent ? undefined : data,
+    );
     if (result.success) {
       return result.data;
     }

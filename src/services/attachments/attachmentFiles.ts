@@ -1,6 +1,6 @@
 /**
  * The life cycle of attachment files. Files are in the deletion queue whenever no row may refer to them: from before
- * their import, and from the transaction that deletes their row. So an interruption leaves no file behind for good.
+ * their import, and from the transaction that deletes their row. So an interruption leaks no file.
  */
 import {type RecordKey, toInstant} from '@tallygoose/core';
 import {v4 as createUuid} from 'uuid';
@@ -34,7 +34,7 @@ export interface ImportRequest extends ImportObserver {
 }
 
 /** An attachment whose files are stored, before it has a draft or an expense. */
-export type ImportedAttachment = Omit<DraftAttachment, 'expenseId'> & {
+type ImportedAttachment = Omit<DraftAttachment, 'expenseId'> & {
   fileName: string;
 };
 

@@ -126,7 +126,7 @@ export function changeAttachmentKind(
   });
 }
 
-/** A repeated call does nothing. */
+/** Idempotent. */
 export function removeAttachment(
   {database, userId}: ServiceContext,
   {ledgerId, id}: RecordKey,

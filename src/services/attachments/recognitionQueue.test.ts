@@ -94,7 +94,7 @@ it('sets the kind from the text unless the user has chosen one', async () => {
   ]);
 });
 
-it('gives an empty draft with its attachment when there is no text or the recognizer fails', async () => {
+it('leaves an empty draft with its attachment when there is no text or the recognizer fails', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   chat.recognizeText
     .mockRejectedValueOnce(new Error('out of memory'))
@@ -135,7 +135,7 @@ it('restores nothing when the draft is discarded meanwhile', async () => {
   expect(await chat.countRows('recognition_jobs')).toBe(0);
 });
 
-it('ends the wait of a draft whose attachment is removed meanwhile', async () => {
+it('clears the pending status of a draft whose attachment is removed meanwhile', async () => {
   const {attachments} = await chat.sendPhoto();
   await runDuringRecognition(() =>
     removeAttachment(chat.context, attachments[0]),
@@ -166,7 +166,7 @@ it('resumes after a restart, with the caption and the time of sending', async ()
   ]);
 });
 
-it('gives up on an attachment after three interrupted attempts', async () => {
+it('stops retrying an attachment after three interrupted attempts', async () => {
   await chat.sendPhoto();
   for (let attempt = 0; attempt < 3; attempt++) {
     await restartDuringRecognition();

@@ -19,7 +19,7 @@ import type {ServiceContext} from '../serviceContext';
 import {getAttachmentLocation} from './attachmentFiles';
 import {findAttachment, updateAttachment} from './attachments';
 
-/** An image that exhausts the memory must not end the app at every start. */
+/** An image that exhausts the memory must not crash the app at every start. */
 const MAX_ATTEMPT_COUNT = 3;
 
 const runExclusive = createKeyedMutex();

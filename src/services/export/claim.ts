@@ -1,13 +1,9 @@
 /** Numbers a claim's expenses and names its files. */
-import {
-  type Amount,
-  getLocalDate,
-  type LocalDate,
-  truncateText,
-} from '@tallygoose/core';
+import {type Amount, type LocalDate, truncateText} from '@tallygoose/core';
 import type {TFunction} from 'i18next';
 import {getExpenseTitle} from '../../i18n/labels';
 import type {ClaimExpense, ClaimTextField} from '../../types/claim';
+import {getExpenseDate} from '../../utils/getExpenseDate';
 import {getOriginalPath, getPageImagePaths} from '../attachmentPaths';
 
 export interface ReceiptFile {
@@ -57,10 +53,7 @@ export function createClaimItems(
   let pageCount = 0;
   return expenses.map((expense, index) => {
     const {ledgerId, category, attachments} = expense;
-    const localDate = getLocalDate(
-      expense.occurredAt,
-      expense.utcOffsetMinutes,
-    );
+    const localDate = getExpenseDate(expense);
     const merchant = toFileNamePart(expense.merchant);
     const prefix = `${localDate}_${getExpenseTitle(t, {merchant, category})}`;
     const files = attachments.flatMap((attachment): ReceiptFile[] => {

@@ -3,6 +3,7 @@ import type {AttachmentSummary} from '../../types/attachment';
 import type {ClaimExpense} from '../../types/claim';
 import type {ExportRequest} from '../../types/export';
 import {type LocalizedMessage, UserError} from '../../utils/userError';
+import {CONNECTION_ERROR_KEYS} from '../api/errors';
 import {getThumbnailPath} from '../attachmentPaths';
 import {getAttachmentLocation} from '../attachments/attachmentFiles';
 import type {ServiceContext} from '../serviceContext';
@@ -10,14 +11,6 @@ import {ensureAttachmentFiles} from '../sync/downloads';
 import {IncompleteExportError} from './incompleteExportError';
 
 const CONCURRENCY = 3;
-
-/** After one of these, each further request would fail in the same way, perhaps only after a timeout. */
-const CONNECTION_ERROR_KEYS: LocalizedMessage['key'][] = [
-  'sync.errors.offline',
-  'sync.errors.unreachable',
-  'sync.errors.rateLimited',
-  'sync.errors.signInRequired',
-];
 
 /** Downloads the attachments that are only on the server. Rejects with every expense that still lacks one. */
 export async function downloadReceipts(

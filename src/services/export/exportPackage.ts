@@ -1,5 +1,5 @@
 import {Skia} from '@shopify/react-native-skia';
-import {type Expense, hasPermission, type RecordKey} from '@tallygoose/core';
+import type {Expense, RecordKey} from '@tallygoose/core';
 import {includeAttachments} from '../../database/attachmentRepository';
 import {listClaimKeys, readClaimDetails} from '../../database/claimRepository';
 import type {Queryable} from '../../database/database';
@@ -11,7 +11,9 @@ import {listLedgers} from '../../database/ledgerRepository';
 import {i18n} from '../../i18n';
 import type {ClaimSelection} from '../../types/claim';
 import type {ExportRequest} from '../../types/export';
+import {canEditExpenses} from '../../utils/canEditExpenses';
 import {getToday} from '../../utils/getToday';
+import {getRecordKey} from '../../utils/recordKeys';
 import {UserError} from '../../utils/userError';
 import type {ServiceContext} from '../serviceContext';
 import {createClaimItems} from './claim';
@@ -55,14 +57,14 @@ async function listPendingKeys(
   expenses: Expense[],
 ): Promise<RecordKey[]> {
   const ledgerIds = (await listLedgers(database, userId))
-    .filter(({role}) => hasPermission(role, 'editExpenses'))
+    .filter(canEditExpenses)
     .map(({id}) => id);
   return expenses
     .filter(
       ({status, ledgerId}) =>
         status === 'pending' && ledgerIds.includes(ledgerId),
     )
-    .map(({ledgerId, id}) => ({ledgerId, id}));
+    .map(getRecordKey);
 }
 
 /** Writes the reimbursement package of the selection as it is at the time of the call. */

@@ -278,7 +278,7 @@ describe('failures', () => {
     },
   );
 
-  it('removes the original when the storage fills up, and does not blame the file', async () => {
+  it('removes the original when the storage is full, and throws no ImportError', async () => {
     const storageError = new Error('ENOSPC');
     const {writeFile} = platform.fileStorage;
     jest

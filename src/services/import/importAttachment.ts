@@ -27,10 +27,7 @@ interface ImportPlatform {
   pdfRenderer: PdfRenderer;
 }
 
-export type ImportedFile = Pick<
-  Attachment,
-  'mimeType' | 'byteSize' | 'pageCount'
->;
+type ImportedFile = Pick<Attachment, 'mimeType' | 'byteSize' | 'pageCount'>;
 
 /** Omits any bytes before the PDF header, which the server would reject. */
 async function readPdf(

@@ -1,4 +1,4 @@
-export type ImportFailure =
+type ImportFailure =
   | 'unreadable'
   | 'corrupt'
   | 'unsupported'

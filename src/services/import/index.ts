@@ -1,7 +1,3 @@
-export {
-  derivePreviews,
-  importAttachment,
-  type ImportedFile,
-} from './importAttachment';
-export {ImportError, type ImportFailure} from './importError';
+export {derivePreviews, importAttachment} from './importAttachment';
+export {ImportError} from './importError';
 export {recognizeAttachment} from './recognizeAttachment';

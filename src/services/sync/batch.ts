@@ -30,8 +30,8 @@ export interface LedgerBatch extends LedgerCursor {
 }
 
 /**
- * A ledger without a cursor sends only its own record. That creates the ledger or tells why it cannot sync, so the
- * backlog of an unavailable ledger is never sent in vain, and never delays the others.
+ * A ledger without a cursor sends only its own record. That creates the ledger or returns why it cannot sync, so the
+ * backlog of an unavailable ledger is never sent, and never delays the others.
  */
 async function readQueuedChanges(
   queryable: Queryable,

@@ -47,7 +47,7 @@ it('downloads once for concurrent callers, derives the previews, and then works 
   ]);
 });
 
-it('says why a receipt is missing, and succeeds on a later call', async () => {
+it('reports why a receipt is missing, and succeeds on a later call', async () => {
   const receipt = await addReceipt(owner, expense, {bytes: createJpegBytes()});
   await owner.syncRecords();
   await member.syncRecords();

@@ -50,7 +50,7 @@ async function downloadFiles(context: ServiceContext, key: RecordKey) {
 
 /**
  * Resolves once the original, the page images and the thumbnail are on the device, where they then stay. Rejects with a
- * `UserError` that says why they cannot be had now.
+ * `UserError` that names why they are unavailable.
  */
 export async function ensureAttachmentFiles(
   context: ServiceContext,

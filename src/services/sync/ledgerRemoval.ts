@@ -9,7 +9,7 @@ import {
   preserveRevokedWork,
 } from './preserveWork';
 
-/** Takes a ledger off the device, except for the user's unsent work. Returns what to tell the user. */
+/** Deletes a ledger from the device, except for the user's unsent work. Returns the notice for the user. */
 export async function removeLedger(
   scope: LedgerScope,
   cause: 'revoked' | 'deleted',
@@ -23,7 +23,7 @@ export async function removeLedger(
     ? preserveRevokedWork(scope)
     : preserveDeletedWork(scope, 'ledger_deleted'));
   await deleteLedgerRows(transaction, ledgerId);
-  // The owner's devices keep the tombstone, to delete the ledger again if a restored backup brings it back.
+  // The owner's devices keep the tombstone, to delete the ledger again if a restored backup contains it.
   if (cause === 'deleted' && ledger?.ownerId === userId) {
     await insertTombstones(transaction, [createTombstone('ledger', ledger)]);
   }

@@ -6,7 +6,7 @@ import {waitForAbort} from './retryLoop';
 /** Limits the request rate when polls return at once and nothing changes, as they do while a server shuts down. */
 const MIN_POLL_INTERVAL_MS = 1_000;
 
-/** Returns a function that holds one long poll, and tells whether a sync would bring something new. */
+/** Returns a function that holds one long poll, and returns whether a sync would bring something new. */
 export function createLongPoll() {
   let lastImmediateRequest: string | undefined;
   return async (

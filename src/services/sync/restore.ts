@@ -19,7 +19,7 @@ import type {LedgerScope} from './preserveWork';
 
 /**
  * Enqueues everything, whatever the user's role. The server accepts what it already has and what the role may push;
- * its rejections identify the rest, which the device would otherwise go on showing alone.
+ * its rejections identify the rest, which the device would otherwise keep without the server having it.
  */
 export async function startRestore({
   transaction,

@@ -201,7 +201,7 @@ it.each([
   ['gives no token silently', {isSilent: false}],
   ['now has another account', {subject: 'Mum'}],
 ])(
-  'keeps all data and stays silent until the next sign-in when the provider %s',
+  'keeps all data and sends no request until the next sign-in when the provider %s',
   async (_, changes) => {
     await member.stopApp();
     Object.assign(owner.platform.identity, changes);

@@ -129,7 +129,7 @@ describe('merging', () => {
     expect(await getBacklog(member)).toEqual(EMPTY_BACKLOG);
   });
 
-  it('does not bring back a ledger that was deleted during the request', async () => {
+  it('does not restore a ledger that was deleted during the request', async () => {
     await addExpense(member, ledgerId);
     await member.syncRecords();
     await syncWithInterleaving(owner, () =>
@@ -177,7 +177,7 @@ describe('failures', () => {
     },
   );
 
-  it('keeps a ledger beyond the account limit, sends only its record, and syncs it once there is room', async () => {
+  it('keeps a ledger beyond the account limit, sends only its record, and syncs it once the account is below the limit', async () => {
     const tablet = await createSignedInDevice(server, 'Lin');
     const extraLedgerId = await createLedger(tablet.context, 'Extra');
     await addExpense(tablet, extraLedgerId);

@@ -100,7 +100,7 @@ it('does not upload the receipt of a deleted expense', async () => {
   expect(listUploadedIds()).toEqual([]);
 });
 
-it('lets the other files pass one that fails', async () => {
+it('uploads the other files when one fails', async () => {
   await addReceipt(device, expense);
   await addReceipt(device, expense);
   await device.syncRecords();

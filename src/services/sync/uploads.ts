@@ -12,6 +12,7 @@ import {
 import type {UnsentReason} from '../../types/sync';
 import {hasErrorCode} from '../api/errors';
 import {getOriginalPath} from '../attachmentPaths';
+import {getAttachmentLocation} from '../attachments/attachmentFiles';
 import type {ServiceContext} from '../serviceContext';
 import {getRetryDelayMs} from './backoff';
 import {preserveExpenses} from './preserveWork';
@@ -46,9 +47,9 @@ async function sendFile(
   upload: Upload,
   signal?: AbortSignal,
 ) {
-  const {api, database, storageId, syncClient} = context;
+  const {api, database, syncClient} = context;
   const {clock, fileStorage} = context.platform;
-  const {ledgerId, id: attachmentId, attemptCount} = upload;
+  const {ledgerId, attemptCount} = upload;
   const postponeBy = (delayMs: number) =>
     database.runTransaction(transaction =>
       postponeUpload(transaction, upload, clock.getTime() + delayMs),
@@ -57,7 +58,10 @@ async function sendFile(
   const attachment = await attachmentTable.findRow(database, upload);
   const path =
     attachment &&
-    getOriginalPath({storageId, ledgerId, attachmentId}, attachment.mimeType);
+    getOriginalPath(
+      getAttachmentLocation(context, upload),
+      attachment.mimeType,
+    );
   // A restore also enqueues attachments that this device never downloaded.
   if (!path || !(await fileStorage.hasFile(path))) {
     return database.runTransaction(transaction =>

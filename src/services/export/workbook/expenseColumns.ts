@@ -1,5 +1,6 @@
-import {type Expense, getLocalDate} from '@tallygoose/core';
+import type {Expense} from '@tallygoose/core';
 import type {TFunction} from 'i18next';
+import {getExpenseDate} from '../../../utils/getExpenseDate';
 import {createAmountCell, createDateCell} from './sheet';
 import type {Column} from './table';
 
@@ -10,8 +11,7 @@ export function createExpenseColumns(t: TFunction) {
   return {
     date: {
       header: t('workbook.columns.date'),
-      createCell: ({occurredAt, utcOffsetMinutes}) =>
-        createDateCell(getLocalDate(occurredAt, utcOffsetMinutes)),
+      createCell: expense => createDateCell(getExpenseDate(expense)),
     },
     category: {
       header: t('workbook.columns.category'),
