@@ -4,8 +4,9 @@ import type {SyncProgress} from '../../types/sync';
 import type {ServiceContext} from '../serviceContext';
 import {runSyncRound} from './syncRound';
 
-/** During a long sync, screens refresh at this interval instead of after every page. */
-const INVALIDATION_INTERVAL_MS = 2_000;
+/** During a long sync, screens refresh at an interval that doubles, instead of after every page. */
+const FIRST_INVALIDATION_INTERVAL_MS = 2_000;
+const MAX_INVALIDATION_INTERVAL_MS = 16_000;
 
 interface SyncOptions {
   signal?: AbortSignal;
@@ -20,6 +21,7 @@ export async function syncRecords(
   const {clock} = context.platform;
   const staleTags = new Set<DataTag>();
   let invalidationTime = clock.getTime();
+  let intervalMs = FIRST_INVALIDATION_INTERVAL_MS;
   let completedCount = 0;
 
   function flushInvalidations() {
@@ -45,7 +47,8 @@ export async function syncRecords(
       if (totalCount > LIMITS.changesPerSyncRequest) {
         reportProgress?.({completedCount, totalCount});
       }
-      if (clock.getTime() - invalidationTime >= INVALIDATION_INTERVAL_MS) {
+      if (clock.getTime() - invalidationTime >= intervalMs) {
+        intervalMs = Math.min(2 * intervalMs, MAX_INVALIDATION_INTERVAL_MS);
         flushInvalidations();
       }
     }
