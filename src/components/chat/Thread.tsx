@@ -18,7 +18,6 @@ type ThreadRow = ThreadItem | {type: 'day'; id: LocalDate};
 
 const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
 };
 
 const VIEWABILITY = {itemVisiblePercentThreshold: 25};
@@ -56,7 +55,7 @@ export function Thread({
   const {utcOffsetMinutes} = useTimeZone();
   const {formatRelativeDate} = useDateFormat();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
-  const endAnchorProps = useEndAnchor(
+  const {scrollProps, setIsAnchored} = useEndAnchor(
     () => listRef.current?.getNativeScrollRef()?.scrollToEnd({animated: false}),
     {startsAtEnd: true},
   );
@@ -71,9 +70,9 @@ export function Thread({
     lastItem?.type === 'expense' ? undefined : lastItem?.id;
   useEffect(() => {
     if (lastLocalItemId) {
-      listRef.current?.scrollToEnd();
+      setIsAnchored(true);
     }
-  }, [lastLocalItemId]);
+  }, [lastLocalItemId, setIsAnchored]);
 
   // A batch of receipts is taller than the screen, and its first drafts are easily overlooked.
   const [firstVisibleId, setFirstVisibleId] = useState<string>();
@@ -81,6 +80,13 @@ export function Thread({
   const earlierDrafts = rows.filter(
     (row, index) => row.type === 'draft' && index < firstVisibleIndex,
   );
+
+  function showFirstDraft() {
+    setIsAnchored(false);
+    return listRef.current?.scrollToIndex({
+      index: rows.findIndex(row => row.type === 'draft'),
+    });
+  }
 
   function renderRow(row: ThreadRow) {
     switch (row.type) {
@@ -113,7 +119,7 @@ export function Thread({
   return (
     <View style={layout.fill}>
       <FlashList
-        {...endAnchorProps}
+        {...scrollProps}
         ref={listRef}
         data={rows}
         keyExtractor={row => row.id}
@@ -136,11 +142,7 @@ export function Thread({
             isSelected
             icon="arrow-up"
             label={t('chat.earlierDrafts', {count: earlierDrafts.length})}
-            onPress={() =>
-              listRef.current?.scrollToIndex({
-                index: rows.findIndex(row => row.type === 'draft'),
-              })
-            }
+            onPress={showFirstDraft}
           />
         </View>
       )}

@@ -1,27 +1,48 @@
-import {useRef} from 'react';
+import {useState} from 'react';
 import type {ScrollViewProps} from 'react-native';
 
-const END_TOLERANCE = 24;
+const END_TOLERANCE = 2;
 
-/** Returns list props that keep the end in view when the keyboard or the composer takes some of the list's height. */
+function createEndAnchor(scrollToEnd: () => void, startsAtEnd: boolean) {
+  let isAnchored = startsAtEnd;
+  let previousOffset = 0;
+
+  function followEnd() {
+    if (isAnchored) {
+      scrollToEnd();
+    }
+  }
+
+  const scrollProps = {
+    onScroll({nativeEvent: {contentSize, contentOffset, layoutMeasurement}}) {
+      const distance =
+        contentSize.height - contentOffset.y - layoutMeasurement.height;
+      // New content also increases the distance, so only scrolling up releases the anchor.
+      isAnchored =
+        distance < END_TOLERANCE ||
+        (isAnchored && contentOffset.y >= previousOffset);
+      previousOffset = contentOffset.y;
+    },
+    onLayout: followEnd,
+    onContentSizeChange: followEnd,
+  } satisfies ScrollViewProps;
+
+  return {
+    scrollProps,
+    setIsAnchored(value: boolean) {
+      isAnchored = value;
+      followEnd();
+    },
+  };
+}
+
+/**
+ * Keeps the end of a list in view while its content grows or the keyboard takes some of its height.
+ * It keeps the `scrollToEnd` of the first render, which must not animate: a change of layout stops an animation short.
+ */
 export function useEndAnchor(
   scrollToEnd: () => void,
   {startsAtEnd}: {startsAtEnd: boolean},
-): Pick<ScrollViewProps, 'onScroll' | 'onLayout'> {
-  const isAtEndRef = useRef(startsAtEnd);
-  const heightRef = useRef(0);
-  return {
-    onScroll({nativeEvent: {contentSize, contentOffset, layoutMeasurement}}) {
-      isAtEndRef.current =
-        contentSize.height - contentOffset.y - layoutMeasurement.height <
-        END_TOLERANCE;
-    },
-    onLayout({nativeEvent}) {
-      const {height} = nativeEvent.layout;
-      if (isAtEndRef.current && height < heightRef.current) {
-        scrollToEnd();
-      }
-      heightRef.current = height;
-    },
-  };
+) {
+  return useState(() => createEndAnchor(scrollToEnd, startsAtEnd))[0];
 }

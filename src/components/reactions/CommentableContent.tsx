@@ -46,33 +46,22 @@ export function CommentableContent({
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
   const composerRef = useRef<ComposerHandle>(null);
-  const shouldScrollRef = useRef(focus !== undefined);
   const bodyRef = useRef(initialDraft.body);
   const [parentId, setParentId] = useState(initialDraft.parentId);
   const parent = entry.comments.find(({id}) => id === parentId);
   const threads = groupCommentThreads(entry.comments);
 
-  const endAnchorProps = useEndAnchor(
+  const {scrollProps, setIsAnchored} = useEndAnchor(
     () => scrollViewRef.current?.scrollToEnd({animated: false}),
     {startsAtEnd: false},
   );
 
   useEffect(() => {
-    if (focus) {
-      scrollViewRef.current?.scrollToEnd({animated: false});
-    }
+    setIsAnchored(focus !== undefined);
     if (focus === 'composer') {
       composerRef.current?.focus();
     }
-  }, [focus]);
-
-  /** The end is known only after the layout of new content. */
-  function handleContentSizeChange() {
-    if (shouldScrollRef.current) {
-      shouldScrollRef.current = false;
-      scrollViewRef.current?.scrollToEnd({animated: false});
-    }
-  }
+  }, [focus, setIsAnchored]);
 
   function changeBody(body: string) {
     bodyRef.current = body;
@@ -91,7 +80,7 @@ export function CommentableContent({
 
   async function sendComment(body: string) {
     const {root, replies = []} = threads.at(-1) ?? {};
-    shouldScrollRef.current = !parent || [root, ...replies].includes(parent);
+    setIsAnchored(!parent || [root, ...replies].includes(parent));
     const isStored = await reactionActions.addComment(entry, {
       parentId: parent?.id ?? null,
       body,
@@ -105,9 +94,8 @@ export function CommentableContent({
   return (
     <>
       <ScreenContent
-        {...endAnchorProps}
+        {...scrollProps}
         ref={scrollViewRef}
-        onContentSizeChange={handleContentSizeChange}
         contentContainerStyle={styles.content}>
         {children}
         <CommentSection
