@@ -14,9 +14,9 @@ import type {DraftItem} from '../types/thread';
 /** The part of a draft card that offers AI Boost, shows its progress, and lists what it changed. */
 export function AiBoostContainer({draft}: {draft: DraftItem}) {
   const {t} = useTranslation();
-  const isOn = useAppSelector(({settings}) => settings.aiBoost);
+  const isOn = useAppSelector(state => state.settings.aiBoost);
   const needsSignIn = useAppSelector(
-    ({account}) => !account.account || account.needsSignIn,
+    state => !state.account.account || state.account.needsSignIn,
   );
   const [prepareDisclosure, {data: disclosure, reset: closeDisclosure}] =
     usePrepareAiDisclosureMutation();

@@ -16,6 +16,7 @@ import {
   useRemoveAttachmentMutation,
 } from '../store/attachmentEndpoints';
 import {useDownloadAttachmentQuery} from '../store/syncEndpoints';
+import {getQueryErrorMessage} from '../utils/userError';
 
 const MAX_TOAST_REJECTIONS = 3;
 
@@ -26,7 +27,7 @@ function FileLoader({attachment, children}: FileLoaderProps) {
     skip: uris !== null,
   });
   const error = uris === null ? download.error : urisQuery.error;
-  return children({uris, failure: error && 'key' in error ? error : undefined});
+  return children({uris, failure: getQueryErrorMessage(error)});
 }
 
 /** Provides the files and edits of attachments to every screen, and runs their background work. */

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {hasPermission} from '@tallygoose/core';
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IncomingShareSheet} from '../components/chat/IncomingShareSheet';
@@ -14,6 +13,7 @@ import {
   useListPendingSharesMutation,
 } from '../store/chatEndpoints';
 import {hasSucceeded} from '../store/hasSucceeded';
+import {canEditExpenses} from '../utils/canEditExpenses';
 
 /** Imports each share into the only writable ledger, or asks for one. Without a ledger, shares stay queued. */
 export function IncomingShareContainer() {
@@ -23,9 +23,7 @@ export function IncomingShareContainer() {
   const showToast = useShowToast();
   const trackImport = useTrackImport();
   const hasOpenModal = useHasOpenModal();
-  const ledgers = useLedgers().filter(({role}) =>
-    hasPermission(role, 'editExpenses'),
-  );
+  const ledgers = useLedgers().filter(canEditExpenses);
   const [listPendingShares] = useListPendingSharesMutation();
   const [importShare] = useImportShareMutation();
   const [shares, setShares] = useState<IncomingShare[]>([]);

@@ -7,7 +7,7 @@ import {setEntitlement} from '../store/settingsSlice';
 export function ProContainer() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const isPro = useAppSelector(({settings}) => settings.isPro);
+  const isPro = useAppSelector(state => state.settings.isPro);
   const priceQuery = useGetProPriceQuery(undefined, {skip: isPro});
   const [obtainPro, {data: outcome, isLoading}] = useObtainProMutation();
 

@@ -14,9 +14,9 @@ export function SyncBannerContainer() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const ledgers = useLedgers();
-  const {isSyncEnabled, needsSignIn} = useAppSelector(({account}) => account);
-  const problem = useAppSelector(({sync}) => sync.problem);
-  const progress = useAppSelector(({sync}) => sync.progress);
+  const {isSyncEnabled, needsSignIn} = useAppSelector(state => state.account);
+  const problem = useAppSelector(state => state.sync.problem);
+  const progress = useAppSelector(state => state.sync.progress);
   const {data: backlog} = useGetSyncBacklogQuery(undefined, {
     skip: !isSyncEnabled,
   });

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {hasPermission} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
 import {useLedgers} from '../contexts/LedgerContext';
 import {useShowToast} from '../contexts/ToastContext';
@@ -12,6 +11,7 @@ import {
   useSaveUnsentChangesMutation,
 } from '../store/syncEndpoints';
 import type {UnsentChangeSelection} from '../types/sync';
+import {canEditExpenses} from '../utils/canEditExpenses';
 
 export function UnsentChangesContainer() {
   const {t} = useTranslation();
@@ -47,9 +47,7 @@ export function UnsentChangesContainer() {
     <UnsentChangesScreen
       changes={changesQuery.data?.pages.flatMap(page => page.items)}
       changesQuery={changesQuery}
-      writableLedgers={ledgers.filter(({role}) =>
-        hasPermission(role, 'editExpenses'),
-      )}
+      writableLedgers={ledgers.filter(canEditExpenses)}
       onSave={saveChanges}
       onSaveToNewLedger={saveChangesToNewLedger}
       onDiscard={discardUnsentChanges}

@@ -15,10 +15,8 @@ export function WidgetContainer() {
   const locale = useLocale();
   const ledgers = useLedgers();
   const lastLedger = useLastLedger();
-  const widgetLedgerId = useAppSelector(
-    ({settings}) => settings.widgetLedgerId,
-  );
-  const hidesAmounts = useAppSelector(({settings}) => settings.isAppLockOn);
+  const widgetLedgerId = useAppSelector(state => state.settings.widgetLedgerId);
+  const hidesAmounts = useAppSelector(state => state.settings.isAppLockOn);
   const ledger =
     ledgers.find(({id}) => id === widgetLedgerId) ?? lastLedger ?? ledgers[0];
   const {currentData} = useGetWidgetSnapshotQuery(

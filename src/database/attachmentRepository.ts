@@ -5,6 +5,7 @@ import type {
   DraftAttachment,
   WithAttachments,
 } from '../types/attachment';
+import {filterByExpense} from '../utils/recordKeys';
 import {draftAttachmentTable} from './chatTables';
 import type {Queryable} from './database';
 import {attachmentTable} from './recordTables';
@@ -22,10 +23,7 @@ const createAttachmentLoader =
       ORDER BY created_at, id`);
     return owners.map(owner => ({
       ...owner,
-      attachments: summaries.filter(
-        ({ledgerId, expenseId}) =>
-          ledgerId === owner.ledgerId && expenseId === owner.id,
-      ),
+      attachments: filterByExpense(summaries, owner),
     }));
   };
 

@@ -2,7 +2,7 @@
 import type {RecordKey} from '@tallygoose/core';
 import sql, {empty} from 'sql-template-tag';
 import type {DataInventory, SyncBacklog} from '../types/sync';
-import type {Queryable} from './database';
+import {hasRows, type Queryable, querySingleRow} from './database';
 import {selectValues} from './table';
 
 /** A queued record or file that belongs to an expense. */
@@ -28,7 +28,7 @@ export function listPendingWrites(
     ${expenseIds ? sql`AND expense_id IN ${selectValues(expenseIds)}` : empty}`);
 }
 
-/** Tells whether the expense or one of its receipts is waiting to be sent. */
+/** Returns whether the expense or one of its receipts is waiting to be sent. */
 export async function isExpenseUnsynced(
   queryable: Queryable,
   {ledgerId, id}: RecordKey,
@@ -41,36 +41,41 @@ export async function readSyncBacklog(
   queryable: Queryable,
 ): Promise<SyncBacklog> {
   // The owner's participant record is not counted: to the user, creating a ledger is one change.
-  const [counts] = await queryable.queryRows<SyncBacklog>(sql`
+  const counts = await querySingleRow<Omit<SyncBacklog, 'ledgerProblems'>>(
+    queryable,
+    sql`
     SELECT (SELECT COUNT(*) FROM outbox WHERE record_type != 'participant') AS changeCount,
       (SELECT COUNT(*) FROM uploads) AS uploadCount,
-      (SELECT COUNT(*) FROM unsent_expenses) AS unsentChangeCount`);
+      (SELECT COUNT(*) FROM unsent_expenses) AS unsentChangeCount`,
+  );
   return {
-    ...(counts as SyncBacklog),
+    ...counts,
     ledgerProblems: await queryable.queryRows(sql`
       SELECT ledger_id AS ledgerId, problem, 0 AS quotaBytes FROM ledger_cursors WHERE problem IS NOT NULL
       UNION SELECT ledger_id, 'storage_limit', exceeded_quota_bytes FROM uploads WHERE exceeded_quota_bytes IS NOT NULL`),
   };
 }
 
-/** Tells whether deleting the database would lose work. Drafts and typed text count, because they never leave the device. */
-export async function hasDeviceOnlyData(
-  queryable: Queryable,
-): Promise<boolean> {
-  const rows = await queryable.queryRows(sql`
+/** Returns whether deleting the database would lose work. Drafts and typed text count, because they never leave the device. */
+export function hasDeviceOnlyData(queryable: Queryable): Promise<boolean> {
+  return hasRows(
+    queryable,
+    sql`
     SELECT 1 FROM outbox UNION ALL SELECT 1 FROM uploads
     UNION ALL SELECT 1 FROM unsent_expenses UNION ALL SELECT 1 FROM drafts
     UNION ALL SELECT 1 FROM composer_texts WHERE trim(text) != ''
-    UNION ALL SELECT 1 FROM comment_drafts WHERE trim(body) != '' LIMIT 1`);
-  return rows.length > 0;
+    UNION ALL SELECT 1 FROM comment_drafts WHERE trim(body) != '' LIMIT 1`,
+  );
 }
 
-export async function readDataInventory(
+export function readDataInventory(
   queryable: Queryable,
 ): Promise<DataInventory> {
-  const [inventory] = await queryable.queryRows<DataInventory>(sql`
+  return querySingleRow(
+    queryable,
+    sql`
     SELECT (SELECT COUNT(*) FROM ledgers) AS ledgerCount, (SELECT COUNT(*) FROM expenses) AS expenseCount,
       COUNT(*) AS attachmentCount, TOTAL(byte_size) AS attachmentByteCount
-    FROM attachments`);
-  return inventory as DataInventory;
+    FROM attachments`,
+  );
 }

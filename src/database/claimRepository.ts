@@ -10,7 +10,7 @@ import type {
 } from '../types/claim';
 import type {Page} from '../types/page';
 import {includeAttachments} from './attachmentRepository';
-import type {Queryable, Transaction} from './database';
+import {type Queryable, querySingleRow, type Transaction} from './database';
 import {createFilterClauses, readExpensePage} from './expenseRepository';
 import {listExpenseKeys} from './exportRepository';
 import {selectValues} from './table';
@@ -62,19 +62,14 @@ export async function summarizeClaim(
   queryable: Queryable,
   selection: ClaimSelection,
 ): Promise<ClaimSummary> {
-  const [row] = await queryable.queryRows<{
-    count: number;
-    coveredCount: number | null;
-    claimedTotal: string | null;
-  }>(sql`
-    SELECT COUNT(*) AS count, SUM(has_receipt) AS coveredCount,
-      CAST(SUM(ifnull(settled_cny_amount, cny_amount)) AS TEXT) AS claimedTotal
-    ${createSelectionClauses(selection)}`);
-  return {
-    count: row?.count ?? 0,
-    coveredCount: row?.coveredCount ?? 0,
-    claimedTotal: fromMinorUnits(row?.claimedTotal ?? 0),
-  };
+  const summary = await querySingleRow<ClaimSummary>(
+    queryable,
+    sql`
+    SELECT COUNT(*) AS count, ifnull(SUM(has_receipt), 0) AS coveredCount,
+      CAST(ifnull(SUM(ifnull(settled_cny_amount, cny_amount)), 0) AS TEXT) AS claimedTotal
+    ${createSelectionClauses(selection)}`,
+  );
+  return {...summary, claimedTotal: fromMinorUnits(summary.claimedTotal)};
 }
 
 /** Oldest first. */

@@ -1,7 +1,7 @@
 import type {LedgerPosition} from '@tallygoose/core/protocol';
 import sql from 'sql-template-tag';
 import type {LedgerProblem} from '../types/sync';
-import type {Queryable, Transaction} from './database';
+import {hasRows, type Queryable, type Transaction} from './database';
 
 export interface LedgerCursor extends LedgerPosition {
   isRestoring: boolean;
@@ -27,15 +27,15 @@ export async function listLedgerCursors(
   }));
 }
 
-/** Tells whether the server has ever answered for the ledger. */
-export async function isLedgerTracked(
+/** Returns whether the server has ever answered for the ledger. */
+export function isLedgerTracked(
   queryable: Queryable,
   ledgerId: string,
 ): Promise<boolean> {
-  const rows = await queryable.queryRows(
+  return hasRows(
+    queryable,
     sql`SELECT 1 FROM ledger_cursors WHERE ledger_id = ${ledgerId}`,
   );
-  return rows.length > 0;
 }
 
 /** Makes the next sync pull a ledger that the device does not have. */

@@ -49,3 +49,22 @@ export function createDatabase(driver: SqlDriver): Database {
     close: () => mutex.runExclusive(() => driver.close()),
   };
 }
+
+/** For a statement that always returns one row, such as an aggregate without `GROUP BY`. */
+export async function querySingleRow<Row>(
+  queryable: Queryable,
+  statement: Sql,
+): Promise<Row> {
+  const [row] = await queryable.queryRows<Row>(statement);
+  if (!row) {
+    throw new Error(`statement returned no row: ${statement.sql}`);
+  }
+  return row;
+}
+
+export async function hasRows(
+  queryable: Queryable,
+  statement: Sql,
+): Promise<boolean> {
+  return (await queryable.queryRows(statement)).length > 0;
+}

@@ -1,5 +1,5 @@
 /** Reads the expenses that an `ExpenseFilter` selects. */
-import {type Expense, fromMinorUnits, getLocalDate} from '@tallygoose/core';
+import {type Expense, fromMinorUnits} from '@tallygoose/core';
 import sql, {empty, join, type Sql} from 'sql-template-tag';
 import type {
   ExpenseCursor,
@@ -7,7 +7,8 @@ import type {
   ExpenseSummary,
 } from '../types/expenseFilter';
 import type {Page} from '../types/page';
-import type {Queryable} from './database';
+import {getExpenseDate} from '../utils/getExpenseDate';
+import {type Queryable, querySingleRow} from './database';
 import {expenseTable} from './recordTables';
 import {createSearchConditions} from './searchCondition';
 import {selectValues} from './table';
@@ -60,13 +61,14 @@ export async function summarizeExpenses(
   queryable: Queryable,
   filter: ExpenseFilter,
 ): Promise<ExpenseSummary> {
-  const [row] = await queryable.queryRows<{
+  const {count, total} = await querySingleRow<{
     count: number;
     total: string | null;
   }>(
+    queryable,
     sql`SELECT COUNT(*) AS count, CAST(SUM(cny_amount) AS TEXT) AS total ${createFilterClauses(filter)}`,
   );
-  return {count: row?.count ?? 0, total: fromMinorUnits(row?.total ?? 0)};
+  return {count, total: fromMinorUnits(total ?? 0)};
 }
 
 /** The first comparison is the index range. The second orders an id that two ledgers share. */
@@ -107,7 +109,7 @@ export async function readExpensePage(
     items: expenses.slice(0, pageSize),
     nextCursor: last
       ? {
-          localDate: getLocalDate(last.occurredAt, last.utcOffsetMinutes),
+          localDate: getExpenseDate(last),
           occurredAt: last.occurredAt,
           id: last.id,
           ledgerId: last.ledgerId,

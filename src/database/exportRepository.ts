@@ -1,7 +1,7 @@
 /** An export first lists the keys of its expenses, so that a later sync cannot add to it or reorder it. */
 import type {Expense, RecordKey} from '@tallygoose/core';
 import sql, {type Sql} from 'sql-template-tag';
-import type {Queryable} from './database';
+import {type Queryable, querySingleRow} from './database';
 import {expenseTable} from './recordTables';
 import {selectKeys} from './table';
 
@@ -32,7 +32,10 @@ export async function countAttachmentPages(
   queryable: Queryable,
   expenseKeys: readonly RecordKey[],
 ): Promise<number> {
-  const [row] = await queryable.queryRows<{pageCount: number | null}>(sql`
-    SELECT SUM(page_count) AS pageCount FROM attachments WHERE (ledger_id, expense_id) IN ${selectKeys(expenseKeys)}`);
-  return row?.pageCount ?? 0;
+  const {pageCount} = await querySingleRow<{pageCount: number | null}>(
+    queryable,
+    sql`
+    SELECT SUM(page_count) AS pageCount FROM attachments WHERE (ledger_id, expense_id) IN ${selectKeys(expenseKeys)}`,
+  );
+  return pageCount ?? 0;
 }

@@ -1,14 +1,14 @@
 import sql from 'sql-template-tag';
-import type {Queryable, Transaction} from './database';
+import {hasRows, type Queryable, type Transaction} from './database';
 
-export async function isShareImported(
+export function isShareImported(
   queryable: Queryable,
   shareId: string,
 ): Promise<boolean> {
-  const rows = await queryable.queryRows(
+  return hasRows(
+    queryable,
     sql`SELECT 1 FROM imported_shares WHERE id = ${shareId}`,
   );
-  return rows.length > 0;
 }
 
 /** Returns false if the share was marked before. */

@@ -3,6 +3,7 @@ import {
   type DateRange,
   type ExpenseKind,
   fromMinorUnits,
+  type Ledger,
 } from '@tallygoose/core';
 import sql from 'sql-template-tag';
 import type {LedgerSummary} from '../types/ledger';
@@ -14,6 +15,13 @@ interface LedgerTotal {
   ownerId: string;
   kind: ExpenseKind;
   total: Amount;
+}
+
+export function findLedger(
+  queryable: Queryable,
+  ledgerId: string,
+): Promise<Ledger | undefined> {
+  return ledgerTable.findRow(queryable, {ledgerId, id: ledgerId});
 }
 
 /** Returns the ledgers in which `userId` is an active participant, oldest first. */

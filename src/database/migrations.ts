@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import {UserError} from '../utils/userError';
-import type {Database} from './database';
+import {type Database, querySingleRow} from './database';
 import {CHAT_SCHEMA} from './schema/chat';
 import {RECORDS_SCHEMA} from './schema/records';
 import {SYNC_SCHEMA} from './schema/sync';
@@ -13,10 +13,9 @@ export const FORMAT_VERSION = MIGRATIONS.length;
 /** Upgrades in one transaction, so an interrupted upgrade leaves the previous format intact. */
 export function migrateDatabase(database: Database): Promise<void> {
   return database.runTransaction(async transaction => {
-    const [row] = await transaction.queryRows<{user_version: number}>(
-      sql`PRAGMA user_version`,
-    );
-    const storedVersion = row?.user_version ?? 0;
+    const {user_version: storedVersion} = await querySingleRow<{
+      user_version: number;
+    }>(transaction, sql`PRAGMA user_version`);
     if (storedVersion > FORMAT_VERSION) {
       throw new UserError('errors.newerFormat');
     }

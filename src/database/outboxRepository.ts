@@ -1,6 +1,6 @@
 import {RECORD_TYPES} from '@tallygoose/core';
 import sql, {raw, type Sql} from 'sql-template-tag';
-import type {Queryable, Transaction} from './database';
+import {type Queryable, querySingleRow, type Transaction} from './database';
 import {type RecordReference, selectReferences} from './recordReferences';
 import {RECORD_TABLES} from './recordTables';
 import {selectValues} from './table';
@@ -78,10 +78,11 @@ export function listContentEntries(
 export async function countPushableEntries(
   queryable: Queryable,
 ): Promise<number> {
-  const [row] = await queryable.queryRows<{entryCount: number}>(
+  const {entryCount} = await querySingleRow<{entryCount: number}>(
+    queryable,
     sql`SELECT COUNT(*) AS entryCount FROM outbox WHERE ${HAS_CURSOR}`,
   );
-  return row?.entryCount ?? 0;
+  return entryCount;
 }
 
 export function findEntries(
@@ -97,10 +98,11 @@ export function findEntries(
 export async function findLatestRevision(
   queryable: Queryable,
 ): Promise<number> {
-  const [row] = await queryable.queryRows<{revision: number | null}>(
+  const {revision} = await querySingleRow<{revision: number | null}>(
+    queryable,
     sql`SELECT MAX(revision) AS revision FROM outbox`,
   );
-  return row?.revision ?? 0;
+  return revision ?? 0;
 }
 
 /** A record that was written again since has a newer revision, and stays queued. */

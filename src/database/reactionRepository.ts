@@ -2,6 +2,7 @@
 import type {RecordKey} from '@tallygoose/core';
 import sql, {empty} from 'sql-template-tag';
 import type {CommentItem, Reactions} from '../types/timeline';
+import {filterByExpense} from '../utils/recordKeys';
 import type {Queryable} from './database';
 import {likeTable} from './recordTables';
 import {selectKeys} from './table';
@@ -38,12 +39,10 @@ export async function includeReactions<Value extends RecordKey>(
   );
   const allComments = await listComments(queryable, expenses, maxCommentCount);
   return expenses.map(expense => {
-    const isChild = (child: {ledgerId: string; expenseId: string}) =>
-      child.expenseId === expense.id && child.ledgerId === expense.ledgerId;
-    const comments = allComments.filter(isChild);
+    const comments = filterByExpense(allComments, expense);
     return {
       ...expense,
-      likedBy: likes.filter(isChild).map(like => like.createdBy),
+      likedBy: filterByExpense(likes, expense).map(like => like.createdBy),
       commentCount: comments[0]?.commentCount ?? 0,
       comments: comments.map(({commentCount, ...comment}) => comment),
     };

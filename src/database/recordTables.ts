@@ -2,7 +2,6 @@ import {
   type Attachment,
   type Comment,
   type Expense,
-  getLocalDate,
   isBuiltInTag,
   type Ledger,
   type Like,
@@ -10,7 +9,7 @@ import {
   type Participant,
   type RecordType,
 } from '@tallygoose/core';
-import type {ExpenseFields} from '../types/draft';
+import {getExpenseDate} from '../utils/getExpenseDate';
 import {createSearchText} from './searchText';
 import {defineTable, type Table} from './table';
 
@@ -33,10 +32,7 @@ export const EDITABLE_FIELDS = {
   tags: 'json',
 } as const;
 
-export const LOCAL_DATE_COLUMN = {
-  local_date: ({occurredAt, utcOffsetMinutes}: ExpenseFields) =>
-    getLocalDate(occurredAt, utcOffsetMinutes),
-};
+export const LOCAL_DATE_COLUMN = {local_date: getExpenseDate};
 
 export const ledgerTable = defineTable<Ledger>({
   name: 'ledgers',

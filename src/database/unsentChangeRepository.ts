@@ -5,7 +5,8 @@ import type {
   UnsentChangeCursor,
   UnsentExpense,
 } from '../types/sync';
-import type {Queryable, Transaction} from './database';
+import {filterByExpense} from '../utils/recordKeys';
+import {hasRows, type Queryable, type Transaction} from './database';
 import {defineTable, selectKeys, selectValues} from './table';
 
 interface UnsentAttachment extends RecordKey {
@@ -30,7 +31,7 @@ export const unsentAttachmentTable = defineTable<UnsentAttachment>({
   fields: {expenseId: 'plain', attachment: 'json'},
 });
 
-async function addAttachments(
+async function includeUnsentAttachments(
   queryable: Queryable,
   expenses: UnsentExpense[],
 ): Promise<UnsentChange[]> {
@@ -40,12 +41,7 @@ async function addAttachments(
   );
   return expenses.map(expense => ({
     ...expense,
-    attachments: rows
-      .filter(
-        row =>
-          row.ledgerId === expense.ledgerId && row.expenseId === expense.id,
-      )
-      .map(row => row.attachment),
+    attachments: filterByExpense(rows, expense).map(row => row.attachment),
   }));
 }
 
@@ -53,7 +49,7 @@ export async function findUnsentChanges(
   queryable: Queryable,
   keys: readonly RecordKey[],
 ): Promise<UnsentChange[]> {
-  return addAttachments(
+  return includeUnsentAttachments(
     queryable,
     await unsentExpenseTable.findRows(queryable, keys),
   );
@@ -71,7 +67,7 @@ export async function listUnsentChanges(
       ${cursor ? sql`WHERE (created_at, id) < (${cursor.createdAt}, ${cursor.id})` : empty}
       ORDER BY created_at DESC, id DESC LIMIT ${limit}`,
   );
-  return addAttachments(queryable, expenses);
+  return includeUnsentAttachments(queryable, expenses);
 }
 
 export function listUnsentChangeKeys(
@@ -95,12 +91,12 @@ export async function deleteRestoredAttachments(
   return rows.map(row => row.expenseId);
 }
 
-export async function hasRestoredChanges(
+export function hasRestoredChanges(
   queryable: Queryable,
   ledgerId: string,
 ): Promise<boolean> {
-  const rows = await queryable.queryRows(
+  return hasRows(
+    queryable,
     sql`SELECT 1 FROM unsent_expenses WHERE ledger_id = ${ledgerId} AND reason = 'restored' LIMIT 1`,
   );
-  return rows.length > 0;
 }

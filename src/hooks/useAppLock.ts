@@ -11,7 +11,7 @@ const BACKGROUND_TIMEOUT_MS = 60_000;
 /** Locks at each start, and after more than a minute in the background. */
 export function useAppLock(): AppLock | null {
   const {clock, deviceAuthentication} = usePlatform();
-  const isOn = useAppSelector(({settings}) => settings.isAppLockOn);
+  const isOn = useAppSelector(state => state.settings.isAppLockOn);
   const [isLocked, setIsLocked] = useState(isOn);
   const [isActive, setIsActive] = useState(true);
 

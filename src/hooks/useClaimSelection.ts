@@ -1,14 +1,11 @@
-import {hasPermission, type RecordKey} from '@tallygoose/core';
+import type {RecordKey} from '@tallygoose/core';
 import {useCallback, useMemo, useState} from 'react';
 import {useLedger, useLedgers} from '../contexts/LedgerContext';
 import type {CheckState, ClaimControls, ClaimView} from '../types/claim';
-import type {LedgerSummary} from '../types/ledger';
-import {includesKey} from '../utils/includesKey';
+import {canEditExpenses} from '../utils/canEditExpenses';
+import {getRecordKey, includesKey} from '../utils/recordKeys';
 
 const ALL_CHECKED: CheckState = {isCheckedByDefault: true, toggledKeys: []};
-
-const isEditable = ({role}: LedgerSummary) =>
-  hasPermission(role, 'editExpenses');
 
 /** Starts with all of the user's own pending expenses. A viewer has none in this ledger, and starts with everyone's. */
 export function useClaimSelection(): ClaimControls {
@@ -16,7 +13,7 @@ export function useClaimSelection(): ClaimControls {
   const ledger = useLedger();
   const [checkState, setCheckState] = useState(ALL_CHECKED);
   const [view, setView] = useState<ClaimView>(
-    isEditable(ledger)
+    canEditExpenses(ledger)
       ? {status: 'pending', ledgerId: null, authorId: ledger.userId}
       : {status: 'pending', ledgerId: ledger.id},
   );
@@ -32,7 +29,9 @@ export function useClaimSelection(): ClaimControls {
   const ledgers = useMemo(
     () =>
       allLedgers.filter(candidate =>
-        ledgerId === null ? isEditable(candidate) : candidate.id === ledgerId,
+        ledgerId === null
+          ? canEditExpenses(candidate)
+          : candidate.id === ledgerId,
       ),
     [allLedgers, ledgerId],
   );
@@ -44,9 +43,7 @@ export function useClaimSelection(): ClaimControls {
         toggledKeys: toggledKeys
           .filter(key => !includesKey(keys, key))
           .concat(
-            isChecked === isCheckedByDefault
-              ? []
-              : keys.map(key => ({ledgerId: key.ledgerId, id: key.id})),
+            isChecked === isCheckedByDefault ? [] : keys.map(getRecordKey),
           ),
       })),
     [],
@@ -55,7 +52,7 @@ export function useClaimSelection(): ClaimControls {
   return {
     view,
     ledgers,
-    canEdit: ledgers.every(isEditable),
+    canEdit: ledgers.every(canEditExpenses),
     selection: {
       ...checkState,
       filter: {...conditions, ledgerIds: ledgers.map(({id}) => id)},

@@ -6,22 +6,22 @@ import {
   useUpdateDraftMutation,
 } from '../store/chatEndpoints';
 import {hasSucceeded} from '../store/hasSucceeded';
-import type {Draft, ExpenseEdit} from '../types/draft';
+import type {DraftActions} from '../types/draft';
 
-export function useDraftActions() {
+export function useDraftActions(): DraftActions {
   const [updateDraft] = useUpdateDraftMutation();
   const [confirmDraft] = useConfirmDraftMutation();
   const [discardDraft] = useDiscardDraftMutation();
   const [stopRecognition] = useStopRecognitionMutation();
   return useMemo(
     () => ({
-      updateDraft: ({ledgerId, id}: Draft, edit: ExpenseEdit) =>
+      updateDraft: ({ledgerId, id}, edit) =>
         hasSucceeded(updateDraft({ledgerId, id, ...edit})),
-      confirmDraft: ({ledgerId, id}: Draft, edit: ExpenseEdit) =>
+      confirmDraft: ({ledgerId, id}, edit) =>
         hasSucceeded(confirmDraft({ledgerId, id, ...edit})),
-      discardDraft: ({ledgerId, id}: Draft) =>
+      discardDraft: ({ledgerId, id}) =>
         hasSucceeded(discardDraft({ledgerId, id})),
-      stopRecognition: ({ledgerId, id}: Draft) =>
+      stopRecognition: ({ledgerId, id}) =>
         hasSucceeded(stopRecognition({ledgerId, id})),
     }),
     [updateDraft, confirmDraft, discardDraft, stopRecognition],

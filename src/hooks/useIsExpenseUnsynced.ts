@@ -5,7 +5,7 @@ import {
   useIsExpenseUnsyncedQuery,
 } from '../store/syncEndpoints';
 
-/** Tells whether an expense or one of its receipts is waiting to be sent. While nothing is, it runs no query of its own. */
+/** Returns whether an expense or one of its receipts is waiting to be sent. While nothing is, it runs no query of its own. */
 export function useIsExpenseUnsynced({ledgerId, id}: RecordKey): boolean {
   const isSyncEnabled = useAppSelector(state => state.account.isSyncEnabled);
   const {hasBacklog} = useGetSyncBacklogQuery(undefined, {

@@ -9,10 +9,10 @@ export function useSyncStatusText(): string | undefined {
   const {t} = useTranslation();
   const {utcOffsetMinutes} = useTimeZone();
   const {formatDateTime} = useDateFormat();
-  const isSyncEnabled = useAppSelector(({account}) => account.isSyncEnabled);
-  const problem = useAppSelector(({sync}) => sync.problem);
-  const lastSyncedAt = useAppSelector(({sync}) =>
-    sync.progress ? null : sync.lastSyncedAt,
+  const isSyncEnabled = useAppSelector(state => state.account.isSyncEnabled);
+  const problem = useAppSelector(state => state.sync.problem);
+  const lastSyncedAt = useAppSelector(state =>
+    state.sync.progress ? null : state.sync.lastSyncedAt,
   );
   const {data: backlog} = useGetSyncBacklogQuery(undefined, {
     skip: !isSyncEnabled,

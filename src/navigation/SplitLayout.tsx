@@ -20,6 +20,7 @@ import {layout} from '../styles/layout';
 import {useBreakpoints} from '../styles/useBreakpoints';
 import {createThemedStyles} from '../styles/useTheme';
 import type {DetailFocus, ExpenseDetailParams} from '../types/routes';
+import {getRecordKey} from '../utils/recordKeys';
 import {ScreenErrorBoundary} from './ScreenErrorBoundary';
 import {useIncomingLinks} from './useIncomingLinks';
 
@@ -54,13 +55,12 @@ export function SplitLayout({state, children}: SplitLayoutProps) {
   }
 
   const openExpense = useCallback(
-    ({ledgerId, id}: RecordKey, focus?: DetailFocus) =>
-      isTablet
-        ? setPane({listKey, expenseKey: {ledgerId, id}, focus})
-        : navigation.navigate('ExpenseDetail', {
-            expenseKey: {ledgerId, id},
-            focus,
-          }),
+    (key: RecordKey, focus?: DetailFocus) => {
+      const params = {expenseKey: getRecordKey(key), focus};
+      return isTablet
+        ? setPane({...params, listKey})
+        : navigation.navigate('ExpenseDetail', params);
+    },
     [isTablet, listKey, navigation],
   );
 

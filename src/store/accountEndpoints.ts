@@ -22,7 +22,7 @@ export const {useGetDataInventoryQuery, useHasDeviceOnlyDataQuery} =
         ),
         providesTags: ['ledger', 'expense', 'attachment'],
       }),
-      // Tells whether signing out keeps the account's data on the device or deletes it.
+      // Returns whether signing out keeps the account's data on the device or deletes it.
       hasDeviceOnlyData: build.query({
         queryFn: createQueryFn(({database}, _: void) =>
           hasDeviceOnlyData(database),

@@ -5,6 +5,7 @@ import {
   removeAttachment,
 } from '../services/attachments/attachments';
 import {createQueryFn} from './createQueryFn';
+import {serializeRecordKey} from './endpointOptions';
 import {localApi} from './localApi';
 import {taskApi} from './taskApi';
 
@@ -16,7 +17,7 @@ export const {
   endpoints: build => ({
     findAttachmentUris: build.query({
       queryFn: createQueryFn(findAttachmentUris),
-      serializeQueryArgs: ({queryArgs: {ledgerId, id}}) => ({ledgerId, id}),
+      serializeQueryArgs: serializeRecordKey,
       providesTags: ['attachmentFile'],
     }),
     changeAttachmentKind: build.mutation({

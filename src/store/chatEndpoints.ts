@@ -18,6 +18,7 @@ import {sendMessage} from '../services/messages';
 import type {Page} from '../types/page';
 import type {ThreadCursor, ThreadItem} from '../types/thread';
 import {createQueryFn} from './createQueryFn';
+import {KEYSET_PAGING} from './endpointOptions';
 import {localApi} from './localApi';
 import {taskApi} from './taskApi';
 import {appendItems, dropEarlierPages, replaceDraft} from './threadUpdates';
@@ -29,10 +30,7 @@ const chatApi = localApi.injectEndpoints({
       string,
       ThreadCursor | null
     >({
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: page => page.nextCursor,
-      },
+      infiniteQueryOptions: KEYSET_PAGING,
       // One transaction, so that a page never holds both a draft and the expense that replaces it.
       queryFn: createQueryFn(({database}, {queryArg: ledgerId, pageParam}) =>
         database.runTransaction(transaction =>

@@ -12,6 +12,7 @@ import type {
 } from '../types/claim';
 import type {Page} from '../types/page';
 import {createQueryFn} from './createQueryFn';
+import {KEYSET_PAGING} from './endpointOptions';
 import {localApi} from './localApi';
 
 export const CLAIM_TAGS = ['expense', 'attachment'] as const;
@@ -30,10 +31,7 @@ export const {
       ClaimFilter,
       ClaimCursor | null
     >({
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: page => page.nextCursor,
-      },
+      infiniteQueryOptions: KEYSET_PAGING,
       queryFn: createQueryFn(({database}, {queryArg: filter, pageParam}) =>
         database.runTransaction(transaction =>
           readClaimPage(transaction, filter, pageParam),

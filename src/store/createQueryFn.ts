@@ -12,7 +12,7 @@ interface EndpointApi extends ThunkApi {
 /** RTK Query rejects undefined data, so it becomes null. */
 type QueryData<Result> = Result extends void ? null : Result;
 
-/** Adapts a use case to an endpoint. A failed mutation is reported to the user here, so no caller can forget to. */
+/** Adapts a use case to an endpoint. A failed mutation is reported to the user here, not by its caller. */
 export function createQueryFn<Argument = void, Result = void>(
   runUseCase: (
     context: ServiceContext,

@@ -13,6 +13,7 @@ import {
 import type {ExpenseCursor, ExpenseFilter} from '../types/expenseFilter';
 import type {TimelinePage} from '../types/timeline';
 import {createQueryFn} from './createQueryFn';
+import {KEYSET_PAGING} from './endpointOptions';
 import {localApi} from './localApi';
 
 export const ENTRY_TAGS = ['expense', 'attachment', 'comment', 'like'] as const;
@@ -25,10 +26,7 @@ export const expenseApi = localApi.injectEndpoints({
       ExpenseFilter,
       ExpenseCursor | null
     >({
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: page => page.nextCursor,
-      },
+      infiniteQueryOptions: KEYSET_PAGING,
       queryFn: createQueryFn(({database}, {queryArg: filter, pageParam}) =>
         database.runTransaction(transaction =>
           readTimelinePage(transaction, filter, pageParam),

@@ -13,15 +13,9 @@ import {
 import type {Page} from '../types/page';
 import type {UnsentChange, UnsentChangeCursor} from '../types/sync';
 import {createQueryFn} from './createQueryFn';
+import {KEYSET_PAGING, serializeRecordKey} from './endpointOptions';
 import {localApi} from './localApi';
 import {provideRetryTag, serverApi} from './serverApi';
-
-/** Callers may pass a whole record. */
-const serializeRecordKey = ({
-  queryArgs: {ledgerId, id},
-}: {
-  queryArgs: RecordKey;
-}) => ({ledgerId, id});
 
 export const {
   useGetSyncBacklogQuery,
@@ -47,10 +41,7 @@ export const {
       void,
       UnsentChangeCursor | null
     >({
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: page => page.nextCursor,
-      },
+      infiniteQueryOptions: KEYSET_PAGING,
       queryFn: createQueryFn((context, {pageParam}) =>
         readUnsentChanges(context, pageParam),
       ),

@@ -24,7 +24,7 @@ export function addSyncListeners(startListening: StartListening): void {
   startListening({
     actionCreator: localApi.util.invalidateTags,
     effect({payload: tags}, {dispatch}) {
-      // A new participant has used up an invite.
+      // A new participant has redeemed an invite.
       if (tags.includes('participant')) {
         dispatch(serverApi.util.invalidateTags(['invite']));
       }
