@@ -1,4 +1,12 @@
-import {type Category, isBuiltInTag, type Locale} from '@tallygoose/core';
+import {
+  type Category,
+  type Expense,
+  isBuiltInTag,
+  isNegativeAmount,
+  type Locale,
+  REIMBURSEMENT_STATUSES,
+  type ReimbursementStatus,
+} from '@tallygoose/core';
 import type {TFunction} from 'i18next';
 import type {LedgerSummary} from '../types/ledger';
 import type {Option} from '../types/option';
@@ -9,6 +17,19 @@ export const LANGUAGE_OPTIONS: Option<Locale>[] = [
   {value: 'zh', label: '简体中文'},
   {value: 'en', label: 'English'},
 ];
+
+export function getStatusOptions(t: TFunction): Option<ReimbursementStatus>[] {
+  return REIMBURSEMENT_STATUSES.map(value => ({
+    value,
+    label: t(`expense.statuses.${value}`),
+  }));
+}
+
+export function getLedgerOptions(
+  ledgers: readonly LedgerSummary[],
+): Option<string>[] {
+  return ledgers.map(({id, name}) => ({value: id, label: name}));
+}
 
 export function translateMessage(
   t: TFunction,
@@ -27,6 +48,12 @@ export function getExpenseTitle(
   {merchant, category}: {merchant: string; category: Category},
 ): string {
   return merchant || t(`categories.${category}`);
+}
+
+export function getSettledAmountTitle(t: TFunction, {amount}: Expense): string {
+  return t(
+    `expenseDetail.settled.${isNegativeAmount(amount) ? 'refundTitle' : 'title'}`,
+  );
 }
 
 /** A participant who has deleted their account has no name. */

@@ -1,13 +1,8 @@
-import {
-  type Amount,
-  formatCny,
-  hasPermission,
-  type RecordKey,
-} from '@tallygoose/core';
+import {type Amount, formatCny, type RecordKey} from '@tallygoose/core';
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ImportProgress} from '../components/attachments/ImportProgress';
-import {type DraftActions, DraftCard} from '../components/chat/DraftCard';
+import {DraftCard} from '../components/chat/DraftCard';
 import {EmptyThread} from '../components/chat/EmptyThread';
 import {PinnedTagSheet} from '../components/chat/PinnedTagSheet';
 import {Thread} from '../components/chat/Thread';
@@ -21,8 +16,10 @@ import {RatesBanner} from '../components/rates/RatesBanner';
 import {useLedger} from '../contexts/LedgerContext';
 import {useDateFormat, useToday} from '../contexts/TodayContext';
 import {getTagLabel} from '../i18n/labels';
+import type {DraftActions} from '../types/draft';
 import type {RateStatus} from '../types/rates';
 import type {DraftItem, ThreadItem} from '../types/thread';
+import {canEditExpenses} from '../utils/canEditExpenses';
 import {joinDetails} from '../utils/joinDetails';
 
 interface ChatScreenProps {
@@ -64,7 +61,7 @@ export function ChatScreen({
   const monthName = useDateFormat().formatPattern(useToday(), 'month');
   const [editedDraftId, setEditedDraftId] = useState<string>();
   const [isPinningTag, setIsPinningTag] = useState(false);
-  const canSend = hasPermission(ledger.role, 'editExpenses');
+  const canSend = canEditExpenses(ledger);
   const editedItem = items?.find(item => item.id === editedDraftId);
 
   return (

@@ -1,4 +1,3 @@
-import {hasPermission} from '@tallygoose/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AttachmentEditor} from '../components/attachments/AttachmentEditor';
@@ -15,6 +14,7 @@ import {
 } from '../components/reactions/CommentableContent';
 import {shouldShowReactions} from '../components/reactions/shouldShowReactions';
 import type {ExpenseActions} from '../types/timeline';
+import {canEditExpenses} from '../utils/canEditExpenses';
 
 interface ExpenseDetailScreenProps extends Omit<
   CommentableContentProps,
@@ -37,7 +37,7 @@ export function ExpenseDetailScreen({
 }: ExpenseDetailScreenProps) {
   const {t} = useTranslation();
   const {status, attachments} = entry;
-  const canEdit = hasPermission(ledger.role, 'editExpenses');
+  const canEdit = canEditExpenses(ledger);
   const sections = (
     <>
       <AmountCard expense={entry} syncBadge={syncBadge} />

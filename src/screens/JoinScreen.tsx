@@ -16,6 +16,7 @@ import {Screen, ScreenContent} from '../components/common/Screen';
 import {ScreenHeader} from '../components/common/ScreenHeader';
 import {TextField} from '../components/common/TextField';
 import {sizes, spacing} from '../styles/theme';
+import {getQueryErrorMessage} from '../utils/userError';
 
 interface JoinScreenProps {
   link: string;
@@ -28,7 +29,7 @@ interface JoinScreenProps {
 }
 
 const isInviteUnusable = ({error}: QueryStatus) =>
-  error && 'key' in error && error.key.startsWith('sync.errors.invite');
+  getQueryErrorMessage(error)?.key.startsWith('sync.errors.invite');
 
 export function JoinScreen({
   link,

@@ -14,10 +14,12 @@ import {Screen} from '../components/common/Screen';
 import {ScreenHeader} from '../components/common/ScreenHeader';
 import {useIsContentWide} from '../components/common/useIsContentWide';
 import {LedgerNameDialog} from '../components/ledger/LedgerNameDialog';
+import {getLedgerOptions} from '../i18n/labels';
 import {layout} from '../styles/layout';
 import {spacing} from '../styles/theme';
 import type {LedgerSummary} from '../types/ledger';
 import type {UnsentChange, UnsentChangeSelection} from '../types/sync';
+import {formatRecordKey} from '../utils/recordKeys';
 
 interface UnsentChangesScreenProps {
   changes: UnsentChange[] | undefined;
@@ -89,7 +91,7 @@ export function UnsentChangesScreen({
         <FlashList
           data={changes}
           numColumns={columnCount}
-          keyExtractor={({ledgerId, id}) => ledgerId + id}
+          keyExtractor={formatRecordKey}
           ListHeaderComponent={
             <View style={styles.row}>
               <AppText variant="detail" color="textSecondary">
@@ -113,10 +115,7 @@ export function UnsentChangesScreen({
         (writableLedgers.length > 0 ? (
           <OptionSheet
             title={t('unsentChanges.saveTitle')}
-            options={writableLedgers.map(({id, name}) => ({
-              value: id,
-              label: name,
-            }))}
+            options={getLedgerOptions(writableLedgers)}
             onSelect={ledgerId => onSave(prompt.selection, ledgerId)}
             onClose={closePrompt}
           />

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {spacing} from './theme';
+import {sizes, spacing} from './theme';
 
 /** Layout styles that many components need. */
 export const layout = StyleSheet.create({
@@ -14,6 +14,12 @@ export const layout = StyleSheet.create({
     columnGap: spacing.sm,
   },
   stack: {gap: spacing.sm},
+  /** Enlarges a control that is only a short text. */
+  touchTarget: {
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+  },
   /** Has the screen's side margins, and is centred when it is given a maximum width. */
   column: {width: '100%', alignSelf: 'center', paddingHorizontal: spacing.lg},
 });

@@ -124,7 +124,10 @@ export const radii = {sm: 8, md: 12, lg: 16, xl: 24, round: 999};
 
 export const sizes = {
   touchTarget: 44,
+  headerHeight: 74,
   maxModalWidth: 520,
+  /** Of a centred message. */
+  maxMessageWidth: 360,
   /** Large text stops growing here, so that titles and amounts stay whole. */
   maxFontSize: 36,
 };

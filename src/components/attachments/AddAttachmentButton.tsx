@@ -16,7 +16,7 @@ interface AddAttachmentButtonProps {
   maxCount?: number;
 }
 
-/** Unfolds into the camera, the photo library and the PDF picker. */
+/** Expands into buttons for the camera, the photo library and the PDF picker. */
 export function AddAttachmentButton({
   expenseKey,
   maxCount = LIMITS.attachmentsPerExpense,

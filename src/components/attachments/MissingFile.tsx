@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {translateMessage} from '../../i18n/labels';
-import {spacing} from '../../styles/theme';
+import {sizes, spacing} from '../../styles/theme';
 import {useTheme} from '../../styles/useTheme';
 import type {LocalizedMessage} from '../../utils/userError';
 import {AppText} from '../common/AppText';
@@ -23,7 +23,7 @@ const STATES_BY_FAILURE: Partial<
 interface MissingFileProps {
   /** Undefined while the file loads. */
   failure: LocalizedMessage | undefined;
-  /** How much there is room to say. */
+  /** The most that fits in the available space. */
   detail: 'icon' | 'label' | 'sentence';
 }
 
@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   sentence: {
-    maxWidth: 360,
+    maxWidth: sizes.maxMessageWidth,
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.sm,
   },

@@ -7,7 +7,7 @@ import {getTagLabel} from '../../i18n/labels';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/useTheme';
-import type {Draft, ExpenseEdit} from '../../types/draft';
+import type {DraftActions} from '../../types/draft';
 import type {DraftItem} from '../../types/thread';
 import {joinDetails} from '../../utils/joinDetails';
 import {AppText} from '../common/AppText';
@@ -22,14 +22,6 @@ import {ManualRateField} from '../expenseForm/ManualRateField';
 import {useConversionPreview} from '../expenseForm/useConversionPreview';
 import {CardSummary} from './CardSummary';
 import {DraftFlags} from './DraftFlags';
-
-/** The writes resolve with false when they fail. */
-export interface DraftActions {
-  updateDraft(draft: Draft, edit: ExpenseEdit): Promise<boolean>;
-  confirmDraft(draft: Draft, edit: ExpenseEdit): Promise<boolean>;
-  discardDraft(draft: Draft): Promise<boolean>;
-  stopRecognition(draft: Draft): Promise<boolean>;
-}
 
 interface DraftCardProps {
   draft: DraftItem;

@@ -14,6 +14,7 @@ import {BottomSheet} from '../common/BottomSheet';
 import {Button} from '../common/Button';
 import {IconCircle} from '../common/IconCircle';
 import {ListRow} from '../common/ListRow';
+import {getSharingIcon, getSharingLabel} from '../ledger/ledgerSharing';
 
 const PREVIEW_SIZE = 56;
 
@@ -88,17 +89,13 @@ export function IncomingShareSheet({
         onRequestClose={onClose}>
         <SharePreview share={share} />
         <View>
-          {ledgers.map(({id, name, isShared, memberCount}) => (
+          {ledgers.map(ledger => (
             <ListRow
-              key={id}
-              icon={isShared ? 'users' : 'lock'}
-              title={name}
-              subtitle={
-                isShared
-                  ? t('ledgers.memberCount', {count: memberCount})
-                  : t('ledgers.private')
-              }
-              onPress={() => onSelectLedger(id)}
+              key={ledger.id}
+              icon={getSharingIcon(ledger)}
+              title={ledger.name}
+              subtitle={getSharingLabel(t, ledger)}
+              onPress={() => onSelectLedger(ledger.id)}
             />
           ))}
         </View>

@@ -7,6 +7,7 @@ import {useDateFormat, useTimeZone} from '../../contexts/TodayContext';
 import {getMemberName} from '../../i18n/labels';
 import {spacing} from '../../styles/theme';
 import type {WithAttachments} from '../../types/attachment';
+import {getExpenseDate} from '../../utils/getExpenseDate';
 import {isolateRightToLeftText} from '../../utils/isolateRightToLeftText';
 import {joinDetails} from '../../utils/joinDetails';
 import {AppText} from '../common/AppText';
@@ -26,7 +27,7 @@ export function SavedExpenseCard({
   const {occurredAt, createdAt, createdBy, utcOffsetMinutes} = expense;
   // The thread's day heading already has the date on which the expense was added.
   const isSameDay =
-    getLocalDate(occurredAt, utcOffsetMinutes) ===
+    getExpenseDate(expense) ===
     getLocalDate(createdAt, timeZone.utcOffsetMinutes);
 
   const details = (

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {layout} from '../../styles/layout';
 import {radii, spacing, type Tone, TONES} from '../../styles/theme';
 import {useTheme} from '../../styles/useTheme';
 import {AppText} from './AppText';
@@ -20,7 +21,7 @@ export function Badge({label, tone = 'neutral', icon}: BadgeProps) {
         variant="captionStrong"
         color={color}
         numberOfLines={1}
-        style={styles.label}>
+        style={layout.shrink}>
         {label}
       </AppText>
     </View>
@@ -37,5 +38,4 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: radii.sm,
   },
-  label: {flexShrink: 1},
 });

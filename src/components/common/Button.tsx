@@ -1,4 +1,5 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
+import {layout} from '../../styles/layout';
 import {type ColorName, radii, sizes, spacing, TONES} from '../../styles/theme';
 import {useTheme} from '../../styles/useTheme';
 import {AppText} from './AppText';
@@ -48,7 +49,7 @@ export function Button({
         variant={tint ? 'subheading' : 'bodyStrong'}
         color={color}
         align="center"
-        style={styles.label}>
+        style={layout.shrink}>
         {label}
       </AppText>
     </Touchable>
@@ -67,5 +68,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.md,
   },
-  label: {flexShrink: 1},
 });

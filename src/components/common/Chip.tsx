@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {layout} from '../../styles/layout';
 import {radii, sizes, spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/useTheme';
 import {AppText} from './AppText';
@@ -28,7 +29,7 @@ export function ChipView({
         variant="label"
         color={color}
         numberOfLines={1}
-        style={styles.label}>
+        style={layout.shrink}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
@@ -72,5 +73,4 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.surface,
   },
   selectedChip: {borderColor: colors.primary, backgroundColor: colors.primary},
-  label: {flexShrink: 1},
 }));

@@ -7,9 +7,9 @@ import {
   useState,
 } from 'react';
 import {type TextInput, type TextInputKeyPressEvent, View} from 'react-native';
-import {layout} from '../../styles/layout';
 import {radii, spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/useTheme';
+import {ActionBar} from './ActionBar';
 import {AppTextInput} from './AppTextInput';
 import {LengthError} from './FieldError';
 import {IconButton} from './IconButton';
@@ -114,61 +114,47 @@ export function Composer({
   }
 
   return (
-    <View style={styles.bar}>
-      <View style={[layout.column, styles.content]}>
-        {header}
-        <LengthError text={text} maxLength={maxLength} />
-        {replacement || (
-          <View style={styles.row}>
-            {leading}
-            <View style={[styles.row, styles.field, ringStyle]}>
-              <AppTextInput
-                {...focusHandlers}
-                ref={inputRef}
-                multiline
-                autoFocus={autoFocus}
-                enterKeyHint="send"
-                submitBehavior="submit"
-                label={label}
-                placeholder={placeholder}
-                value={text}
-                onChangeText={changeText}
-                onKeyPress={handleKeyPress}
-                onSubmitEditing={sendText}
-                style={[
-                  styles.input,
-                  !accessory && styles.inputWithoutAccessory,
-                ]}
-              />
-              {accessory}
-            </View>
-            <IconButton
-              isRepeatable
-              icon="arrow-up"
-              color="onPrimary"
-              label={sendLabel}
-              disabled={!canSend}
-              onPress={sendText}
-              style={[styles.sendButton, !canSend && styles.disabledSendButton]}
+    <ActionBar style={styles.bar}>
+      {header}
+      <LengthError text={text} maxLength={maxLength} />
+      {replacement || (
+        <View style={styles.row}>
+          {leading}
+          <View style={[styles.row, styles.field, ringStyle]}>
+            <AppTextInput
+              {...focusHandlers}
+              ref={inputRef}
+              multiline
+              autoFocus={autoFocus}
+              enterKeyHint="send"
+              submitBehavior="submit"
+              label={label}
+              placeholder={placeholder}
+              value={text}
+              onChangeText={changeText}
+              onKeyPress={handleKeyPress}
+              onSubmitEditing={sendText}
+              style={[styles.input, !accessory && styles.inputWithoutAccessory]}
             />
+            {accessory}
           </View>
-        )}
-      </View>
-    </View>
+          <IconButton
+            isRepeatable
+            icon="arrow-up"
+            color="onPrimary"
+            label={sendLabel}
+            disabled={!canSend}
+            onPress={sendText}
+            style={[styles.sendButton, !canSend && styles.disabledSendButton]}
+          />
+        </View>
+      )}
+    </ActionBar>
   );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
-  bar: {
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  content: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.sm,
-  },
+  bar: {paddingHorizontal: spacing.sm},
   row: {flexDirection: 'row', alignItems: 'flex-end'},
   field: {
     flex: 1,

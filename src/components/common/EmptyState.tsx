@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {spacing, type Tone} from '../../styles/theme';
+import {sizes, spacing, type Tone} from '../../styles/theme';
 import {AppText} from './AppText';
 import type {IconName} from './Icon';
 import {IconCircle} from './IconCircle';
@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     width: '100%',
-    maxWidth: 360,
+    maxWidth: sizes.maxMessageWidth,
   },
 });

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radii, type Tone, TONES} from '../../styles/theme';
 import {useTheme} from '../../styles/useTheme';
@@ -6,7 +7,7 @@ import {Icon, type IconName} from './Icon';
 interface CircleProps {
   size: number;
   backgroundColor: string;
-  children: React.ReactNode;
+  children: ReactNode;
 }
 
 export function Circle({size, backgroundColor, children}: CircleProps) {

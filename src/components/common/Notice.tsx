@@ -76,10 +76,8 @@ const styles = StyleSheet.create({
   button: {justifyContent: 'center', minHeight: sizes.touchTarget},
   banner: {paddingHorizontal: spacing.xl, borderRadius: 0},
   action: {
+    ...layout.touchTarget,
     alignItems: 'flex-end',
-    justifyContent: 'center',
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
     marginVertical: -spacing.sm,
   },
   actionLabel: {textDecorationLine: 'underline'},

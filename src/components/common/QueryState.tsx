@@ -4,7 +4,10 @@ import {ActivityIndicator} from 'react-native';
 import {translateMessage} from '../../i18n/labels';
 import {layout} from '../../styles/layout';
 import {useTheme} from '../../styles/useTheme';
-import type {LocalizedMessage} from '../../utils/userError';
+import {
+  getQueryErrorMessage,
+  type LocalizedMessage,
+} from '../../utils/userError';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 import {Notice} from './Notice';
@@ -59,13 +62,10 @@ export function QueryErrorNotice({
   canRetry?: boolean;
 }) {
   const {t} = useTranslation();
+  const failure = getQueryErrorMessage(error);
   return (
     <Notice
-      message={
-        error && 'key' in error
-          ? translateMessage(t, error)
-          : t('errors.loadFailed')
-      }
+      message={failure ? translateMessage(t, failure) : t('errors.loadFailed')}
       action={
         canRetry ? {label: t('common.retry'), onPress: refetch} : undefined
       }

@@ -2,12 +2,11 @@ import {useContext} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CurrentToastContext, useShowToast} from '../../contexts/ToastContext';
+import {layout} from '../../styles/layout';
 import {radii, sizes, spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/useTheme';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
-
-const HEADER_HEIGHT = 74;
 
 /**
  * At the top of its layer, where the keyboard cannot cover it. It floats below the root's header, and takes a row of a modal.
@@ -26,7 +25,10 @@ export function Toast({isInRootLayer}: {isInRootLayer: boolean}) {
     <View
       style={[
         styles.container,
-        isInRootLayer && [styles.overlay, {top: insets.top + HEADER_HEIGHT}],
+        isInRootLayer && [
+          styles.overlay,
+          {top: insets.top + sizes.headerHeight},
+        ],
       ]}>
       <View role="status" style={styles.toast}>
         <View style={styles.message}>
@@ -36,7 +38,7 @@ export function Toast({isInRootLayer}: {isInRootLayer: boolean}) {
         </View>
         {action && (
           <Touchable
-            style={styles.action}
+            style={layout.touchTarget}
             onPress={() => {
               showToast(null);
               return action.onPress();
@@ -72,9 +74,4 @@ const useStyles = createThemedStyles(({colors}) => ({
     pointerEvents: 'box-none',
   },
   message: {flex: 1, paddingVertical: spacing.md, pointerEvents: 'none'},
-  action: {
-    justifyContent: 'center',
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-  },
 }));

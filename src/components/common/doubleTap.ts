@@ -9,7 +9,7 @@ interface Tap {
 const MAX_INTERVAL_MS = 350;
 const MAX_DISTANCE = 24;
 
-/** Returns a function that records each tap and tells whether it completes a double tap. */
+/** Returns a function that records each tap and returns whether it completes a double tap. */
 export function createDoubleTapDetector(): (tap: Tap) => boolean {
   let previousTap: Tap | undefined;
   return tap => {

@@ -16,7 +16,7 @@ import {AppText} from '../common/AppText';
 import {Badge} from '../common/Badge';
 import {Card, CARD_MARGINS} from '../common/Card';
 import {CategoryIcon} from '../expense/CategoryIcon';
-import {ExpenseBadges} from '../timeline/ExpenseBadges';
+import {ExpenseBadges} from '../expense/ExpenseBadges';
 
 interface AmountCardProps {
   expense: Expense;

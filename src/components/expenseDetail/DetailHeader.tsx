@@ -1,9 +1,10 @@
-import {getLocalDate, hasPermission} from '@tallygoose/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDateFormat} from '../../contexts/TodayContext';
 import type {LedgerSummary} from '../../types/ledger';
 import type {ExpenseActions, ExpenseEntry} from '../../types/timeline';
+import {canEditExpenses} from '../../utils/canEditExpenses';
+import {getExpenseDate} from '../../utils/getExpenseDate';
 import {joinDetails} from '../../utils/joinDetails';
 import {Dialog} from '../common/Dialog';
 import {HeaderButton, ScreenHeader} from '../common/ScreenHeader';
@@ -27,7 +28,7 @@ export function DetailHeader({
 }: DetailHeaderProps) {
   const {t} = useTranslation();
   const {formatRelativeDate} = useDateFormat();
-  const date = getLocalDate(entry.occurredAt, entry.utcOffsetMinutes);
+  const date = getExpenseDate(entry);
   const [modal, setModal] = useState<'edit' | 'delete'>();
   const closeModal = () => setModal(undefined);
 
@@ -45,7 +46,7 @@ export function DetailHeader({
         subtitle={joinDetails(formatRelativeDate(date), ledger.name)}
         onBack={onClose}
         actions={
-          hasPermission(ledger.role, 'editExpenses') && (
+          canEditExpenses(ledger) && (
             <>
               <HeaderButton
                 icon="trash-2"

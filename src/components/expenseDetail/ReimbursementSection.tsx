@@ -4,12 +4,11 @@ import {
   canChangeStatus,
   type Expense,
   formatCny,
-  isNegativeAmount,
-  REIMBURSEMENT_STATUSES,
   type ReimbursementStatus,
 } from '@tallygoose/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {getSettledAmountTitle, getStatusOptions} from '../../i18n/labels';
 import {ListRow} from '../common/ListRow';
 import {ListSection, Section} from '../common/Section';
 import {SegmentedControl} from '../common/SegmentedControl';
@@ -34,16 +33,14 @@ export function ReimbursementSection({
   const [isEditingAmount, setIsEditingAmount] = useState(false);
   const {settledCnyAmount} = expense;
   const canEditAmount = canEdit && expense.currency !== BASE_CURRENCY;
-  const amountTitle = t(
-    `expenseDetail.settled.${isNegativeAmount(expense.amount) ? 'refundTitle' : 'title'}`,
-  );
+  const amountTitle = getSettledAmountTitle(t, expense);
   return (
     <Section title={t('expenseDetail.status')}>
       <SegmentedControl
         label={t('expenseDetail.status')}
-        options={REIMBURSEMENT_STATUSES.map(value => ({
+        options={getStatusOptions(t).map(({value, label}) => ({
           value,
-          label: t(`expense.statuses.${value}`),
+          label,
           isDisabled:
             !canEdit || (value !== status && !canChangeStatus(status, value)),
         }))}

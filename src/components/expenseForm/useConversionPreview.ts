@@ -1,38 +1,11 @@
-import {
-  type Conversion,
-  findRate,
-  isWithinAmountLimit,
-  parseRateInput,
-  resolveConversion,
-} from '@tallygoose/core';
-import type {ParseKeys} from 'i18next';
+import {type Conversion, findRate, parseRateInput} from '@tallygoose/core';
 import {useState} from 'react';
 import {useRateSource} from '../../contexts/RateSourceContext';
 import {useToday} from '../../contexts/TodayContext';
-import type {ExpenseFields} from '../../types/draft';
-
-export type ConversionPreview = ReturnType<typeof useConversionPreview>;
-
-type RequiredFields = Pick<ExpenseFields, 'amount' | 'currency' | 'kind'>;
-
-function findValidationError(
-  {amount, currency, kind}: RequiredFields,
-  conversion: Conversion | null,
-): ParseKeys | null {
-  if (amount === null) {
-    return 'expenseForm.missing.amount';
-  }
-  if (currency === null) {
-    return 'expenseForm.missing.currency';
-  }
-  if (conversion === null) {
-    return 'expenseForm.missing.rate';
-  }
-  if (!isWithinAmountLimit(conversion.cnyAmount)) {
-    return 'expenseForm.amountErrors.tooLarge';
-  }
-  return kind === null ? 'expenseForm.missing.kind' : null;
-}
+import {
+  checkRequiredFields,
+  type RequiredFields,
+} from '../../utils/checkRequiredFields';
 
 /** Converts `fields` as saving them would, and holds the manual rate when one is needed. */
 export function useConversionPreview(
@@ -47,14 +20,11 @@ export function useConversionPreview(
   const rateText =
     (currency && (rateTexts[currency] ?? manualRates[currency])) ?? '';
   const manualRate = parseRateInput(rateText);
-  const conversion =
-    amount && currency
-      ? resolveConversion(
-          {amount, currency, manualRate},
-          {rateSet, today},
-          saved,
-        )
-      : null;
+  const {conversion, validationError} = checkRequiredFields(
+    {...fields, manualRate},
+    {rateSet, today},
+    saved,
+  );
   const keepsSavedRate =
     saved?.amount === amount && saved.currency === currency;
 
@@ -63,7 +33,7 @@ export function useConversionPreview(
     keepsSavedRate,
     manualRate,
     /** Why the fields cannot be saved yet. */
-    validationError: findValidationError(fields, conversion),
+    validationError,
     /** Props for `ManualRateField`, or null when no rate has to be typed. */
     manualRateField:
       currency === null || keepsSavedRate || findRate(rateSet, currency, today)

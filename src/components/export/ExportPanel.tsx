@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {layout} from '../../styles/layout';
 import type {ExportControls} from '../../types/export';
+import {ActionBar, ButtonRow} from '../common/ActionBar';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {IconButton} from '../common/IconButton';
 import {IconCircle} from '../common/IconCircle';
-import {ActionBar, ButtonRow} from './ActionBar';
 import {ProgressRow} from './ProgressRow';
 import {ReceiptFailureList} from './ReceiptFailureList';
 

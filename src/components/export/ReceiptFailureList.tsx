@@ -1,10 +1,11 @@
-import {formatMoney, getLocalDate} from '@tallygoose/core';
+import {formatMoney} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useDateFormat} from '../../contexts/TodayContext';
 import {getExpenseTitle, translateMessage} from '../../i18n/labels';
 import {layout} from '../../styles/layout';
 import type {ReceiptFailure} from '../../types/export';
+import {getExpenseDate} from '../../utils/getExpenseDate';
 import {isolateRightToLeftText} from '../../utils/isolateRightToLeftText';
 import {joinDetails} from '../../utils/joinDetails';
 import {AppText} from '../common/AppText';
@@ -17,7 +18,7 @@ export function ReceiptFailureList({failures}: {failures: ReceiptFailure[]}) {
   for (const {expense, reason} of failures) {
     const message = translateMessage(t, reason);
     const line = joinDetails(
-      formatDate(getLocalDate(expense.occurredAt, expense.utcOffsetMinutes)),
+      formatDate(getExpenseDate(expense)),
       isolateRightToLeftText(getExpenseTitle(t, expense)),
       formatMoney(expense.amount, expense.currency),
     );

@@ -10,6 +10,7 @@ import {Card} from '../common/Card';
 import {IconButton} from '../common/IconButton';
 import {IconCircle} from '../common/IconCircle';
 import {Touchable} from '../common/Touchable';
+import {getSharingIcon, getSharingLabel} from './ledgerSharing';
 
 interface LedgerCardProps {
   ledger: LedgerSummary;
@@ -29,16 +30,14 @@ export function LedgerCard({
   return (
     <Card style={styles.card}>
       <Touchable onPress={onOpen} style={styles.content}>
-        <IconCircle icon={ledger.isShared ? 'users' : 'lock'} />
+        <IconCircle icon={getSharingIcon(ledger)} />
         <View style={[layout.fill, layout.wrap]}>
           <View style={styles.description}>
             <AppText numberOfLines={2}>{ledger.name}</AppText>
             <View style={layout.wrap}>
               <Badge tone="accent" label={t(`ledgers.roles.${ledger.role}`)} />
               <AppText variant="caption" color="textSecondary">
-                {ledger.isShared
-                  ? t('ledgers.memberCount', {count: ledger.memberCount})
-                  : t('ledgers.private')}
+                {getSharingLabel(t, ledger)}
               </AppText>
             </View>
           </View>

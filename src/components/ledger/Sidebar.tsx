@@ -10,6 +10,7 @@ import {AppText} from '../common/AppText';
 import {Icon, type IconName} from '../common/Icon';
 import {Logo} from '../common/Logo';
 import {Touchable} from '../common/Touchable';
+import {getSharingIcon} from './ledgerSharing';
 import {TAB_ICONS} from './ledgerTabs';
 
 const TAB_NAMES = Object.keys(TAB_ICONS) as LedgerTabName[];
@@ -53,15 +54,15 @@ export function Sidebar({
           isSelected={routeName === 'LedgerList'}
           onPress={onOpenLedgerList}
         />
-        {ledgers.map(({id, name, isShared}) => (
-          <View key={id}>
+        {ledgers.map(ledger => (
+          <View key={ledger.id}>
             <SidebarItem
-              icon={isShared ? 'users' : 'lock'}
-              label={name}
-              onPress={() => onOpenLedger(id)}
+              icon={getSharingIcon(ledger)}
+              label={ledger.name}
+              onPress={() => onOpenLedger(ledger.id)}
             />
-            {id === ledgerId && (
-              <View role="tablist" aria-label={name} style={styles.tabs}>
+            {ledger.id === ledgerId && (
+              <View role="tablist" aria-label={ledger.name} style={styles.tabs}>
                 {TAB_NAMES.map(tabName => (
                   <SidebarItem
                     key={tabName}
@@ -69,7 +70,7 @@ export function Sidebar({
                     icon={TAB_ICONS[tabName]}
                     label={t(`common.tabs.${tabName}`)}
                     isSelected={tabName === routeName}
-                    onPress={() => onOpenLedger(id, tabName)}
+                    onPress={() => onOpenLedger(ledger.id, tabName)}
                   />
                 ))}
               </View>
@@ -139,7 +140,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 74,
+    minHeight: sizes.headerHeight,
     paddingHorizontal: spacing.sm,
   },
   tabs: {

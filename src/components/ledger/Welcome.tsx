@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {spacing} from '../../styles/theme';
+import {sizes, spacing} from '../../styles/theme';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {Logo} from '../common/Logo';
@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    maxWidth: 360,
+    maxWidth: sizes.maxMessageWidth,
   },
   button: {alignSelf: 'stretch', minHeight: 52, marginTop: spacing.lg},
 });

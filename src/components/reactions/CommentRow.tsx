@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDateFormat, useTimeZone} from '../../contexts/TodayContext';
 import {layout} from '../../styles/layout';
-import {sizes, spacing} from '../../styles/theme';
+import {spacing} from '../../styles/theme';
 import type {LedgerSummary} from '../../types/ledger';
 import type {CommentItem} from '../../types/timeline';
 import {AppText} from '../common/AppText';
 import {Touchable} from '../common/Touchable';
+import {MemberAvatar} from '../ledger/MemberAvatar';
 import {getAuthorLabel} from './commentLabels';
-import {MemberAvatar} from './MemberAvatar';
 
 interface CommentRowProps {
   comment: CommentItem;
@@ -65,10 +65,5 @@ export function CommentRow({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.sm},
   footer: {marginVertical: -spacing.sm, columnGap: spacing.xs},
-  action: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-  },
+  action: {...layout.touchTarget, alignItems: 'center'},
 });

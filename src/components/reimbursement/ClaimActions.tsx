@@ -8,8 +8,8 @@ import {StyleSheet} from 'react-native';
 import {spacing} from '../../styles/theme';
 import type {ClaimControls, ClaimSummary} from '../../types/claim';
 import type {ExportControls} from '../../types/export';
+import {ActionBar, ButtonRow} from '../common/ActionBar';
 import {Button} from '../common/Button';
-import {ActionBar, ButtonRow} from '../export/ActionBar';
 import {ExportPanel} from '../export/ExportPanel';
 
 export interface ClaimActionsProps {

@@ -1,11 +1,4 @@
-import {
-  ATTACHMENT_KINDS,
-  formatCny,
-  formatMoney,
-  getLocalDate,
-  hasPermission,
-  isNegativeAmount,
-} from '@tallygoose/core';
+import {ATTACHMENT_KINDS, formatCny, formatMoney} from '@tallygoose/core';
 import {memo, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -15,10 +8,16 @@ import {
   useOpenExpense,
 } from '../../contexts/OpenExpenseContext';
 import {useDateFormat} from '../../contexts/TodayContext';
-import {getExpenseTitle, getMemberName} from '../../i18n/labels';
+import {
+  getExpenseTitle,
+  getMemberName,
+  getSettledAmountTitle,
+} from '../../i18n/labels';
 import {spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/useTheme';
 import type {ClaimControls, ClaimExpense} from '../../types/claim';
+import {canEditExpenses} from '../../utils/canEditExpenses';
+import {getExpenseDate} from '../../utils/getExpenseDate';
 import {hasReceipt} from '../../utils/hasReceipt';
 import {joinDetails} from '../../utils/joinDetails';
 import {AddAttachmentButton} from '../attachments/AddAttachmentButton';
@@ -52,11 +51,9 @@ export const ClaimCard = memo(function ClaimCardView({
   }
 
   const {amount, currency, attachments, createdBy, settledCnyAmount} = expense;
-  const canEdit = hasPermission(ledger.role, 'editExpenses');
+  const canEdit = canEditExpenses(ledger);
   const isMissing = !hasReceipt(expense);
-  const date = formatDate(
-    getLocalDate(expense.occurredAt, expense.utcOffsetMinutes),
-  );
+  const date = formatDate(getExpenseDate(expense));
   const description = joinDetails(
     getExpenseTitle(t, expense),
     date,
@@ -99,10 +96,7 @@ export const ClaimCard = memo(function ClaimCardView({
               variant="captionStrong"
               color="accent"
               align="right">
-              {t(
-                `expenseDetail.settled.${isNegativeAmount(amount) ? 'refundTitle' : 'title'}`,
-              )}{' '}
-              {formatCny(settledCnyAmount)}
+              {getSettledAmountTitle(t, expense)} {formatCny(settledCnyAmount)}
             </AppText>
           )}
         </Touchable>

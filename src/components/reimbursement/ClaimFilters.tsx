@@ -1,7 +1,6 @@
-import {REIMBURSEMENT_STATUSES} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
 import {useLedgers} from '../../contexts/LedgerContext';
-import {getMemberName, getTagLabel} from '../../i18n/labels';
+import {getMemberName, getStatusOptions, getTagLabel} from '../../i18n/labels';
 import type {ClaimControls} from '../../types/claim';
 import {ChipBar} from '../common/ChipBar';
 import {FilterChip} from '../common/FilterChip';
@@ -32,10 +31,7 @@ export function ClaimFilters({controls, availableTags}: ClaimFiltersProps) {
       />
       <FilterChip
         title={t('reimbursement.filters.status')}
-        options={REIMBURSEMENT_STATUSES.map(value => ({
-          value,
-          label: t(`expense.statuses.${value}`),
-        }))}
+        options={getStatusOptions(t)}
         value={view.status}
         onSelect={status => changeView({status})}
       />

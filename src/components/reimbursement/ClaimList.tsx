@@ -8,7 +8,7 @@ import {sizes, spacing} from '../../styles/theme';
 import type {ClaimControls, ClaimCursor, ClaimExpense} from '../../types/claim';
 import type {Page} from '../../types/page';
 import {hasReceipt} from '../../utils/hasReceipt';
-import {includesKey} from '../../utils/includesKey';
+import {formatRecordKey, includesKey} from '../../utils/recordKeys';
 import {AppText} from '../common/AppText';
 import {Touchable} from '../common/Touchable';
 import {useIsContentWide} from '../common/useIsContentWide';
@@ -33,7 +33,7 @@ function createRows(expenses: ClaimExpense[]): ClaimRow[] {
 }
 
 const getRowKey = (row: ClaimRow) =>
-  typeof row === 'string' ? row : `${row.ledgerId}/${row.id}`;
+  typeof row === 'string' ? row : formatRecordKey(row);
 
 interface ClaimListProps {
   pages: Page<ClaimExpense, ClaimCursor>[];
@@ -69,7 +69,7 @@ export function ClaimList({
       {isFirst && (
         <Touchable
           onPress={() => controls.setAllChecked(!isAllChecked)}
-          style={styles.selectAll}>
+          style={layout.touchTarget}>
           <AppText variant="label" color="accent" align="right">
             {t(`reimbursement.${isAllChecked ? 'deselectAll' : 'selectAll'}`)}
           </AppText>
@@ -120,10 +120,5 @@ const styles = StyleSheet.create({
   content: {paddingHorizontal: spacing.sm},
   header: {marginHorizontal: -spacing.sm},
   heading: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm},
-  selectAll: {
-    justifyContent: 'center',
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-  },
   cell: {padding: spacing.sm, paddingTop: 0},
 });

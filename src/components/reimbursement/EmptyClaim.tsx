@@ -1,7 +1,7 @@
-import {hasPermission} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
 import {useLedger} from '../../contexts/LedgerContext';
 import type {ClaimControls} from '../../types/claim';
+import {canEditExpenses} from '../../utils/canEditExpenses';
 import {Button} from '../common/Button';
 import {EmptyState} from '../common/EmptyState';
 
@@ -12,8 +12,8 @@ interface EmptyClaimProps {
 
 export function EmptyClaim({controls: {view}, onOpenChat}: EmptyClaimProps) {
   const {t} = useTranslation();
-  const {userId, role} = useLedger();
-  const canEdit = hasPermission(role, 'editExpenses');
+  const ledger = useLedger();
+  const {userId} = ledger;
   const isFiltered =
     view.dateRange || view.tag || (view.authorId ?? userId) !== userId;
   const cause = isFiltered ? 'filtered' : view.status;
@@ -22,7 +22,7 @@ export function EmptyClaim({controls: {view}, onOpenChat}: EmptyClaimProps) {
       icon={isFiltered ? 'filter' : 'briefcase'}
       title={t(`reimbursement.empty.${cause}.title`)}
       message={t(`reimbursement.empty.${cause}.message`)}>
-      {cause === 'pending' && canEdit && (
+      {cause === 'pending' && canEditExpenses(ledger) && (
         <Button label={t('timeline.recordExpense')} onPress={onOpenChat} />
       )}
     </EmptyState>

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useLedgers} from '../../contexts/LedgerContext';
+import {getLedgerOptions} from '../../i18n/labels';
 import {OptionRow} from '../common/OptionRow';
 import {ListSection} from '../common/Section';
 import {SwitchRow} from '../common/SwitchRow';
@@ -33,7 +34,7 @@ export function DeviceSection({
         title={t('widgets.ledger')}
         options={[
           {value: null, label: t('widgets.lastOpened')},
-          ...ledgers.map(({id, name}) => ({value: id, label: name})),
+          ...getLedgerOptions(ledgers),
         ]}
         value={ledgers.find(({id}) => id === widgetLedgerId)?.id ?? null}
         onSelect={onChangeWidgetLedger}

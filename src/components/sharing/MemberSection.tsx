@@ -8,7 +8,7 @@ import {BottomSheet} from '../common/BottomSheet';
 import {DestructiveRow} from '../common/DestructiveRow';
 import {ListRow} from '../common/ListRow';
 import {ListSection} from '../common/Section';
-import {MemberAvatar} from '../reactions/MemberAvatar';
+import {MemberAvatar} from '../ledger/MemberAvatar';
 import {RoleSelector} from './RoleSelector';
 
 export interface MemberActions {

@@ -1,6 +1,7 @@
-import {EXPENSE_KINDS, PERIODS, REIMBURSEMENT_STATUSES} from '@tallygoose/core';
+import {EXPENSE_KINDS, PERIODS} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {getStatusOptions} from '../../i18n/labels';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
 import type {StatisticsSelection} from '../../types/statistics';
@@ -55,10 +56,7 @@ export function StatisticsFilters({
           title={t('statistics.status')}
           options={[
             {value: null, label: t('statistics.anyStatus')},
-            ...REIMBURSEMENT_STATUSES.map(status => ({
-              value: status,
-              label: t(`expense.statuses.${status}`),
-            })),
+            ...getStatusOptions(t),
           ]}
           value={selection.status ?? null}
           onSelect={status =>

@@ -1,7 +1,7 @@
-import {hasPermission} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
 import {useLedger, useLedgers} from '../../contexts/LedgerContext';
 import type {TimelineView} from '../../types/timeline';
+import {canEditExpenses} from '../../utils/canEditExpenses';
 import {Button} from '../common/Button';
 import {EmptyState} from '../common/EmptyState';
 
@@ -40,7 +40,7 @@ export function EmptyTimeline({
   onOpenChat,
 }: EmptyTimelineProps) {
   const {t} = useTranslation();
-  const canRecord = hasPermission(useLedger().role, 'editExpenses');
+  const canRecord = canEditExpenses(useLedger());
   const hasOtherLedgers = useLedgers().length > 1 && view.ledgerId !== null;
   const cause = getCause(view, hasSelection);
   const canWidenSearch =

@@ -17,11 +17,11 @@ import {AttachmentStrip} from '../attachments/AttachmentStrip';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {Touchable} from '../common/Touchable';
+import {ExpenseBadges} from '../expense/ExpenseBadges';
 import {ExpenseRow} from '../expense/ExpenseRow';
+import {MemberAvatar} from '../ledger/MemberAvatar';
 import {CardReactions} from '../reactions/CardReactions';
-import {MemberAvatar} from '../reactions/MemberAvatar';
 import {shouldShowReactions} from '../reactions/shouldShowReactions';
-import {ExpenseBadges} from './ExpenseBadges';
 
 export interface TimelineCardProps {
   entry: ExpenseEntry;

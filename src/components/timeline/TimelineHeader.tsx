@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useLedgers} from '../../contexts/LedgerContext';
+import {getLedgerOptions} from '../../i18n/labels';
 import type {TimelineView} from '../../types/timeline';
 import {HeaderButton} from '../common/ScreenHeader';
 import {LedgerSelectorHeader} from '../ledger/LedgerSelectorHeader';
@@ -21,7 +22,7 @@ export function TimelineHeader({
   const isSearching = view.searchText !== undefined;
   const ledgerOptions = [
     {value: null, label: t('timeline.allLedgers')},
-    ...ledgers.map(({id, name}) => ({value: id, label: name})),
+    ...getLedgerOptions(ledgers),
   ];
   return (
     <LedgerSelectorHeader

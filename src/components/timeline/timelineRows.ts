@@ -1,10 +1,7 @@
-import {
-  type Amount,
-  getLocalDate,
-  type LocalDate,
-  sumAmounts,
-} from '@tallygoose/core';
+import {type Amount, type LocalDate, sumAmounts} from '@tallygoose/core';
 import type {ExpenseEntry, TimelinePage} from '../../types/timeline';
+import {getExpenseDate} from '../../utils/getExpenseDate';
+import {formatRecordKey} from '../../utils/recordKeys';
 
 export interface DayRow {
   type: 'day';
@@ -15,7 +12,7 @@ export interface DayRow {
 export type TimelineRow = DayRow | ExpenseEntry;
 
 export function getRowKey(row: TimelineRow): string {
-  return row.type === 'day' ? row.date : `${row.ledgerId}/${row.id}`;
+  return row.type === 'day' ? row.date : formatRecordKey(row);
 }
 
 /** Puts a row with the day's total before each day's expenses. */
@@ -25,7 +22,7 @@ export function createTimelineRows(
   const rows: TimelineRow[] = [];
   let dayRow: DayRow | undefined;
   for (const entry of pages.flatMap(page => page.items)) {
-    const date = getLocalDate(entry.occurredAt, entry.utcOffsetMinutes);
+    const date = getExpenseDate(entry);
     if (dayRow?.date !== date) {
       dayRow = {type: 'day', date, total: '0.00'};
       rows.push(dayRow);

@@ -3,12 +3,12 @@ import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/useTheme';
 
-/** Stays at the bottom of a tab. */
-export function ActionBar({children, ...props}: ViewProps) {
+/** Stays at the bottom of a screen. `style` applies to its content. */
+export function ActionBar({style, children, ...props}: ViewProps) {
   const styles = useStyles();
   return (
     <View {...props} style={styles.bar}>
-      <View style={[layout.column, styles.content]}>{children}</View>
+      <View style={[layout.column, styles.content, style]}>{children}</View>
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import type {HueName} from '../../styles/theme';
 import {useTheme} from '../../styles/useTheme';
-import {AppText} from './AppText';
-import {Icon} from './Icon';
-import {Circle} from './IconCircle';
+import type {LedgerSummary} from '../../types/ledger';
+import {AppText} from '../common/AppText';
+import {Icon} from '../common/Icon';
+import {Circle} from '../common/IconCircle';
 
 const AVATAR_HUES: HueName[] = [
   'blue',
@@ -15,18 +16,18 @@ const AVATAR_HUES: HueName[] = [
   'cyan',
 ];
 
-interface AvatarProps {
+interface MemberAvatarProps {
+  ledger: LedgerSummary;
   /** Selects the colour, which is then the same on every device. */
   userId: string;
-  /** Empty for a user who has not signed in, or has no display name. */
-  name: string;
   size?: number;
 }
 
-export function Avatar({userId, name, size = 28}: AvatarProps) {
+export function MemberAvatar({ledger, userId, size = 28}: MemberAvatarProps) {
   const hueIndex = parseInt(userId.slice(0, 4), 16) % AVATAR_HUES.length;
   const {color, tint} = useTheme().hues[AVATAR_HUES[hueIndex] ?? 'slate'];
-  const [initial] = name;
+  const member = ledger.participants.find(({id}) => id === userId);
+  const [initial] = member?.displayName ?? '';
   return (
     <Circle size={size} backgroundColor={tint}>
       {initial ? (
