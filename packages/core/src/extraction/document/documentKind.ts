@@ -9,6 +9,7 @@ import {
   DECISIVE_NOTICE_MARKERS,
   INVOICE_MARKERS,
   INVOICE_TITLES,
+  NOTICE_TITLES,
   NOTICE_TRAITS,
   PAYMENT_SCREEN_MARKERS,
   TILL_MARKERS,
@@ -37,8 +38,9 @@ export function isPaymentScreen(foldedText: string): boolean {
     PAYMENT_SCREEN_MARKERS.countDistinct(foldedText) +
     Number(hasNoticeWording(foldedText));
   return (
+    NOTICE_TITLES.test(foldedText) ||
     screenMarkerCount >
-    BILL_MARKER_WEIGHT * BILL_MARKERS.countDistinct(foldedText)
+      BILL_MARKER_WEIGHT * BILL_MARKERS.countDistinct(foldedText)
   );
 }
 

@@ -67,15 +67,22 @@ export function extractDocumentDraft(input: ExtractionInput): ExtractedDraft {
   const selected = selectDocumentAmount(amounts, document);
   const printedAmount = selected?.source ?? null;
   const currency = resolveAmountCurrency(printedAmount, prevailing, document);
+  const signedAmount = resolveSignedAmount(
+    selected,
+    amounts,
+    currency.currency ?? localCurrency,
+    document,
+  );
+  const isRefund = Number(signedAmount.amount) < 0;
   const fields = {
-    amount: resolveSignedAmount(
-      selected,
-      amounts,
-      currency.currency ?? localCurrency,
-      document,
-    ),
+    amount: signedAmount,
     currency,
-    occurredAt: resolveDocumentDate(document, prevailing.currency, input),
+    occurredAt: resolveDocumentDate(
+      document,
+      prevailing.currency,
+      isRefund,
+      input,
+    ),
   };
   const merchant = findDocumentMerchant(document, printedAmount);
   return {

@@ -112,6 +112,7 @@ export const HOMOGRAPH_CURRENCY_TERMS: Record<string, string> = {
   HUF: 'ft',
   JOD: 'jd',
   KRW: 'won',
+  OMR: 'ro',
   QAR: 'qr',
 };
 

@@ -357,7 +357,7 @@ describe("a payment's amount", () => {
     ],
     [
       'a card number after an integer',
-      '交易提醒|交易金额：5（尾号4412借记卡）',
+      '消费提醒|交易金额：5（尾号4412借记卡）',
       '5.00',
       false,
     ],
@@ -371,7 +371,31 @@ describe("a payment's amount", () => {
     [
       'a cancellation',
       'Purchase Cancellation|Amount: SAR 45|Card *4412',
-      '45.00',
+      '-45.00',
+      true,
+    ],
+    [
+      'an unknown type of transaction',
+      '交易提醒|交易类型：调账|交易金额：80.00元',
+      '80.00',
+      true,
+    ],
+    [
+      'a plus sign',
+      '账单详情|小卖部|+8.00|交易成功|支付时间  2027-01-06 10:00',
+      '8.00',
+      true,
+    ],
+    [
+      'a refund of a part',
+      '小卖部|-8.00|当前状态  已退款(¥3.00)',
+      '8.00',
+      true,
+    ],
+    [
+      'a list price before an unknown label',
+      '交易提醒|订单金额：8.00元|冻结：99.00元',
+      '99.00',
       true,
     ],
     ['a balance alone', 'Your available balance is SAR 900.00', null, true],

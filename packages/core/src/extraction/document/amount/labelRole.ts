@@ -19,7 +19,7 @@ export function classifyLabel(foldedLabel: string): AmountRole | null {
     foldedLabel
       .slice(-MAX_LABEL_LENGTH)
       .split(
-        /(?:[,;。!](?<!(?:in|ex)cl? ?,)|(?<=\d)\. |(?<=\d{3}) (?=[a-z ]+:))(?=.*\p{L})(?! ?(?:in|ex)c)/u,
+        /(?:[,;。!](?<!(?:in|ex)cl? ?,)|(?<=\d|(?!avail)[a-z]{5})\. |(?<=\d{3}) (?=[a-z ]+:))(?=.*\p{L})(?! ?(?:in|ex)c)/u,
       )
       .pop() ?? '';
   if (MASKED_CARD_NUMBER.test(clause)) {

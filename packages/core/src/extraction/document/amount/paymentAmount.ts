@@ -61,9 +61,14 @@ export function selectPaymentAmount(
     amount.rowIndex === rowIndex &&
     amount.start < start &&
     amount.role === null;
+  // Without a label that calls it paid, only its position speaks for an amount.
+  const outranksByPosition = (amount: LabelledAmount) =>
+    best.rank <= RANKS.unlabelled && amount === firstAmount;
   const hasRival = others.some(
     ({amount, rank}) =>
-      (rank === best.rank || precedesInRow(amount)) &&
+      (rank === best.rank ||
+        precedesInRow(amount) ||
+        outranksByPosition(amount)) &&
       amount.value !== value &&
       (!term || !amount.term || amount.term.likeliest === term.likeliest),
   );

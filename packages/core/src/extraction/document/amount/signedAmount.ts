@@ -4,6 +4,7 @@ import {type Amount, negateAmount} from '../../../money';
 import {isThreeDecimalCurrency, toAmount} from '../../decimals';
 import type {ParsedDocument} from '../types';
 import {
+  DEBIT_MARKERS,
   INCOME_MARKERS,
   PAYMENT_REFUND_MARKERS,
   REFUND_STATUSES,
@@ -44,9 +45,16 @@ function isRefundBill(
 
 /** A refund word counts above the amount, in its sentence and in a status. Elsewhere it can be advice or an offer. */
 function isRefundPayment(
-  {source}: SelectedAmount,
+  {value, source}: SelectedAmount,
+  amounts: LabelledAmount[],
   {rows, foldedText}: ParsedDocument,
 ): boolean {
+  const isPartlyRefunded =
+    source?.hasMinusSign &&
+    amounts.some(amount => amount.role === 'refund' && amount.value < value);
+  if (isPartlyRefunded) {
+    return false;
+  }
   const texts = rows
     .slice(0, source ? source.rowIndex + 1 : undefined)
     .map(row => row.foldedText);
@@ -57,6 +65,22 @@ function isRefundPayment(
   return (
     PAYMENT_REFUND_MARKERS.test([...texts, amountSentence].join('\n')) ||
     REFUND_STATUSES.test(foldedText)
+  );
+}
+
+/** Requires evidence of a debit, so that an unknown word for a refund or for income cannot pass as an expense. */
+function isCertainDebit(
+  {source}: SelectedAmount,
+  {rows, foldedText}: ParsedDocument,
+): boolean {
+  const hasPlusSign =
+    source !== null &&
+    rows[source.rowIndex]?.foldedText[source.start - 1] === '+';
+  return (
+    (source?.hasMinusSign === true || DEBIT_MARKERS.test(foldedText)) &&
+    !hasPlusSign &&
+    !INCOME_MARKERS.test(foldedText) &&
+    !PAYMENT_REFUND_MARKERS.test(foldedText)
   );
 }
 
@@ -73,15 +97,14 @@ export function resolveSignedAmount(
     return {amount: null, isFlagged: true};
   }
   const isRefund = isPayment
-    ? isRefundPayment(selected, document)
+    ? isRefundPayment(selected, amounts, document)
     : isRefundBill(selected, amounts, document);
   const hasMinusSign = selected.source?.hasMinusSign === true;
   // A minus beside refund words marks the screen of the original payment. On a bill, it suggests a refund.
   const isSignDoubtful = isPayment
     ? isRefund
       ? hasMinusSign
-      : INCOME_MARKERS.test(foldedText) ||
-        PAYMENT_REFUND_MARKERS.test(foldedText)
+      : !isCertainDebit(selected, document)
     : hasMinusSign && !isRefund && selected.source?.role !== 'card';
   return {
     amount: isRefund ? negateAmount(amount) : amount,

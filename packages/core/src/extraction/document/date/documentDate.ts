@@ -13,6 +13,7 @@ import type {ExtractionInput} from '../../types';
 import {parseDocumentText} from '../documentText';
 import type {InvoiceQr} from '../invoiceQr';
 import type {ParsedDocument} from '../types';
+import {UNRELATED_DATE_LABELS} from '../vocabulary/dateLabels';
 import {findPrintedDateTime, type LocalDateTime} from './printedDateTime';
 
 interface ResolvedInstant {
@@ -26,7 +27,9 @@ const SAUDI_UTC_OFFSET_MS = 3 * HOUR_MS;
 /** `Yesterday, 8:31 AM`, `19日19时10分`, `at 14:05`. A time without a word before it can be the status bar's. */
 const RELATIVE_TIME =
   /(?:(?:to|yester|mon|tues|wednes|thurs|fri|satur|sun)day|[今昨前][天日]|(?:星期|周)[一二三四五六日]|\d\d?日|\bat|(?<=于|time|时间))[,: ]{0,3}(?:at |[上下中]午 ?)?\d\d?(?::\d\d(?::\d\d)?|时\d\d?分)(?: ?[ap]m)?|(?<=[\u4e00-\u9fff])\d\d?:\d\d(?=[\u4e00-\u9fff])|\byesterday\b|昨[天日]/;
-const UNREADABLE_DATE = /\d[-/]\d\d?[-/]\d|\d年|\d月\d/;
+const UNREADABLE_DATE =
+  /\d[-/]\d\d?[-/]\d|\b(?!24\/7)\d\d?\/\d\d?\b|\d年|\d月\d/;
+const TIME_LABEL_LENGTH = 12;
 const DATE_FIELD =
   /(?:交易|支付|付款|消费|转账|退款|创建)(?:时间|日期)|^(?:date|on) ?:/m;
 
@@ -58,12 +61,19 @@ function mergeQrDateTime(
     : encoded;
 }
 
+/** Ignores the time of something else, such as an expected delivery. */
+function findRelativeTime(foldedText: string): string | null {
+  const match = RELATIVE_TIME.exec(foldedText);
+  const label = foldedText.slice(0, match?.index).slice(-TIME_LABEL_LENGTH);
+  return match && !UNRELATED_DATE_LABELS.test(label) ? match[0] : null;
+}
+
 /** Every bill has a date, so a missing one was unreadable. A notice without a date field has just arrived. */
 function resolveUndated(
   {rows, foldedText, isPayment}: ParsedDocument,
   input: ExtractionInput,
 ): ResolvedInstant {
-  const text = isPayment && RELATIVE_TIME.exec(foldedText)?.[0];
+  const text = isPayment && findRelativeTime(foldedText);
   const draft = text ? parseSentence({...input, text})[0]?.draft : null;
   return {
     occurredAt: draft?.occurredAt ?? toInstant(Date.parse(input.sentAt)),
@@ -95,12 +105,15 @@ function getIssuerCurrency(
 export function resolveDocumentDate(
   document: ParsedDocument,
   currency: string | null,
+  isRefund: boolean,
   input: ExtractionInput,
 ): ResolvedInstant {
   const {rows, isPayment, invoiceQr} = document;
   const clock = createSenderClock(input);
   const context = {
     clock,
+    isPayment,
+    isRefund: isPayment && isRefund,
     issuerCurrency: getIssuerCurrency(document, currency),
     recentDayCount: RECENT_DAY_COUNTS[isPayment ? 'payment' : 'bill'],
   };

@@ -4,6 +4,7 @@ import {findTimes} from '../../datePatterns';
 import type {DocumentRow} from '../documentText';
 import {
   DATE_LABEL_SCORES,
+  REFUND_DATE_LABELS,
   TIME_LABELS,
   TIME_RANGES,
   UNRELATED_DATE_LABELS,
@@ -19,6 +20,11 @@ export interface LocalDateTime extends ResolvedDay {
   timeOfDayMs: number | null;
 }
 
+interface SelectionContext extends DateContext {
+  isPayment: boolean;
+  isRefund: boolean;
+}
+
 interface DateCandidate extends PrintedDate {
   rowIndex: number;
   /** Negative for the date of something other than the payment, such as an arrival. */
@@ -28,7 +34,9 @@ interface DateCandidate extends PrintedDate {
 
 const CONTEXT_LENGTH = 28;
 const MAX_PLAUSIBLE_AGE_DAYS = 12 * 365;
-const SCORES = {hasTime: 3, hasYear: 4};
+/** A date without a year that resolves further back than this can be a deadline in the coming weeks. */
+const MAX_YEARLESS_AGE_DAYS = 325;
+const SCORES = {hasTime: 3, hasYear: 4, refundLabel: 14};
 
 function findTimeOfDay(foldedText: string): number | null {
   // 8:53:47P, 12h54m03s, 10点02分
@@ -48,7 +56,21 @@ function findTimeOfDay(foldedText: string): number | null {
   return timeOfDayMs + (isAfternoon ? DAY_MS / 2 : 0);
 }
 
-function listDateCandidates(rows: DocumentRow[]): DateCandidate[] {
+function scoreLabel(label: string, isRefund: boolean): number {
+  const score =
+    DATE_LABEL_SCORES.find(([keywords]) => keywords.test(label))?.[1] ?? 0;
+  if (!isRefund) {
+    return score;
+  }
+  return REFUND_DATE_LABELS.test(label)
+    ? SCORES.refundLabel
+    : Math.min(score, 0);
+}
+
+function listDateCandidates(
+  rows: DocumentRow[],
+  isRefund: boolean,
+): DateCandidate[] {
   return rows.flatMap(({foldedText: row, dates}, rowIndex) =>
     dates.flatMap(({start, end, value: date}, index, matches) => {
       const textBefore = row.slice(
@@ -72,10 +94,7 @@ function listDateCandidates(rows: DocumentRow[]): DateCandidate[] {
             date,
             dateText: row.slice(start, end),
             rowIndex,
-            labelScore:
-              DATE_LABEL_SCORES.find(([keywords]) =>
-                keywords.test(label),
-              )?.[1] ?? 0,
+            labelScore: scoreLabel(label, isRefund),
             timeOfDayMs:
               findTimeOfDay(textAfter) ??
               findTimeOfDay(row.slice(start, end)) ??
@@ -118,9 +137,9 @@ function findSeparateTime(
 
 export function findPrintedDateTime(
   rows: DocumentRow[],
-  context: DateContext,
+  context: SelectionContext,
 ): LocalDateTime | null {
-  const candidates = listDateCandidates(rows).sort(
+  const candidates = listDateCandidates(rows, context.isRefund).sort(
     (left, right) => scoreCandidate(right) - scoreCandidate(left),
   );
   const order = findEvidentOrder(candidates);
@@ -145,15 +164,22 @@ export function findPrintedDateTime(
           best.dateText.replace(/\d/g, '0') &&
         other.dateText !== best.dateText,
     );
+  // Only a label decides between the days of a payment.
   const hasRival = candidates.some(
     other =>
       other.dateText !== best.dateText &&
-      scoreCandidate(other) === scoreCandidate(best) &&
+      (context.isPayment
+        ? other.labelScore >= best.labelScore
+        : scoreCandidate(other) === scoreCandidate(best)) &&
       resolvePrintedDate(other, order, context).epochDay !== epochDay,
   );
   const restatement = candidates.find(
     other => other.dateText === best.dateText && other.timeOfDayMs !== null,
   );
+  const maxAgeDays =
+    best.date.year === null && scoreCandidate(best) <= 0
+      ? MAX_YEARLESS_AGE_DAYS
+      : MAX_PLAUSIBLE_AGE_DAYS;
   return {
     epochDay,
     timeOfDayMs:
@@ -166,6 +192,6 @@ export function findPrintedDateTime(
       isContradicted ||
       hasRival ||
       best !== candidates[0] ||
-      context.clock.today - epochDay > MAX_PLAUSIBLE_AGE_DAYS,
+      context.clock.today - epochDay > maxAgeDays,
   };
 }

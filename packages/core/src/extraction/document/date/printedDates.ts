@@ -99,7 +99,7 @@ const PRINTED_DATE_RULES: PatternRule<CalendarDate>[] = [
   {
     // on 11/27, 11-27 12:17
     pattern:
-      /(?<=\bon:? ?|于)(\d\d?)[-/](\d\d?)(?![-/.]?\d)|(?<![\d/.-])(\d\d?)[-/](\d\d?)(?=,? (?:at )?\d\d?:\d\d)/g,
+      /(?<=\b(?:on|dated?|posted|mon|tue|wed|thu|fri|sat|sun)[:,]? ?|于)(\d\d?)[-/](\d\d?)(?![-/.]?\d)|(?<![\d/.-])(\d\d?)[-/](\d\d?)(?=,? (?:at )?\d\d?:\d\d)/g,
     parseMatch: parseNumericMatch,
   },
 ];

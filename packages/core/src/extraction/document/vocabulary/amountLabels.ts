@@ -35,10 +35,10 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   [defineKeywords`(?:paid|pay) (?:by|with) balance|余额宝|余额支付`, 'card'],
   [
     defineKeywords`
-      \b(?:avl|avbl|avail|available|remaining|outstanding|opening|closing|previous|current|new|card|account|award) (?:cr |credit )?(?:bal|limit|lmt)|\blimit\b|(?:available|remaining) (?:credit|funds|amount)
+      \b(?:avl|avbl|avail|available|remaining|outstanding|opening|closing|previous|current|new|card|account|award) (?:cr |credit )?(?:bal|limit|lmt)|\blimit\b|^avail(?:able)?$|(?:available|remaining) (?:credit|funds|amount)
       \bsaldo|baki (?:kad|akaun)|points?\b(?! of sale)|\bpoin\b|pontos|\bqty|quantit|^total (?:items?|pcs|units?)\b(?! disc)|item count|items? sold|\b(?:no|number) of\b|^items?\b(?! (?:total|disc|sub))|total de (?:pecas|artigos)
-      (?:exchange|fx|conversion|daily|room) rate|unit price|cap(?:ital)? soc|suggest|year to date|spent (?:today|this|at)|[领返送]$|(?:exceed(?:s|ed|ing)?|above|\bover|(?:more|greater) than)(?: your| the)?$|instal+ments of$|you save|\bref$|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
-      余额|额度|剩余|每期|面额|积分|汇率|单价|(?:件数|数量|点数|人数|号|码|满|[低高]于)$|累计|待还|رصيد|الحد|عدد|رقم`,
+      (?:exchange|fx|conversion|daily|room) rate|unit price|cap(?:ital)? soc|suggest|year to date|spent (?:today|this|at)|[领返送]$|(?:exceed(?:s|ed|ing)?|above|\bover|(?:more|greater) than)(?: your| the)?$|instal+ments of$|\bmin(?:imum)? payment|you save|\bref$|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
+      余额|额度|可用|剩余|[每首]期|保额|本[月年].{0,8}(?:消费|支出)|面额|积分|汇率|单价|(?:件数|数量|点数|人数|号|码|满|[低高]于)$|累计|待还|رصيد|الحد|عدد|رقم`,
     'unrelated',
   ],
   [defineKeywords`\bbal(?:ance)?(?: (?:is|of|now))?$`, 'balance'],
@@ -57,12 +57,12 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   [
     defineKeywords`
       sub (?:total|ttl|tot)|\bs/total|\bsbtl|sous total|zwischensumme|subtotaal|ara toplam|jumlah kecil|excl|\bex (?:gst|vat|tax)|(?:before|without|w/o|pre|b4) (?:gst|vat|tax|disc|round)|after disc|taxable|vatable|\bgross
-      items? total|merchandise|^(?:food|liquor|beverages?)$|\bh t$|^net$|\bnetto|imponi[bv]|incidencia|total liq|\bs(?:/|em|in) iva|iliquido|(?:original|list) price|order amount|base fare
+      items? total|merchandise|^(?:food|liquor|beverages?)$|\bh t$|^net$|\bnetto|imponi[bv]|incidencia|total liq|\bs(?:/|em|in) iva|iliquido|(?:original|list) price|original (?:purchase|amount|payment)|order amount|base fare
       小计|原价|商品(?:总[额价]|金额|合计)|订单金额|不含税|税前|税抜|[对対]象|قبل الضريبة|غير شامل|الخاضع|الفرعي`,
     'subtotal',
   ],
   [
-    defineKeywords`total includes|(?:gst|vat|tax).{0,12}(?:included|incl) in|\b(?:of which|dont|davon|di cui)\b|^incl|^(?:gst|vat|tax|iva) incl(?!.*total)|内消费税|其中`,
+    defineKeywords`total includes|(?:gst|vat|tax).{0,12}(?:included|incl) in|\b(?:of which|dont|davon|di cui)\b|^incl|^(?:gst|vat|tax|iva) incl(?!.*total)|内消费税|其中|^含(?!税)`,
     'includedTax',
   ],
   [
@@ -98,11 +98,11 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   [
     defineKeywords`
       \bpaid|paid\b|^pay\b|^compra$|payment|received|charged|debited|\bspent|purchase|used for|transaction (?:amount|of|for)|total credit|accepted|bayar|diterima|\bpago\b|pagamento|pagato|thanh toan
-      实[付收扣]|自[费付](?:支付|金额)|付款合计|实际支付|已支?付|(?:支付|付款|交易|消费|扣款|扣费|转账|缴费)金额|(?:消费|支出|支取|扣款|付款|交易)$|결제|المدفوع`,
+      实[付收扣缴]|自[费付](?:支付|金额)|付款合计|实际支付|已支?付|(?:支付|付款|交易|消费|扣款|扣费|转账|缴费)金额|(?:消费|支出|支取|支付|扣款|付款|交易)$|결제|المدفوع`,
     'paid',
   ],
   [
-    defineKeywords`servic|\b(?:serv|srv|svc|svr|sc)\b|\bs/c\b|surcharge|\bfees?\b|delivery|shipping|tourism|municipal|(?:服务|配送|打包|包装|附加|手续|餐盒|运)费|发展基金|رسوم`,
+    defineKeywords`servic|\b(?:serv|srv|svc|svr|sc)\b|\bs/c\b|surcharge|(?:^|\.\s)charges$|\bfees?\b|delivery|shipping|tourism|municipal|(?:服务|配送|打包|包装|附加|手续|餐盒|运)费|发展基金|利息|رسوم`,
     'charge',
   ],
   [

@@ -15,7 +15,7 @@ export const PAYMENT_MERCHANT_LABELS: readonly Keywords[] = [
 
 /** Field values and screen furniture that name nobody. */
 export const PLACEHOLDER_NAMES = defineKeywords`
-  点击|查看|详情$|账单$|成功|通知$|提醒$|凭证$|金额|^(?:主页|返回|完成|微信支付|支付宝|支出|消费|已支付)$|^使用.*支付$|尾号|您|¥|盖章|^\(?章|\d月\d|\d:\d\d
+  点击|查看|详情$|账单$|成功|通知$|提醒$|凭证$|金额|^(?:主页|返回|完成|微信支付分?|支付宝|云闪付|数字人民币|支出|消费|已支付)$|^使用.*支付$|尾号|您|¥|盖章|^\(?章|\d月\d|\d:\d\d|^تفاصيل
   ^(?:your|the|a|an)$|\byour\b|(?:credit|debit) card|\b(?:card|account|a/c|checking|savings) (?:ending|no|[*x\d])|^[*x]{0,12}\d{3}[\d*]*(?![\d*]|\s[a-z])|details$|success|purchase$|^available|completed?$|^(?:done|back|debit|amount|total|paid|you paid|receipt|payment|transaction)$`;
 
 /** Senders that report a payment to someone else. */
@@ -23,7 +23,7 @@ export const PAYMENT_PROVIDERS = defineKeywords`银行|[工农中建交招]行|�
 
 /** Payment processors that banks print before the payee: `支付宝-某某公司`, `SQ *BLUE DOOR`. */
 export const PROCESSOR_PREFIXES = defineKeywords`
-  ^(?:(?:消费|支付宝|财付通|微信支付|美团支付|京东支付|抖音支付|网银在线|银联|云闪付)(?:\([^)]{1,8}\))?[-,]|美团app|消费(?=支付宝|财付通))+|^(?:sq|tst|pp|paypal|sumup|zettle) \*\s?|^\d{6,24}\s`;
+  ^(?:(?:消费|支付宝|财付通|微信支付|美团支付|京东支付|抖音支付|网银在线|银联|云闪付)(?:\([^)]{1,8}\))?[-,]|美团app|(?:消费|退款)(?=支付宝|财付通|[a-z]))+|^(?:sq|tst|pp|paypal|sumup|zettle) \*\s?|^(?:\d{6,24}|0\d\d)\s`;
 
 /** Legal forms of countries where a bill is issued in the company's name. */
 export const LEGAL_FORMS = defineKeywords`
