@@ -10,6 +10,7 @@ import {createThemedStyles} from '../../styles/useTheme';
 import type {DraftActions} from '../../types/draft';
 import type {DraftItem} from '../../types/thread';
 import {joinDetails} from '../../utils/joinDetails';
+import {ButtonRow} from '../common/ActionBar';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
@@ -122,7 +123,7 @@ export function DraftCard({
               value={draft.kind}
               onChange={kind => actions.updateDraft(draft, {changes: {kind}})}
             />
-            <View style={layout.row}>
+            <ButtonRow>
               <Button
                 variant="secondary"
                 label={t('common.edit')}
@@ -134,9 +135,9 @@ export function DraftCard({
                 onPress={() =>
                   actions.confirmDraft(draft, {changes: {}, manualRate})
                 }
-                style={layout.fill}
+                style={layout.grow}
               />
-            </View>
+            </ButtonRow>
           </Columns>
           {validationError && !isRecognizing && (
             <AppText variant="caption" color="textSecondary" align="center">

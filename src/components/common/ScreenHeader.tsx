@@ -12,7 +12,7 @@ import {IconButton} from './IconButton';
 import {Touchable} from './Touchable';
 
 /** The header does not scroll, so like the system's own bars it leaves the room to the content. */
-const MAX_FONT_SCALE = 1.25;
+const MAX_FONT_SCALE = 1.2;
 
 export interface ScreenHeaderProps {
   title: string;

@@ -7,12 +7,12 @@ import {
 } from '@tallygoose/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {layout} from '../../styles/layout';
 import type {AttachmentSummary} from '../../types/attachment';
 import type {Draft, ExpenseEdit} from '../../types/draft';
 import {joinDetails} from '../../utils/joinDetails';
 import {AttachmentEditor} from '../attachments/AttachmentEditor';
+import {ButtonRow} from '../common/ActionBar';
 import {AppText} from '../common/AppText';
 import {BottomSheet} from '../common/BottomSheet';
 import {Button} from '../common/Button';
@@ -88,7 +88,7 @@ export function ExpenseFormSheet({
           {t(validationError)}
         </AppText>
       )}
-      <View style={layout.row}>
+      <ButtonRow>
         {onSaveDraft && form.isDirty && (
           <Button
             variant="secondary"
@@ -101,9 +101,9 @@ export function ExpenseFormSheet({
           label={t(expense ? 'common.save' : 'common.confirm')}
           disabled={hasFieldError || validationError !== null}
           onPress={() => saveAndClose(onSubmit)}
-          style={layout.fill}
+          style={layout.grow}
         />
-      </View>
+      </ButtonRow>
     </>
   );
 

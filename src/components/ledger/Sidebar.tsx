@@ -45,7 +45,9 @@ export function Sidebar({
       ]}>
       <View style={styles.brand}>
         <Logo size={36} />
-        <AppText variant="heading">{t('common.appName')}</AppText>
+        <AppText variant="heading" allowFontScaling={false}>
+          {t('common.appName')}
+        </AppText>
       </View>
       <ScrollView>
         <SidebarItem
