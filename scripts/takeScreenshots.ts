@@ -12,7 +12,7 @@ import {CHROMIUM_LAUNCH_OPTIONS} from '../test/support/chromium';
 
 const PHONE_VIEWPORT = {width: 390, height: 844};
 const TABLET_VIEWPORT = {width: 1180, height: 820};
-const DEVICE_SCALE_FACTOR = 1.2;
+const DEVICE_SCALE_FACTOR = 1.1;
 /** Scrolling, charts and thumbnails have no event that marks their end. */
 const RENDER_DELAY_MS = 2000;
 
@@ -46,6 +46,11 @@ async function openFamilyLedger(
 
 async function captureWhenVisible(locator: Locator, path?: string) {
   await locator.waitFor();
+  await locator
+    .page()
+    .getByText('Not synced')
+    .first()
+    .waitFor({state: 'detached'});
   await locator.page().waitForTimeout(RENDER_DELAY_MS);
   return locator.page().screenshot({path});
 }
