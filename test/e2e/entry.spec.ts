@@ -123,6 +123,20 @@ test('drafts above the visible thread are counted, and the first is one tap away
   await expect(shortcut).toHaveCount(0);
 });
 
+test('a new draft is shown whole at the end of a long thread', async ({
+  page,
+}) => {
+  await page.goto('/?sample');
+  await getButton(page, 'Back').click();
+  await page.getByRole('button', {name: /^Work trips/}).click();
+  for (const merchant of ['lunch', 'dinner']) {
+    await sendMessage(page, `${merchant} 68`);
+    await expect(getDraft(page).filter({hasText: merchant})).toBeInViewport({
+      ratio: 0.99,
+    });
+  }
+});
+
 test('Pinyin composition survives a thread update, and its Enter does not send', async ({
   page,
 }) => {
