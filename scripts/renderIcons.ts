@@ -1,4 +1,4 @@
-// Writes the logo's SVG and PNG variants to assets/images. Run it with `npx tsx scripts/renderIcons.ts`.
+/** Writes the app's icons and the logo of the server's pages. */
 import {writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import initializeCanvasKit, {type CanvasKit} from 'canvaskit-wasm';
@@ -72,7 +72,7 @@ function renderPng(
 }
 
 initializeCanvasKit().then(canvasKit => {
-  writeFileSync(join(OUTPUT_DIRECTORY, 'logo.svg'), renderSvg());
+  writeFileSync(join(__dirname, '../server/views/logo.svg'), renderSvg());
   for (const [fileName, variant] of Object.entries(ICON_VARIANTS)) {
     writeFileSync(
       join(OUTPUT_DIRECTORY, fileName),
