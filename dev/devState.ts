@@ -3,6 +3,7 @@ import type {PurchaseReceipt} from '@tallygoose/core/protocol';
 import {useSyncExternalStore} from 'react';
 import type {DevicePermission} from '../src/platform/permissions';
 import type {WidgetSnapshot} from '../src/platform/widgets';
+import {createEmitter} from '../src/utils/emitter';
 
 export interface TestLogin {
   subject: string;
@@ -43,7 +44,7 @@ const DEFAULT_STATE: DevState = {
 const readOverrides = (): Partial<DevState> =>
   JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}');
 
-const listeners = new Set<() => void>();
+const stateChanges = createEmitter();
 let state: DevState = {...DEFAULT_STATE, ...readOverrides()};
 
 export function getDevState(): DevState {
@@ -56,13 +57,10 @@ export function updateDevState(changes: Partial<DevState>): void {
     JSON.stringify({...readOverrides(), ...changes}),
   );
   state = {...state, ...changes};
-  listeners.forEach(listener => listener());
+  stateChanges.emit();
 }
 
-export function subscribeToDevState(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+export const subscribeToDevState = stateChanges.subscribe;
 
 export function useDevState(): DevState {
   return useSyncExternalStore(subscribeToDevState, getDevState);

@@ -2,6 +2,7 @@
 import type {PurchaseReceipt} from '@tallygoose/core/protocol';
 import axios from 'axios';
 import type {Billing} from '../../src/platform/billing';
+import {createEmitter} from '../../src/utils/emitter';
 import {getDevState, type StorePurchase, updateDevState} from '../devState';
 import {network} from './network';
 import {showSystemPrompt} from './systemPrompt';
@@ -13,7 +14,7 @@ const STATUS_BY_CHOICE = {
   'Decline the card': 'failed',
 } as const;
 
-const listeners = new Set<(receipt: PurchaseReceipt | null) => void>();
+const receiptChanges = createEmitter<PurchaseReceipt | null>();
 
 function getReceipt(): PurchaseReceipt | null {
   const {purchase} = getDevState();
@@ -22,7 +23,7 @@ function getReceipt(): PurchaseReceipt | null {
 
 function savePurchase(purchase: StorePurchase | null): void {
   updateDevState({purchase});
-  listeners.forEach(listener => listener(getReceipt()));
+  receiptChanges.emit(getReceipt());
 }
 
 function assertConnected(): void {
@@ -85,8 +86,5 @@ export const billing: Billing = {
     assertConnected();
     return getReceipt();
   },
-  subscribe(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  },
+  subscribe: receiptChanges.subscribe,
 };

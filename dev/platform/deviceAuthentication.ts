@@ -7,7 +7,6 @@ const OUTCOMES = {
 } as const;
 
 export const deviceAuthentication: DeviceAuthentication = {
-  isAvailable: async () => true,
   async authenticateOwner(promptMessage) {
     const label = await showSystemPrompt(promptMessage, [
       'Matching face',

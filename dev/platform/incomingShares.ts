@@ -1,6 +1,7 @@
 /** The share queue in IndexedDB. The dev panel takes the place of the system share menu. */
 import {createStore, del, entries, set} from 'idb-keyval';
 import type {IncomingShares} from '../../src/platform/incomingShares';
+import {createEmitter} from '../../src/utils/emitter';
 import {toExternalFile} from './filePicker';
 
 interface StoredShare {
@@ -9,12 +10,12 @@ interface StoredShare {
 }
 
 const store = createStore('incomingShares', 'shares');
-const listeners = new Set<() => void>();
+const shareArrivals = createEmitter();
 
 export async function enqueueShare(share: StoredShare): Promise<void> {
   // IndexedDB lists entries in key order.
   await set(`${Date.now()}-${crypto.randomUUID()}`, share, store);
-  listeners.forEach(listener => listener());
+  shareArrivals.emit();
 }
 
 export const incomingShares: IncomingShares = {
@@ -25,8 +26,5 @@ export const incomingShares: IncomingShares = {
       files: files.map(toExternalFile),
     })),
   acknowledgeShare: id => del(id, store),
-  subscribe(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  },
+  subscribe: shareArrivals.subscribe,
 };

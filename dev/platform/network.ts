@@ -1,15 +1,16 @@
 import type {NetworkMonitor} from '../../src/platform/network';
+import {createEmitter} from '../../src/utils/emitter';
 import {getDevState, subscribeToDevState} from '../devState';
 
 const isConnected = () => navigator.onLine && !getDevState().isOffline;
 
-const listeners = new Set<(isConnected: boolean) => void>();
+const connectionChanges = createEmitter<boolean>();
 let wasConnected = isConnected();
 
 function notifyListeners(): void {
   if (isConnected() !== wasConnected) {
     wasConnected = isConnected();
-    listeners.forEach(listener => listener(wasConnected));
+    connectionChanges.emit(wasConnected);
   }
 }
 
@@ -19,8 +20,5 @@ subscribeToDevState(notifyListeners);
 
 export const network: NetworkMonitor = {
   isConnected,
-  subscribe(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  },
+  subscribe: connectionChanges.subscribe,
 };

@@ -4,7 +4,6 @@ type AuthenticationOutcome =
 
 /** Biometrics, with the device passcode as the fallback. */
 export interface DeviceAuthentication {
-  isAvailable(): Promise<boolean>;
   /** Shows the system prompt with the localized `promptMessage`. The app is `inactive` on iOS meanwhile. */
   authenticateOwner(promptMessage: string): Promise<AuthenticationOutcome>;
   /** Android captures its preview for the app switcher before the app can draw a cover, so this is set in advance. */

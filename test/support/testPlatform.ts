@@ -1,4 +1,5 @@
 /** In-memory platform services. A test passes the others that it needs as overrides. */
+import {createEmitter} from '../../src/utils/emitter';
 import {createImportServices} from './importServices';
 import {createSqlJsProvider} from './sqlJsProvider';
 
@@ -16,17 +17,14 @@ function createTestClock() {
 }
 
 function createTestNetwork() {
-  const listeners = new Set<(isConnected: boolean) => void>();
+  const connectionChanges = createEmitter<boolean>();
   let isConnected = true;
   return {
     isConnected: () => isConnected,
-    subscribe(listener: (isConnected: boolean) => void) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: connectionChanges.subscribe,
     setConnected(value: boolean) {
       isConnected = value;
-      listeners.forEach(listener => listener(value));
+      connectionChanges.emit(value);
     },
   };
 }
@@ -56,9 +54,24 @@ function createTestFileStorage() {
   };
 }
 
+/** Both storages keep their values in `items`. */
+export function createItemStorages(items: Record<string, string | undefined>) {
+  const getItem = async (key: string) => items[key] ?? null;
+  async function setItem(key: string, value?: string) {
+    items[key] = value;
+  }
+  return {
+    keyValueStorage: {getItem, setItem},
+    secureStorage: {
+      getSecret: (key: string) => getItem(`secret:${key}`),
+      setSecret: (key: string, value: string) =>
+        setItem(`secret:${key}`, value),
+      deleteSecret: (key: string) => setItem(`secret:${key}`),
+    },
+  };
+}
+
 export function createTestPlatform(overrides = {}) {
-  const items = new Map<string, string>();
-  const secrets = new Map<string, string>();
   const fileStorage = createTestFileStorage();
   return {
     apiUrl: 'http://127.0.0.1:0',
@@ -69,21 +82,7 @@ export function createTestPlatform(overrides = {}) {
     ...createImportServices(fileStorage),
     // test/jestEnvironment.js defines the global.
     sqlite: createSqlJsProvider(Reflect.get(globalThis, 'SqlJs')),
-    keyValueStorage: {
-      getItem: async (key: string) => items.get(key) ?? null,
-      async setItem(key: string, value: string) {
-        items.set(key, value);
-      },
-    },
-    secureStorage: {
-      getSecret: async (key: string) => secrets.get(key) ?? null,
-      async setSecret(key: string, value: string) {
-        secrets.set(key, value);
-      },
-      async deleteSecret(key: string) {
-        secrets.delete(key);
-      },
-    },
+    ...createItemStorages({}),
     ...overrides,
   };
 }

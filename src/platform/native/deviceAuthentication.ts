@@ -22,7 +22,6 @@ async function isAvailable(): Promise<boolean> {
 }
 
 export const deviceAuthentication: DeviceAuthentication = {
-  isAvailable,
   async authenticateOwner(promptMessage) {
     const result = await authenticateAsync({promptMessage});
     if (result.success) {
