@@ -12,7 +12,12 @@ import {
   readTimelinePage,
 } from '../database/timelineRepository';
 import {deleteExpense} from './expenses';
-import {addComment, deleteComment, setLike} from './reactions';
+import {
+  addComment,
+  deleteComment,
+  saveCommentDraft,
+  setLike,
+} from './reactions';
 
 let members;
 let expense;
@@ -100,6 +105,21 @@ describe('addComment', () => {
       'errors.textTooLong',
     );
   });
+});
+
+it('stores a comment draft only while its expense exists', async () => {
+  const {owner} = members;
+  const draft = {...expense, parentId: null, body: 'Landed?'};
+  await saveCommentDraft(owner, draft);
+  expect(
+    await commentDraftTable.findRow(owner.database, expense),
+  ).toMatchObject({body: 'Landed?'});
+
+  await deleteExpense(owner, expense);
+  await saveCommentDraft(owner, draft);
+  expect(
+    await commentDraftTable.findRow(owner.database, expense),
+  ).toBeUndefined();
 });
 
 describe('deleteComment', () => {

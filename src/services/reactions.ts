@@ -16,6 +16,7 @@ import {commentDraftTable} from '../database/commentDraftTable';
 import type {Queryable} from '../database/database';
 import {saveLocalChanges} from '../database/recordRepository';
 import {commentTable, expenseTable, likeTable} from '../database/recordTables';
+import type {CommentDraft} from '../types/timeline';
 import type {ServiceContext} from './serviceContext';
 import {assertExists, assertPermission, validateText} from './validation';
 
@@ -103,6 +104,18 @@ export function deleteComment(
       await saveLocalChanges(transaction, [
         createTombstone('comment', comment),
       ]);
+    }
+  });
+}
+
+/** The composer saves when it unmounts, which also happens after a sync has deleted its expense or its ledger. */
+export function saveCommentDraft(
+  {database}: ServiceContext,
+  draft: RecordKey & CommentDraft,
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    if (await expenseTable.findRow(transaction, draft)) {
+      await commentDraftTable.upsertRows(transaction, [draft]);
     }
   });
 }
