@@ -18,7 +18,7 @@ export function extractFileDraft(
     ...messageContext,
     ...content,
     source: 'ocr',
-  })[0] as ExtractedDraft;
+  })[0]!;
 }
 
 /** For the category, the user's last choice at the merchant outranks the parser, which outranks the default. */

@@ -8,9 +8,12 @@ import {
   updateRecord,
 } from '@tallygoose/core';
 import {v4 as createUuid} from 'uuid';
-import {listLedgers, listLedgerTotals} from '../database/ledgerRepository';
+import {
+  findLedger,
+  listLedgers,
+  listLedgerTotals,
+} from '../database/ledgerRepository';
 import {saveLocalChanges} from '../database/recordRepository';
-import {ledgerTable} from '../database/recordTables';
 import type {MonthTotals} from '../types/ledger';
 import {sumTotals, sumTotalsByKind} from '../utils/sumTotals';
 import {UserError} from '../utils/userError';
@@ -75,10 +78,7 @@ export function renameLedger(
 ): Promise<void> {
   return database.runTransaction(async transaction => {
     await assertPermission(transaction, {ledgerId, userId}, 'manageLedger');
-    const ledger = await ledgerTable.findRow(transaction, {
-      ledgerId,
-      id: ledgerId,
-    });
+    const ledger = await findLedger(transaction, ledgerId);
     assertExists(ledger);
     await saveLocalChanges(transaction, [
       updateRecord(ledger, {name: validateLedgerName(name)}, getTimestamp()),

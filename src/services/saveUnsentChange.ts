@@ -86,11 +86,7 @@ async function prepareExpense(
     id: expense.id,
   });
   return original
-    ? updateRecord(
-        original,
-        mergeRecords(original, expense) as Expense,
-        timestamp,
-      )
+    ? updateRecord(original, mergeRecords(original, expense), timestamp)
     : createRecord(
         'expense',
         {...expense, ...createBaseFields(context, ledgerId)},

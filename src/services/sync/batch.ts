@@ -48,7 +48,7 @@ async function readQueuedChanges(
   // The dequeue triggers guarantee that each entry has its record.
   return entries.map(entry => ({
     ...entry,
-    record: recordsByReference.get(formatReference(entry)) as SyncRecord,
+    record: recordsByReference.get(formatReference(entry))!,
   }));
 }
 

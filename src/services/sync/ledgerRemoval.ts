@@ -1,6 +1,6 @@
 import {createTombstone} from '@tallygoose/core';
+import {findLedger} from '../../database/ledgerRepository';
 import {deleteLedgerRows} from '../../database/recordRepository';
-import {ledgerTable} from '../../database/recordTables';
 import {insertTombstones} from '../../database/tombstoneRepository';
 import type {LocalizedMessage} from '../../utils/userError';
 import {
@@ -15,10 +15,7 @@ export async function removeLedger(
   cause: 'revoked' | 'deleted',
 ): Promise<LocalizedMessage | undefined> {
   const {transaction, ledgerId, userId} = scope;
-  const ledger = await ledgerTable.findRow(transaction, {
-    ledgerId,
-    id: ledgerId,
-  });
+  const ledger = await findLedger(transaction, ledgerId);
   await (cause === 'revoked'
     ? preserveRevokedWork(scope)
     : preserveDeletedWork(scope, 'ledger_deleted'));

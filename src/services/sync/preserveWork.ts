@@ -1,6 +1,5 @@
 /** Copies work into Unsent changes before a sync overwrites or deletes it, in the same transaction. */
 import {
-  type Expense,
   isTombstone,
   mergeRecords,
   type SyncRecord,
@@ -8,6 +7,7 @@ import {
 } from '@tallygoose/core';
 import {listPendingWrites} from '../../database/backlogRepository';
 import type {Transaction} from '../../database/database';
+import {findLedger} from '../../database/ledgerRepository';
 import {
   listExpenseChildren,
   storeRecords,
@@ -16,7 +16,6 @@ import {
   attachmentTable,
   commentTable,
   expenseTable,
-  ledgerTable,
 } from '../../database/recordTables';
 import {
   unsentAttachmentTable,
@@ -41,7 +40,7 @@ export async function preserveExpenses(
     return;
   }
   const toKey = (id: string) => ({ledgerId, id});
-  const ledger = await ledgerTable.findRow(transaction, toKey(ledgerId));
+  const ledger = await findLedger(transaction, ledgerId);
   const expenses = await expenseTable.findRows(
     transaction,
     expenseIds.map(toKey),
@@ -69,7 +68,7 @@ export async function preserveExpenses(
         ledgerName: ledger?.name ?? '',
         // `restored` resolves without the user, so it never replaces another reason.
         reason: reason === 'restored' ? (earlierRow?.reason ?? reason) : reason,
-        expense: mergeRecords(earlierRow?.expense, expense) as Expense,
+        expense: mergeRecords(earlierRow?.expense, expense),
         comments: [...new Set([...(earlierRow?.comments ?? []), ...bodies])],
         createdAt: toInstant(getTimestamp()),
       };

@@ -3,13 +3,13 @@ import {createTombstone, isTombstone} from '@tallygoose/core';
 import type {LedgerFailure, LedgerSyncResult} from '@tallygoose/core/protocol';
 import {saveLedgerProblem, trackLedger} from '../../database/cursorRepository';
 import type {Transaction} from '../../database/database';
+import {findLedger} from '../../database/ledgerRepository';
 import {
   countPushableEntries,
   deleteEntries,
   enqueueChanges,
 } from '../../database/outboxRepository';
 import {deleteLedgerRows} from '../../database/recordRepository';
-import {ledgerTable} from '../../database/recordTables';
 import {findTombstones} from '../../database/tombstoneRepository';
 import {DATA_TAGS, type DataTag} from '../../types/dataTags';
 import type {LocalizedMessage} from '../../utils/userError';
@@ -47,10 +47,7 @@ async function applyFailure(
     await startRestore(scope);
   }
   if (status !== 'reset') {
-    const ledger = await ledgerTable.findRow(transaction, {
-      ledgerId,
-      id: ledgerId,
-    });
+    const ledger = await findLedger(transaction, ledgerId);
     // Without its own record the ledger was never shown, so it holds nothing of the user's.
     await (ledger
       ? saveLedgerProblem(transaction, ledgerId, status)
@@ -113,7 +110,7 @@ export async function runSyncRound(
     remainingCount: 0,
   };
   for (const [index, result] of results.entries()) {
-    const batch = batches[index] as LedgerBatch;
+    const batch = batches[index]!;
     const tags = listAffectedTags(batch, result);
     if (tags.length > 0) {
       const notice = await database.runTransaction(transaction =>
