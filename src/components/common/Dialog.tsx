@@ -8,6 +8,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {FullWindowOverlay} from 'react-native-screens';
 import {useHasOpenModal} from '../../contexts/LayerStackContext';
@@ -17,7 +18,6 @@ import {createThemedStyles} from '../../styles/useTheme';
 import {AppText} from './AppText';
 import {Button, type ButtonVariant} from './Button';
 import {Layer} from './Layer';
-import Modal from 'react-native-modal';
 
 const FADE_DURATION_MS = 120;
 
