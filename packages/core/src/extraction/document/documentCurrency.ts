@@ -22,7 +22,8 @@ const UNMISTAKABLE_TERM =
 const CONTEXT_LENGTH = 12;
 const MONETARY_PREFIX =
   /(?:\d ?\(?|\(|(?:currency|amount|total|price|\bin|币种)\W{0,3}|-)$/;
-const CURRENCY_FIELD = /(?:^currency|交易币种|^币种)[ :]{0,3}(.{1,20})/m;
+const CURRENCY_FIELD =
+  /(?:^currency|(?:交易|消费|支付)币种|^币种)[ :]{0,3}(.{1,20})/m;
 const MONETARY_SUFFIX = /^[ :.)=-]{0,3}\d(?!\d{7})/;
 /** In a payment, this makes a code of a word such as `try` or `mad`. */
 const PRICE_SUFFIX = /^ ?[\d,]+\.\d/;

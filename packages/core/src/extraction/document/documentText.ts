@@ -36,6 +36,9 @@ const MISREAD_TOTAL =
 /** `1 234,56`, `12 500 Ft`. */
 const SPACE_GROUPED_NUMBER =
   /[1-9](?<![\d.,:/*#-].|\d .)\d{0,2}(?: \d{3}){1,3}(?=[.,]\d\d(?!\d)|(?: ?[^\s\d.,]{1,3})?(?:$|\t))/gm;
+/** `1.2万元`. */
+const TEN_THOUSANDS =
+  /(?<!\d[.,]?)(\d{1,3})(?:\.(\d{1,4}))?万(?=[美欧日韩港]?[元币]|[,。]|$)/gm;
 
 /** A tab separates the columns of `foldedText`. */
 function repairText(foldedText: string): string {
@@ -59,6 +62,11 @@ function repairText(foldedText: string): string {
         '$1$2$3',
       )
       .replace(/(\d)元(\d)角(?:(\d)分)?/g, '$1.$2$3元')
+      .replace(
+        TEN_THOUSANDS,
+        (_match, integer: string, fraction = '') =>
+          `${Number(integer + fraction.padEnd(4, '0'))}`,
+      )
       // 13 : 49
       .replace(/\b(\d\d?)(?: ?: | :)(?=[0-5]\d(?![\d.,/-]))/g, '$1:')
       .replace(SPACE_GROUPED_NUMBER, digits => digits.replace(/ /g, ''))

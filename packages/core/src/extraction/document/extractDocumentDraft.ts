@@ -74,9 +74,14 @@ export function extractDocumentDraft(input: ExtractionInput): ExtractedDraft {
     document,
   );
   const isRefund = Number(signedAmount.amount) < 0;
+  // The first amount of a payment can be the right one when a later one is selected with a flag.
+  const hasRivalCurrency =
+    document.isPayment &&
+    selected?.isFlagged === true &&
+    amounts[0]?.term?.currencies.includes(currency.currency ?? '') === false;
   const fields = {
     amount: signedAmount,
-    currency,
+    currency: {...currency, isFlagged: currency.isFlagged || hasRivalCurrency},
     occurredAt: resolveDocumentDate(
       document,
       prevailing.currency,

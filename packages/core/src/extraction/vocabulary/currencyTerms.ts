@@ -50,7 +50,7 @@ export const UNIQUE_CURRENCY_TERMS: Record<string, string> = {
   QAR: 'qatari riyal|qatari riyals|qatari rial|qatari rials|卡塔尔里亚尔|卡币|ر.ق',
   RON: 'lei|列伊',
   RUB: '₽|руб|ruble|rubles|rouble|roubles|卢布',
-  SAR: 'sr|s.r|\u20c1|saudi riyal|saudi riyals|saudi rial|saudi rials|沙特里亚尔|沙币|沙特币|ر.س|ريال سعودي',
+  SAR: 'sr|s.r|\u20c1|saudi riyal|saudi riyals|saudi rial|saudi rials|沙特里亚尔|沙币|沙特币|ر.س|رس|ريال سعودي',
   SEK: 'swedish krona|swedish kronor|瑞典克朗',
   SGD: 's$|sg$|sgd$|singapore dollar|singapore dollars|sing dollars|新币|新元|坡币|新加坡元|新加坡币',
   THB: '฿|บาท|baht|bahts|thai baht|泰铢|泰币|铢',

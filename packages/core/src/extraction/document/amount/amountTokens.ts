@@ -18,7 +18,7 @@ export interface AmountToken extends TextSpan {
 
 /** Not a percentage, a measure or a masked card number. Asterisks also pad an amount: `***283.00`. */
 const NUMBER =
-  /(?=[\d.])(?<!\d|\d[.,']|[*#x]{2}(?![\d,]{1,9}\.\d\d\b))(?:\d{1,13}(?:[.,']\d{1,4}){0,5}|(?<=^|[\s$(-]|aed|eur|gbp|sar|usd)\.\d\d)(?![.,']?\d| ?%|(?: ?(?:kg|km|ml|ltr)|g|l)\b| ?(?:公里|折|积分))/g;
+  /(?=[\d.])(?<!\d|\d[.,']|[*#x]{2}(?![\d,]{1,9}\.\d\d\b))(?:\d{1,13}(?:[.,']\d{1,4}){0,5}|(?<=^|[\s$(-]|aed|eur|gbp|sar|usd)\.\d\d)(?![.,']?\d| ?%|(?: ?(?:kg|km|ml|ltr)|g|l)\b| ?(?:公里|升|折|积分))/g;
 const NUMBER_RULES: PatternRule<string>[] = [
   {pattern: NUMBER, parseMatch: ([digits]) => digits},
 ];

@@ -8,7 +8,7 @@ import {
 import {findPlausibleTerms} from '../documentCurrency';
 import type {DocumentRow} from '../documentText';
 import type {ParsedDocument} from '../types';
-import type {AmountRole} from '../vocabulary/amountLabels';
+import {type AmountRole, UNRELATED_SUFFIXES} from '../vocabulary/amountLabels';
 import {type AmountToken, findAmountTokens, isMonetary} from './amountTokens';
 import {
   classifyLabel,
@@ -99,11 +99,6 @@ function classifyToken(
   precedingText: string,
   followingText: string,
 ): AmountRole | null {
-  if (
-    /^ ?(?:bal|limit|available|remaining)\w*(?:[.,(]| \(|$)/.test(followingText)
-  ) {
-    return 'unrelated';
-  }
   // Right-to-left layouts put the label after the amount.
   const [followingClause = ''] = followingText.split(
     /[,;。]|\d{3}|\. |\([^)]*\d/,
@@ -139,10 +134,8 @@ function findRowAmounts(
       amounts.push(addColumn(previousAmount, token, value));
       continue;
     }
-    const followingText =
-      index === tokens.length - 1
-        ? row.slice(token.end, token.end + MAX_LABEL_LENGTH)
-        : '';
+    const suffix = row.slice(token.end, token.end + MAX_LABEL_LENGTH);
+    const followingText = index === tokens.length - 1 ? suffix : '';
     const isAlone =
       !WORD.test(precedingText) &&
       !WORD.test(followingText) &&
@@ -159,7 +152,7 @@ function findRowAmounts(
       term,
       hasMinusSign,
       value,
-      role,
+      role: UNRELATED_SUFFIXES.test(suffix) ? 'unrelated' : role,
       rowIndex,
       isAlone,
       furtherValues: [],

@@ -6,6 +6,11 @@ import {hasRole} from './arithmetic';
 import type {LabelledAmount} from './labelledAmounts';
 import type {SelectedAmount} from './types';
 
+interface RankedAmount {
+  amount: LabelledAmount;
+  rank: number;
+}
+
 const MAX_STATUS_BAR_ROW_COUNT = 3;
 const NETWORK_SPEED_UNIT = /[kmb]\/s\b/;
 
@@ -35,6 +40,29 @@ function rankAmount(amount: LabelledAmount, isFirst: boolean): number {
   return isHeadline ? RANKS.paid : rank;
 }
 
+/** A notice states its payment first, whatever the wording, so an earlier amount is a rival unless a label rules it out. */
+function isRival(
+  {amount, rank}: RankedAmount,
+  best: RankedAmount,
+  isFirst: boolean,
+): boolean {
+  const {value, term, rowIndex, start} = best.amount;
+  if (amount.value === value) {
+    return false;
+  }
+  // A later amount in another currency is a conversion.
+  if (term && amount.term && amount.term.likeliest !== term.likeliest) {
+    return isFirst && rank >= RANKS.unlabelled;
+  }
+  return (
+    rank === best.rank ||
+    (isFirst && best.rank <= RANKS.unlabelled) ||
+    (amount.role === null &&
+      amount.rowIndex === rowIndex &&
+      amount.start < start)
+  );
+}
+
 /** Flags the result when another amount has an equal claim, as in a list of payments, or only a deduction is legible. */
 export function selectPaymentAmount(
   allAmounts: LabelledAmount[],
@@ -55,22 +83,9 @@ export function selectPaymentAmount(
   if (!best) {
     return null;
   }
-  const {value, term, rowIndex, start} = best.amount;
-  // A sentence states its payment first, whatever the wording.
-  const precedesInRow = (amount: LabelledAmount) =>
-    amount.rowIndex === rowIndex &&
-    amount.start < start &&
-    amount.role === null;
-  // Without a label that calls it paid, only its position speaks for an amount.
-  const outranksByPosition = (amount: LabelledAmount) =>
-    best.rank <= RANKS.unlabelled && amount === firstAmount;
-  const hasRival = others.some(
-    ({amount, rank}) =>
-      (rank === best.rank ||
-        precedesInRow(amount) ||
-        outranksByPosition(amount)) &&
-      amount.value !== value &&
-      (!term || !amount.term || amount.term.likeliest === term.likeliest),
+  const {value, term, rowIndex} = best.amount;
+  const hasRival = others.some(other =>
+    isRival(other, best, other.amount === firstAmount),
   );
   // Below a list price, the further negative amounts are its discounts.
   const isList =

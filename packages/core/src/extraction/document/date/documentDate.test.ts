@@ -91,6 +91,16 @@ describe("a document's date", () => {
       '交易提醒|交易日期：0915|交易金额：88.00元',
       '2027-01-07 12:00',
     ],
+    [
+      'a payment whose only date can be a deadline',
+      '支付成功|¥25.50|1月20日 17:20起飞',
+      '2026-01-20 17:20',
+    ],
+    [
+      'a refund with two days that no label settles',
+      '退款成功|¥25.50|支付时间 2026-12-14 10:00|处理于 2026-12-17',
+      '2026-12-14 10:00',
+    ],
     ['a misread year', '18/12/2006 10:00', '2006-12-18 10:00'],
     [
       'a payment with an impossible date',

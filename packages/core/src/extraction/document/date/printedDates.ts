@@ -17,7 +17,7 @@ import {FOREIGN_MONTH_NAMES} from '../vocabulary/dateLabels';
 
 /** Rules out most rows, whose only numbers are prices and identifiers, before any date rule runs. */
 const DATE_HINT =
-  /\d ?[-/] ?\d|\d ?\. ?\d\d? ?\. ?\d|[年月]|20\d\d|^\d\d \d\d |\d(?:\W{0,2}| de )[a-z0][a-z01]{2,8}(?:\W{0,3}| de )\d\d(?![\d.,:])|(?:\b|\d|st|nd|rd|th)(?:jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)/;
+  /\d ?[-/] ?\d|\d ?\. ?\d\d? ?\. ?\d|[年月]|于\d{6}|20\d\d|^\d\d \d\d |\d(?:\W{0,2}| de )[a-z0][a-z01]{2,8}(?:\W{0,3}| de )\d\d(?![\d.,:])|(?:\b|\d|st|nd|rd|th)(?:jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)/;
 const ERA_OFFSETS = {minguo: 1911, reiwa: 2018, buddhist: -543};
 
 const foreignMonthMatcher = createPhraseMatcher(() =>
@@ -42,6 +42,15 @@ function parseNumericMatch(match: RegExpExecArray): CalendarDate | null {
   return createNumericDate(year, Number(first), Number(second));
 }
 
+function parseYearFirstMatch([
+  ,
+  year,
+  month,
+  day,
+]: RegExpExecArray): CalendarDate | null {
+  return createCalendarDate(year, Number(month), Number(day));
+}
+
 const PRINTED_DATE_RULES: PatternRule<CalendarDate>[] = [
   {
     // 5 de março de 2026, 14. Okt. 2026, 24 MAR 26
@@ -61,8 +70,12 @@ const PRINTED_DATE_RULES: PatternRule<CalendarDate>[] = [
     // Date: 20261108, 2026. 11. 08, 2026年11月08
     pattern:
       /(?:(?<=(?:date|time|日期|时间|于)\W{0,4})|(?<!\d)(?=\d{8} \d\d:|\d{4}(?:\. |年)))(20\d\d)(?:\. |年| )?(\d\d)(?:\. |月| )?(\d\d)/g,
-    parseMatch: ([, year, month, day]) =>
-      createCalendarDate(year, Number(month), Number(day)),
+    parseMatch: parseYearFirstMatch,
+  },
+  {
+    // 于261108 13:11
+    pattern: /(?<=于)(\d\d)(\d\d)(\d\d)(?= \d\d:\d\d)/g,
+    parseMatch: parseYearFirstMatch,
   },
   {
     // 25032026 13:11, 25 03 26 13:11, 25 / 03 / 2026, 25/03/20268:13

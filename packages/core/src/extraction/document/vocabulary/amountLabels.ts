@@ -33,12 +33,13 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   // Cash drawn with a card purchase is a part of the tender, like change.
   [defineKeywords`^cash\sback$`, 'change'],
   [defineKeywords`(?:paid|pay) (?:by|with) balance|余额宝|余额支付`, 'card'],
+  [defineKeywords`余额变动$`, 'amount'],
   [
     defineKeywords`
       \b(?:avl|avbl|avail|available|remaining|outstanding|opening|closing|previous|current|new|card|account|award) (?:cr |credit )?(?:bal|limit|lmt)|\blimit\b|^avail(?:able)?$|(?:available|remaining) (?:credit|funds|amount)
       \bsaldo|baki (?:kad|akaun)|points?\b(?! of sale)|\bpoin\b|pontos|\bqty|quantit|^total (?:items?|pcs|units?)\b(?! disc)|item count|items? sold|\b(?:no|number) of\b|^items?\b(?! (?:total|disc|sub))|total de (?:pecas|artigos)
-      (?:exchange|fx|conversion|daily|room) rate|unit price|cap(?:ital)? soc|suggest|year to date|spent (?:today|this|at)|[领返送]$|(?:exceed(?:s|ed|ing)?|above|\bover|(?:more|greater) than)(?: your| the)?$|instal+ments of$|\bmin(?:imum)? payment|you save|\bref$|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
-      余额|额度|可用|剩余|[每首]期|保额|本[月年].{0,8}(?:消费|支出)|面额|积分|汇率|单价|(?:件数|数量|点数|人数|号|码|满|[低高]于)$|累计|待还|رصيد|الحد|عدد|رقم`,
+      (?:exchange|fx|conversion|daily|room) rate|unit price|cap(?:ital)? soc|suggest|year to date|spent (?:today|this|at)|[领返送]$|(?:exceed(?:s|ed|ing)?|above|\bover|(?:more|greater) than)(?: your| the)?$|instal+ments of$|\bmin(?:imum)? payment|(?:alert amount|threshold) of$|\bearned$|you save|\bref$|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
+      余额|余$|额度|可用|剩余|[每首]期|保额|本[月年].{0,8}(?:消费|支出|产生)|面额|积分|汇率|单价|(?:件数|数量|点数|人数|号|码|满|[低高]于)$|累计|待还|رصيد|الحد|عدد|رقم`,
     'unrelated',
   ],
   [defineKeywords`\bbal(?:ance)?(?: (?:is|of|now))?$`, 'balance'],
@@ -121,6 +122,10 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   ],
   [defineKeywords`\bbal(?:ance)?\b`, 'balance'],
 ];
+
+/** Words directly after an amount that is not a part of the payment: `a $510.42 balance`, `2元红包`. */
+export const UNRELATED_SUFFIXES = defineKeywords`
+  ^\s?(?:bal|limit|available|remaining|threshold)\w*(?:[.,](?!\s?[a-z$]{0,3}\s?\d)|\s?\(|$)|^\scash back (?:on|for)\b|^(?:红包|[\u4e00-\u9fff]{0,2}券)(?:[,。!]|$)`;
 
 /** The heading of a table that splits the total by tax rate. Its own totals leave out the tax or the rounding. */
 export const TAX_SUMMARY_HEADINGS = defineKeywords`(?:gst|tax|vat|sst) (?:summ|analysis|breakdown)|^tax code|^taxa\b|resumo d[eo] iva`;

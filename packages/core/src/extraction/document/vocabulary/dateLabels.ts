@@ -2,8 +2,11 @@ import {defineKeywords, type Keywords} from '../keywords';
 
 /** Labels of dates on which nothing was paid. */
 export const UNRELATED_DATE_LABELS = defineKeywords`
-  \bdue\b|expir|\bexp\b|valid|until|\btill\W*$|\bbefore\b|(?:pay|return|use|redeem) by|\bby $|\bthru\b|effective|\bsince\b|birth|\bdob\b|warranty|promo(?!ter)|next (?:bill|pay)|vencimento|\bate\b|fallig|echeance
-  有效|到期|截止|起至|还款日(?!期)|最[后迟]还款|账单日|出生|生产日期|预计|下次`;
+  \bdue\b|expir|\bexp\b|valid|until|\btill\W*$|\bbefore\b|(?:pay|return|use|redeem) by|\bby $|\bthru\b|effective|\bsince\b|birth|\bdob\b|warranty|promo(?!ter)|next (?:bill|pay)|original (?:invoice|order|purchase|receipt|sale|trans)|vencimento|\bate\b|fallig|echeance
+  有效|到期|截止|起至|还款日(?!期)|最[后迟]还款|账单日|出生|生产日期|预计|下次|原(?:订单|交易|发票)`;
+
+/** Words directly after a date that make it a deadline. */
+export const DEADLINE_SUFFIXES = defineKeywords`^(?:之?前|到期|截止)`;
 
 /** The first entry that matches a date's label scores it. An unlabelled date scores 0. */
 export const DATE_LABEL_SCORES: readonly [Keywords, number][] = [

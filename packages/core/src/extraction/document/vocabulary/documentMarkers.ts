@@ -21,14 +21,14 @@ export const NOTICE_TRAITS: readonly Keywords[] = [
   // A bank's verbs
   defineKeywords`
     \bdebited|\b(?:was|been|is) (?:successfully )?(?:used|sent|spent|posted|deducted|withdrawn|made|approved|authori[sz]ed|declined|processed|credited|charged|reversed|refunded|returned|completed)|\bauthori[sz]ed for\b
-    \b(?:purchase|transaction|trx|txn|payment|charge|refund|debit|credit|withdrawal) (?:of|for|amount)\b|\.\d\d\s(?:[a-z]+\s)?(?:purchase|transaction|transfer|withdrawal)\b|\b(?:pos|online|internet|card|international|local) (?:purchase|transaction|withdrawal|charge)
+    \b(?:purchase|transaction|trx|txn|payment|charge|refund|debit|credit|withdrawal) (?:of|for|amount)\b|\.\d\d\s(?:[a-z]+\s)?(?:purchase|transaction|transfer|withdrawal)\b|\b(?:pos|online|internet|card|international|local|outgoing) (?:purchase|transaction|transfer|withdrawal|charge)
     (?:payment|transaction|transfer) (?:is |was )?(?:successful|completed)|(?:支付|付款|交易|消费|扣款|扣费|退[款票]|缴费)成功|(?:消费|支出|支取)(?:人民币|rmb)|快捷支付|成功(?:支付|扣款)|已支付¥|\bspent today|\b(?:trx|txn)\b|(?:charge|purchase|transaction) approved|\bpurchase\s[a-z]{3}\s\d
     شراء|مشتريات|سداد|حوالة|سحب|تم خصم|مرتجع|استرداد`,
   // An amount with its cents, directly before the payee
   defineKeywords`\d\.\d\d\d?\s(?:[a-z]{3}\s)?(?:(?:spent|paid|charged)\s(?:at|to)|at(?!\s\d))\b`,
   // A labelled field
   defineKeywords`\b(?:amount|amt) :|金额:|مبلغ|بقيمة|القيمة :`,
-  defineKeywords`^(?:at|from|by|via|merchant|biller|beneficiary|card) :|商户|收款方|(?:支付|付款)(?:方式|时间)|لدى|بطاقة|^(?:من|عبر|[إا]لى) :`,
+  defineKeywords`^(?:at|from|by|via|merchant|biller|beneficiary|card|account) :|商户|收款方|(?:支付|付款)(?:方式|时间)|لدى|بطاقة|^(?:من|عبر|[إا]لى) :`,
   // A balance, or a sender
   defineKeywords`\bbal(?:ance)? (?:is|:|(?:[a-z]{3}|\$) [\d,]+\.\d\d)|\b(?:bal|avail|avl)\b|\b(?:remaining|current|new) (?:balance|limit)|余额[为:]?(?:人民币)?\d|\bavailable (?:credit|funds)|\bmin(?:imum)? payment|رصيد|الحد\s|\bnot you\b|\bref (?:no|#|:|\d{6})`,
   defineKeywords`^[a-z\s.]{0,20}(?:bank|alert|amex|chase|citi|bofa|paypal|venmo|revolut|capital one|wells fargo|discover)[a-z\s]{0,16}:|^[a-z][a-z\d\s.&]{1,19}:\s(?:you|(?:an?\s)?transaction)|^【[^】\n]{2,10}】`,
@@ -44,7 +44,7 @@ export const NOTICE_TITLES = defineKeywords`(?<![\s\S])(?:.*\n){0,2}.{2,8}(?:成
 export const PAYMENT_SCREEN_MARKERS = defineKeywords`
   (?:账单|交易|消费|支付|订单|转账|退款)详情|当前状态|(?:交易|订单)状态|(?:支付|付款|交易|扣款|扣费|退款|转账|缴费|充值)成功|已支付|收单机构|商户全称|商家订单号|转账单号|^微信支付$|通知$|提醒$|^we(?:ixin|chat) pay$|全部账单|订单已完成|再来一单
   退款(?:到账|方式)|(?:支付|创建|到账)时间|等待(?:发货|确认收货)|商品说明|交易对象
-  (?:payment|transaction|transfer|refund) (?:was )?(?:successful|success|complete|sent)|(?:transaction|transfer|bill) details|\bpaid to\b|\byou (?:paid|sent)|\bacquirer|^status\W{1,3}(?:approved|completed|pending|paid)|upi transaction|^refunded$|تفاصيل (?:العملية|المعاملة)`;
+  (?:payment|transaction|transfer|refund) (?:was )?(?:successful|success|complete|sent)|(?:transaction|transfer|bill) details|\bpaid to\b|\byou (?:paid|sent)|\bacquirer|^status\W{1,3}(?:approved|completed|pending|paid)|upi transaction|^refunded$|report a problem|تفاصيل (?:العملية|المعاملة)`;
 
 /** Wording of a printed bill, which can also say that a payment succeeded. */
 export const BILL_MARKERS = defineKeywords`
@@ -79,8 +79,8 @@ export const UNSETTLED_PAYMENT_MARKERS = defineKeywords`
 
 /** Wording that shows money leaving the account. The names of wallets and cards (支付宝, debit card) do not. */
 export const DEBIT_MARKERS = defineKeywords`
-  purchas|\bdebit(?! card)|\bpaid|\bpay(?:ment|ee|able)|\bspen[dt]|\bused\b|\busing\b|\bch(?:arge|rg)|withdr|\bsent\b|transfer|remittance|top(?:ped)? up|\bche(?:que|ck)\b|\bauthori[sz]|approved|\b(?:pos|atm|sale|fees?|fare|bill|order|merchant|total)\b|\b(?:transaction|trx|txn) (?:of|for|with)\b|\bat\b(?! \d\d?:)
-  支付(?!宝)|(?<![支财])付|消费|支[出取]|[转汇取]出|取[款现]|转[账支]|出账|[扣缴购费]|还款|充值|刷卡|签账|快捷|(?:网上|境外)交易|预授权|订单|票价
+  purchas|\bdebit(?! card)|\bpaid|\bpay(?:ment|ee|able)|\bspen[dt]|\bused\b|\busing\b|\bch(?:arge|rg)|withdr|\bsent\b|transfer|remittance|instal+ment|top(?:ped)? up|\bche(?:que|ck)\b|\bauthori[sz]|approved|\b(?:pos|atm|sale|fees?|fare|bill|order|merchant|total)\b|\b(?:transaction|trx|txn) (?:of|for|with)\b|\bat\b(?! \d\d?:)
+  支付(?!宝)|(?<![支财])付|消费|支[出取]|[转汇取]出|取[款现]|转[账支]|出账|[扣缴购费]|还款|充值|刷卡|加油|签账|快捷|(?:网上|境外)交易|预授权|订单|票价
   شراء|مشتريات|خصم|سحب|سداد|دفع|حوالة|تحويل|لدى|رسوم`;
 
 export const INCOME_MARKERS = defineKeywords`
