@@ -26,11 +26,12 @@ export function ReimbursementContainer({
   const listQuery = useReadClaimInfiniteQuery(selection.filter);
   useListRefresh(listQuery.refetch, CLAIM_TAGS);
   const {hasNextPage, fetchNextPage} = listQuery;
-  const detailsQuery = useGetClaimDetailsQuery();
-  // The summary reads every match, so it follows the first page, and a hidden tab goes without it.
+  // The summary reads every match, so a hidden tab goes without it.
   const summaryQuery = useSummarizeClaimQuery(selection, {
     skip: !useIsFocused(),
   });
+  // The screen waits for this last query, and so appears with its summary in one render.
+  const detailsQuery = useGetClaimDetailsQuery();
   const {data: availableTags = []} = useListTagsQuery(
     selection.filter.ledgerIds,
   );
