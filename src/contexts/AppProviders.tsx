@@ -11,6 +11,7 @@ import type {PlatformServices} from '../platform';
 import {darkTheme, lightTheme} from '../styles/theme';
 import {ThemeContext} from '../styles/useTheme';
 import {FileImportProvider} from './FileImportContext';
+import {LaunchUrlProvider} from './LaunchUrlContext';
 import {LayerStackProvider} from './LayerStackContext';
 import {PermissionsProvider} from './PermissionsContext';
 import {PlatformContext} from './PlatformContext';
@@ -35,7 +36,9 @@ export function AppProviders({
                 <ToastProvider>
                   <PermissionsProvider>
                     <FileImportProvider>
-                      <LayerStackProvider>{children}</LayerStackProvider>
+                      <LaunchUrlProvider>
+                        <LayerStackProvider>{children}</LayerStackProvider>
+                      </LaunchUrlProvider>
                     </FileImportProvider>
                   </PermissionsProvider>
                 </ToastProvider>

@@ -1,7 +1,11 @@
 import type {RecordKey} from '@tallygoose/core';
 import {commentDraftTable} from '../database/commentDraftTable';
-import {addComment, deleteComment, setLike} from '../services/reactions';
-import type {CommentDraft} from '../types/timeline';
+import {
+  addComment,
+  deleteComment,
+  saveCommentDraft,
+  setLike,
+} from '../services/reactions';
 import {createQueryFn} from './createQueryFn';
 import {expenseApi} from './expenseEndpoints';
 import {getServiceContext} from './serviceContext';
@@ -52,11 +56,7 @@ const reactionApi = expenseApi.injectEndpoints({
       keepUnusedDataFor: Infinity,
     }),
     saveCommentDraft: build.mutation({
-      queryFn: createQueryFn(({database}, draft: RecordKey & CommentDraft) =>
-        database.runTransaction(transaction =>
-          commentDraftTable.upsertRows(transaction, [draft]),
-        ),
-      ),
+      queryFn: createQueryFn(saveCommentDraft),
       onQueryStarted(draft, {dispatch}) {
         const {ledgerId, id} = draft;
         dispatch(

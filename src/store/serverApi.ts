@@ -1,11 +1,9 @@
+import {CONNECTION_ERROR_KEYS} from '../services/api/errors';
 import type {LocalizedMessage} from '../utils/userError';
 import {taskApi} from './taskApi';
 
 const TRANSIENT_ERROR_KEYS: LocalizedMessage['key'][] = [
-  'sync.errors.offline',
-  'sync.errors.unreachable',
-  'sync.errors.rateLimited',
-  'sync.errors.signInRequired',
+  ...CONNECTION_ERROR_KEYS,
   'sync.errors.receiptNotUploaded',
 ];
 
