@@ -105,14 +105,17 @@ export function subtractDecimals(
   return first < second ? null : fromFraction(first - second, denominator);
 }
 
+export function exceedsAmountLimit(decimal: Decimal): boolean {
+  return splitDecimal(decimal)[0].length > LIMITS.amountIntegerDigits;
+}
+
 /** Returns null when `decimal` is null or zero, needs a third decimal place, or exceeds the amount limit. */
 export function toAmount(decimal: Decimal | null): Amount | null {
   if (decimal === null || decimal === '0') {
     return null;
   }
   const [integerDigits, fractionDigits] = splitDecimal(decimal);
-  return fractionDigits.length > 2 ||
-    integerDigits.length > LIMITS.amountIntegerDigits
+  return fractionDigits.length > 2 || exceedsAmountLimit(decimal)
     ? null
     : `${integerDigits}.${fractionDigits.padEnd(2, '0')}`;
 }

@@ -20,3 +20,10 @@ export function extractDrafts(input: ExtractionInput): ExtractedDraft[] {
     input.caption ? parseSentence({...input, text: input.caption}) : [],
   );
 }
+
+/** Returns whether a sentence states an amount that its draft omits for exceeding the amount limit. */
+export function hasOversizedAmount(
+  input: Pick<ExtractionInput, 'text' | 'sentAt' | 'timeZone'>,
+): boolean {
+  return parseSentence(input).some(expense => expense.isAmountTooLarge);
+}

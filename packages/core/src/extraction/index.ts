@@ -1,4 +1,4 @@
 export {findCurrencyTerms, getLocalCurrency} from './currency';
 export {classifyAttachmentKind} from './document';
-export {extractDrafts} from './extractDrafts';
+export {extractDrafts, hasOversizedAmount} from './extractDrafts';
 export * from './types';

@@ -40,6 +40,7 @@ export interface ParsedExpense {
   hasNamedPayee: boolean;
   /** True also when no amount is stated. */
   isRefund: boolean;
+  isAmountTooLarge: boolean;
 }
 
 interface SentenceContext {
@@ -123,6 +124,7 @@ function resolveExpense(
     hasStatedTime: time.value !== null,
     hasNamedPayee: isPayee,
     isRefund: findRefundWords(tokens).some(({type}) => type === 'refund'),
+    isAmountTooLarge: amount.isTooLarge ?? false,
   };
 }
 

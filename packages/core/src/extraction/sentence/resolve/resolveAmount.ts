@@ -3,6 +3,7 @@ import {type Amount, negateAmount} from '../../../money';
 import {
   addDecimals,
   type Decimal,
+  exceedsAmountLimit,
   multiplyDecimals,
   subtractDecimals,
   toAmount,
@@ -20,6 +21,7 @@ interface Calculation {
 
 export interface ResolvedAmount extends Omit<Calculation, 'value'> {
   amount: Amount | null;
+  isTooLarge?: boolean;
 }
 
 /** The roles that state the final sum. The last of them wins. */
@@ -121,7 +123,8 @@ export function resolveAmount(
   const {value, isFlagged, source} = calculateAmount(amounts);
   const amount = toAmount(value);
   if (!amount || !source) {
-    return {amount: null, isFlagged: true, source};
+    const isTooLarge = value !== null && exceedsAmountLimit(value);
+    return {amount: null, isFlagged: true, isTooLarge, source};
   }
   const sign = resolveSign(source, tokens);
   const isIncomplete = hasUnpricedSurcharge(
