@@ -93,6 +93,18 @@ describe('with text', () => {
     ]);
   });
 
+  it('accepts 20 drafts from files and text, and imports nothing for 21', async () => {
+    const text = Array(18).fill('taxi 30 SAR').join('; ');
+    await expect(sendToChat(chat.createPhotos(4), text)).rejects.toMatchObject({
+      localizedMessage: {key: 'chat.tooManyDrafts', values: {limit: 20}},
+    });
+    expect(await chat.listItems()).toEqual([]);
+    expect(chat.context.platform.fileStorage.files.size).toBe(0);
+
+    expect(await sendToChat(chat.createPhotos(3), text)).toBe(true);
+    expect(await chat.listDrafts()).toHaveLength(20);
+  });
+
   it('leaves the text unsent when no file is usable', async () => {
     expect(
       await sendToChat([chat.createFile('notes.txt', 'hello')], 'business'),

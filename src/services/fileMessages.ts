@@ -1,10 +1,12 @@
 /** Sends picked or shared files to Chat: one draft for each, which the recognition queue then fills. */
 import {exceedsLength, LIMITS, sanitizeText} from '@tallygoose/core';
-import {type ExtractedDraft, extractDrafts} from '@tallygoose/core/extraction';
+import type {ExtractedDraft} from '@tallygoose/core/extraction';
 import {draftAttachmentTable} from '../database/chatTables';
 import type {Transaction} from '../database/database';
 import {enqueueRecognition} from '../database/recognitionJobRepository';
-import type {ImportRejection, MessageContext} from '../types/attachment';
+import type {ExternalFile} from '../platform/filePicker';
+import type {ImportRejection} from '../types/attachment';
+import {UserError} from '../utils/userError';
 import {
   importFiles,
   type ImportRequest,
@@ -12,7 +14,12 @@ import {
   limitAttachments,
 } from './attachments/attachmentFiles';
 import {extractFileDraft, NO_CONTENT} from './draftSuggestions';
-import {createThreadWriter, getMessageContext} from './messages';
+import {
+  createThreadWriter,
+  extractMessageDrafts,
+  getMessageContext,
+  reportOversizedAmount,
+} from './messages';
 import type {ServiceContext} from './serviceContext';
 
 interface Caption {
@@ -25,7 +32,7 @@ interface Caption {
 const NO_CAPTION: Caption = {text: '', extractedDrafts: [], rejections: []};
 
 /** Text that exceeds a limit is rejected on its own, so that a photo that was just taken is not lost with it. */
-function parseCaption(input: string, messageContext: MessageContext): Caption {
+function parseCaption(context: ServiceContext, input: string): Caption {
   const rejectCaption = (
     failure: ImportRejection['failure'],
     limit: number,
@@ -40,14 +47,23 @@ function parseCaption(input: string, messageContext: MessageContext): Caption {
   if (exceedsLength(text, LIMITS.messageLength)) {
     return rejectCaption('textTooLong', LIMITS.messageLength);
   }
-  const extractedDrafts = extractDrafts({
-    ...messageContext,
-    source: 'message',
-    text,
-  });
+  const extractedDrafts = extractMessageDrafts(context, text);
   return extractedDrafts.length > LIMITS.draftsPerMessage
     ? rejectCaption('tooManyDrafts', LIMITS.draftsPerMessage)
     : {text, extractedDrafts, rejections: []};
+}
+
+/** Returns whether the accepted files and the accepted text would together give more drafts than one message may have. */
+export function exceedsDraftLimit(
+  context: ServiceContext,
+  {files, text}: {files: readonly ExternalFile[]; text: string},
+): boolean {
+  const furtherExpenseCount =
+    parseCaption(context, text).extractedDrafts.length - 1;
+  return (
+    furtherExpenseCount > 0 &&
+    files.length + furtherExpenseCount > LIMITS.draftsPerMessage
+  );
 }
 
 /**
@@ -63,7 +79,7 @@ export async function storeFileMessage(
 ): Promise<boolean> {
   const thread = await createThreadWriter(transaction, context, ledgerId);
   const messageContext = getMessageContext(context);
-  const caption = parseCaption(text, messageContext);
+  const caption = parseCaption(context, text);
   const hasAmount = caption.extractedDrafts.some(({amount}) => amount !== null);
   const limit = LIMITS.draftsPerMessage;
   const accepted = limitAttachments(imported, limit, {
@@ -98,6 +114,7 @@ export async function storeFileMessage(
     await thread.appendDraft(extractedDraft, messageId);
   }
 
+  reportOversizedAmount(context, caption);
   const rejections = [...accepted.rejections, ...caption.rejections];
   if (rejections.length > 0) {
     await thread.appendMessage({rejections});
@@ -110,6 +127,9 @@ export async function sendFiles(
   context: ServiceContext,
   request: ImportRequest & {text: string},
 ): Promise<boolean> {
+  if (exceedsDraftLimit(context, request)) {
+    throw new UserError('chat.tooManyDrafts', {limit: LIMITS.draftsPerMessage});
+  }
   const isTextSent = await importFiles(
     context,
     request,

@@ -84,3 +84,15 @@ it('imports text as a message, also when its file is unusable', async () => {
   ]);
   expect(queuedShares).toEqual([]);
 });
+
+it('splits a share with more than 20 expenses into its files and its text', async () => {
+  const text = Array(20).fill('taxi 30 SAR').join('; ');
+  queuedShares[0].text = text;
+  await importPendingShares();
+  expect(await chat.listItems()).toMatchObject([
+    ...Array(2).fill({sourceMessageId: null, attachments: [{}]}),
+    {text},
+    ...Array(20).fill({amount: '30.00', attachments: []}),
+  ]);
+  expect(queuedShares).toEqual([]);
+});

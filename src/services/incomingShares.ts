@@ -9,7 +9,7 @@ import {
 import type {IncomingShare} from '../platform/incomingShares';
 import type {ImportObserver} from '../types/attachment';
 import {importFiles} from './attachments/attachmentFiles';
-import {storeFileMessage} from './fileMessages';
+import {exceedsDraftLimit, storeFileMessage} from './fileMessages';
 import type {ServiceContext} from './serviceContext';
 
 /** Returns the shares that still need a ledger, oldest first, and acknowledges the others. */
@@ -38,6 +38,8 @@ export async function importShare(
   }: ImportObserver & {ledgerId: string; share: IncomingShare},
 ): Promise<void> {
   const {id, text, files} = share;
+  // The user cannot split a share, so a rejected one would block the queue. Its text becomes a second message instead.
+  const isSplit = exceedsDraftLimit(context, share);
   await importFiles(
     context,
     {...observer, ledgerId, files},
@@ -46,9 +48,17 @@ export async function importShare(
         await storeFileMessage(
           transaction,
           context,
-          {ledgerId, text},
+          {ledgerId, text: isSplit ? '' : text},
           imported,
         );
+        if (isSplit) {
+          await storeFileMessage(
+            transaction,
+            context,
+            {ledgerId, text},
+            {attachments: [], rejections: []},
+          );
+        }
       }
     },
   );

@@ -78,6 +78,23 @@ it.each([
   },
 );
 
+it.each([
+  ['taxi 1000000000000 SAR', null, true],
+  ['taxi 1,000,000,000,000 SAR', null, true],
+  ['买房 20000亿元', null, true],
+  ['taxi 999999999999 SAR', '999999999999.00', false],
+  ['taxi, order number 1234567890123', null, false],
+])(
+  'reads %j as amount %j, with the limit notice: %s',
+  async (text, amount, hasNotice) => {
+    chat.context.showNotice = jest.fn();
+    expect(await chat.sendText(text)).toMatchObject({amount});
+    expect(chat.context.showNotice.mock.calls).toEqual(
+      hasNotice ? [[{key: 'expenseForm.amountErrors.tooLarge'}]] : [],
+    );
+  },
+);
+
 it('rejects a message of a viewer', async () => {
   await chat.setRole('viewer');
   await expect(chat.sendText('taxi 30 SAR')).rejects.toThrow(

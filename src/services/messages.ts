@@ -1,5 +1,9 @@
 import {formatOffsetDateTime, LIMITS, toInstant} from '@tallygoose/core';
-import {type ExtractedDraft, extractDrafts} from '@tallygoose/core/extraction';
+import {
+  extractDrafts,
+  type ExtractedDraft,
+  hasOversizedAmount,
+} from '@tallygoose/core/extraction';
 import {v4 as createUuid} from 'uuid';
 import {draftTable, messageTable} from '../database/chatTables';
 import type {Transaction} from '../database/database';
@@ -30,6 +34,30 @@ export function getMessageContext({
     timeZone: clock.getTimeZone(),
     locale: resolveLocale(settings.locale, languageTag),
   };
+}
+
+export function extractMessageDrafts(
+  context: ServiceContext,
+  text: string,
+): ExtractedDraft[] {
+  return extractDrafts({
+    ...getMessageContext(context),
+    source: 'message',
+    text,
+  });
+}
+
+/** Names the cause of an empty amount that `text` does state. */
+export function reportOversizedAmount(
+  context: ServiceContext,
+  {text, extractedDrafts}: {text: string; extractedDrafts: ExtractedDraft[]},
+): void {
+  if (
+    extractedDrafts.some(({amount}) => amount === null) &&
+    hasOversizedAmount({...getMessageContext(context), text})
+  ) {
+    context.showNotice({key: 'expenseForm.amountErrors.tooLarge'});
+  }
 }
 
 /** Returns functions that append to a thread and resolve with the new item. Throws unless the user may add expenses. */
@@ -97,11 +125,7 @@ export async function sendMessage(
 ): Promise<ThreadItem[]> {
   const {ledgerId} = input;
   const text = validateText(input.text, LIMITS.messageLength);
-  const extractedDrafts = extractDrafts({
-    ...getMessageContext(context),
-    source: 'message',
-    text,
-  });
+  const extractedDrafts = extractMessageDrafts(context, text);
   if (extractedDrafts.length > LIMITS.draftsPerMessage) {
     throw new UserError('chat.tooManyDrafts', {limit: LIMITS.draftsPerMessage});
   }
@@ -112,6 +136,7 @@ export async function sendMessage(
     for (const extractedDraft of extractedDrafts) {
       drafts.unshift(await thread.appendDraft(extractedDraft, message.id));
     }
+    reportOversizedAmount(context, {text, extractedDrafts});
     if (input.clearsComposer) {
       await saveComposerText(transaction, {ledgerId, text: ''});
     }
