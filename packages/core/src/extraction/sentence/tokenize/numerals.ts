@@ -41,9 +41,12 @@ const QUANTIFIER = /(?<=(half a) |(couple|couple of|few|several) )/y;
 
 const CHINESE_DIGIT = '[零〇一二两三四五六七八九壹贰叁肆伍陆柒捌玖]';
 const CHINESE_SCALE = '[十廿卅百千万亿拾佰仟]';
+/** Makes the preceding scale character the start of a unit or a name: `千克`, `万达`, `百果园`. */
+const WORD_CONTINUATION =
+  '(?<!万)(?:[米瓦]|克(?!朗)|卡(?!塔尔))|(?<=万)(?:[达豪象宁]|事达)|(?<=百)(?:货|果园)';
 /** Two digits join only through a scale (`1万2`), so that `张三50` and the `五一` of `两块五一斤` stay apart. */
 const CHINESE_NUMBER = new RegExp(
-  `(?:\\d{1,12}(?:\\.\\d{1,4})?(?: ?万|多?[百千万亿](?![克米卡瓦])))+(?:\\d{1,4}|${CHINESE_DIGIT})?[多来]?|` +
+  `(?:\\d{1,12}(?:\\.\\d{1,4})?(?: ?万|多?[百千万亿])(?:多?[万亿])?(?!${WORD_CONTINUATION}))+(?:\\d{1,4}|${CHINESE_DIGIT})?[多来]?|` +
     `(?:${CHINESE_DIGIT}|[十拾廿卅]|几(?=${CHINESE_SCALE}))` +
     `(?:多?${CHINESE_SCALE}|(?<=${CHINESE_SCALE}|[零〇])${CHINESE_DIGIT}|${CHINESE_DIGIT}(?=${CHINESE_SCALE}))*` +
     `(?:点${CHINESE_DIGIT}+万?|(?<=[百千万])\\d{1,3}(?![\\d.]))?(?:(?<=${CHINESE_SCALE})[多来几])?|` +
