@@ -3,6 +3,8 @@ import {
   getButton,
   getDraft,
   getRadio,
+  getTextBox,
+  openLedger,
   operateDevPanel,
   sendMessage,
 } from './support/actions';
@@ -10,8 +12,6 @@ import {chooseFiles, createFile, readSample, sendFiles} from './support/files';
 import {expect, test} from './support/fixtures';
 
 const RECOGNITION_TIMEOUT = {timeout: 90_000};
-
-const getMessageBox = page => page.getByRole('textbox', {name: 'Message'});
 
 /** Keeps recognition from finishing until the returned function is called. */
 async function suspendRecognition(page) {
@@ -43,7 +43,7 @@ test('acceptance 11: with AI Boost off, scanning a receipt shows a draft and mak
   const requestUrls = [];
   page.context().on('request', request => requestUrls.push(request.url()));
 
-  await getMessageBox(page).fill('business');
+  await getTextBox(page, 'Message').fill('business');
   await chooseFiles(getButton(page, 'Take a photo'), [
     readSample('synthetic-zatca.jpg'),
   ]);
@@ -146,7 +146,7 @@ test('shares wait for a ledger and arrive once, and their receipts can be edited
   await test.step('choose between two ledgers after a restart', async () => {
     await getButton(page, 'Back').click();
     await getButton(page, 'New ledger').click();
-    await page.getByRole('textbox', {name: 'Ledger name'}).fill('Work');
+    await getTextBox(page, 'Ledger name').fill('Work');
     await getButton(page, 'Create').click();
     await expect(page.getByRole('heading', {name: 'Work'})).toBeVisible();
     await shareText(page, 'taxi 30 SAR');
@@ -159,25 +159,25 @@ test('shares wait for a ledger and arrive once, and their receipts can be edited
   });
 });
 
-test('speech lands in the text box, which keeps it, and a denied permission hides its input', async ({
+test('a transcript is appended to the text box and persists, and a denied permission hides its input', async ({
   page,
 }) => {
   await createFirstLedger(page);
   const listeningBar = page.getByRole('group', {name: 'Listening…'});
-  await getMessageBox(page).fill('Dubai:');
+  await getTextBox(page, 'Message').fill('Dubai:');
   await getButton(page, 'Speak').click();
   await expect(listeningBar).toContainText('Airport');
   await getButton(page, 'Cancel listening').click();
-  await expect(getMessageBox(page)).toHaveValue('Dubai:');
+  await expect(getTextBox(page, 'Message')).toHaveValue('Dubai:');
 
   await getButton(page, 'Speak').click();
   await expect(listeningBar).toContainText('business');
   await getButton(page, 'Stop listening').click();
   const expectedText = 'Dubai: Airport taxi last night, 56.75 riyals, business';
-  await expect(getMessageBox(page)).toHaveValue(expectedText);
+  await expect(getTextBox(page, 'Message')).toHaveValue(expectedText);
   await getButton(page, 'Back').click();
-  await page.getByRole('button', {name: /^Family/}).click();
-  await expect(getMessageBox(page)).toHaveValue(expectedText);
+  await openLedger(page);
+  await expect(getTextBox(page, 'Message')).toHaveValue(expectedText);
 
   await operateDevPanel(page, panel =>
     panel.getByLabel('Speech result').selectOption('unavailable'),

@@ -3,6 +3,7 @@ import {
   getButton,
   getDraft,
   getRadio,
+  getTextBox,
   getVisibleText,
   openTab,
   recordExpense,
@@ -88,20 +89,20 @@ test('the edit sheet validates amounts, asks before discarding, and saves every 
     ['１００', '¥192.00'],
     ['12,50', '¥24.00'],
   ]) {
-    await sheet.getByRole('textbox', {name: 'Amount'}).fill(text);
+    await getTextBox(sheet, 'Amount').fill(text);
     await expect(sheet).toContainText(expectedText);
   }
   await getButton(sheet, 'Close').click();
   await getButton(page, 'Keep editing').click();
 
   await getRadio(sheet, 'Business').check();
-  await sheet.getByRole('textbox', {name: 'Merchant'}).fill('Al Noor');
+  await getTextBox(sheet, 'Merchant').fill('Al Noor');
   await sheet.getByLabel('Date').fill('2020-02-29');
   await sheet.getByLabel('Time').fill('23:45');
   await sheet.getByRole('combobox', {name: 'Category'}).selectOption('office');
   await sheet.getByRole('switch', {name: 'Refund'}).check();
   await getButton(sheet, 'New tag').click();
-  await page.getByRole('textbox', {name: 'Tag name'}).fill('Dubai, January');
+  await getTextBox(page, 'Tag name').fill('Dubai, January');
   await page.keyboard.press('Enter');
   await getButton(sheet, 'Keep draft').click();
   await expect(getDraft(page)).toContainText(
@@ -142,7 +143,7 @@ test('Pinyin composition survives a thread update, and its Enter does not send',
 }) => {
   await sendMessage(page, 'taxi 30 SAR, business');
   await expect(getButton(page, 'Confirm')).toBeEnabled();
-  const input = page.getByRole('textbox', {name: 'Message'});
+  const input = getTextBox(page, 'Message');
   const session = await page.context().newCDPSession(page);
   const setComposition = text =>
     session.send('Input.imeSetComposition', {

@@ -1,4 +1,3 @@
-import {readFile} from 'node:fs/promises';
 import {openArchive} from '../support/exportedFiles';
 import {createLoginState, turnOnSync} from './support/accounts';
 import {
@@ -6,7 +5,9 @@ import {
   getButton,
   getDraft,
   getRadio,
+  getTextBox,
   getVisibleText,
+  openLedger,
   openTab,
   operateDevPanel,
   recordExpense,
@@ -19,14 +20,10 @@ import {
   takeExpectedErrors,
   withholdResponse,
 } from './support/faults';
-import {readSample, sendFiles} from './support/files';
+import {downloadFile, readSample, sendFiles} from './support/files';
 import {expect, TABLET_VIEWPORT, test} from './support/fixtures';
 
-const getTextBox = (page, name) => page.getByRole('textbox', {name});
-
 const getExpenses = page => page.getByRole('button', {name: /Careem|Panda/});
-
-const openLedger = page => page.getByRole('button', {name: /^Family/}).click();
 
 /** Recognition never finishes, so the draft has the values of `caption`. */
 async function sendReceipt(page, caption) {
@@ -35,7 +32,7 @@ async function sendReceipt(page, caption) {
   await sendFiles(page, 'Photos', [readSample('synthetic-wechat.png')]);
 }
 
-test('closing the page during Confirm, sync, upload and export loses and doubles nothing', async ({
+test('closing the page during Confirm, sync, upload and export loses and duplicates nothing', async ({
   openDevice,
 }) => {
   const devState = createLoginState('Lin');
@@ -80,22 +77,19 @@ test('closing the page during Confirm, sync, upload and export loses and doubles
     await openLedger(page);
     await expect(page.locator('img[src^="blob:"]')).toBeVisible();
     await openTab(page, 'Reimbursement');
-    const exportPackage = () => getButton(page, 'Export ZIP').click();
     await withholdResponse(
       page,
       request => request.url().includes('NotoEmoji'),
-      exportPackage,
+      () => getButton(page, 'Export ZIP').click(),
     );
     page = await reopenApp(page);
     await openTab(page, 'Reimbursement');
     await expect(page.getByRole('group', {name: '2 selected'})).toContainText(
       '¥288.00',
     );
-    const [download] = await Promise.all([
-      page.waitForEvent('download'),
-      exportPackage(),
-    ]);
-    const archive = await openArchive(await readFile(await download.path()));
+    const archive = await openArchive(
+      await downloadFile(getButton(page, 'Export ZIP')),
+    );
     expect(archive.fileNames.slice(1)).toEqual([
       expect.stringMatching(/_Panda_1\.jpg$/),
     ]);

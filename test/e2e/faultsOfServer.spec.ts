@@ -1,6 +1,6 @@
-import pg from 'pg';
 import {executeSql} from '../../dev/server/postgres';
 import {createTemporaryDatabase} from '../../dev/server/temporaryDatabase';
+import {blockWrites} from '../../server/test/support/blockWrites';
 import {terminateConnections} from '../../server/test/support/terminateConnections';
 import {startApiServer} from '../support/appServers';
 import {turnOnSync} from './support/accounts';
@@ -10,6 +10,7 @@ import {
   getButton,
   getDraft,
   getVisibleText,
+  openLedger,
   operateDevPanel,
   recordExpense,
   sendMessage,
@@ -52,26 +53,20 @@ const test = baseTest.extend({
 
 /** Records an expense, and runs `causeFault` while the server is in the middle of storing it. */
 async function interruptPush(page, server, text, causeFault) {
-  const client = new pg.Client(server.databaseUrl).on('error', () => {});
-  await client.connect();
-  await client.query('BEGIN; LOCK TABLE records IN SHARE MODE');
+  const {waitForBlockedTransactions, unblockWrites} = await blockWrites(
+    server.databaseUrl,
+  );
   await recordExpense(page, text);
-  await expect
-    .poll(() =>
-      server.queryValues(
-        'SELECT wait_event_type FROM pg_stat_activity WHERE datname = current_database()',
-      ),
-    )
-    .toContain('Lock');
+  await waitForBlockedTransactions();
   await causeFault();
-  await client.end();
+  await unblockWrites();
 }
 
 /** Starts and ends in Chat. */
 async function expectSyncStatus(page, expectedText) {
   await getButton(page, 'Back').click();
   await expect(getVisibleText(page, expectedText)).toBeVisible();
-  await page.getByRole('button', {name: /^Family/}).click();
+  await openLedger(page);
 }
 
 /** Ends the requests in flight and any backoff, as a change of network does. */
@@ -104,7 +99,7 @@ test('every expense reaches a server that fails in every way, once', async ({
   await recordExpense(page, createSentence());
   await expectAllStored();
 
-  await test.step('its database connections are cut during a push', async () => {
+  await test.step('its database connections are terminated during a push', async () => {
     await interruptPush(page, server, createSentence(), () =>
       terminateConnections(server.databaseUrl),
     );

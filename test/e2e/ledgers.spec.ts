@@ -2,6 +2,7 @@ import {
   createFirstLedger,
   getButton,
   getRadio,
+  getTextBox,
   operateDevPanel,
   recordExpense,
 } from './support/actions';
@@ -15,11 +16,11 @@ test('a ledger shows its month total, is renamed, and is deleted after confirmat
   await getButton(page, 'Back').click();
   await getButton(page, 'Options for Family').click();
   await getButton(page, 'Rename').click();
-  await page.getByRole('textbox', {name: 'Ledger name'}).fill('x'.repeat(61));
+  await getTextBox(page, 'Ledger name').fill('x'.repeat(61));
   await expect(page.getByRole('alert')).toHaveText(
     'Too long: the limit is 60 characters.',
   );
-  await page.getByRole('textbox', {name: 'Ledger name'}).fill('<b>Home</b>');
+  await getTextBox(page, 'Ledger name').fill('<b>Home</b>');
   await getButton(page, 'Save').click();
   await expect(
     getButton(page, '<b>Home</b> Owner Private ¥86.40'),

@@ -3,10 +3,11 @@ import {
   createFirstLedger,
   getButton,
   getDraft,
+  getTextBox,
   getVisibleText,
-  operateDevPanel,
   recordExpense,
   sendMessage,
+  setOffline,
 } from './support/actions';
 import {expect, test} from './support/fixtures';
 
@@ -38,7 +39,7 @@ test("acceptance 6: offline, yesterday's rates are used and named in a banner", 
   await recordExpense(page, 'lunch 10 SAR, personal');
   const banner = page.getByText(/^Rates from \d+ \w+/);
   await expect(banner).toBeHidden();
-  await operateDevPanel(page, panel => panel.getByLabel('Offline').check());
+  await setOffline(page, true);
   await advanceDay(page);
 
   await recordExpense(page, 'Careem 30 SAR, personal');
@@ -46,7 +47,7 @@ test("acceptance 6: offline, yesterday's rates are used and named in a banner", 
     '¥57.60',
   );
   await expect(banner).toBeVisible();
-  await operateDevPanel(page, panel => panel.getByLabel('Offline').uncheck());
+  await setOffline(page, false);
   await expect(banner).toBeHidden();
 });
 
@@ -57,15 +58,13 @@ test('without any rates, the rate is typed once and prefilled afterwards', async
   await createFirstLedger(page);
   await sendMessage(page, 'Careem 10.25 SAR, personal');
   await expect(getButton(page, 'Confirm')).toBeDisabled();
-  await page.getByRole('textbox', {name: 'Exchange rate'}).fill('1,90');
+  await getTextBox(page, 'Exchange rate').fill('1,90');
   await getButton(page, 'Confirm').click();
   await expect(page.getByRole('button', {name: 'Careem'})).toContainText(
     '¥19.48',
   );
 
   await sendMessage(page, 'refund 10.25 SAR');
-  await expect(page.getByRole('textbox', {name: 'Exchange rate'})).toHaveValue(
-    '1.9',
-  );
+  await expect(getTextBox(page, 'Exchange rate')).toHaveValue('1.9');
   await expect(getDraft(page)).toContainText('−¥19.48');
 });

@@ -1,4 +1,3 @@
-import {readFile} from 'node:fs/promises';
 import {openArchive, openWorkbook} from '../support/exportedFiles';
 import {
   acceptInvite,
@@ -9,30 +8,23 @@ import {
 import {
   createFirstLedger,
   getButton,
+  getCard,
   getRadio,
+  getTextBox,
   getVisibleText,
   openTab,
   recordExpense,
 } from './support/actions';
-import {chooseFiles, readSample} from './support/files';
+import {chooseFiles, downloadFile, readSample} from './support/files';
 import {expect, test} from './support/fixtures';
 
 const RECEIPT_FILE = readSample('synthetic-zatca.jpg');
-
-const getCard = (page, merchant) =>
-  page.getByRole('article').filter({hasText: merchant});
 
 async function addReceipt(page, merchant) {
   const card = getCard(page, merchant);
   await getButton(card, 'Add receipt').click();
   await chooseFiles(getButton(card, 'Photos'), RECEIPT_FILE);
   await expect(card).toContainText(/1 (receipt|invoice)/);
-}
-
-async function downloadFile(page, buttonName) {
-  const download = page.waitForEvent('download');
-  await getButton(page, buttonName).click();
-  return readFile(await (await download).path());
 }
 
 /** Returns the number of dark pixels below the area of the original receipt. */
@@ -83,12 +75,14 @@ test('acceptance 9: coverage lists the missing receipt; acceptance 10: Export ZI
   );
 
   await getButton(page, /^Claim form/).click();
-  await page.getByRole('textbox', {name: 'Claimant'}).fill('林伟');
+  await getTextBox(page, 'Claimant').fill('林伟');
   await getButton(page, 'Save').click();
   await getButton(page, 'Package language English').click();
   await getRadio(page, '简体中文').click();
   await expect(getButton(page, 'Package language 简体中文')).toBeVisible();
-  const archive = await openArchive(await downloadFile(page, 'Export ZIP'));
+  const archive = await openArchive(
+    await downloadFile(getButton(page, 'Export ZIP')),
+  );
   expect(archive.fileNames).toEqual(
     [
       /^费用报销单_林伟_.*\.xlsx$/,
@@ -127,7 +121,9 @@ test('acceptance 9: coverage lists the missing receipt; acceptance 10: Export ZI
   await expect(getVisibleText(page, 'Nothing awaits payment')).toBeVisible();
 
   await openTab(page, 'Timeline');
-  const workbook = openWorkbook(await downloadFile(page, 'Export workbook'));
+  const workbook = openWorkbook(
+    await downloadFile(getButton(page, 'Export workbook')),
+  );
   expect(workbook.listRecords('Expenses')).toMatchObject([
     {Merchant: 'Flight', Status: 'Reimbursed'},
     {Merchant: 'Hotel', Status: 'Reimbursed'},
@@ -158,7 +154,7 @@ test('a viewer exports a package, but cannot change a status or add a receipt', 
   await expect(getCard(viewer, 'Taxi')).toContainText('Lin');
   await expect(getButton(viewer, /Mark submitted|Add receipt/)).toHaveCount(0);
   const {fileNames} = await openArchive(
-    await downloadFile(viewer, 'Export ZIP'),
+    await downloadFile(getButton(viewer, 'Export ZIP')),
   );
   expect(fileNames).toHaveLength(2);
   await expect(getButton(viewer, 'Share again')).toBeVisible();

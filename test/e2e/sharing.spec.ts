@@ -9,18 +9,15 @@ import {
   createFirstLedger,
   getButton,
   getRadio,
+  getTextBox,
   getVisibleText,
+  openLedger,
   openTab,
-  operateDevPanel,
   recordExpense,
+  setOffline,
 } from './support/actions';
 import {chooseFiles} from './support/files';
 import {expect, TABLET_VIEWPORT, test} from './support/fixtures';
-
-const setOffline = (page, isOffline) =>
-  operateDevPanel(page, panel =>
-    panel.getByLabel('Offline').setChecked(isOffline),
-  );
 
 const getExpenseCard = (page, merchant) =>
   page.getByRole('button', {name: merchant});
@@ -39,7 +36,7 @@ test('acceptance 7: a viewer has no Confirm or Edit, and can comment', async ({
   const inviteText = await shareInvite(owner, 'Read-only');
   const viewer = await openDevice({devState: createLoginState('Mum')});
   await getButton(viewer, 'Join a ledger').click();
-  await viewer.getByRole('textbox', {name: 'Invite link'}).fill(inviteText);
+  await getTextBox(viewer, 'Invite link').fill(inviteText);
   await expect(viewer.getByText('Lin invites you to')).toBeVisible();
   await acceptInvite(viewer);
 
@@ -49,7 +46,7 @@ test('acceptance 7: a viewer has no Confirm or Edit, and can comment', async ({
   await expect(getExpenseCard(viewer, 'Careem')).toContainText('Added by Lin');
   await expect(editControls).toHaveCount(0);
   await getExpenseCard(viewer, 'Careem').click();
-  await viewer.getByRole('textbox', {name: 'Comment'}).fill('Landed safely?');
+  await getTextBox(viewer, 'Comment').fill('Landed safely?');
   await expect(editControls).toHaveCount(0);
   await viewer.keyboard.press('Enter');
   await openTab(owner, 'Timeline');
@@ -82,7 +79,7 @@ test("acceptance 8: an editor's edit on a tablet reaches the owner's timeline; r
   await acceptInvite(editor);
   await getExpenseCard(editor, 'Careem').click();
   await getButton(editor, 'Edit').click();
-  await editor.getByRole('textbox', {name: 'Amount'}).fill('120');
+  await getTextBox(editor, 'Amount').fill('120');
   await getButton(editor, 'Save').click();
   await expect(getExpenseCard(owner, 'Careem')).toContainText(
     /120\.00 SAR.*¥230\.40/,
@@ -100,7 +97,7 @@ test("acceptance 8: an editor's edit on a tablet reaches the owner's timeline; r
   await expect(getButton(editor, 'Create your first ledger')).toBeVisible();
   await getButton(editor, 'Review').click();
   await getButton(editor, 'Save to…').click();
-  await editor.getByRole('textbox', {name: 'Ledger name'}).fill('Mine');
+  await getTextBox(editor, 'Ledger name').fill('Mine');
   await getButton(editor, 'Create').click();
   await expect(
     editor.getByRole('heading', {name: 'Nothing is left unsent'}),
@@ -119,7 +116,7 @@ test('a receipt added offline reaches the second device; signing out and deletin
   const secondDevice = await openDevice({devState});
   await turnOnSync(secondDevice);
   for (const page of [phone, secondDevice]) {
-    await page.getByRole('button', {name: /^Family/}).click();
+    await openLedger(page);
   }
 
   await setOffline(phone, true);

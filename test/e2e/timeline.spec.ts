@@ -1,7 +1,9 @@
 import {
   createFirstLedger,
   getButton,
+  getCard,
   getRadio,
+  getTextBox,
   getVisibleText,
   openTab,
   recordExpense,
@@ -9,8 +11,6 @@ import {
 import {expect, TABLET_VIEWPORT, test} from './support/fixtures';
 
 const getCards = page => page.getByRole('article');
-
-const getCard = (page, merchant) => getCards(page).filter({hasText: merchant});
 
 const openCard = (page, merchant) =>
   getCard(page, merchant).getByRole('button').first().click();
@@ -50,11 +50,11 @@ test('the timeline survives a reload and follows each change of an expense', asy
 
   await test.step('a new amount shows both CNY values and clears the card amount', async () => {
     await settledAmountRow.click();
-    await page.getByRole('textbox', {name: 'Amount in CNY'}).fill('¥110.3');
+    await getTextBox(page, 'Amount in CNY').fill('¥110.3');
     await getButton(page, 'Save').click();
     await expect(settledAmountRow).toContainText('¥110.30');
     await getButton(page, 'Edit').click();
-    await page.getByRole('textbox', {name: 'Amount'}).fill('60');
+    await getTextBox(page, 'Amount').fill('60');
     await expect(getDialog(page, 'Edit expense')).toContainText(
       'from ¥108.96 to ¥115.20',
     );
@@ -80,7 +80,7 @@ test('a tablet filters and searches the timeline beside Expense detail', async (
   openDevice,
 }) => {
   const page = await openDevice({viewport: TABLET_VIEWPORT});
-  const searchField = page.getByRole('textbox', {name: 'Search'});
+  const searchField = getTextBox(page, 'Search');
   await createFirstLedger(page);
   await recordExpense(page, 'Airport taxi 56.75 SAR business');
   await recordExpense(page, 'Night taxi 20 CNY personal');

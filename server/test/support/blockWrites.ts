@@ -1,5 +1,4 @@
 import pg from 'pg';
-import {onTestFinished} from 'vitest';
 import {waitUntil} from './waitUntil';
 
 /** Stalls every push in the middle of its transaction, by locking a table that it writes to. */
@@ -8,7 +7,6 @@ export async function blockWrites(databaseUrl: string) {
   // A test that terminates all connections terminates this one too.
   client.on('error', () => {});
   await client.connect();
-  onTestFinished(() => client.end());
   await client.query('BEGIN; LOCK TABLE records IN SHARE MODE');
   return {
     /** Resolves once `count` transactions wait for a lock. */
@@ -20,6 +18,6 @@ export async function blockWrites(databaseUrl: string) {
         );
         return rowCount === count;
       }),
-    unblockWrites: () => client.query('ROLLBACK'),
+    unblockWrites: () => client.end(),
   };
 }

@@ -7,6 +7,11 @@ export const getButton = (scope, name) =>
 export const getRadio = (scope, name) =>
   scope.getByRole('radio', {name, exact: true});
 
+export const getTextBox = (scope, name) => scope.getByRole('textbox', {name});
+
+export const getCard = (page, text) =>
+  page.getByRole('article').filter({hasText: text});
+
 /** Excludes the text of screens and tabs that are mounted but covered. */
 export const getVisibleText = (scope, text) =>
   scope.getByText(text).filter({visible: true});
@@ -16,15 +21,18 @@ export const getDraft = page =>
 
 export const openTab = (page, name) => page.getByRole('tab', {name}).click();
 
+/** Opens the ledger of `createFirstLedger` from the Ledger list. */
+export const openLedger = page => getButton(page, /^Family/).click();
+
 export async function createFirstLedger(page, name = 'Family') {
   await getButton(page, 'Create your first ledger').click();
-  await page.getByRole('textbox', {name: 'Ledger name'}).fill(name);
+  await getTextBox(page, 'Ledger name').fill(name);
   await getButton(page, 'Create').click();
-  await expect(page.getByRole('textbox', {name: 'Message'})).toBeVisible();
+  await expect(getTextBox(page, 'Message')).toBeVisible();
 }
 
 export async function sendMessage(page, text) {
-  await page.getByRole('textbox', {name: 'Message'}).fill(text);
+  await getTextBox(page, 'Message').fill(text);
   await getButton(page, 'Send').click();
 }
 
@@ -42,6 +50,11 @@ export async function operateDevPanel(page, operation) {
   await operation(panel);
   await panel.evaluate(details => details.removeAttribute('open'));
 }
+
+export const setOffline = (page, isOffline) =>
+  operateDevPanel(page, panel =>
+    panel.getByLabel('Offline').setChecked(isOffline),
+  );
 
 export async function advanceDay(page) {
   await page.getByText('Dev panel').click();

@@ -29,3 +29,12 @@ export async function sendFiles(page, source, files) {
   await getButton(page, 'Attach').click();
   await chooseFiles(getButton(page, source), files);
 }
+
+/** Presses `button`, and returns the bytes of the file that it downloads. */
+export async function downloadFile(button) {
+  const [download] = await Promise.all([
+    button.page().waitForEvent('download'),
+    button.click(),
+  ]);
+  return readFileSync(await download.path());
+}
