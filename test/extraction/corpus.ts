@@ -30,7 +30,7 @@ interface Label extends Partial<Record<Field, Value | Value[]>> {
   optionalFlags?: FlaggedField[];
 }
 
-export interface LabelledCase {
+interface LabelledCase {
   id: string;
   input: ExtractionInput;
   expected: Label[];
@@ -98,11 +98,11 @@ function recordFailures(
   failures: Failures,
 ): void {
   const drafts = extractDrafts(input);
-  const record = (kind: keyof Failures, hasFailed: boolean) =>
+  const recordFailure = (kind: keyof Failures, hasFailed: boolean) =>
     hasFailed && failures[kind].push(id);
   if (drafts.length !== expected.length) {
-    record('inexact', true);
-    record(
+    recordFailure('inexact', true);
+    recordFailure(
       'silentErrors',
       !drafts.some(({flaggedFields}) => flaggedFields.includes('amount')),
     );
@@ -112,7 +112,7 @@ function recordFailures(
     const isWrong = (field: Field) =>
       !isCorrect(field, label, draft, input.timeZone);
     for (const field of ['merchant', 'category', 'kind'] as const) {
-      record(field, isWrong(field));
+      recordFailure(field, isWrong(field));
     }
     for (const flag of draft ? FLAGGABLE_FIELDS : []) {
       const fields = FIELDS_BY_FLAG[flag].filter(field => field in label);
@@ -120,9 +120,9 @@ function recordFailures(
         fields.some(field => isWrong(field) || draft?.[flag] === null) ||
         Boolean(label.requiredFlags?.includes(flag));
       const isFlagged = Boolean(draft?.flaggedFields.includes(flag));
-      record('inexact', fields.some(isWrong));
-      record('silentErrors', needsFlag && !isFlagged);
-      record(
+      recordFailure('inexact', fields.some(isWrong));
+      recordFailure('silentErrors', needsFlag && !isFlagged);
+      recordFailure(
         'falseFlags',
         isFlagged &&
           !needsFlag &&

@@ -1,25 +1,13 @@
-import {
-  CATEGORIES,
-  createTextSchema,
-  CURRENCY_CODES,
-  EXPENSE_KINDS,
-  instantSchema,
-  LIMITS,
-  nonZeroAmountSchema,
-} from '@tallygoose/core';
-import {FLAGGABLE_FIELDS} from '@tallygoose/core/extraction';
+import {createTextSchema, CURRENCY_CODES, LIMITS} from '@tallygoose/core';
+import {extractedDraftSchema} from '@tallygoose/core/protocol';
 import {z} from 'zod';
 
 /** What every extracted draft satisfies, whatever the input. */
 export const draftSchema = z
   .strictObject({
-    amount: nonZeroAmountSchema.nullable(),
+    ...extractedDraftSchema.shape,
     currency: z.enum(CURRENCY_CODES).nullable(),
-    occurredAt: instantSchema,
     merchant: createTextSchema(LIMITS.merchantLength).min(1).nullable(),
-    category: z.enum(CATEGORIES).nullable(),
-    kind: z.enum(EXPENSE_KINDS).nullable(),
-    flaggedFields: z.array(z.enum(FLAGGABLE_FIELDS)),
   })
   .refine(
     draft =>

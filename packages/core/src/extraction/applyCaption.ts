@@ -4,17 +4,18 @@ import type {ParsedExpense} from './sentence/parseSentence';
 import {type ExtractedDraft, FLAGGABLE_FIELDS} from './types';
 
 /**
- * A field keeps the flag of its source. A description (`client dinner`) does not replace the payee of the image, nor a
- * doubtful bare number (`dinner for 4`) its amount.
+ * A field keeps the flag of its source. A description (`client dinner`) does not replace the payee of the image, nor an
+ * uncertain bare number (`dinner for 4`) its amount.
  */
 function overrideFields(
   image: ExtractedDraft,
   {draft: caption, hasStatedTime, hasNamedPayee, isRefund}: ParsedExpense,
 ): ExtractedDraft {
-  const isBareGuess =
+  const isUncertainNumber =
     caption.currency === null && caption.flaggedFields.includes('amount');
   const sources = {
-    amount: caption.amount && !(isBareGuess && image.amount) ? caption : image,
+    amount:
+      caption.amount && !(isUncertainNumber && image.amount) ? caption : image,
     currency: caption.currency ? caption : image,
     occurredAt: hasStatedTime ? caption : image,
   };

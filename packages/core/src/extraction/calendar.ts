@@ -25,6 +25,11 @@ export interface ResolvedDay {
   isFlagged: boolean;
 }
 
+export interface ResolvedTime {
+  occurredAt: Instant;
+  isFlagged: boolean;
+}
+
 const MONTH_FIRST_CURRENCIES = ['USD', 'PHP', 'CNY', 'JPY', 'KRW', 'TWD'];
 
 export function createSenderClock({

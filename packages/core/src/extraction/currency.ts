@@ -1,6 +1,6 @@
 /** Finds currency codes, symbols and names, and decides which currency a shared one denotes. */
 import {BASE_CURRENCY, CURRENCY_CODES} from '../currencies';
-import {createLazyGetter} from './lazy';
+import {createLazyGetter} from '../lazy';
 import {createPhraseMatcher, type PhraseEntry} from './phraseMatcher';
 import type {TextMatch} from './textMatch';
 import {

@@ -7,7 +7,7 @@ import {LIMITS} from '../limits';
 import {fromMinorUnits} from '../money';
 import {extractDrafts} from './extractDrafts';
 import {splitPhrases} from './phraseMatcher';
-import {tokenize} from './sentence/tokenize/tokenize';
+import {tokenizeSentence} from './sentence/tokenize/tokenize';
 import {KEYWORDS} from './vocabulary/keywords';
 import {UNITS} from './vocabulary/units';
 
@@ -191,7 +191,7 @@ describe('random input', () => {
   const draftsSchema = z.array(draftSchema).min(1);
 
   const corpusTokens = CORPUS_NAMES.flatMap(readCases).flatMap(({input}) =>
-    tokenize(input.text).map(({text}) => text),
+    tokenizeSentence(input.text).map(({text}) => text),
   );
   const vocabulary = splitPhrases(
     Object.values({...KEYWORDS, ...UNITS}).join('|'),

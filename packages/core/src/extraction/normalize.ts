@@ -1,6 +1,6 @@
 /** The first stage: one spelling for each character, so that later stages compare plain strings. */
+import {createLazyGetter} from '../lazy';
 import {normalizeArabicDigits, sanitizeText} from '../text';
-import {createLazyGetter} from './lazy';
 import {CHARACTER_VARIANT_PAIRS} from './vocabulary/characterVariants';
 
 /** Soft hyphen, zero-width characters, bidirectional controls and the byte order mark. */
@@ -34,7 +34,7 @@ export function normalizeText(text: string): string {
   )
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[‘’]/g, "'")
-    .replace(/\r\n?|[\u0085\u2028\u2029]/g, '\n')
+    .replace(/[\u0085\u2028\u2029]/g, '\n')
     .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ')
     .trim();
 }

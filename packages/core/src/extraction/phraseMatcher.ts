@@ -1,12 +1,12 @@
 /** Finds vocabulary phrases in folded text. The longest phrase wins, and none starts or ends inside a word or number. */
-import {createLazyGetter} from './lazy';
+import {createLazyGetter} from '../lazy';
 import {foldText, isDigitAt, isLetterAt} from './normalize';
 import type {TextMatch} from './textMatch';
 
 /** Phrases separated by `|` or a line break, and their value. A later entry overrides an earlier one. */
 export type PhraseEntry<T> = readonly [phrases: string, value: T];
 
-export interface PhraseMatcher<T> {
+interface PhraseMatcher<T> {
   /** `index` is the start of a segment. */
   matchAt(foldedText: string, index: number): TextMatch<T> | null;
   findFirst(foldedText: string): TextMatch<T> | null;

@@ -53,3 +53,17 @@ export function matchPatternAt(
   pattern.lastIndex = index;
   return pattern.exec(text);
 }
+
+/** Replaces each of `spans`, which are in order, with its mask of the same length. */
+export function maskSpans(
+  text: string,
+  spans: readonly TextSpan[],
+  createMask: (spanText: string) => string,
+): string {
+  let maskedText = '';
+  for (const {start, end} of spans) {
+    maskedText += text.slice(maskedText.length, start);
+    maskedText += createMask(text.slice(maskedText.length, end));
+  }
+  return maskedText + text.slice(maskedText.length);
+}

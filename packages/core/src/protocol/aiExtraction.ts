@@ -41,7 +41,7 @@ export const aiExtractionRequestSchema = z
     'must have text, recognizedText or imageBase64',
   );
 
-const extractedDraftSchema = z.object({
+export const extractedDraftSchema = z.object({
   amount: nonZeroAmountSchema.nullable(),
   currency: currencySchema.nullable(),
   occurredAt: instantSchema,

@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import {createLazyGetter} from '../extraction/lazy';
 import {uuidSchema} from '../fieldSchemas';
+import {createLazyGetter} from '../lazy';
 import {
   isTombstone,
   liveRecordSchema,

@@ -2,7 +2,7 @@ import type {TextMap} from './models';
 import type {Point} from './types';
 
 /** A connected area of a text map's mask. */
-export interface Component {
+interface Component {
   /** Both ends of each horizontal run, in map pixels. */
   outline: Point[];
   meanProbability: number;

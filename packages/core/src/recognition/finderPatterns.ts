@@ -3,7 +3,7 @@
  * light runs of 1, 1, 3, 1 and 1 modules.
  */
 import {getDistance} from './geometry';
-import {clamp} from './statistics';
+import {clampValue} from './statistics';
 import type {Point, RgbaImage} from './types';
 
 export interface FinderPattern extends Point {
@@ -56,7 +56,7 @@ function findEdges(
       peak = value;
     } else if (peak - value > edgeContrast) {
       edges.push(index);
-      edgeContrast = clamp(
+      edgeContrast = clampValue(
         (peak + previousPeak) / 2,
         MIN_EDGE_CONTRAST,
         MAX_EDGE_CONTRAST,

@@ -1,7 +1,7 @@
 import type {Detection} from './detection';
 import {type DecodedLine, decodeLine} from './lineDecoding';
 import type {RecognitionModels} from './models';
-import {clamp} from './statistics';
+import {clampValue} from './statistics';
 import type {ImageSource, RotatedBox, TextSegment} from './types';
 
 const LINE_HEIGHT = 48;
@@ -31,7 +31,8 @@ async function readLine(
   const stepCount = Math.round(
     (LINE_HEIGHT * crop.width) / crop.height / STEP_WIDTH,
   );
-  const width = STEP_WIDTH * clamp(stepCount, MIN_STEP_COUNT, MAX_STEP_COUNT);
+  const width =
+    STEP_WIDTH * clampValue(stepCount, MIN_STEP_COUNT, MAX_STEP_COUNT);
   const image = source.renderRegion(crop, {width, height: LINE_HEIGHT});
   return decodeLine(await models.recognizeLine(image));
 }

@@ -36,7 +36,7 @@ export interface OnnxRuntime<Tensor> {
   InferenceSession: {create(uri: string): Promise<OnnxSession<Tensor>>};
 }
 
-export interface ModelFiles {
+interface ModelFiles {
   detectionUri: string;
   recognitionUri: string;
   /** The character of each output class of the recognition model. */

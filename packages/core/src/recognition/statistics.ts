@@ -1,4 +1,4 @@
-export function clamp(value: number, min: number, max: number): number {
+export function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 

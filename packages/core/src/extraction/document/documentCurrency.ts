@@ -29,7 +29,7 @@ const MONETARY_SUFFIX = /^[ :.)=-]{0,3}\d(?!\d{7})/;
 const PRICE_SUFFIX = /^ ?[\d,]+\.\d/;
 
 /** Returns each distinct value with the sum of its weights, the heaviest first. */
-function tallyVotes<T>(votes: [T, number][]): [T, number][] {
+function sumWeights<T>(votes: [T, number][]): [T, number][] {
   const totals = new Map<T, number>();
   for (const [value, weight] of votes) {
     totals.set(value, (totals.get(value) ?? 0) + weight);
@@ -62,7 +62,7 @@ export function inferRegionCurrency(
   if (localVote) {
     localVote[1] += REGION_WEIGHTS.timeZone;
   }
-  return tallyVotes(votes)[0]?.[0] ?? null;
+  return sumWeights(votes)[0]?.[0] ?? null;
 }
 
 /** Omits a word or abbreviation that the issuer's country contradicts: `SR` is also a tax code, `BHD` a legal form. */
@@ -125,7 +125,7 @@ export function findPrevailingCurrency(
         MONETARY_SUFFIX.test(foldedText.slice(end, end + CONTEXT_LENGTH)),
     )
     .map(({value}) => resolveTerm(value, document));
-  const [first, second] = tallyVotes(
+  const [first, second] = sumWeights(
     printedCurrencies.map(({currency}) => [currency, 1]),
   );
   if (!first) {

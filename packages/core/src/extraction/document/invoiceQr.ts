@@ -50,26 +50,17 @@ function decodeFapiaoQr(payload: string): InvoiceQr | null {
   );
 }
 
-/** `bytes` has one character per byte. Hermes lacks `TextDecoder`. Throws `URIError` for invalid UTF-8. */
-function decodeUtf8(bytes: string): string {
-  return decodeURIComponent(
-    bytes.replace(
-      /[^]/g,
-      byte => `%${byte.charCodeAt(0).toString(16).padStart(2, '0')}`,
-    ),
-  );
-}
-
 /** Returns the text of each tag up to the total, or no entry when `payload` is not Base64 of tag, length and UTF-8. */
 function decodeTlvFields(payload: string): Map<number, string> {
   const fields = new Map<number, string>();
   try {
-    const bytes = atob(payload);
+    const bytes = Uint8Array.from(atob(payload), byte => byte.charCodeAt(0));
+    const decoder = new TextDecoder('utf-8', {fatal: true});
     for (let offset = 0; offset + 2 <= bytes.length;) {
-      const tag = bytes.charCodeAt(offset);
-      const end = offset + 2 + bytes.charCodeAt(offset + 1);
+      const [tag = 0, length = 0] = bytes.subarray(offset, offset + 2);
+      const end = offset + 2 + length;
       if (tag <= ZATCA_TAGS.total && !fields.has(tag) && end <= bytes.length) {
-        fields.set(tag, decodeUtf8(bytes.slice(offset + 2, end)).trim());
+        fields.set(tag, decoder.decode(bytes.slice(offset + 2, end)).trim());
       }
       offset = end;
     }

@@ -2,7 +2,7 @@
  * Keyword patterns for folded text. Unlike the phrases of `createPhraseMatcher`, they match inside words, because
  * recognized text loses spaces (`TOTALSALES`).
  */
-import {createLazyGetter} from '../lazy';
+import {createLazyGetter} from '../../lazy';
 import {foldText} from '../normalize';
 
 export interface Keywords {

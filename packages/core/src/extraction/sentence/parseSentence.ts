@@ -29,7 +29,7 @@ import {type SharedValue, shareValues} from './resolve/shareValues';
 import {splitExpenses} from './resolve/splitExpenses';
 import type {TimeExpression} from './timeExpressions';
 import {isJourneyCategory} from './tokenize/lexicon';
-import {tokenize} from './tokenize/tokenize';
+import {tokenizeSentence} from './tokenize/tokenize';
 import {isHanToken, joinTokens, matchTypes, type Token} from './tokens';
 
 export interface ParsedExpense {
@@ -132,7 +132,7 @@ function resolveExpense(
 export function parseSentence(
   input: Pick<ExtractionInput, 'text' | 'sentAt' | 'timeZone'>,
 ): ParsedExpense[] {
-  const sentenceTokens = tokenize(input.text);
+  const sentenceTokens = tokenizeSentence(input.text);
   const context: SentenceContext = {
     clock: createSenderClock(input),
     places: findPlaces(sentenceTokens, input.timeZone),

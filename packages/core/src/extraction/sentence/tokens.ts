@@ -1,6 +1,6 @@
 /** The tokens of a sentence. White space is not a token: it shows as a gap between two spans. */
+import {createLazyGetter} from '../../lazy';
 import type {CurrencyTerm} from '../currency';
-import {createLazyGetter} from '../lazy';
 import {isHanAt} from '../normalize';
 import {splitPhrases} from '../phraseMatcher';
 import type {TextSpan} from '../textMatch';

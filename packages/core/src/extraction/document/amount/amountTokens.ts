@@ -3,6 +3,7 @@ import type {CurrencyTerm} from '../../currency';
 import {findTimes} from '../../datePatterns';
 import {
   findPatternMatches,
+  maskSpans,
   type PatternRule,
   type TextMatch,
   type TextSpan,
@@ -40,18 +41,11 @@ function isMinusSignAt(row: string, index: number): boolean {
   return row[index] === '-' && row[index - 1] !== '-' && row[index + 1] !== '-';
 }
 
-function maskSpans(text: string, spans: TextSpan[]): string {
-  let maskedText = '';
-  for (const {start, end} of spans) {
-    maskedText +=
-      text.slice(maskedText.length, start) + '_'.repeat(end - start);
-  }
-  return maskedText + text.slice(maskedText.length);
-}
+const maskText = ({length}: string) => '_'.repeat(length);
 
 function maskDatesAndTimes({foldedText, dates}: DocumentRow): string {
-  const rowWithoutDates = maskSpans(foldedText, dates);
-  return maskSpans(rowWithoutDates, findTimes(rowWithoutDates));
+  const rowWithoutDates = maskSpans(foldedText, dates, maskText);
+  return maskSpans(rowWithoutDates, findTimes(rowWithoutDates), maskText);
 }
 
 function findNumberTokens(

@@ -67,10 +67,7 @@ function isWithin(
 }
 
 /** True when the two differ by no more than rounding to the smallest coin explains. */
-export function isRoundedFrom(
-  value: Thousandths,
-  exactValue: Thousandths,
-): boolean {
+function isRoundedFrom(value: Thousandths, exactValue: Thousandths): boolean {
   const isWhole = value % 1000n === 0n;
   return isWithin(
     value,

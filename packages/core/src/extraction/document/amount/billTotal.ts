@@ -11,7 +11,7 @@ import {
   isSuperseded,
 } from './billEvidence';
 import type {LabelledAmount, Thousandths} from './labelledAmounts';
-import {isTotalDoubtful} from './totalChecks';
+import {isTotalUncertain} from './totalChecks';
 import type {SelectedAmount} from './types';
 
 interface Candidate {
@@ -77,7 +77,7 @@ function scoreCandidate(bill: Bill, {value, labelScore}: Candidate): number {
   );
 }
 
-/** A ticket prints one price, or a row of fares and their sum. Otherwise the largest amount is only a guess. */
+/** A ticket prints one price, or a row of fares and their sum. Otherwise the largest amount is only an estimate. */
 function selectUnlabelledAmount(
   amounts: LabelledAmount[],
 ): SelectedAmount | null {
@@ -121,7 +121,7 @@ export function selectBillTotal(
     ? {
         value: best.value,
         source: best.source,
-        isFlagged: isTotalDoubtful(bill, best.value, best.source),
+        isFlagged: isTotalUncertain(bill, best.value, best.source),
       }
     : selectUnlabelledAmount(amounts);
 }

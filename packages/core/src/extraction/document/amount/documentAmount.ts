@@ -76,7 +76,7 @@ function checkInvoiceQr(
         }
       : {value: qrValue, source: null, isFlagged: true};
   }
-  // Text that is itself doubtful, such as misread Arabic, does not contradict the code.
+  // Text that is itself uncertain, such as misread Arabic, does not contradict the code.
   const isContradicted =
     selected !== null &&
     selected.value !== qrValue &&

@@ -40,7 +40,7 @@ function rankAmount(amount: LabelledAmount, isFirst: boolean): number {
   return isHeadline ? RANKS.paid : rank;
 }
 
-/** A notice states its payment first, whatever the wording, so an earlier amount is a rival unless a label rules it out. */
+/** A notice states its payment first, whatever the wording, so an earlier amount is a total unless a label rules it out. */
 function isRival(
   {amount, rank}: RankedAmount,
   best: RankedAmount,
@@ -84,7 +84,7 @@ export function selectPaymentAmount(
     return null;
   }
   const {value, term, rowIndex} = best.amount;
-  const hasRival = others.some(other =>
+  const hasConflict = others.some(other =>
     isRival(other, best, other.amount === firstAmount),
   );
   // Below a list price, the further negative amounts are its discounts.
@@ -103,7 +103,7 @@ export function selectPaymentAmount(
     value,
     source: {...best.amount, term: term ?? restatedTerm},
     isFlagged:
-      hasRival ||
+      hasConflict ||
       isList ||
       mayPrecedeDiscount ||
       hasRole(best.amount, 'discount', 'change'),

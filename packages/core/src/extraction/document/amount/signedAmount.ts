@@ -101,7 +101,7 @@ export function resolveSignedAmount(
     : isRefundBill(selected, amounts, document);
   const hasMinusSign = selected.source?.hasMinusSign === true;
   // A minus beside refund words marks the screen of the original payment. On a bill, it suggests a refund.
-  const isSignDoubtful = isPayment
+  const isSignUncertain = isPayment
     ? isRefund
       ? hasMinusSign
       : !isCertainDebit(selected, document)
@@ -110,7 +110,7 @@ export function resolveSignedAmount(
     amount: isRefund ? negateAmount(amount) : amount,
     isFlagged:
       selected.isFlagged ||
-      isSignDoubtful ||
+      isSignUncertain ||
       isSeparatorAmbiguous(selected.source?.digits ?? '', currency) ||
       (isPayment && UNSETTLED_PAYMENT_MARKERS.test(foldedText)),
   };

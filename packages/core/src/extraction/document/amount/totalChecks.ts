@@ -1,4 +1,4 @@
-/** Decides whether a bill's own arithmetic leaves its selected total in doubt. */
+/** Decides whether a bill's own arithmetic leaves its selected total uncertain. */
 import {hasSeparator} from './amountTokens';
 import {hasRole, isTender, isTotal} from './arithmetic';
 import {type Bill, isDerived, isRepeated, isSuperseded} from './billEvidence';
@@ -31,7 +31,10 @@ function hasDifferentPayment(
   );
 }
 
-function findRivalTotals(bill: Bill, value: Thousandths): LabelledAmount[] {
+function findConflictingTotals(
+  bill: Bill,
+  value: Thousandths,
+): LabelledAmount[] {
   return bill.summary.filter(
     amount =>
       isTotal(amount) &&
@@ -79,7 +82,7 @@ function isUncontested(
 }
 
 /** `source` is the printed amount that states `value`, or the tender that it is computed from. */
-export function isTotalDoubtful(
+export function isTotalUncertain(
   bill: Bill,
   value: Thousandths,
   source: LabelledAmount,
@@ -87,15 +90,15 @@ export function isTotalDoubtful(
   const {summary, settledValues, hasChange, hasFractions} = bill;
   const isSum = isDerived(bill, value) || value === bill.itemSum;
   const isSettled = isPaidExactly(bill, value);
-  const rivalTotals = findRivalTotals(bill, value);
+  const conflictingTotals = findConflictingTotals(bill, value);
   // A later total that is final, larger or was paid too is not outweighed by a sum.
-  const hasStrongRival = rivalTotals.some(
-    rival =>
-      rival.rowIndex > source.rowIndex &&
-      (settledValues.includes(rival.value) ||
-        ((rival.role === 'grandTotal' || rival.value > value) && !isSettled)),
+  const hasStrongConflict = conflictingTotals.some(
+    total =>
+      total.rowIndex > source.rowIndex &&
+      (settledValues.includes(total.value) ||
+        ((total.role === 'grandTotal' || total.value > value) && !isSettled)),
   );
-  if (hasStrongRival || hasPendingAdjustment(bill, value)) {
+  if (hasStrongConflict || hasPendingAdjustment(bill, value)) {
     return true;
   }
   if (!isTotal(source)) {
@@ -104,7 +107,8 @@ export function isTotalDoubtful(
       (isSum ||
         (hasChange ? bill.rowCounts.has(value) : isRepeated(bill, value)));
     return (
-      rivalTotals.length > 0 || !(isConfirmed || isUncontested(bill, source))
+      conflictingTotals.length > 0 ||
+      !(isConfirmed || isUncontested(bill, source))
     );
   }
   if (isSettled) {
@@ -119,7 +123,7 @@ export function isTotalDoubtful(
   const derivation = bill.derivations.get(source);
   return (
     !isSum &&
-    (rivalTotals.length > 0 ||
+    (conflictingTotals.length > 0 ||
       (!isRepeated(bill, value) &&
         ((hasFractions && !hasSeparator(source)) ||
           (derivation?.isUnexplained === true && bill.isItemSumReliable))) ||

@@ -10,7 +10,7 @@ import {
 } from '../vocabulary/dateLabels';
 import type {PrintedDate} from './dateOrder';
 
-export interface DateCandidate extends PrintedDate {
+interface DateCandidate extends PrintedDate {
   rowIndex: number;
   /** Negative for the date of something other than the payment, such as an arrival. */
   labelScore: number;

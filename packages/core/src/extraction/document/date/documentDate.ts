@@ -1,10 +1,11 @@
 /** Combines a document's printed date with the one in its QR code. */
-import {type Instant, toInstant} from '../../../dates';
+import {toInstant} from '../../../dates';
 import {
   createSenderClock,
   DAY_MS,
   getDateOrder,
   HOUR_MS,
+  type ResolvedTime,
   toOccurredAt,
 } from '../../calendar';
 import {getLocalCurrency} from '../../currency';
@@ -15,11 +16,6 @@ import type {InvoiceQr} from '../invoiceQr';
 import type {ParsedDocument} from '../types';
 import {UNRELATED_DATE_LABELS} from '../vocabulary/dateLabels';
 import {findPrintedDateTime, type LocalDateTime} from './printedDateTime';
-
-interface ResolvedInstant {
-  occurredAt: Instant;
-  isFlagged: boolean;
-}
 
 const RECENT_DAY_COUNTS = {payment: 62, bill: 7};
 const SAUDI_UTC_OFFSET_MS = 3 * HOUR_MS;
@@ -72,7 +68,7 @@ function findRelativeTime(foldedText: string): string | null {
 function resolveUndated(
   {rows, foldedText, isPayment}: ParsedDocument,
   input: ExtractionInput,
-): ResolvedInstant {
+): ResolvedTime {
   const text = isPayment && findRelativeTime(foldedText);
   const draft = text ? parseSentence({...input, text})[0]?.draft : null;
   return {
@@ -107,7 +103,7 @@ export function resolveDocumentDate(
   currency: string | null,
   isRefund: boolean,
   input: ExtractionInput,
-): ResolvedInstant {
+): ResolvedTime {
   const {rows, isPayment, invoiceQr} = document;
   const clock = createSenderClock(input);
   const context = {

@@ -75,7 +75,7 @@ export function findPrintedDateTime(
         other.dateText !== best.dateText,
     );
   // Only a label decides between the days of a payment.
-  const hasRival = candidates.some(
+  const hasConflict = candidates.some(
     other =>
       other.dateText !== best.dateText &&
       (context.isPayment
@@ -100,7 +100,7 @@ export function findPrintedDateTime(
     isFlagged:
       isFlagged ||
       isContradicted ||
-      hasRival ||
+      hasConflict ||
       best !== candidates[0] ||
       context.clock.today - epochDay > maxAgeDays,
   };

@@ -1,7 +1,7 @@
-import {tokenize} from '../tokenize/tokenize';
+import {tokenizeSentence} from '../tokenize/tokenize';
 import {findAmounts} from './findAmounts';
 
-const findInSentence = sentence => findAmounts(tokenize(sentence));
+const findInSentence = sentence => findAmounts(tokenizeSentence(sentence));
 
 it.each([
   ['一百零八块六毛五', '108.65', 'CNY'],

@@ -136,7 +136,7 @@ function classifyBareNumber(number: BareNumber): Classification {
 
 const isBare = ({term, role}: AmountCandidate) => !term && role === 'plain';
 
-/** Drops the bare numbers that belong to a description. Where that is a guess, their neighbors become uncertain. */
+/** Drops the bare numbers that belong to a description. Where that is ambiguous, their neighbors become uncertain. */
 export function selectListedAmounts(
   tokens: readonly Token[],
   candidates: AmountCandidate[],
@@ -170,11 +170,11 @@ export function selectListedAmounts(
   }
   return candidates.flatMap((candidate, index) => {
     const neighbors = [classifications[index - 1], classifications[index + 1]];
-    const isGuess =
+    const isAmbiguous =
       neighbors.includes('ambiguous') ||
       (isBare(candidate) && neighbors.includes('description'));
     return classifications[index] === 'amount'
-      ? {...candidate, isUncertain: candidate.isUncertain || isGuess}
+      ? {...candidate, isUncertain: candidate.isUncertain || isAmbiguous}
       : [];
   });
 }

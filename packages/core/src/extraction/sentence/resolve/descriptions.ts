@@ -54,7 +54,7 @@ export function isPurchaseVerb(token: Token | undefined): boolean {
 }
 
 /** Chinese has no spaces between words, so a space between two characters also ends a phrase. */
-export function splitPhrases(tokens: readonly Token[]): Phrase[] {
+export function groupPhrases(tokens: readonly Token[]): Phrase[] {
   const phrases: Token[][] = [[]];
   tokens.forEach((token, index) => {
     const previous = tokens[index - 1];

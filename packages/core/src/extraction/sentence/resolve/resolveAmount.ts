@@ -58,7 +58,7 @@ function applyAdjustment(
   {role, value: operand}: AmountCandidate,
 ): Calculation {
   const isFinal = FINAL_ROLES.includes(source.role);
-  const calculate = (operation: typeof subtractDecimals) => ({
+  const applyOperation = (operation: typeof subtractDecimals) => ({
     value:
       calculation.value && operand && operation(calculation.value, operand),
     isFlagged: true,
@@ -67,10 +67,10 @@ function applyAdjustment(
     (role === 'change' && source.role === 'paid') ||
     (role === 'discount' && source.role === 'listPrice')
   ) {
-    return calculate(subtractDecimals);
+    return applyOperation(subtractDecimals);
   }
   if (role === 'surcharge') {
-    return calculate(addDecimals);
+    return applyOperation(addDecimals);
   }
   const isContested =
     !isFinal &&

@@ -19,11 +19,11 @@ import {
   isPurchaseVerb,
   isTerm,
   type Phrase,
-  splitPhrases,
+  groupPhrases,
   trimPhrase,
 } from './descriptions';
 
-export interface ResolvedMerchant {
+interface ResolvedMerchant {
   merchant: string | null;
   /** False when `merchant` is only a description. */
   isPayee: boolean;
@@ -137,7 +137,7 @@ export function resolveMerchant(
   tokens: readonly Token[],
   isJourney: boolean,
 ): ResolvedMerchant {
-  const phrases = splitPhrases(tokens);
+  const phrases = groupPhrases(tokens);
   for (const findPayee of [findVenue, findChain, findLeadingName]) {
     for (const phrase of phrases) {
       const payee = findPayee(phrase, isJourney);

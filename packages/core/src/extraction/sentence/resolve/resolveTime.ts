@@ -1,10 +1,11 @@
 /** Combines the time expressions of one expense into an instant. docs/extraction.md lists the rules. */
-import {type Instant, toInstant} from '../../../dates';
+import {toInstant} from '../../../dates';
 import {
   type DateOrder,
   DAY_MS,
   HOUR_MS,
   type ResolvedDay,
+  type ResolvedTime,
   type SenderClock,
   toOccurredAt,
 } from '../../calendar';
@@ -14,11 +15,6 @@ import {createPhraseMatcher} from '../../phraseMatcher';
 import {DAY_PARTS, type DayPart, MEALS} from '../../vocabulary/timeWords';
 import type {TimeExpression} from '../timeExpressions';
 import {applyYearOffset, resolveDay} from './resolveDay';
-
-export interface ResolvedTime {
-  occurredAt: Instant;
-  isFlagged: boolean;
-}
 
 /** Local milliseconds since the epoch. */
 interface WallClockTime {
@@ -62,7 +58,7 @@ function listReadings(
 }
 
 /** Selects the latest reading that is not in the future, and flags a choice between two on one day. */
-function placeReadings(
+function resolveReadings(
   readings: number[],
   day: ResolvedDay | undefined,
   clock: SenderClock,
@@ -85,7 +81,7 @@ function placeReadings(
   };
 }
 
-function placeDayPart(
+function resolveDayPart(
   dayPart: DayPart,
   day: ResolvedDay | undefined,
   clock: SenderClock,
@@ -149,13 +145,13 @@ export function resolveTime(
     const meal = clockTime.isTwelveHourAmbiguous
       ? mealMatcher.findFirst(foldText(description))
       : null;
-    time = placeReadings(
+    time = resolveReadings(
       listReadings(clockTime, dayPart ?? meal?.value, isSpokenTime),
       day,
       clock,
     );
   } else if (dayPart) {
-    time = placeDayPart(dayPart, day, clock);
+    time = resolveDayPart(dayPart, day, clock);
   } else if (day) {
     time = {
       wallClockMs: day.epochDay * DAY_MS + clock.timeOfDayMs,

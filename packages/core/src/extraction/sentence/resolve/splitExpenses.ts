@@ -16,7 +16,7 @@ import {
 } from '../tokens';
 import {calculateAmount} from './resolveAmount';
 
-export interface ExpensePhrase {
+interface ExpensePhrase {
   amounts: AmountCandidate[];
   /** The tokens outside the amounts. Each amount is replaced by a separator. */
   tokens: Token[];

@@ -1,6 +1,6 @@
 /** English number words: `forty five`, `a hundred and twenty`, `two and a half grand`, `nine point five`. */
+import {createLazyGetter} from '../../../lazy';
 import {createDecimal, type Decimal, multiplyDecimals} from '../../decimals';
-import {createLazyGetter} from '../../lazy';
 import type {TextMatch} from '../../textMatch';
 
 const SMALL_NUMBERS =

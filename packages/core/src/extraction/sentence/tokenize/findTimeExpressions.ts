@@ -4,6 +4,7 @@ import {findDates, findTimes, MONTH_NAME_SOURCE} from '../../datePatterns';
 import {isDigitAt, isHanAt} from '../../normalize';
 import {
   findPatternMatches,
+  maskSpans,
   removeOverlaps,
   type TextMatch,
   type TextSpan,
@@ -29,15 +30,7 @@ const CONVERSATIONAL_RULES = [
   ...CLOCK_RULES,
 ];
 
-/** Replaces the digits in `spans`, which are in order, with `#`. */
-function maskDigits(text: string, spans: readonly TextSpan[]): string {
-  let maskedText = '';
-  for (const {start, end} of spans) {
-    maskedText += text.slice(maskedText.length, start);
-    maskedText += text.slice(maskedText.length, end).replace(/\d/g, '#');
-  }
-  return maskedText + text.slice(maskedText.length);
-}
+const maskDigits = (text: string) => text.replace(/\d/g, '#');
 
 /** The only number beside a currency is a price: `June 15 USD` and `$15 May 3` have no 15th. */
 function findPriceSpans(foldedText: string): TextSpan[] {
@@ -77,14 +70,18 @@ export function findTimeExpressions(
   if (!TIME_HINT.test(foldedText)) {
     return [];
   }
-  const maskedText = maskDigits(foldedText, findPriceSpans(foldedText));
+  const maskedText = maskSpans(
+    foldedText,
+    findPriceSpans(foldedText),
+    maskDigits,
+  );
   const dates = findDates(maskedText);
   return removeOverlaps<TextMatch<TimeExpression>>([
     ...dates.map(match => ({
       ...match,
       value: {day: {type: 'date', date: match.value} as const},
     })),
-    ...findTimes(maskDigits(maskedText, dates)).map(match => ({
+    ...findTimes(maskSpans(maskedText, dates, maskDigits)).map(match => ({
       ...match,
       value: {clockTime: match.value},
     })),

@@ -1,4 +1,4 @@
-import {tokenize} from './tokenize';
+import {tokenizeSentence} from './tokenize';
 
 it.each([
   [
@@ -22,7 +22,7 @@ it.each([
   ["Joe's in Doha", "Joe's:word in:filler Doha:place"],
 ])('splits %j', (sentence, expected) => {
   expect(
-    tokenize(sentence)
+    tokenizeSentence(sentence)
       .map(({text, type}) => `${text}:${type}`)
       .join(' '),
   ).toBe(expected);
@@ -41,6 +41,8 @@ describe('a number', () => {
     ['2千5', '2500'],
     ['3千万', '30000000'],
     ['1.5百万', '1500000'],
+    ['1千5百万', '15000000'],
+    ['2万亿', '2000000000000'],
     ['两百50', '250'],
     ['廿五', '25'],
     ['壹佰贰拾', '120'],
@@ -52,7 +54,7 @@ describe('a number', () => {
     ['nine point seventy five', '9.75'],
     ['one point five million', '1500000'],
   ])('%s is one token with the value %s', (text, value) => {
-    expect(tokenize(text)).toMatchObject([
+    expect(tokenizeSentence(text)).toMatchObject([
       {numeral: {value, isUncertain: false}},
     ]);
   });
@@ -60,7 +62,9 @@ describe('a number', () => {
   it.each(['三十多', '两三百', '100多', '几十', '2 150'])(
     '%s is uncertain',
     text => {
-      expect(tokenize(text)).toMatchObject([{numeral: {isUncertain: true}}]);
+      expect(tokenizeSentence(text)).toMatchObject([
+        {numeral: {isUncertain: true}},
+      ]);
     },
   );
 });

@@ -121,7 +121,7 @@ function matchUnknown(foldedText: string, start: number): LexemeMatch {
   return {start, end: end + suffix.length, value: {type}};
 }
 
-export function tokenize(sentence: string): Token[] {
+export function tokenizeSentence(sentence: string): Token[] {
   const text = removeListMarkers(
     normalizeText(
       sentence

@@ -1,7 +1,7 @@
 import type {Category} from '../../../categories';
 
 /** Phrases separated by `|` or a line break. Regular English plurals match too. */
-export interface CategoryTerms {
+interface CategoryTerms {
   /** Purposes that outrank the goods named with them: a watch as a `gift`, travel `insurance`. */
   decisive?: string;
   /** Goods, services and kinds of business. */
