@@ -10,6 +10,7 @@ import type {Page} from '../../types/page';
 import {hasReceipt} from '../../utils/hasReceipt';
 import {formatRecordKey, includesKey} from '../../utils/recordKeys';
 import {AppText} from '../common/AppText';
+import {DRAW_DISTANCE} from '../common/drawDistance';
 import {Touchable} from '../common/Touchable';
 import {useIsContentWide} from '../common/useIsContentWide';
 import {ClaimCard} from './ClaimCard';
@@ -92,6 +93,7 @@ export function ClaimList({
     <FlashList
       ref={listRef}
       data={rows}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getRowKey}
       getItemType={row => typeof row}
       renderItem={({item: row, index}) =>

@@ -11,7 +11,8 @@ import {joinDetails} from '../../utils/joinDetails';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {Stepper} from '../common/Stepper';
-import {type ChartBar, TrendChart} from './TrendChart';
+import {TrendChart} from './TrendChart';
+import type {ChartBar} from './TrendPlot';
 
 const AXIS_LABEL_INTERVALS: Record<Period, number> = {
   day: 6,

@@ -5,6 +5,7 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
 import type {ExpenseEntry, TimelinePage} from '../../types/timeline';
+import {DRAW_DISTANCE} from '../common/drawDistance';
 import {useIsContentWide} from '../common/useIsContentWide';
 import {DAY_MARGIN_WIDTH, DayHeading} from './DayHeading';
 import {createTimelineRows, getRowKey, type TimelineRow} from './timelineRows';
@@ -31,6 +32,7 @@ export function TimelineList({
     <FlashList
       ref={listRef}
       data={rows}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getRowKey}
       getItemType={row => row.type}
       renderItem={({item: row}) =>
