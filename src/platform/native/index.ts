@@ -5,7 +5,7 @@ import {Platform} from 'react-native';
 import {expoSqliteProvider} from '../expoSqlite';
 import type {PlatformServices} from '../index';
 import {loadWatermarkFonts} from '../watermarkFonts';
-import {createAppleIdentity} from './appleIdentity';
+import {appleIdentity} from './appleIdentity';
 import {createAppStoreBilling} from './appStoreBilling';
 import {type BuildConfig, getBuildConfig} from './buildConfig';
 import {createClock} from './clock';
@@ -62,7 +62,7 @@ function createIosServices({appGroupId, proProductId}: BuildConfig) {
     ),
     DateTimeInput: IosDateTimeInput,
     deviceAuthentication,
-    identity: createAppleIdentity(AsyncStorage),
+    identity: appleIdentity,
     incomingShares: createIosIncomingShares(appGroupId),
     permissions: iosPermissions,
     speech: createSpeechRecognizer(requireNativeModule('OnDeviceSpeech'), {
