@@ -16,7 +16,11 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: {name: 'integration', include: ['test/integration/**/*.test.ts']},
+        test: {
+          name: 'integration',
+          include: ['test/integration/**/*.test.ts'],
+          setupFiles: 'test/integration/support/setup.ts',
+        },
       },
     ],
     // Each file opens several connections, and PostgreSQL allows 100 by default.

@@ -1,10 +1,7 @@
-import {expect, it, vi} from 'vitest';
+import {expect, it} from 'vitest';
 import {createTestClock} from '../../server/test/support/testClock';
 import {runSchedule} from './simulation/runSchedule';
 import {shareRealServer} from './support/realServer';
-
-// Skia cannot be loaded outside Jest, and no schedule imports a file.
-vi.mock('../../src/services/import', () => ({}));
 
 const FIRST_SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const DEFAULT_SCHEDULE_COUNT = 25;
