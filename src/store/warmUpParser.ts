@@ -1,6 +1,5 @@
-import {extractDrafts} from '@tallygoose/core/extraction';
 import {i18n} from '../i18n';
-import {getMessageContext} from '../services/messages';
+import {extractMessageDrafts} from '../services/messages';
 import {getServiceContext, type StoreDependencies} from './serviceContext';
 import type {AppDispatch, RootState} from './store';
 
@@ -10,9 +9,8 @@ export function warmUpParser(
   getState: () => RootState,
   extra: StoreDependencies,
 ): void {
-  extractDrafts({
-    ...getMessageContext(getServiceContext({dispatch, getState, extra})),
-    source: 'message',
-    text: i18n.t('chat.examples.taxi'),
-  });
+  extractMessageDrafts(
+    getServiceContext({dispatch, getState, extra}),
+    i18n.t('chat.examples.taxi'),
+  );
 }
