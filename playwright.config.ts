@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {CHROMIUM_LAUNCH_OPTIONS} from './test/support/chromium';
 
@@ -5,6 +6,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/e2e/support/globalSetup',
   fullyParallel: true,
+  workers: Math.min(availableParallelism(), 4),
   forbidOnly: true,
   timeout: 120_000,
   expect: {timeout: 20_000},
