@@ -37,13 +37,13 @@ export function SettingsContainer() {
           }
         />
         <RatesSection status={rateStatus} onRefresh={forceRateRefresh} />
-      <ProSection
+        <ProSection
           isPro={settings.isPro}
           aiBoost={settings.aiBoost}
           onOpenPro={() => navigation.navigate('Pro')}
           onChangeAiBoost={aiBoost => dispatch(updateSettings({aiBoost}))}
         />
-        </>
+      </>
       <>
         <DeviceSettingsContainer />
         <AboutSection
