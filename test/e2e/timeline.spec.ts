@@ -131,3 +131,16 @@ test('a tablet filters and searches the timeline beside Expense detail', async (
     await expect(getCards(page)).toHaveCount(3);
   });
 });
+
+test('the first expense of a new day appears at the top of an open timeline', async ({
+  openDevice,
+}) => {
+  const page = await openDevice({path: '/?sample'});
+  await page.getByRole('button', {name: /^Work trips/}).click();
+  await openTab(page, 'Timeline');
+  await expect(getCards(page).first()).toBeVisible();
+  await openTab(page, 'Chat');
+  await recordExpense(page, 'Careem 30 SAR, business');
+  await openTab(page, 'Timeline');
+  await expect(getCard(page, 'Careem')).toBeInViewport({ratio: 0.9});
+});

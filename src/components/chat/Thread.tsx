@@ -9,6 +9,7 @@ import {spacing} from '../../styles/theme';
 import type {DraftItem, ThreadItem} from '../../types/thread';
 import {AppText} from '../common/AppText';
 import {Chip} from '../common/Chip';
+import {DRAW_DISTANCE} from '../common/drawDistance';
 import {useEndAnchor} from '../common/useEndAnchor';
 import {MessageBubble} from './MessageBubble';
 import {RejectionNotice} from './RejectionNotice';
@@ -122,6 +123,7 @@ export function Thread({
         {...scrollProps}
         ref={listRef}
         data={rows}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={row => row.id}
         getItemType={row => row.type}
         renderItem={({item}) => (

@@ -6,6 +6,7 @@ const END_TOLERANCE = 2;
 function createEndAnchor(scrollToEnd: () => void, startsAtEnd: boolean) {
   let isAnchored = startsAtEnd;
   let previousOffset = 0;
+  let previousHeight = 0;
 
   function followEnd() {
     if (isAnchored) {
@@ -18,9 +19,12 @@ function createEndAnchor(scrollToEnd: () => void, startsAtEnd: boolean) {
       const distance =
         contentSize.height - contentOffset.y - layoutMeasurement.height;
       // New content also increases the distance, so only scrolling up releases the anchor.
-      isAnchored =
-        distance < END_TOLERANCE ||
-        (isAnchored && contentOffset.y >= previousOffset);
+      // A list also scrolls by itself when it measures rows above the visible ones, which must not restore the anchor.
+      const isAtEnd = distance < END_TOLERANCE;
+      isAnchored = isAnchored
+        ? isAtEnd || contentOffset.y >= previousOffset
+        : isAtEnd && contentSize.height === previousHeight;
+      previousHeight = contentSize.height;
       previousOffset = contentOffset.y;
     },
     onLayout: followEnd,

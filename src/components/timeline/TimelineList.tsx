@@ -1,6 +1,6 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {type ReactNode, useMemo, useRef} from 'react';
+import {type ReactNode, useLayoutEffect, useMemo, useRef} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
@@ -10,8 +10,7 @@ import {useIsContentWide} from '../common/useIsContentWide';
 import {DAY_MARGIN_WIDTH, DayHeading} from './DayHeading';
 import {createTimelineRows, getRowKey, type TimelineRow} from './timelineRows';
 
-/** At the top of the list a new expense is shown; further down, the visible cards stay in position. */
-const SCROLL_ANCHORING = {autoscrollToTopThreshold: spacing.xxl};
+const TOP_TOLERANCE = spacing.xxl;
 
 interface TimelineListProps {
   pages: readonly TimelinePage[];
@@ -28,6 +27,18 @@ export function TimelineList({
   const rows = useMemo(() => createTimelineRows(pages), [pages]);
   const isWide = useIsContentWide();
   useScrollToTop(listRef);
+
+  // FlashList keeps the visible cards in position, which would hide a new day above the top of the list.
+  const isAtTopRef = useRef(true);
+  const firstRowKey = rows[0] && getRowKey(rows[0]);
+  const previousKeyRef = useRef(firstRowKey);
+  useLayoutEffect(() => {
+    if (isAtTopRef.current && firstRowKey !== previousKeyRef.current) {
+      listRef.current?.scrollToIndex({index: 0});
+    }
+    previousKeyRef.current = firstRowKey;
+  }, [firstRowKey]);
+
   return (
     <FlashList
       ref={listRef}
@@ -44,7 +55,9 @@ export function TimelineList({
           </View>
         )
       }
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onScroll={({nativeEvent}) => {
+        isAtTopRef.current = nativeEvent.contentOffset.y < TOP_TOLERANCE;
+      }}
       onEndReached={onLoadMore}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
