@@ -9,6 +9,8 @@ import {Dialog} from './Dialog';
 import {Layer} from './Layer';
 
 jest.useFakeTimers();
+// react-native-modal uses InteractionManager, whose deprecation warning has a stack of several hundred lines.
+jest.spyOn(console, 'warn').mockImplementation(() => {});
 
 const SheetWrapper = ({children}) => (
   <SafeAreaInsetsContext value={{top: 0, right: 0, bottom: 0, left: 0}}>
