@@ -28,6 +28,8 @@ export const en = {
   },
   importing_one: 'Adding the file…',
   importing_other: 'Adding file {{number}} of {{count}}…',
+  textTruncated:
+    'The file has over {{limit, number}} characters. All of it was read, but search covers only its start and end.',
   unnamedFile: 'The file',
   moreRejections_one: '1 more file was not added.',
   moreRejections_other: '{{count}} more files were not added.',
@@ -70,6 +72,8 @@ export const zh: Translation<typeof en> = {
     pickerError: '没能读取所选文件，请重试。',
   },
   importing_other: '正在添加文件（{{number}}/{{count}}）…',
+  textTruncated:
+    '文件超过 {{limit}} 个字。已识别全文，但只能搜索到开头和结尾的内容。',
   unnamedFile: '所选文件',
   moreRejections_other: '另有 {{count}} 个文件未添加。',
   failures: {

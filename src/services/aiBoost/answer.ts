@@ -24,20 +24,28 @@ export function findMatchingAnswer(
   return bestAnswers.length === 1 ? bestAnswers[0] : undefined;
 }
 
-/** A field that the AI left empty keeps the on-device value and its flag. */
+/**
+ * A field that the AI left empty keeps the on-device value and its flag. An amount that the AI changed is flagged if
+ * it saw only part of the text.
+ */
 export function completeAnswer(
   draft: Draft,
   answer: ExtractedDraft,
+  isInputTruncated: boolean,
 ): ExtractedDraft {
+  const amount = answer.amount ?? draft.amount;
+  const isAmountUncertain = isInputTruncated && amount !== draft.amount;
   return {
-    amount: answer.amount ?? draft.amount,
+    amount,
     currency: answer.currency ?? draft.currency,
     occurredAt: answer.occurredAt,
     merchant: answer.merchant ?? draft.merchant,
     category: answer.category ?? draft.category,
     kind: answer.kind ?? draft.kind,
-    flaggedFields: FLAGGABLE_FIELDS.filter(field =>
-      (answer[field] === null ? draft : answer).flaggedFields.includes(field),
+    flaggedFields: FLAGGABLE_FIELDS.filter(
+      field =>
+        (field === 'amount' && isAmountUncertain) ||
+        (answer[field] === null ? draft : answer).flaggedFields.includes(field),
     ),
   };
 }

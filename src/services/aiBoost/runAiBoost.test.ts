@@ -4,6 +4,7 @@ import {createFakeServer} from '../../../test/fakeApi/fakeServer';
 import {createTestDevice} from '../../../test/support/testDevice';
 import {draftTable} from '../../database/chatTables';
 import {TransportError} from '../api/errors';
+import {truncateRecognizedText} from '../attachments/storedText';
 import {discardDraft, updateDraft} from '../drafts';
 import {createLedger} from '../ledgers';
 import {sendMessage} from '../messages';
@@ -84,6 +85,25 @@ it('keeps fields that the user edits during the request, and those that the AI l
     },
   ]);
 });
+
+it.each([
+  [20_000, '81.00', []],
+  [20_001, '81.00', ['amount']],
+  [20_001, '18.00', []],
+])(
+  'gives a file of %i characters and the answer %s the flags %j',
+  async (length, amount, flaggedFields) => {
+    const {context, disclosure, listDrafts} = await createScenario();
+    disclosure.content.recognizedText = truncateRecognizedText(
+      'x'.repeat(length),
+    );
+    context.api.extractWithAi.mockResolvedValue({
+      drafts: [{...ANSWER, amount}],
+    });
+    await runAiBoost(context, disclosure);
+    expect(await listDrafts()).toMatchObject([{amount, flaggedFields}]);
+  },
+);
 
 it('updates only the requested draft of a message with several expenses', async () => {
   const {context, drafts, disclosure, listDrafts} = await createScenario(

@@ -5,6 +5,7 @@ import {UserError} from '../../utils/userError';
 import {signIn} from '../account/accounts';
 import {callApi} from '../api/callApi';
 import type {MessagesByCode} from '../api/errors';
+import {isTextTruncated} from '../attachments/storedText';
 import {mergeExtractedDraft} from '../draftSuggestions';
 import {callStore} from '../purchases';
 import type {ServiceContext} from '../serviceContext';
@@ -77,7 +78,11 @@ export async function runAiBoost(
       transaction,
       context,
       previousDraft,
-      completeAnswer(previousDraft, answer),
+      completeAnswer(
+        previousDraft,
+        answer,
+        isTextTruncated(disclosure.content.recognizedText),
+      ),
     );
     await draftTable.upsertRows(transaction, [
       {...draft, recognitionStatus: null},

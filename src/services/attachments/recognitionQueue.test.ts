@@ -156,6 +156,54 @@ it('drops the result and skips the remaining pages when it is stopped', async ()
   ]);
 });
 
+describe('a file with more text than is stored', () => {
+  const ITEM_ROW = 'Room service and laundry  100.00\n';
+
+  async function recognizePages(pages) {
+    chat.context.showNotice = jest.fn();
+    for (const text of pages) {
+      chat.recognizeText.mockResolvedValueOnce({text, qrPayloads: []});
+    }
+    const files = [chat.createFile('folio.pdf', createPdfBytes(pages.length))];
+    await sendFiles(chat.context, {ledgerId: chat.ledgerId, text: '', files});
+    await runRecognitionQueue(chat.context);
+    const [draft] = await chat.listDrafts();
+    const {ocrText} = await findAttachment(
+      chat.context.database,
+      draft.attachments[0],
+    );
+    return {draft, ocrText, notices: chat.context.showNotice.mock.calls.flat()};
+  }
+
+  it.each([10, 19])('has the total of page index %i', async totalIndex => {
+    const pages = Array(20)
+      .fill(ITEM_ROW.repeat(70), 0, totalIndex)
+      .fill('Terms and conditions apply\n'.repeat(90), totalIndex);
+    pages[0] = `Hilton Riyadh\n${pages[0]}`;
+    pages[totalIndex] = `Grand total  SAR ${totalIndex * 7_000}.00`;
+    const {draft, ocrText} = await recognizePages(pages);
+    expect(draft).toMatchObject({
+      amount: `${totalIndex * 7_000}.00`,
+      currency: 'SAR',
+      flaggedFields: ['occurredAt'],
+    });
+    expect(ocrText.startsWith(pages[0])).toBe(true);
+    expect(ocrText.endsWith(pages[19].trim())).toBe(true);
+  });
+
+  it.each([
+    [20_000, []],
+    [20_001, [{key: 'attachments.textTruncated', values: {limit: 20_000}}]],
+  ])(
+    'stores 20,000 of %i characters, with the notices %j',
+    async (length, expectedNotices) => {
+      const {ocrText, notices} = await recognizePages(['𠮷'.repeat(length)]);
+      expect([...ocrText]).toHaveLength(20_000);
+      expect(notices).toEqual(expectedNotices);
+    },
+  );
+});
+
 it('resumes after a restart, with the caption and the time of sending', async () => {
   await chat.sendPhoto('yesterday 14:00, business');
   await restartDuringRecognition();

@@ -1,4 +1,5 @@
 /** Reads queued attachments one at a time. A job leaves the queue with its result, so a restart resumes it. */
+import {exceedsLength, LIMITS} from '@tallygoose/core';
 import {classifyAttachmentKind} from '@tallygoose/core/extraction';
 import type {RecognizedContent} from '@tallygoose/core/recognition';
 import {draftTable} from '../../database/chatTables';
@@ -18,6 +19,7 @@ import {recognizeAttachment} from '../import';
 import type {ServiceContext} from '../serviceContext';
 import {getAttachmentLocation} from './attachmentFiles';
 import {findAttachment, updateAttachment} from './attachments';
+import {truncateRecognizedText} from './storedText';
 
 /** An image that exhausts the memory must not crash the app at every start. */
 const MAX_ATTEMPT_COUNT = 3;
@@ -69,16 +71,17 @@ async function readContent(
   });
 }
 
+/** The draft is extracted from the whole text, also when only part of it is stored. Returns false for a stopped job. */
 async function storeContent(
   transaction: Transaction,
   context: ServiceContext,
   job: RecognitionJob,
   {text, qrPayloads}: RecognizedContent,
-): Promise<void> {
+): Promise<boolean> {
   const attachment = await findJobAttachment(transaction, job);
   await recognitionJobTable.deleteRows(transaction, [job]);
   if (!attachment) {
-    return;
+    return false;
   }
   // Any other kind than the initial one is the user's choice.
   const kind =
@@ -88,7 +91,7 @@ async function storeContent(
   await updateAttachment(
     transaction,
     attachment,
-    {kind, ocrText: text},
+    {kind, ocrText: truncateRecognizedText(text)},
     context.getTimestamp(),
   );
 
@@ -97,7 +100,7 @@ async function storeContent(
     id: attachment.expenseId,
   });
   if (draft?.recognitionStatus !== 'pending' || !job.messageContext) {
-    return;
+    return true;
   }
   const extractedDraft = extractFileDraft(job.messageContext, {
     text,
@@ -114,6 +117,7 @@ async function storeContent(
       recognitionStatus: extractedDraft.amount === null ? 'unreadable' : null,
     },
   ]);
+  return true;
 }
 
 /** Resolves when the queue is empty. */
@@ -126,10 +130,14 @@ export function runRecognitionQueue(context: ServiceContext): Promise<void> {
         return;
       }
       const content = await readContent(context, job);
-      await database.runTransaction(transaction =>
+      const isStored = await database.runTransaction(transaction =>
         storeContent(transaction, context, job, content),
       );
       context.invalidateQueries(['draft', 'attachment']);
+      const limit = LIMITS.recognizedTextLength;
+      if (isStored && exceedsLength(content.text, limit)) {
+        context.showNotice({key: 'attachments.textTruncated', values: {limit}});
+      }
     }
   });
 }

@@ -1,16 +1,10 @@
-import {
-  type Attachment,
-  exceedsLength,
-  LIMITS,
-  sanitizeText,
-  truncateText,
-} from '@tallygoose/core';
+import {type Attachment, sanitizeText} from '@tallygoose/core';
 import type {RecognizedContent} from '@tallygoose/core/recognition';
 import type {FileStorage} from '../../platform/fileStorage';
 import type {TextRecognizer} from '../../platform/textRecognizer';
 import {type AttachmentLocation, getPageImagePaths} from '../attachmentPaths';
 
-/** Reads the pages of a stored attachment in order, until its text reaches the limit. `text` is valid as `ocrText`. */
+/** Reads all pages of a stored attachment, in order. `text` can exceed the limit of `ocrText`. */
 export async function recognizeAttachment(
   {
     fileStorage,
@@ -27,12 +21,6 @@ export async function recognizeAttachment(
     );
     text = sanitizeText(`${text}\n${page.text}`);
     page.qrPayloads.forEach(payload => qrPayloads.add(payload));
-    if (exceedsLength(text, LIMITS.recognizedTextLength)) {
-      break;
-    }
   }
-  return {
-    text: truncateText(text, LIMITS.recognizedTextLength).trimEnd(),
-    qrPayloads: [...qrPayloads],
-  };
+  return {text, qrPayloads: [...qrPayloads]};
 }
