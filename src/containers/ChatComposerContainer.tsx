@@ -1,49 +1,45 @@
-import {useDebouncedCallback} from 'use-debounce';
 import {ChatComposer} from '../components/chat/ChatComposer';
 import {useTrackImport} from '../contexts/FileImportContext';
 import {useLedger} from '../contexts/LedgerContext';
+import type {ExternalFile} from '../platform/filePicker';
 import {
-  useGetComposerTextQuery,
-  useSaveComposerTextMutation,
   useSendFilesMutation,
   useSendMessageMutation,
 } from '../store/chatEndpoints';
 import {hasSucceeded} from '../store/hasSucceeded';
-
-const SAVE_DELAY_MS = 400;
+import {useComposerText} from './useComposerText';
 
 /** Separate from `ChatContainer`, so that saving the unsent text renders no list. */
 export function ChatComposerContainer() {
   const {id: ledgerId} = useLedger();
   const trackImport = useTrackImport();
-  const {data: initialText = '', isLoading} = useGetComposerTextQuery(ledgerId);
-  const [saveComposerText] = useSaveComposerTextMutation();
+  const composer = useComposerText(ledgerId);
   const [sendMessage] = useSendMessageMutation();
   const [sendFiles] = useSendFilesMutation();
-  const saveText = useDebouncedCallback(
-    (text: string) => saveComposerText({ledgerId, text}),
-    SAVE_DELAY_MS,
-    {flushOnExit: true},
-  );
+
+  async function importFiles(files: ExternalFile[], text: string) {
+    composer.flushText();
+    const {data: isTextSent = false} = await trackImport(
+      {targetId: ledgerId, fileCount: files.length},
+      observer => sendFiles({...observer, ledgerId, files, text}),
+    );
+    return isTextSent;
+  }
 
   return (
-    !isLoading && (
+    !composer.isLoading && (
       <ChatComposer
-        initialText={initialText}
-        onChangeText={saveText}
+        initialText={composer.initialText}
+        textRevision={composer.textRevision}
+        onChangeText={composer.changeText}
         onSendText={text =>
-          hasSucceeded(sendMessage({ledgerId, text, clearsComposer: true}))
+          composer.trackSend(text, () =>
+            hasSucceeded(sendMessage({ledgerId, text, clearsComposer: true})),
+          )
         }
-        onSendFiles={(files, text) => {
-          // Text that was just sent must not return after a restart.
-          saveText.flush();
-          return trackImport(
-            {targetId: ledgerId, fileCount: files.length},
-            async observer =>
-              (await sendFiles({...observer, ledgerId, files, text})).data ??
-              false,
-          );
-        }}
+        onSendFiles={(files, text) =>
+          composer.trackSend(text, () => importFiles(files, text))
+        }
       />
     )
   );

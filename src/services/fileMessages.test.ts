@@ -1,5 +1,6 @@
 import {createPdfBytes} from '../../test/support/importServices';
 import {createTestChat} from '../../test/support/testChat';
+import {findComposerText, saveComposerText} from '../database/threadRepository';
 import {i18n} from '../i18n';
 import {describeRejection} from '../i18n/describeRejection';
 import {findAttachmentUris} from './attachments/attachmentFiles';
@@ -103,6 +104,15 @@ describe('with text', () => {
 
     expect(await sendToChat(chat.createPhotos(3), text)).toBe(true);
     expect(await chat.listDrafts()).toHaveLength(20);
+  });
+
+  it("removes the text from the composer's stored text with the import", async () => {
+    const {context, ledgerId} = chat;
+    await context.database.runTransaction(transaction =>
+      saveComposerText(transaction, {ledgerId, text: 'business\ntaxi'}),
+    );
+    await sendToChat(chat.createPhotos(1), 'business');
+    expect(await findComposerText(context.database, ledgerId)).toBe('taxi');
   });
 
   it('leaves the text unsent when no file is usable', async () => {

@@ -4,6 +4,7 @@ import type {ExtractedDraft} from '@tallygoose/core/extraction';
 import {draftAttachmentTable} from '../database/chatTables';
 import type {Transaction} from '../database/database';
 import {enqueueRecognition} from '../database/recognitionJobRepository';
+import {findComposerText, saveComposerText} from '../database/threadRepository';
 import type {ExternalFile} from '../platform/filePicker';
 import type {ImportRejection} from '../types/attachment';
 import {UserError} from '../utils/userError';
@@ -122,6 +123,20 @@ export async function storeFileMessage(
   return messageId !== null;
 }
 
+/** During an import its text is stored at the start of the composer's, so that closing the app does not lose it. */
+async function removeComposerPrefix(
+  transaction: Transaction,
+  {ledgerId, text}: {ledgerId: string; text: string},
+) {
+  const storedText = await findComposerText(transaction, ledgerId);
+  if (storedText.startsWith(text)) {
+    await saveComposerText(transaction, {
+      ledgerId,
+      text: storedText.slice(text.length).trimStart(),
+    });
+  }
+}
+
 /** Returns whether `text` was sent. It stays unsent if no file was usable. */
 export async function sendFiles(
   context: ServiceContext,
@@ -133,13 +148,18 @@ export async function sendFiles(
   const isTextSent = await importFiles(
     context,
     request,
-    (transaction, imported) =>
-      storeFileMessage(
+    async (transaction, imported) => {
+      const isTextStored = await storeFileMessage(
         transaction,
         context,
         imported.attachments.length > 0 ? request : {...request, text: ''},
         imported,
-      ),
+      );
+      if (isTextStored) {
+        await removeComposerPrefix(transaction, request);
+      }
+      return isTextStored;
+    },
   );
   context.invalidateQueries(['draft']);
   return isTextSent ?? false;

@@ -18,14 +18,16 @@ const MIN_WIDTH_WITH_FULL_PLACEHOLDER = 384;
 
 interface ChatComposerProps {
   initialText: string;
+  /** A change resets the input to `initialText`. That is how the text of a failed send returns. */
+  textRevision: number;
   onChangeText(text: string): void;
-  /** Both resolve with false when `text` was not sent. */
-  onSendText(text: string): Promise<boolean>;
-  onSendFiles(files: ExternalFile[], text: string): Promise<boolean>;
+  onSendText(text: string): unknown;
+  onSendFiles(files: ExternalFile[], text: string): unknown;
 }
 
 export function ChatComposer({
   initialText,
+  textRevision,
   onChangeText,
   onSendText,
   onSendFiles,
@@ -39,7 +41,10 @@ export function ChatComposer({
   );
   const picker = useFilePicker(LIMITS.draftsPerMessage, files => {
     setAreSourcesShown(false);
-    composerRef.current?.submitText(text => onSendFiles(files, text));
+    composerRef.current?.submitText(async text => {
+      onSendFiles(files, text);
+      return true;
+    });
   });
   const scaledWidth = width / fontScale;
   const hasCameraButton =
@@ -49,6 +54,7 @@ export function ChatComposer({
     <>
       <PermissionNotice isBanner permissions={DEVICE_PERMISSIONS} />
       <Composer
+        key={textRevision}
         ref={composerRef}
         label={t('chat.message')}
         placeholder={t(
@@ -60,7 +66,10 @@ export function ChatComposer({
         maxLength={LIMITS.messageLength}
         initialText={initialText}
         onChangeText={onChangeText}
-        onSend={onSendText}
+        onSend={async text => {
+          onSendText(text);
+          return true;
+        }}
         header={areSourcesShown && <SourceButtons {...picker} />}
         leading={
           <>
