@@ -55,7 +55,7 @@ describe('listing', () => {
     expect(await listRecords(owner, 'comment')).toHaveLength(1);
   });
 
-  it('restores an expense with its children when its deletion is rejected', async () => {
+  it('restores an expense with its children when its deletion is rejected, and says so', async () => {
     const children = [
       await addReceipt(owner, expense),
       await addComment(owner, expense, 'Taxi'),
@@ -70,6 +70,17 @@ describe('listing', () => {
       ...(await listRecords(member, 'comment')),
     ]).toEqual(children);
     expect(await getBacklog(member)).toEqual(EMPTY_BACKLOG);
+    expect(member.notices).toEqual([
+      {key: 'sync.deletionReverted', values: {name: 'Family'}},
+    ]);
+  });
+
+  it('says nothing of a rejected deletion of an expense that the server never had', async () => {
+    await deleteExpense(member.context, await addExpense(member, ledgerId));
+    await demoteMember();
+    await member.syncAll();
+    expect(await listRecords(member, 'expense')).toEqual([expense]);
+    expect(member.notices).toEqual([]);
   });
 
   it('lists a receipt whose record was accepted before the demotion', async () => {

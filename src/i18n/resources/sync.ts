@@ -4,6 +4,8 @@ export const en = {
   accountDeleted: 'Your account has been deleted.',
   accountDeletedWithoutRevocation:
     'Your account has been deleted. To finish, remove Tallygoose under “Sign in with Apple” in your Apple Account settings.',
+  deletionReverted:
+    'What you deleted from “{{name}}” is back, because you can no longer edit that ledger.',
   ledgerRemoved: {
     revoked: 'You are no longer a member of “{{name}}”.',
     deleted: '“{{name}}” has been deleted.',
@@ -49,6 +51,7 @@ export const zh: Translation<typeof en> = {
   accountDeleted: '账号已注销。',
   accountDeletedWithoutRevocation:
     '账号已注销。请再到 Apple 账户设置的“通过 Apple 登录”中移除鸿雁账。',
+  deletionReverted: '你已不能编辑“{{name}}”，之前删除的内容已恢复。',
   ledgerRemoved: {
     revoked: '你已不再是“{{name}}”的成员。',
     deleted: '“{{name}}”已被删除。',

@@ -6,6 +6,7 @@ import {deleteEntries, findEntries} from '../../database/outboxRepository';
 import {formatReference} from '../../database/recordReferences';
 import {findRecords} from '../../database/recordRepository';
 import {deleteUploads} from '../../database/uploadRepository';
+import type {LocalizedMessage} from '../../utils/userError';
 import {applyRejections} from './applyRejections';
 import type {QueuedChange} from './batch';
 import {type LedgerScope, storeServerRecords} from './preserveWork';
@@ -33,16 +34,17 @@ async function mergeWithQueuedChanges(
   });
 }
 
-/** Applies the outcome of the push, then the pulled records, then the cursor. */
+/** Applies the outcome of the push, then the pulled records, then the cursor. Returns a notice for the user, if any. */
 export async function applyPage(
   scope: LedgerScope,
   sentChanges: readonly QueuedChange[],
   page: LedgerPage,
-): Promise<void> {
+): Promise<LocalizedMessage | undefined> {
   const {transaction, ledgerId} = scope;
-  if (page.rejections.length > 0) {
-    await applyRejections(scope, sentChanges, page.rejections);
-  }
+  const notice =
+    page.rejections.length > 0
+      ? await applyRejections(scope, sentChanges, page.rejections)
+      : undefined;
   await deleteEntries(transaction, sentChanges);
   await storeServerRecords(
     scope,
@@ -55,4 +57,5 @@ export async function applyPage(
   );
   await resolveRestoredChanges(scope, page);
   await saveCursor(transaction, page);
+  return notice;
 }

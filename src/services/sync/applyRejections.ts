@@ -1,9 +1,11 @@
 import {isTombstone} from '@tallygoose/core';
 import type {Rejection} from '@tallygoose/core/protocol';
+import {findLedger} from '../../database/ledgerRepository';
 import {findEntries} from '../../database/outboxRepository';
 import {deleteRecordRows} from '../../database/recordRepository';
 import {deleteTombstones} from '../../database/tombstoneRepository';
 import type {UnsentReason} from '../../types/sync';
+import type {LocalizedMessage} from '../../utils/userError';
 import type {QueuedChange} from './batch';
 import {
   type LedgerScope,
@@ -38,13 +40,16 @@ function findLostWork({change: {record, isRestore}, code}: RejectedChange) {
     : [];
 }
 
-/** Moves rejected work to Unsent changes, and reverts to the server's records. */
+const isRevertedDeletion = ({change, record}: RejectedChange) =>
+  isTombstone(change.record) && !change.isRestore && record !== null;
+
+/** Moves rejected work to Unsent changes, and reverts to the server's records. Returns a notice if that undoes a deletion. */
 export async function applyRejections(
   scope: LedgerScope,
   changes: readonly QueuedChange[],
   rejections: readonly Rejection[],
-): Promise<void> {
-  const {transaction} = scope;
+): Promise<LocalizedMessage | undefined> {
+  const {transaction, ledgerId} = scope;
   // A record that was written again during the request stays queued, and the next push decides on it.
   const entries = await findEntries(transaction, changes);
   const currentRevisions = new Set(entries.map(entry => entry.revision));
@@ -75,4 +80,9 @@ export async function applyRejections(
     scope,
     rejectedChanges.flatMap(({record}) => record ?? []),
   );
+  if (!rejectedChanges.some(isRevertedDeletion)) {
+    return undefined;
+  }
+  const ledger = await findLedger(transaction, ledgerId);
+  return ledger && {key: 'sync.deletionReverted', values: {name: ledger.name}};
 }
