@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {useLedgers} from '../contexts/LedgerContext';
 import {useShowToast} from '../contexts/ToastContext';
 import {UnsentChangesScreen} from '../screens/UnsentChangesScreen';
-import {hasSucceeded} from '../store/hasSucceeded';
 import {useCreateLedgerMutation} from '../store/ledgerEndpoints';
 import {
   useDiscardUnsentChangesMutation,
@@ -27,8 +26,14 @@ export function UnsentChangesContainer() {
     selection: UnsentChangeSelection,
     targetLedgerId: string,
   ) {
-    if (await hasSucceeded(saveUnsentChanges({selection, targetLedgerId}))) {
-      showToast({message: t('chat.saved')});
+    const {data: hasDrafts, error} = await saveUnsentChanges({
+      selection,
+      targetLedgerId,
+    });
+    if (!error) {
+      showToast({
+        message: t(hasDrafts ? 'unsentChanges.draftsMoved' : 'chat.saved'),
+      });
     }
   }
 

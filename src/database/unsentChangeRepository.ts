@@ -1,17 +1,20 @@
-import type {Attachment, RecordKey} from '@tallygoose/core';
+import type {RecordKey} from '@tallygoose/core';
 import sql, {empty} from 'sql-template-tag';
+import type {DraftAttachment} from '../types/attachment';
+import type {Draft} from '../types/draft';
 import type {
   UnsentChange,
   UnsentChangeCursor,
   UnsentExpense,
 } from '../types/sync';
 import {filterByExpense} from '../utils/recordKeys';
+import {draftTable} from './chatTables';
 import {hasRows, type Queryable, type Transaction} from './database';
 import {defineTable, selectKeys, selectValues} from './table';
 
 interface UnsentAttachment extends RecordKey {
   expenseId: string;
-  attachment: Attachment;
+  attachment: DraftAttachment;
 }
 
 /** Deleting a row also deletes its attachments. */
@@ -76,6 +79,13 @@ export function listUnsentChangeKeys(
   return queryable.queryRows(
     sql`SELECT ledger_id AS ledgerId, id FROM unsent_expenses ORDER BY created_at, id`,
   );
+}
+
+export function listLedgerDrafts(
+  queryable: Queryable,
+  ledgerId: string,
+): Promise<Draft[]> {
+  return draftTable.selectRows(queryable, sql`WHERE ledger_id = ${ledgerId}`);
 }
 
 /** Removes attachments from changes whose reason is `restored`, and returns the ids of their expenses. */

@@ -33,7 +33,7 @@ interface Caption {
 const NO_CAPTION: Caption = {text: '', extractedDrafts: [], rejections: []};
 
 /** Text that exceeds a limit is rejected on its own, so that a photo that was just taken is not lost with it. */
-function parseCaption(context: ServiceContext, input: string): Caption {
+export function parseCaption(context: ServiceContext, input: string): Caption {
   const rejectCaption = (
     failure: ImportRejection['failure'],
     limit: number,
@@ -76,7 +76,7 @@ export async function storeFileMessage(
   transaction: Transaction,
   context: ServiceContext,
   {ledgerId, text}: {ledgerId: string; text: string},
-  imported: ImportResult,
+  imported: ImportResult = {attachments: [], rejections: []},
 ): Promise<boolean> {
   const thread = await createThreadWriter(transaction, context, ledgerId);
   const messageContext = getMessageContext(context);

@@ -52,12 +52,7 @@ export async function importShare(
           imported,
         );
         if (isSplit) {
-          await storeFileMessage(
-            transaction,
-            context,
-            {ledgerId, text},
-            {attachments: [], rejections: []},
-          );
+          await storeFileMessage(transaction, context, {ledgerId, text});
         }
       }
     },

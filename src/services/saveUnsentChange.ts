@@ -3,18 +3,15 @@
  * would count twice. Anything else gets a new id, because the original may have a tombstone.
  */
 import {
-  type Attachment,
   createRecord,
   type Expense,
   LIMITS,
   mergeRecords,
-  type RecordKey,
   toInstant,
   updateRecord,
 } from '@tallygoose/core';
 import {v4 as createUuid} from 'uuid';
 import type {Queryable} from '../database/database';
-import {enqueueFileDeletion} from '../database/fileDeletionRepository';
 import {
   listExpenseChildren,
   saveLocalChanges,
@@ -29,16 +26,10 @@ import {
   unsentExpenseTable,
 } from '../database/unsentChangeRepository';
 import type {UnsentChange} from '../types/sync';
-import {copyDirectory} from '../utils/copyDirectory';
-import {getAttachmentDirectory} from './attachmentPaths';
-import {getAttachmentLocation} from './attachments/attachmentFiles';
+import {copyFiles, type FileCopy} from './attachments/attachmentFiles';
+import {saveUnsentDraft, saveUnsentText} from './saveUnsentDraft';
 import type {ServiceContext} from './serviceContext';
 import {assertPermission} from './validation';
-
-interface FileCopy {
-  source: Attachment;
-  key: RecordKey;
-}
 
 const createBaseFields = (context: ServiceContext, ledgerId: string) => ({
   ledgerId,
@@ -46,32 +37,6 @@ const createBaseFields = (context: ServiceContext, ledgerId: string) => ({
   createdBy: context.userId,
   createdAt: toInstant(context.getTimestamp()),
 });
-
-/** The deletion queue removes each copy that gets no record. */
-async function copyFiles(
-  context: ServiceContext,
-  sources: Attachment[],
-  ledgerId: string,
-): Promise<FileCopy[]> {
-  const {database, platform} = context;
-  const getDirectory = (key: RecordKey) =>
-    getAttachmentDirectory(getAttachmentLocation(context, key));
-  const copies = sources.map(source => ({
-    source,
-    key: {ledgerId, id: createUuid()},
-  }));
-  for (const {source, key} of copies) {
-    await database.runTransaction(transaction =>
-      enqueueFileDeletion(transaction, key),
-    );
-    await copyDirectory(
-      platform.fileStorage,
-      getDirectory(source),
-      getDirectory(key),
-    );
-  }
-  return copies;
-}
 
 /** Keeps the saved rate and CNY amount. */
 async function prepareExpense(
@@ -162,6 +127,19 @@ export async function saveUnsentChange(
   const copies = await copyFiles(context, change.attachments, ledgerId);
   return database.runTransaction(async transaction => {
     await assertPermission(transaction, {ledgerId, userId}, 'editExpenses');
+    if (change.expense.type !== 'expense') {
+      await (change.expense.type === 'draft'
+        ? saveUnsentDraft(
+            transaction,
+            context,
+            ledgerId,
+            change.expense,
+            copies,
+          )
+        : saveUnsentText(transaction, context, ledgerId, change.expense));
+      await unsentExpenseTable.deleteRows(transaction, [change]);
+      return true;
+    }
     const expense = await prepareExpense(
       transaction,
       context,

@@ -66,16 +66,17 @@ const listSelectedKeys = async (
   selection: UnsentChangeSelection,
 ) => (selection === 'all' ? listUnsentChangeKeys(database) : [selection]);
 
-/** Saves and discards run one at a time, so a double tap saves one copy. */
+/** Saves and discards run one at a time, so a double tap saves one copy. Returns whether drafts await confirmation. */
 export function saveUnsentChanges(
   context: ServiceContext,
   {
     selection,
     targetLedgerId,
   }: {selection: UnsentChangeSelection; targetLedgerId: string},
-): Promise<void> {
+): Promise<boolean> {
   return runFileOperation(context.database, async () => {
     let incompleteChange: UnsentChange | undefined;
+    let hasDrafts = false;
     for (const key of await listSelectedKeys(context, selection)) {
       const [change] = await findUnsentChanges(context.database, [key]);
       if (change) {
@@ -84,6 +85,7 @@ export function saveUnsentChanges(
           await omitMissingFiles(context, change),
           targetLedgerId,
         );
+        hasDrafts ||= change.expense.type !== 'expense';
         if (!isComplete) {
           incompleteChange = change;
         }
@@ -95,9 +97,11 @@ export function saveUnsentChanges(
         limit: LIMITS.attachmentsPerExpense,
       });
     }
+    return hasDrafts;
   }).finally(() =>
     context.invalidateQueries([
       'unsentChange',
+      'draft',
       'expense',
       'attachment',
       'comment',

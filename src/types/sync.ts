@@ -1,4 +1,6 @@
-import type {Attachment, Expense, Instant, RecordKey} from '@tallygoose/core';
+import type {Expense, Instant, RecordKey} from '@tallygoose/core';
+import type {DraftAttachment, RecognitionJob} from './attachment';
+import type {Draft, Message} from './draft';
 
 export type SyncProblem =
   | 'offline'
@@ -59,11 +61,24 @@ export type UnsentReason =
   /** A restored backup lacks this version, and the user's role may not push it. It resolves when another member does. */
   | 'restored';
 
-/** An expense as this device had it when the server refused it. The key is the expense's. */
+export interface UnsentDraft extends Draft {
+  type: 'draft';
+  sourceMessage?: Message;
+  /** Those of the draft's attachments that had not been read. */
+  recognitionJobs: RecognitionJob[];
+}
+
+/** What was typed in a ledger's composer. */
+export interface UnsentText {
+  type: 'text';
+  text: string;
+}
+
+/** An expense as this device had it when the server refused it or its ledger was removed. The key is the expense's. */
 export interface UnsentExpense extends RecordKey {
   ledgerName: string;
   reason: UnsentReason;
-  expense: Expense;
+  expense: Expense | UnsentDraft | UnsentText;
   /** The bodies of the user's own comments on the expense. */
   comments: string[];
   createdAt: Instant;
@@ -71,7 +86,7 @@ export interface UnsentExpense extends RecordKey {
 
 export interface UnsentChange extends UnsentExpense {
   /** Only those whose files are on this device. */
-  attachments: Attachment[];
+  attachments: DraftAttachment[];
 }
 
 export type UnsentChangeCursor = Pick<UnsentExpense, 'createdAt' | 'id'>;

@@ -3,8 +3,10 @@ import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDateFormat} from '../../contexts/TodayContext';
 import type {UnsentChange} from '../../types/sync';
+import {isolateRightToLeftText} from '../../utils/isolateRightToLeftText';
 import {joinDetails} from '../../utils/joinDetails';
 import {AttachmentStrip} from '../attachments/AttachmentStrip';
+import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {Notice} from '../common/Notice';
 import {ExpenseRow} from '../expense/ExpenseRow';
@@ -19,13 +21,22 @@ export function UnsentChangeCard({
   const {expense, attachments, comments, reason, ledgerName} = change;
   return (
     <Card>
-      <ExpenseRow
-        expense={expense}
-        details={joinDetails(
-          formatDateTime(expense.occurredAt, expense.utcOffsetMinutes),
-          expense.note,
-        )}
-      />
+      {expense.type !== 'expense' && (
+        <AppText variant="overline" color="accent">
+          {t('chat.draftHeading')}
+        </AppText>
+      )}
+      {expense.type === 'text' ? (
+        <AppText selectable>{isolateRightToLeftText(expense.text)}</AppText>
+      ) : (
+        <ExpenseRow
+          expense={expense}
+          details={joinDetails(
+            formatDateTime(expense.occurredAt, expense.utcOffsetMinutes),
+            expense.note,
+          )}
+        />
+      )}
       <AttachmentStrip attachments={attachments} />
       {comments.map((body, index) => (
         <Notice

@@ -10,6 +10,7 @@ export const en = {
   save: 'Save to…',
   saveAll: 'Save all to…',
   saveTitle: 'Save to which ledger?',
+  draftsMoved: 'Moved. Confirm the drafts in that ledger’s Chat.',
   discardAll: 'Discard all',
   discardTitle: 'Discard for good?',
   discardMessage:
@@ -36,6 +37,7 @@ export const zh: Translation<typeof en> = {
   save: '存入…',
   saveAll: '全部存入…',
   saveTitle: '存入哪个账本？',
+  draftsMoved: '已存入，草稿要到那个账本里确认后才会入账。',
   discardAll: '全部放弃',
   discardTitle: '确定放弃？',
   discardMessage: '未发送的内容及其票据将从本机删除，无法恢复。',

@@ -18,6 +18,7 @@ import type {
   ImportObserver,
   ImportRejection,
 } from '../../types/attachment';
+import {copyDirectory} from '../../utils/copyDirectory';
 import {createKeyedMutex} from '../../utils/createKeyedMutex';
 import {
   type AttachmentLocation,
@@ -41,6 +42,11 @@ type ImportedAttachment = Omit<DraftAttachment, 'expenseId'> & {
 export interface ImportResult {
   attachments: ImportedAttachment[];
   rejections: ImportRejection[];
+}
+
+export interface FileCopy {
+  source: DraftAttachment;
+  key: RecordKey;
 }
 
 /** Keeps the queue from deleting the files of an import or a copy that has not committed yet. */
@@ -124,6 +130,32 @@ export function limitAttachments(
         .map(({fileName}) => ({fileName, ...reason})),
     ],
   };
+}
+
+/** Copies the files of `sources` to a ledger, under new ids. The deletion queue removes each copy that gets no row. */
+export async function copyFiles(
+  context: ServiceContext,
+  sources: DraftAttachment[],
+  ledgerId: string,
+): Promise<FileCopy[]> {
+  const {database, platform} = context;
+  const getDirectory = (key: RecordKey) =>
+    getAttachmentDirectory(getAttachmentLocation(context, key));
+  const copies = sources.map(source => ({
+    source,
+    key: {ledgerId, id: createUuid()},
+  }));
+  for (const {source, key} of copies) {
+    await database.runTransaction(transaction =>
+      enqueueFileDeletion(transaction, key),
+    );
+    await copyDirectory(
+      platform.fileStorage,
+      getDirectory(source),
+      getDirectory(key),
+    );
+  }
+  return copies;
 }
 
 /** Runs the deletion queue. A directory that cannot be deleted stays in it. */

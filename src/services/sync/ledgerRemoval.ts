@@ -3,6 +3,7 @@ import {findLedger} from '../../database/ledgerRepository';
 import {deleteLedgerRows} from '../../database/recordRepository';
 import {insertTombstones} from '../../database/tombstoneRepository';
 import type {LocalizedMessage} from '../../utils/userError';
+import {preserveChat} from './preserveChat';
 import {
   type LedgerScope,
   preserveDeletedWork,
@@ -16,9 +17,11 @@ export async function removeLedger(
 ): Promise<LocalizedMessage | undefined> {
   const {transaction, ledgerId, userId} = scope;
   const ledger = await findLedger(transaction, ledgerId);
-  await (cause === 'revoked'
+  const reason = cause === 'revoked' ? cause : 'ledger_deleted';
+  await (reason === 'revoked'
     ? preserveRevokedWork(scope)
-    : preserveDeletedWork(scope, 'ledger_deleted'));
+    : preserveDeletedWork(scope, reason));
+  await preserveChat(scope, {reason, ledgerName: ledger?.name ?? ''});
   await deleteLedgerRows(transaction, ledgerId);
   // The owner's devices keep the tombstone, to delete the ledger again if a restored backup contains it.
   if (cause === 'deleted' && ledger?.ownerId === userId) {

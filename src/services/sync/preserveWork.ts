@@ -68,7 +68,10 @@ export async function preserveExpenses(
         ledgerName: ledger?.name ?? '',
         // `restored` resolves without the user, so it never replaces another reason.
         reason: reason === 'restored' ? (earlierRow?.reason ?? reason) : reason,
-        expense: mergeRecords(earlierRow?.expense, expense),
+        expense:
+          earlierRow?.expense.type === 'expense'
+            ? mergeRecords(earlierRow.expense, expense)
+            : expense,
         comments: [...new Set([...(earlierRow?.comments ?? []), ...bodies])],
         createdAt: toInstant(getTimestamp()),
       };

@@ -53,12 +53,13 @@ export async function resolveRestoredChanges(
   );
   const storedRecords = await findRecords(
     transaction,
-    changes.map(change => change.expense),
+    changes.map(({id}) => ({type: 'expense', ledgerId, id})),
   );
   const resolvedChanges = changes.filter(
     ({id, reason, expense, attachments}) => {
       const storedRecord = storedRecords.find(record => record.id === id);
       const isRestored =
+        expense.type === 'expense' &&
         attachments.length === 0 &&
         mergeRecords(storedRecord, expense) === storedRecord;
       return reason === 'restored' && (isRestored || deletedIds.includes(id));
