@@ -11,15 +11,22 @@ afterEach(() => fs.rm(rootDirectory, {recursive: true, force: true}));
 
 export const DocumentDirectoryPath = `${rootDirectory}/Documents`;
 export const CachesDirectoryPath = `${rootDirectory}/Caches`;
+export const TemporaryDirectoryPath = `${rootDirectory}/tmp`;
 
 /** What Android's content providers serve, by URI. */
 export const contentByUri = new Map<string, string>();
 
-export const {appendFile, readdir, writeFile} = fs;
+export const {appendFile, readdir, stat, writeFile} = fs;
 export const exists = async (path: string) => existsSync(path);
 export const mkdir = (path: string) => fs.mkdir(path, {recursive: true});
 export const pathForGroup = async (groupId: string) =>
   `${rootDirectory}/${groupId}`;
+export const read = async (
+  path: string,
+  length: number,
+  position: number,
+  encoding: BufferEncoding,
+) => (await fs.readFile(path)).toString(encoding, position, position + length);
 export const readFile = (path: string, encoding: BufferEncoding = 'utf8') =>
   fs.readFile(path, encoding);
 export const unlink = (path: string) => fs.rm(path, {recursive: true});

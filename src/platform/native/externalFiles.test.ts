@@ -4,15 +4,9 @@ import {ImageManipulator} from 'expo-image-manipulator';
 import {externalFiles} from './externalFiles';
 import {toFileUri} from './fileSystem';
 
-jest.mock('@dr.pogodin/react-native-fs', () => {
-  const {readFile, stat} = require('node:fs/promises');
-  return {
-    ...require('../../../test/support/nativeFileSystem'),
-    stat,
-    read: async (path, length, position, encoding) =>
-      (await readFile(path)).toString(encoding, position, position + length),
-  };
-});
+jest.mock('@dr.pogodin/react-native-fs', () =>
+  require('../../../test/support/nativeFileSystem'),
+);
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: {manipulate: jest.fn()},
   SaveFormat: {JPEG: 'jpeg', PNG: 'png'},

@@ -2,6 +2,7 @@ import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {requireNativeModule} from 'expo';
 import {Platform} from 'react-native';
+import {deletePickerCopies} from './pickerCopies';
 import {createNativeServices} from '.';
 
 jest.mock('expo', () => ({
@@ -28,6 +29,9 @@ jest.mock('react-native-receive-sharing-intent', () => ({
 jest.mock('react-native-share', () => ({}));
 jest.mock('../onnxTextRecognizer', () => ({
   createOnnxTextRecognizer: () => ({}),
+}));
+jest.mock('./pickerCopies', () => ({
+  deletePickerCopies: jest.fn(async () => {}),
 }));
 
 /** Returns the names that the Swift or Kotlin sources under modules/ register. */
@@ -58,6 +62,15 @@ it.each([
     );
   },
 );
+
+it("deletes the pickers' copies from earlier runs", () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  deletePickerCopies.mockClear();
+
+  createNativeServices();
+
+  expect(deletePickerCopies).toHaveBeenCalledTimes(1);
+});
 
 it('follows a change of the time zone without a restart', () => {
   const timeZoneModule = {

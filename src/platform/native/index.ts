@@ -25,6 +25,7 @@ import {
 import {createNetworkMonitor} from './network';
 import {createPdfRenderer} from './pdfRenderer';
 import {createAndroidPermissions, iosPermissions} from './permissions';
+import {deletePickerCopies} from './pickerCopies';
 import {createPlayBilling} from './playBilling';
 import {createSecureStorage} from './secureStorage';
 import {shareSheet} from './shareSheet';
@@ -102,6 +103,8 @@ function createAndroidServices(
 
 /** Call it once, when the bundle loads: it starts listening for share intents and widget updates. */
 export function createNativeServices(): PlatformServices {
+  // After a failure, the next start deletes them.
+  deletePickerCopies().catch(() => {});
   const buildConfig = getBuildConfig();
   const commonServices = createCommonServices(buildConfig);
   return {
