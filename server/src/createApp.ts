@@ -7,7 +7,9 @@ import type {NestFastifyApplication} from '@nestjs/platform-fastify';
 import {ApiError, formatValidationError} from '@tallygoose/core/protocol';
 import {type AppDependencies, AppModule} from './app.module';
 import {UPLOAD_TYPES} from './attachments/attachments.controller';
+import {Database} from './database/database';
 import {runMigrations} from './database/migrate';
+import {revokeRestoredTokens} from './database/revokeRestoredTokens';
 import {ErrorFilter} from './http/error.filter';
 import {createHttpAdapter} from './http/httpAdapter';
 import {registerOpenApiRoute} from './http/openApi';
@@ -25,6 +27,7 @@ export async function createApp(
     createHttpAdapter(config, logger),
     {logger: createNestLogger(logger), abortOnError: false},
   );
+  await revokeRestoredTokens(app.get(Database), logger);
   app.useGlobalFilters(new ErrorFilter());
   app.useGlobalPipes(
     new StandardSchemaValidationPipe({

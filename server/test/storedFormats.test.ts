@@ -13,27 +13,46 @@ import {createJpegBytes, getAttachmentPath} from './support/testRecords';
 const readFixture = fileName =>
   readFileSync(path.join(import.meta.dirname, 'fixtures', fileName), 'utf8');
 
-it.each(['format1'])('opens a database of %s whole', async name => {
-  const {
-    sessionToken,
-    account,
-    subject,
-    inviteToken,
-    deletedLedgerId,
-    page,
-    rateSet,
-  } = JSON.parse(readFixture(`${name}.json`));
-  const {url, dropDatabase} = await createTemporaryDatabase();
-  onTestFinished(dropDatabase);
-  await executeSql(url, readFixture(`${name}.sql`));
-  const server = await startScopedServer({
-    environment: {DATABASE_URL: url},
+/** Each later fixture is an upgrade of the first, and holds the same values. */
+const {
+  sessionToken,
+  account,
+  subject,
+  inviteToken,
+  deletedLedgerId,
+  page,
+  rateSet,
+} = JSON.parse(readFixture('format1.json'));
+
+const startServer = databaseUrl =>
+  startScopedServer({
+    environment: {DATABASE_URL: databaseUrl},
     clock: createTestClock(rateSet.fetchedAt),
     integrations: {
       rateFeed: {fetchDailyFile: () => Promise.reject(new Error('timeout'))},
     },
   });
-  const owner = createTestClient(server.url, sessionToken);
+
+async function loadDump(name) {
+  const {url, dropDatabase} = await createTemporaryDatabase();
+  onTestFinished(dropDatabase);
+  await executeSql(url, readFixture(`${name}.sql`));
+  return url;
+}
+
+async function getTokenStatuses(server, token = sessionToken) {
+  const {sendRequest} = createTestClient(server.url, token);
+  return {
+    session: (await sendRequest('GET', '/account')).status,
+    invite: (
+      await sendRequest('POST', '/invites/preview', {token: inviteToken})
+    ).status,
+  };
+}
+
+it.each(['format1', 'format2'])('opens a database of %s whole', async name => {
+  const server = await startServer(await loadDump(name));
+  const owner = await server.signIn('Other', subject);
   const {
     ledgerId,
     cursor,
@@ -41,15 +60,11 @@ it.each(['format1'])('opens a database of %s whole', async name => {
   } = page;
 
   expect(await owner.requestBody('GET', '/account')).toEqual(account);
-  expect((await server.signIn('Other', subject)).account).toEqual(account);
   expect(await owner.syncLedger(ledgerId)).toEqual(page);
   expect((await owner.syncLedger(deletedLedgerId)).status).toBe('deleted');
   expect(
     await owner.requestBody('GET', getAttachmentPath({ledgerId, id})),
   ).toEqual(createJpegBytes());
-  expect(
-    await owner.requestBody('POST', '/invites/preview', {token: inviteToken}),
-  ).toMatchObject({ledgerId});
   expect(await owner.requestBody('GET', '/rates')).toEqual(rateSet);
   expect(await hasEntitlement(owner)).toBe(true);
 
@@ -57,4 +72,25 @@ it.each(['format1'])('opens a database of %s whole', async name => {
   expect(
     (await owner.syncLedger(ledgerId, {cursor, changes: [expense]})).records,
   ).toEqual([expense]);
+});
+
+it('keeps sessions and invites through an upgrade, a vacuum and a restart', async () => {
+  const databaseUrl = await loadDump('format1');
+  await startServer(databaseUrl);
+  await executeSql(databaseUrl, 'VACUUM (FULL, FREEZE) restore_marker');
+  expect(await getTokenStatuses(await startServer(databaseUrl))).toEqual({
+    session: 200,
+    invite: 200,
+  });
+});
+
+it('revokes the sessions and pending invites of a restored dump, once', async () => {
+  const databaseUrl = await loadDump('format2');
+  const server = await startServer(databaseUrl);
+  expect(await getTokenStatuses(server)).toEqual({session: 401, invite: 404});
+
+  const owner = await server.signIn('Other', subject, {isRenewal: true});
+  expect(
+    await getTokenStatuses(await startServer(databaseUrl), owner.sessionToken),
+  ).toEqual({session: 200, invite: 404});
 });

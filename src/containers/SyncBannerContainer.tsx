@@ -1,13 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {LIMITS} from '@tallygoose/core';
+import {GIGABYTE, LIMITS} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../components/common/Notice';
 import {useLedgers} from '../contexts/LedgerContext';
 import {useSignInMutation} from '../store/accountEndpoints';
 import {useAppSelector} from '../store/hooks';
 import {useGetSyncBacklogQuery} from '../store/syncEndpoints';
-
-const BYTES_PER_GIGABYTE = 1024 ** 3;
 
 /** Shows the most urgent state of sync that needs the user's attention. Being offline is not one. */
 export function SyncBannerContainer() {
@@ -66,7 +64,7 @@ export function SyncBannerContainer() {
         message={t(`syncStatus.ledgerProblems.${ledgerProblem.problem}`, {
           name,
           limit: LIMITS.ledgersPerAccount,
-          gigabytes: ledgerProblem.quotaBytes / BYTES_PER_GIGABYTE,
+          gigabytes: ledgerProblem.quotaBytes / GIGABYTE,
         })}
       />
     )

@@ -57,6 +57,7 @@ export type UnsentReason =
   | 'ledger_deleted'
   | 'expense_deleted'
   | 'attachment_limit'
+  | 'push_quota'
   | 'invalid'
   /** A restored backup lacks this version, and the user's role may not push it. It resolves when another member does. */
   | 'restored';

@@ -1,4 +1,5 @@
 const MEGABYTE = 1024 * 1024;
+export const GIGABYTE = 1024 * MEGABYTE;
 
 /** Input limits that the app and the server both enforce. Lengths are in Unicode code points. */
 export const LIMITS = {
@@ -25,5 +26,7 @@ export const LIMITS = {
   recordsPerSyncPage: 1_000,
   ledgersPerAccount: 200,
   participantsPerLedger: 50,
-  defaultAttachmentBytesPerAccount: 5 * 1024 * MEGABYTE,
+  /** The JSON of every record version that an account has pushed to ledgers that still exist. */
+  pushedBytesPerAccount: 5 * GIGABYTE,
+  defaultAttachmentBytesPerAccount: 5 * GIGABYTE,
 } as const;

@@ -108,6 +108,8 @@ export class AccountsService {
         return this.accounts.deleteAccount(transaction, id);
       },
     );
+    // A restored backup can contain the account, so the record of its deletion is kept outside the database.
+    this.logger.info({accountId: id}, 'account deleted');
     return {
       requiresManualRevocation:
         provider === 'apple' &&

@@ -20,6 +20,11 @@ export interface LedgerState extends LedgerAccess {
   isCursorKnown: boolean;
 }
 
+interface AccountUsage {
+  /** Across all ledgers of the user. It omits concurrent pushes. */
+  pushedByteCount: number;
+}
+
 @Injectable()
 export class LedgersRepository {
   /** Returns the state of each known ledger of `positions`, by ledger id. */
@@ -67,12 +72,15 @@ export class LedgersRepository {
     userId: string,
     ledgerId: string,
     cursor: string | null = null,
-  ): Promise<LedgerState | undefined> {
-    const [row] = await transaction.queryRows(
-      'SELECT 1 FROM ledgers WHERE id = $1 FOR NO KEY UPDATE',
-      [ledgerId],
+  ): Promise<(LedgerState & AccountUsage) | undefined> {
+    const [usage] = await transaction.queryRows<AccountUsage>(
+      `SELECT (SELECT coalesce(sum(pushed_bytes), 0)::bigint FROM memberships WHERE user_id = $2) AS "pushedByteCount"
+       FROM ledgers WHERE id = $1 FOR NO KEY UPDATE`,
+      [ledgerId, userId],
     );
-    return row && this.findState(transaction, userId, ledgerId, cursor);
+    const state =
+      usage && (await this.findState(transaction, userId, ledgerId, cursor));
+    return state && {...state, ...usage};
   }
 
   /** Locks every ledger that has a participant record of the user, in id order to prevent deadlocks. */
@@ -109,7 +117,7 @@ export class LedgersRepository {
       `WITH deleted_records AS (DELETE FROM records WHERE ledger_id = $1 AND version > 0),
          deleted_commits AS (DELETE FROM commits WHERE ledger_id = $1),
          deleted_invites AS (DELETE FROM invites WHERE ledger_id = $1),
-         ended_memberships AS (UPDATE memberships SET is_active = false WHERE ledger_id = $1)
+         ended_memberships AS (UPDATE memberships SET is_active = false, pushed_bytes = 0 WHERE ledger_id = $1)
        UPDATE ledgers SET is_deleted = true WHERE id = $1 RETURNING pg_notify($2, id::text)`,
       [ledgerId, CHANGE_CHANNEL],
     );

@@ -75,6 +75,7 @@ export class LedgersService {
     transaction: Transaction,
     ledgerId: string,
     records: readonly SyncRecord[],
+    senderId?: string,
   ): Promise<void> {
     const tombstones = records.filter(isTombstone);
     if (tombstones.some(({type}) => type === 'ledger')) {
@@ -83,7 +84,12 @@ export class LedgersService {
       return;
     }
     if (records.length > 0) {
-      await this.records.upsertRecords(transaction, ledgerId, records);
+      await this.records.upsertRecords(
+        transaction,
+        ledgerId,
+        records,
+        senderId,
+      );
     }
     if (tombstones.length > 0) {
       const children = await this.records.deleteChildren(

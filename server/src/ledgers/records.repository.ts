@@ -137,25 +137,39 @@ export class RecordsRepository {
     return page;
   }
 
-  /** Stores `records` as one commit, numbered from the ledger's version counter, and notifies the listeners. */
+  /**
+   * Stores `records` as one commit, numbered from the ledger's version counter, and notifies the listeners. Their bytes
+   * count against the quota of `senderId`.
+   */
   async upsertRecords(
     transaction: Transaction,
     ledgerId: string,
     records: readonly SyncRecord[],
+    senderId?: string,
   ): Promise<void> {
+    const recordsJson = JSON.stringify(records);
     await transaction.queryRows(
       `WITH head AS (
          UPDATE ledgers SET version = version + $3, nonce = gen_random_uuid() WHERE id = $1
          RETURNING version, nonce, pg_notify($4, id::text)
        ), new_commit AS (
          INSERT INTO commits (ledger_id, nonce, version) SELECT $1, nonce, version FROM head
+       ), usage AS (
+         UPDATE memberships SET pushed_bytes = pushed_bytes + $6 WHERE ledger_id = $1 AND user_id = $5
        )
        INSERT INTO records (ledger_id, version, type, id, expense_id, body_bytes, body)
        SELECT $1, version - $3 + ordinal, body->>'type', body->>'id', (body->>'expenseId')::uuid, pg_column_size(body), body
        FROM head, jsonb_array_elements($2) WITH ORDINALITY AS change (body, ordinal)
        ON CONFLICT (id, type, ledger_id) DO UPDATE SET (version, expense_id, body_bytes, body) =
          (excluded.version, excluded.expense_id, excluded.body_bytes, excluded.body)`,
-      [ledgerId, JSON.stringify(records), records.length, CHANGE_CHANNEL],
+      [
+        ledgerId,
+        recordsJson,
+        records.length,
+        CHANGE_CHANNEL,
+        senderId,
+        Buffer.byteLength(recordsJson),
+      ],
     );
   }
 

@@ -67,7 +67,12 @@ export class PushService {
         return access;
       }
       const {changedRecords, rejections} = applyChanges(
-        {userId, role: access.role, isRestoring},
+        {
+          userId,
+          role: access.role,
+          isRestoring,
+          pushedByteCount: state?.pushedByteCount,
+        },
         await this.loadAffectedRecords(transaction, push),
         changes,
       );
@@ -75,6 +80,7 @@ export class PushService {
         transaction,
         ledgerId,
         changedRecords,
+        userId,
       );
       return {status: 'ok', rejections};
     });

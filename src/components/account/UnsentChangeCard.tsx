@@ -1,4 +1,4 @@
-import {LIMITS} from '@tallygoose/core';
+import {GIGABYTE, LIMITS} from '@tallygoose/core';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDateFormat} from '../../contexts/TodayContext';
@@ -50,6 +50,7 @@ export function UnsentChangeCard({
         message={t(`unsentChanges.reasons.${reason}`, {
           name: ledgerName,
           limit: LIMITS.attachmentsPerExpense,
+          gigabytes: LIMITS.pushedBytesPerAccount / GIGABYTE,
         })}
       />
       {children}

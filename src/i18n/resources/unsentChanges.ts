@@ -24,6 +24,8 @@ export const en = {
     expense_deleted: 'This expense was deleted from “{{name}}”',
     attachment_limit:
       'This expense in “{{name}}” has reached the limit of {{limit}} receipts',
+    push_quota:
+      'Your account has reached its limit of {{gigabytes}} GB of synced changes. Delete a ledger to free space',
     invalid: 'The server did not accept this change to “{{name}}”',
     restored: '“{{name}}” was restored from a backup that lacks this version',
   },
@@ -49,6 +51,8 @@ export const zh: Translation<typeof en> = {
     ledger_deleted: '“{{name}}”已被删除',
     expense_deleted: '这笔账已从“{{name}}”中删除',
     attachment_limit: '“{{name}}”中这笔账的票据已达 {{limit}} 张的上限',
+    push_quota:
+      '账号同步的修改已达 {{gigabytes}} GB 的上限，删除账本可以腾出空间',
     invalid: '服务器未接受对“{{name}}”的这项修改',
     restored: '“{{name}}”已从备份恢复，备份中没有这个版本',
   },

@@ -26,16 +26,21 @@ const REASON_BY_CODE: Record<Rejection['code'], UnsentReason> = {
 };
 
 /** Returns the expense to list in Unsent changes, unless reverting the change loses no content. */
-function findLostWork({change: {record, isRestore}, code}: RejectedChange) {
+function findLostWork({
+  change: {record, isRestore},
+  code,
+  isOverQuota,
+}: RejectedChange) {
   if (isTombstone(record) || (isRestore && code === 'record_deleted')) {
     return [];
   }
-  const reason = isRestore ? 'restored' : REASON_BY_CODE[code];
+  const cause = isOverQuota ? 'push_quota' : REASON_BY_CODE[code];
+  const reason = isRestore ? 'restored' : cause;
   if (record.type === 'expense') {
     return {expenseId: record.id, reason};
   }
   return record.type === 'attachment' ||
-    (record.type === 'comment' && reason === 'invalid')
+    (record.type === 'comment' && code === 'invalid' && !isRestore)
     ? {expenseId: record.expenseId, reason}
     : [];
 }

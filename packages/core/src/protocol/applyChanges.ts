@@ -7,7 +7,7 @@ import {
   isRestoringOwner,
   type PushContext,
 } from './authorizeChange';
-import {findExceededLimit} from './findExceededLimit';
+import {findExceededLimit, findExceededQuota} from './findExceededLimit';
 import type {ParsedChange} from './parseChanges';
 import {RecordIndex} from './recordIndex';
 import type {Rejection, RejectionReason} from './sync';
@@ -123,7 +123,11 @@ function resolveChange(
   if (!current && !hasPermittedAuthor(context, records, merged)) {
     return {code: 'forbidden', message: 'createdBy must be a participant'};
   }
-  return findExceededLimit(records, current, merged) ?? merged;
+  return (
+    findExceededLimit(records, current, merged) ??
+    findExceededQuota(context, current, merged) ??
+    merged
+  );
 }
 
 function hasPermittedAuthor(

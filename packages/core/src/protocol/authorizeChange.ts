@@ -10,6 +10,8 @@ export interface PushContext {
   userId: string;
   role: Role;
   isRestoring?: boolean;
+  /** The caller's usage of `LIMITS.pushedBytesPerAccount` before this push. */
+  pushedByteCount?: number;
 }
 
 /** Only the owner's device restores participants and the records of other authors. */

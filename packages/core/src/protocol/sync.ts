@@ -70,6 +70,8 @@ const rejectionSchema = z.object({
     'participant_limit',
   ]),
   message: z.string(),
+  /** Refines `invalid`. It is not a code of its own, because released apps reject a response with an unknown code. */
+  isOverQuota: z.boolean().optional(),
   /** The server's version, to which the device reverts; null when the server has none. */
   record: syncRecordSchema.nullable(),
 });
@@ -122,7 +124,10 @@ export type LedgerPosition = z.infer<typeof ledgerPositionSchema>;
 export type LedgerSyncRequest = z.infer<typeof ledgerSyncRequestSchema>;
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 export type Rejection = z.infer<typeof rejectionSchema>;
-export type RejectionReason = Pick<Rejection, 'code' | 'message'>;
+export type RejectionReason = Pick<
+  Rejection,
+  'code' | 'message' | 'isOverQuota'
+>;
 export type LedgerPage = z.infer<typeof ledgerPageSchema>;
 export type LedgerFailure = z.infer<typeof ledgerFailureSchema>;
 export type LedgerSyncResult = LedgerPage | LedgerFailure;
