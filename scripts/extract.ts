@@ -8,7 +8,7 @@ interface ImageInput extends Omit<ExtractionInput, 'source' | 'text'> {
 }
 
 async function recognizeInput(input: ImageInput): Promise<ExtractionInput> {
-  // Text inputs do not pay for loading Skia and ONNX Runtime.
+  // Skia and ONNX Runtime are loaded for image inputs only.
   const {recognizeImageFile} = await import('./recognizeImageFile');
   const content = await recognizeImageFile(input.imagePath);
   return {...input, ...content, source: 'ocr'};

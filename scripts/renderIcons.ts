@@ -11,7 +11,7 @@ import {
 
 interface IconVariant {
   pixelSize: number;
-  gooseScale: number;
+  logoScale: number;
   /** The background is transparent if omitted. */
   cornerRadius?: number;
 }
@@ -19,13 +19,13 @@ interface IconVariant {
 const OUTPUT_DIRECTORY = join(__dirname, '../assets/images');
 
 const ICON_VARIANTS: Record<string, IconVariant> = {
-  'icon.png': {pixelSize: 1024, gooseScale: 1, cornerRadius: 0},
+  'icon.png': {pixelSize: 1024, logoScale: 1, cornerRadius: 0},
   // Android masks everything outside a circle of 66/108 of the width.
-  'adaptive-icon.png': {pixelSize: 1024, gooseScale: 0.66},
-  'splash-icon.png': {pixelSize: 1024, gooseScale: 1},
+  'adaptive-icon.png': {pixelSize: 1024, logoScale: 0.66},
+  'splash-icon.png': {pixelSize: 1024, logoScale: 1},
   'favicon.png': {
     pixelSize: 96,
-    gooseScale: 1.15,
+    logoScale: 1.15,
     cornerRadius: LOGO_CORNER_RADIUS,
   },
 };
@@ -44,7 +44,7 @@ function renderSvg(): string {
 
 function renderPng(
   canvasKit: CanvasKit,
-  {pixelSize, gooseScale, cornerRadius}: IconVariant,
+  {pixelSize, logoScale, cornerRadius}: IconVariant,
 ): Uint8Array {
   const surface = canvasKit.MakeSurface(pixelSize, pixelSize)!;
   const canvas = surface.getCanvas();
@@ -61,9 +61,9 @@ function renderPng(
     );
   }
 
-  const margin = (LOGO_SIZE * (1 - gooseScale)) / 2;
+  const margin = (LOGO_SIZE * (1 - logoScale)) / 2;
   canvas.translate(margin, margin);
-  canvas.scale(gooseScale, gooseScale);
+  canvas.scale(logoScale, logoScale);
   for (const {path, opacity} of LOGO_SHAPES) {
     paint.setColor(canvasKit.Color(255, 255, 255, opacity));
     canvas.drawPath(canvasKit.Path.MakeFromSVGString(path)!, paint);

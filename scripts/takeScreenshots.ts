@@ -1,4 +1,4 @@
-/** Writes the README's pictures to docs/images, from the browser build with sample data. */
+/** Writes the screenshots of README.md and LOOK.md to docs/images, from the browser build with sample data. */
 import {randomUUID} from 'node:crypto';
 import {
   type Browser,
@@ -78,7 +78,7 @@ async function capturePhoneScreens(browser: Browser): Promise<Buffer[]> {
   return [chat, timeline, statistics, reimbursement];
 }
 
-async function writePhonePicture(browser: Browser): Promise<void> {
+async function writePhoneScreenshots(browser: Browser): Promise<void> {
   const images = (await capturePhoneScreens(browser)).map(
     bytes => `<img src="data:image/png;base64,${bytes.toString('base64')}">`,
   );
@@ -92,7 +92,7 @@ async function writePhonePicture(browser: Browser): Promise<void> {
   await page.locator('body').screenshot({path: 'docs/images/screens.png'});
 }
 
-async function writeTabletPicture(browser: Browser): Promise<void> {
+async function writeTabletScreenshot(browser: Browser): Promise<void> {
   const page = await openFamilyLedger(browser, {
     locale: 'en-GB',
     viewport: TABLET_VIEWPORT,
@@ -111,8 +111,8 @@ async function takeScreenshots(): Promise<void> {
   const stopServers = await startServers();
   const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);
   try {
-    await writePhonePicture(browser);
-    await writeTabletPicture(browser);
+    await writePhoneScreenshots(browser);
+    await writeTabletScreenshot(browser);
   } finally {
     await browser.close();
     await stopServers?.();

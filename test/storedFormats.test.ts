@@ -159,7 +159,7 @@ describe.each(FORMAT_VERSIONS)('a device of format %i', formatVersion => {
     }
   });
 
-  it('gives all records and receipts to an empty server', async () => {
+  it('pushes all records and receipts to an empty server', async () => {
     await Promise.allSettled([device.syncRecords()]);
     await device.restartApp();
     await signIn(device.context, 'sync');

@@ -17,7 +17,7 @@ const TODAY = '2027-01-07';
 const JANUARY = {startDate: '2027-01-01', endDate: '2027-01-31'};
 const RATES = {CNY: '1', SAR: '1.9', JPY: '0.04712345', KWD: '23.456789'};
 
-/** In January on its own clock, whatever the month is in UTC. */
+/** Its local date is in January, whatever the month is in UTC. */
 const expenseArbitrary = fc
   .record({
     minorUnits: fc.integer({min: -1e9, max: 2e9}).filter(Boolean),

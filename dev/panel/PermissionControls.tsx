@@ -1,15 +1,13 @@
-import type {DevicePermission} from '../../src/platform/permissions';
+import {DEVICE_PERMISSIONS} from '../../src/contexts/PermissionsContext';
 import {useDevState} from '../devState';
 import {setDeniedPermissions} from '../platform/permissions';
-
-const PERMISSIONS: DevicePermission[] = ['camera', 'microphone', 'photos'];
 
 export function PermissionControls() {
   const {deniedPermissions} = useDevState();
   return (
     <fieldset>
       <legend>Deny permission</legend>
-      {PERMISSIONS.map(permission => (
+      {DEVICE_PERMISSIONS.map(permission => (
         <label key={permission}>
           <input
             type="checkbox"

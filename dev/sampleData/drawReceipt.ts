@@ -15,9 +15,9 @@ const MARGIN = 60;
 const PADDING = 40;
 const TITLE_HEIGHT = 120;
 const ROW_HEIGHT = 42;
-const TABLE_COLORS = ['#8a6f56', '#5f6b73', '#b9aa96', '#3f4650'];
+const BACKGROUND_COLORS = ['#8a6f56', '#5f6b73', '#b9aa96', '#3f4650'];
 
-/** Returns a JPEG of the paper lying on a table. `variant` selects the table and the angle. */
+/** Returns a JPEG of the receipt. `variant` selects the background color and the rotation. */
 export async function drawReceipt(
   {title, rows, totalLabel}: ReceiptContent,
   variant: number,
@@ -28,7 +28,8 @@ export async function drawReceipt(
     paperHeight + 2 * MARGIN,
   );
   const context = canvas.getContext('2d', {willReadFrequently: true})!;
-  context.fillStyle = TABLE_COLORS[variant % TABLE_COLORS.length] ?? 'gray';
+  context.fillStyle =
+    BACKGROUND_COLORS[variant % BACKGROUND_COLORS.length] ?? 'gray';
   context.fillRect(0, 0, canvas.width, canvas.height);
   context.translate(MARGIN, MARGIN);
   context.rotate(((variant % 3) - 1.2) * 0.015);

@@ -19,7 +19,7 @@ interface ReceiptTemplate {
   kind: AttachmentKind;
   address: string;
   vatPercent: number;
-  /** Takes what `extras` leave of the subtotal. */
+  /** Its price is the subtotal less `extras`. */
   mainItem: string;
   /** Each item with its percentage of the subtotal. */
   extras: Record<string, number>;

@@ -50,7 +50,7 @@ export function readBundle(bundlePath: string): Bundle {
     lineIndex += lineCount;
     return source ? {path: toProjectPath(source), code} : [];
   });
-  // A change of Metro's output format must not let the checks pass on nothing.
+  // A change of Metro's output format would otherwise pass every check with an empty module list.
   assert(
     modules.some(({path}) => path === 'App.tsx'),
     'The parsed bundle has no module with path App.tsx',

@@ -1,18 +1,16 @@
-import {getLocalDate, sumAmounts, toInstant} from '@tallygoose/core';
+import {sumAmounts, toInstant} from '@tallygoose/core';
 import {recordQueryPlans} from '../../test/support/queryPlans';
 import {
   createTestContext,
   saveTestExpenses,
 } from '../../test/support/testContext';
 import {createLedger} from '../services/ledgers';
+import {getExpenseDate} from '../utils/getExpenseDate';
 import {readExpensePage, summarizeExpenses} from './expenseRepository';
 
 const AUTHOR_ID = crypto.randomUUID();
 const DATE_RANGE = {startDate: '2027-01-02', endDate: '2027-01-04'};
 const HOUR_MS = 3_600_000;
-
-const getExpenseDate = expense =>
-  getLocalDate(expense.occurredAt, expense.utcOffsetMinutes);
 
 const getSortKey = expense =>
   getExpenseDate(expense) + expense.occurredAt + expense.id + expense.ledgerId;

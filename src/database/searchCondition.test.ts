@@ -1,5 +1,8 @@
-import {createRecord, createTombstone} from '@tallygoose/core';
-import {createTestExpense} from '@tallygoose/core/testing';
+import {createTombstone} from '@tallygoose/core';
+import {
+  createTestAttachment,
+  createTestExpense,
+} from '@tallygoose/core/testing';
 import {
   createTestContext,
   saveTestExpenses,
@@ -31,16 +34,6 @@ const EXPENSES = [
   {merchant: 'a_b'},
   {merchant: 'Top 10'},
 ];
-
-function createAttachment({ledgerId, id, createdBy, createdAt}, ocrText) {
-  const file = {mimeType: 'image/jpeg', byteSize: 1, pageCount: 1};
-  const key = {ledgerId, id: crypto.randomUUID(), expenseId: id};
-  return createRecord(
-    'attachment',
-    {...key, ...file, kind: 'receipt', ocrText, createdBy, createdAt},
-    1,
-  );
-}
 
 async function searchMerchants({context: {database}, ledgerId}, searchText) {
   const filter = {ledgerIds: [ledgerId], searchText};
@@ -162,7 +155,10 @@ describe('index maintenance', () => {
   });
 
   it('follows an edit and a deletion of the expense', async () => {
-    await storeTestRecords(expense, createAttachment(expense, 'MILK'));
+    await storeTestRecords(
+      expense,
+      createTestAttachment(expense, {ocrText: 'MILK'}),
+    );
     await storeTestRecords({
       ...expense,
       merchant: 'Panda',
@@ -175,8 +171,12 @@ describe('index maintenance', () => {
   });
 
   it('follows receipts that are added, recognized again and removed', async () => {
-    const receipt = createAttachment(expense, 'CRÈME');
-    await storeTestRecords(expense, receipt, createAttachment(expense, '牛奶'));
+    const receipt = createTestAttachment(expense, {ocrText: 'CRÈME'});
+    await storeTestRecords(
+      expense,
+      receipt,
+      createTestAttachment(expense, {ocrText: '牛奶'}),
+    );
     expect(await searchMerchants(device, 'creme 牛奶')).toEqual(['Lulu']);
     await storeTestRecords({...receipt, ocrText: 'Dates'});
     expect(await searchMerchants(device, 'creme')).toEqual([]);
@@ -187,7 +187,7 @@ describe('index maintenance', () => {
   });
 
   it('finds a receipt that arrived before its expense', async () => {
-    await storeTestRecords(createAttachment(expense, 'MILK'));
+    await storeTestRecords(createTestAttachment(expense, {ocrText: 'MILK'}));
     expect(await searchMerchants(device, 'milk')).toEqual([]);
     await storeTestRecords(expense);
     expect(await searchMerchants(device, 'milk')).toEqual(['Lulu']);
@@ -196,7 +196,7 @@ describe('index maintenance', () => {
   it('finds an invoice number in receipt text, but not a short number', async () => {
     await storeTestRecords(
       expense,
-      createAttachment(expense, 'No.884213 18:42'),
+      createTestAttachment(expense, {ocrText: 'No.884213 18:42'}),
     );
     expect(await searchMerchants(device, '884213')).toEqual(['Lulu']);
     expect(await searchMerchants(device, '18')).toEqual([]);

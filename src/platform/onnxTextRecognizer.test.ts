@@ -18,7 +18,7 @@ const EMPTY_CONTENT = {text: '', qrPayloads: []};
 function createRecognizer() {
   const {externalFiles} = createTestPlatform();
   const openSessions = new Set();
-  const create = jest.fn(async uri => {
+  const createSession = jest.fn(async uri => {
     openSessions.add(uri);
     return {
       run: async () => ({
@@ -30,23 +30,23 @@ function createRecognizer() {
   });
   const loadRuntime = jest.fn(async () => ({
     Tensor: class {},
-    InferenceSession: {create},
+    InferenceSession: {create: createSession},
   }));
   const recognizer = createOnnxTextRecognizer(externalFiles, loadRuntime);
   const recognizeText = () =>
     recognizer.recognizeText(externalFiles.addFile().uri);
-  return {recognizeText, loadRuntime, create, openSessions};
+  return {recognizeText, loadRuntime, createSession, openSessions};
 }
 
 it('loads the models on first use, once for concurrent images', async () => {
-  const {recognizeText, loadRuntime, create} = createRecognizer();
+  const {recognizeText, loadRuntime, createSession} = createRecognizer();
   expect(loadRuntime).not.toHaveBeenCalled();
 
   expect(await Promise.all([recognizeText(), recognizeText()])).toEqual([
     EMPTY_CONTENT,
     EMPTY_CONTENT,
   ]);
-  expect(create.mock.calls).toEqual([
+  expect(createSession.mock.calls).toEqual([
     ['file:///detection.onnx'],
     ['file:///recognition.onnx'],
   ]);
@@ -68,9 +68,9 @@ it('releases the models 15 seconds after the last image, and loads them again', 
 });
 
 it('leaves no session open when a model fails to load, and retries for the next image', async () => {
-  const {recognizeText, create, openSessions} = createRecognizer();
-  create
-    .mockImplementationOnce(create.getMockImplementation())
+  const {recognizeText, createSession, openSessions} = createRecognizer();
+  createSession
+    .mockImplementationOnce(createSession.getMockImplementation())
     .mockRejectedValueOnce(new Error('out of memory'));
 
   await expect(recognizeText()).rejects.toThrow('out of memory');

@@ -69,7 +69,7 @@ it('replaces a deleted ledger and its contents with one queued tombstone', async
 });
 
 describe('getMonthTotals', () => {
-  it('assigns an expense to the month of the place where it was entered', async () => {
+  it('assigns an expense to a month by its own UTC offset', async () => {
     const {context, ledgerId} = await createTestContext();
     context.platform.clock.utcOffsetMinutes = 480;
     await saveTestExpenses(context, ledgerId, [

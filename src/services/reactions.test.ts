@@ -159,7 +159,7 @@ describe.each([
   ['like', member => likeExpense(member, true)],
   ['comment', member => postComment(member, 'Hello')],
 ])('a %s', (recordType, addReaction) => {
-  it('joins the outbox', async () => {
+  it('is enqueued in the outbox', async () => {
     await addReaction(members.viewer);
     expect(
       await members.owner.database.queryRows(

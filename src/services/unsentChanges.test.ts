@@ -140,8 +140,8 @@ describe('listing', () => {
     ],
   ])(
     'lists %s of an expense that another member deleted',
-    async (_, write, expectedChange) => {
-      await write();
+    async (_, writeChange, expectedChange) => {
+      await writeChange();
       await deleteExpense(owner.context, expense);
       await syncDevices(owner, member);
       expect(await listRecords(member, 'expense')).toEqual([]);

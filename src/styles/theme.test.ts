@@ -1,3 +1,8 @@
+import {
+  BRAND_COLOR,
+  DARK_ACCENT_COLOR,
+  DARK_BRAND_COLOR,
+} from '../../plugins/brand';
 import {darkTheme, lightTheme, TONES} from './theme';
 
 function getLuminance(hexColor) {
@@ -36,4 +41,12 @@ it.each([
   ];
 
   expect(colorPairs.filter(pair => getContrastRatio(pair) < 4.5)).toEqual([]);
+});
+
+it('matches the colors of the native resources', () => {
+  expect([BRAND_COLOR, DARK_BRAND_COLOR, DARK_ACCENT_COLOR]).toEqual([
+    lightTheme.colors.header,
+    darkTheme.colors.header,
+    darkTheme.colors.accent,
+  ]);
 });

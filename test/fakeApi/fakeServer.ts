@@ -1,6 +1,6 @@
 /**
- * An in-memory server behind the `Api` interface. It decides with the same rules of core as the real one, and
- * test/integration/contract.test.ts holds the two to the same behavior.
+ * An in-memory server behind the `Api` interface. It shares core's protocol rules with the real server, and
+ * test/integration/contract.test.ts runs one suite against both.
  */
 import {ApiError, LONG_POLL_TIMEOUT_MS} from '@tallygoose/core/protocol';
 import type {Api} from '../../src/services/api/api';

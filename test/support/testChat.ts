@@ -17,9 +17,9 @@ export const RECEIPT_TEXT = [
 
 export const INVOICE_TEXT = '电子发票（普通发票）\n价税合计（小写）¥1280.00';
 
-/** Returns a test context, with what a user does in the Chat of its ledger. Every image reads as `RECEIPT_TEXT`. */
-export async function createTestChat(overrides = {}) {
-  const {context, ledgerId} = await createTestContext(overrides);
+/** Returns a test context, with the Chat operations of its ledger. Every image reads as `RECEIPT_TEXT`. */
+export async function createTestChat() {
+  const {context, ledgerId} = await createTestContext();
   const {externalFiles, fileStorage, textRecognizer} = context.platform;
   const recognizeText = jest
     .spyOn(textRecognizer, 'recognizeText')

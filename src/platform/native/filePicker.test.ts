@@ -10,7 +10,7 @@ jest.mock('react-native-image-picker', () => ({
 
 const FILE = {uri: 'file:///a', name: 'a', mimeType: 'type', byteCount: 3};
 
-it('describes photos and documents alike', async () => {
+it('converts photos and documents to the same file structure', async () => {
   launchImageLibrary.mockResolvedValue({
     assets: [{uri: 'file:///a', fileName: 'a', type: 'type', fileSize: 3}],
   });

@@ -18,7 +18,7 @@ it('stores every byte value, and returns a URI of the file', async () => {
   expect([...readFileSync(fileURLToPath(uri))]).toEqual([...bytes]);
 });
 
-it('keeps concurrent writes apart, and replaces an existing file', async () => {
+it('serializes concurrent writes, and replaces an existing file', async () => {
   await Promise.all(
     ['a/1', 'a/2', 'a/1'].map((path, index) =>
       fileStorage.writeFile(path, Uint8Array.of(index)),

@@ -19,12 +19,12 @@ it('passes the URI and the page to each native call', async () => {
 });
 
 it.each([
-  ['ERR_ENCRYPTED_PDF', true],
-  ['ERR_INVALID_PDF', false],
-])('distinguishes %s from other failures', async (code, isEncrypted) => {
+  ['ERR_ENCRYPTED_PDF', 'an EncryptedPdfError', expect.any(EncryptedPdfError)],
+  ['ERR_INVALID_PDF', 'the native error', {code: 'ERR_INVALID_PDF'}],
+])('rejects after %s with %s', async (code, _name, expectedError) => {
   const renderer = createPdfRenderer({
     getPageCount: () => Promise.reject({code}),
   });
-  const error = await renderer.openDocument(URI).catch(reason => reason);
-  expect(error instanceof EncryptedPdfError).toBe(isEncrypted);
+
+  await expect(renderer.openDocument(URI)).rejects.toEqual(expectedError);
 });

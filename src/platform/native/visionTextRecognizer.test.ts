@@ -1,6 +1,6 @@
 import {createVisionTextRecognizer} from './visionTextRecognizer';
 
-/** Text, left, right and top, as shares of the upright page measured from its top left corner. */
+/** Text, left, right and top, as fractions of the upright page measured from its top left corner. */
 const LINES = [
   ['56.75', 0.8, 0.95, 0.5],
   ['Careem receipt', 0.2, 0.8, 0.1],
@@ -11,12 +11,12 @@ const LINES = [
 it.each([
   ['an upright page', {width: 1000, height: 2000}, (x, y) => ({x, y: 1 - y})],
   [
-    'a page that lies on its side',
+    'a page rotated by 90°',
     {width: 2000, height: 1000},
     (x, y) => ({x: y, y: x}),
   ],
   [
-    'a page that is upside down',
+    'a page rotated by 180°',
     {width: 1000, height: 2000},
     (x, y) => ({x: 1 - x, y}),
   ],

@@ -50,6 +50,7 @@ it('deletes at the next start the files that an import wrote after the sign-out'
       files: [externalFiles.addFile()],
     }),
   ]);
+  expect(fileStorage.files.size).toBeGreaterThan(0);
   await device.restartApp();
   expect([...fileStorage.files.keys()]).toEqual([]);
 });

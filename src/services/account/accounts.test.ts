@@ -318,13 +318,13 @@ describe('a crash before any storage operation', () => {
     ],
   ])(
     'of %s loses nothing and leaves no other database',
-    async (_, prepare, operate, expectedNames) => {
+    async (_, prepareDevice, runOperation, expectedNames) => {
       let hasCrashed = true;
       for (let operationCount = 0; hasCrashed; operationCount++) {
         await resetFixture();
-        await prepare();
+        await prepareDevice();
         device.process.scheduleCrash(operationCount);
-        await Promise.allSettled([operate()]);
+        await Promise.allSettled([runOperation()]);
         hasCrashed = device.process.hasCrashed();
         await device.restartApp();
         await signInForSync();

@@ -57,7 +57,7 @@ function getBrightness(bytes, x, y) {
 }
 
 describe('images', () => {
-  it('stores a JPEG with EXIF orientation 6 upright and without its position', async () => {
+  it('stores a JPEG with EXIF orientation 6 upright and without GPS data', async () => {
     const result = await importBytes(
       addExifRotationAndPosition(createHalfBlackImage('jpeg', 'white')),
     );
@@ -96,7 +96,7 @@ describe('images', () => {
     },
   );
 
-  it('has the system convert a HEIC that claims to be a JPEG', async () => {
+  it('transcodes a HEIC that has the MIME type of a JPEG', async () => {
     const transcodeImage = stubTranscoding();
     await importBytes(createHeicHeader(6000, 4000), {mimeType: 'image/jpg'});
 

@@ -10,7 +10,6 @@ import {
 import {createSharedLedger} from '../../../test/support/testDevice';
 import {signIn} from '../account/accounts';
 import {TransportError} from '../api/errors';
-import {getRetryDelayMs} from './backoff';
 
 const MINUTE_MS = 60_000;
 
@@ -124,14 +123,6 @@ it('ends the long backoff of an upload when an outage ends', async () => {
   server.setFault();
   await advanceTime(MINUTE_MS);
   expect(await getBacklog(owner)).toEqual(EMPTY_BACKLOG);
-});
-
-it('spreads a retry over the upper half of its delay', () => {
-  jest.spyOn(Math, 'random').mockReturnValueOnce(0).mockReturnValueOnce(0.5);
-  expect([
-    getRetryDelayMs(3, MINUTE_MS),
-    getRetryDelayMs(2_000, MINUTE_MS),
-  ]).toEqual([2_000, 45_000]);
 });
 
 it('only renews the long poll while idle, and makes no request in the background', async () => {

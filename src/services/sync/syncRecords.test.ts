@@ -34,13 +34,13 @@ function advanceTime(durationMs) {
 const editExpense = (device, changes) =>
   updateExpense(device.context, {...expense, changes});
 
-/** Syncs, and runs `interleave` once, between the server's answer and its arrival. */
-function syncWithInterleaving({context}, interleave) {
+/** Syncs, and runs `operation` once, while the first response is in flight. */
+function syncWithInterleaving({context}, operation) {
   const syncLedgers = jest
     .fn(context.api.syncLedgers)
     .mockImplementationOnce(async request => {
       const response = await context.api.syncLedgers(request);
-      await interleave();
+      await operation();
       return response;
     });
   return syncRecords({...context, api: {syncLedgers}});
@@ -228,7 +228,7 @@ describe('batches', () => {
     expect(listPushedCounts()).toEqual([17, 3]);
   });
 
-  it('refreshes no screen when nothing changed', async () => {
+  it('invalidates no query when nothing changed', async () => {
     owner.invalidations.length = 0;
     await owner.syncRecords();
     expect(owner.invalidations).toEqual([]);

@@ -20,7 +20,7 @@ import {
 /** From this width in dp, a period's name is beside its amounts instead of above them. */
 const WIDE_LAYOUT_MIN_WIDTH = 250;
 
-/** The heights in dp that the layouts need. In a lower widget, as on a phone in landscape, they are scaled down. */
+/** The heights in dp that the layouts need. In a shorter widget, as on a phone in landscape, they are scaled down. */
 const LAYOUT_HEIGHTS = {wide: 144, narrow: 168};
 
 interface SpendingWidgetProps {

@@ -86,7 +86,7 @@ describe('on Android', () => {
   );
 
   it.each([140, 320])(
-    'fits the lowest widget at a width of %d dp',
+    'fits the minimum height at a width of %d dp',
     async width => {
       function measureHeight({props, children}) {
         if ('text' in props) {

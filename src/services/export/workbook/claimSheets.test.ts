@@ -3,7 +3,6 @@ import JSZip from 'jszip';
 import {openWorkbook} from '../../../../test/support/exportedFiles';
 import {i18n} from '../../../i18n';
 import {createClaimItems} from '../claim';
-import {formatChineseCapitals} from './chineseCapitals';
 import {createClaimSheets} from './claimSheets';
 import {writeWorkbook} from './writeWorkbook';
 
@@ -156,17 +155,4 @@ it('writes every merchant as text', async () => {
     const {t: type, v: value, f: formula} = sheets.Expenses[`D${index + 2}`];
     expect([type, value, formula]).toEqual(['s', expectedText, undefined]);
   });
-});
-
-it.each([
-  ['0.00', '零元整'],
-  ['0.05', '伍分'],
-  ['10.00', '壹拾元整'],
-  ['1409.50', '壹仟肆佰零玖元伍角'],
-  ['6007.14', '陆仟零柒元壹角肆分'],
-  ['16409.02', '壹万陆仟肆佰零玖元零贰分'],
-  ['100500000.00', '壹亿零伍拾万元整'],
-  ['-200.00', '负贰佰元整'],
-])('writes %s as %s', (amount, expectedText) => {
-  expect(formatChineseCapitals(amount)).toBe(`人民币${expectedText}`);
 });

@@ -1,31 +1,7 @@
-import {
-  BRAND_COLOR,
-  DARK_ACCENT_COLOR,
-  DARK_BRAND_COLOR,
-} from '../../plugins/brand';
-import {darkTheme, lightTheme} from '../../src/styles/theme';
-import {findDevelopmentFiles} from './bundles';
 import {findMissingApis} from './hermesApis';
 
 const checkModule = (path, code, otherPaths = []) =>
   findMissingApis({paths: [path, ...otherPaths], modules: [{path, code}]});
-
-it("finds the project's development files, and not those of packages", () => {
-  const developmentPaths = [
-    'dev/samples/a.png',
-    'test/support/a.ts',
-    'packages/core/src/testing/index.ts',
-    'packages/core/src/recognition/testing.ts',
-    'src/a.test.ts',
-  ];
-  const paths = [
-    ...developmentPaths,
-    'src/device.ts',
-    'node_modules/a/dev/index.js',
-  ];
-
-  expect(findDevelopmentFiles({paths})).toEqual(developmentPaths);
-});
 
 it.each([
   '[].toSorted()',
@@ -66,12 +42,4 @@ it('accepts a missing API only while its polyfill is in the bundle', () => {
       'node_modules/intl-pluralrules/polyfill.js',
     ]),
   ).toEqual([]);
-});
-
-it("gives the native resources the theme's colors", () => {
-  expect([BRAND_COLOR, DARK_BRAND_COLOR, DARK_ACCENT_COLOR]).toEqual([
-    lightTheme.colors.header,
-    darkTheme.colors.header,
-    darkTheme.colors.accent,
-  ]);
 });
