@@ -18,16 +18,16 @@ const AVATAR_HUES: HueName[] = [
 
 interface MemberAvatarProps {
   ledger: LedgerSummary;
-  /** Selects the colour, which is then the same on every device. */
   userId: string;
   size?: number;
 }
 
+/** Colours follow the order of joining, so they differ within a family and are the same on every device. */
 export function MemberAvatar({ledger, userId, size = 28}: MemberAvatarProps) {
-  const hueIndex = parseInt(userId.slice(0, 4), 16) % AVATAR_HUES.length;
-  const {color, tint} = useTheme().hues[AVATAR_HUES[hueIndex] ?? 'slate'];
-  const member = ledger.participants.find(({id}) => id === userId);
-  const [initial] = member?.displayName ?? '';
+  const index = ledger.participants.findIndex(({id}) => id === userId);
+  const hueName = AVATAR_HUES[index % AVATAR_HUES.length] ?? 'slate';
+  const {color, tint} = useTheme().hues[hueName];
+  const [initial] = ledger.participants[index]?.displayName ?? '';
   return (
     <Circle size={size} backgroundColor={tint}>
       {initial ? (
