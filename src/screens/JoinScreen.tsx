@@ -57,7 +57,7 @@ export function JoinScreen({
               <AppText role="heading" variant="title" align="center">
                 {preview.ledgerName}
               </AppText>
-              <Badge tone="accent" label={t(`sharing.roles.${preview.role}`)} />
+              <Badge tone="accent" label={t(`ledgers.roles.${preview.role}`)} />
               <AppText variant="detail" color="textSecondary" align="center">
                 {t(`sharing.roleDescriptions.${preview.role}`)}
               </AppText>

@@ -1,6 +1,7 @@
 import {checkModal, checkScreen} from './accessibilityChecks';
 import {
   acceptInvite,
+  chooseRole,
   createLoginState,
   getInvitePath,
   shareInvite,
@@ -136,7 +137,7 @@ test('sharing and the tablet layout have no serious accessibility violation', as
   const owner = await openDevice({devState: createLoginState('Lin')});
   await createFirstLedger(owner);
   await recordExpense(owner, 'Careem 100 SAR, business');
-  const inviteText = await shareInvite(owner, 'Read-only');
+  const inviteText = await shareInvite(owner, 'Viewer');
 
   const member = await openDevice({
     devState: createLoginState('Mum'),
@@ -165,7 +166,7 @@ test('sharing and the tablet layout have no serious accessibility violation', as
   await getButton(owner, 'Sharing').click();
   await checkScreen(getRow(owner, 'Mum'));
   await getRow(owner, 'Mum').click();
-  await getRadio(owner, 'Can edit').click();
+  await chooseRole(owner, 'Editor');
   await checkScreen(getButton(owner, 'Remove from ledger'));
 
   await openTab(member, 'Chat');

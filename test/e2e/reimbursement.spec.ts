@@ -143,7 +143,7 @@ test('a viewer exports a package, but cannot change a status or add a receipt', 
   await recordExpense(owner, 'Taxi 108.96 CNY, business');
   await openTab(owner, 'Reimbursement');
   await addReceipt(owner, 'Hotel');
-  const path = getInvitePath(await shareInvite(owner, 'Read-only'));
+  const path = getInvitePath(await shareInvite(owner, 'Viewer'));
   // Signing in has replaced the user id in the author filter.
   await expect(owner.getByText('1/2 covered')).toBeVisible();
 

@@ -1,5 +1,6 @@
 import {
   acceptInvite,
+  chooseRole,
   createLoginState,
   getInvitePath,
   shareInvite,
@@ -8,7 +9,6 @@ import {
 import {
   createFirstLedger,
   getButton,
-  getRadio,
   getTextBox,
   getVisibleText,
   openLedger,
@@ -33,7 +33,7 @@ test('acceptance 7: a viewer has no Confirm or Edit, and can comment', async ({
   openDevice,
 }) => {
   const owner = await openOwnerDevice(openDevice);
-  const inviteText = await shareInvite(owner, 'Read-only');
+  const inviteText = await shareInvite(owner, 'Viewer');
   const viewer = await openDevice({devState: createLoginState('Mum')});
   await getButton(viewer, 'Join a ledger').click();
   await getTextBox(viewer, 'Invite link').fill(inviteText);
@@ -54,7 +54,7 @@ test('acceptance 7: a viewer has no Confirm or Edit, and can comment', async ({
 
   await getButton(owner, 'Sharing').click();
   await getButton(owner, 'Mum Viewer').click();
-  await getRadio(owner, 'Can edit').click();
+  await chooseRole(owner, 'Editor');
   await expect(getButton(viewer, 'Edit')).toBeVisible();
 
   await getButton(viewer, 'Back').click();
@@ -69,7 +69,7 @@ test("acceptance 8: an editor's edit on a tablet reaches the owner's timeline; r
   openDevice,
 }) => {
   const owner = await openOwnerDevice(openDevice);
-  const path = getInvitePath(await shareInvite(owner, 'Can edit'));
+  const path = getInvitePath(await shareInvite(owner, 'Editor'));
   await openTab(owner, 'Timeline');
   const editor = await openDevice({
     devState: createLoginState('Dad'),

@@ -35,7 +35,9 @@ export function MemberSection({
   const canManage = hasPermission(ledger.role, 'manageLedger');
   return (
     <>
-      <ListSection title={t('sharing.members')}>
+      <ListSection
+        title={t('sharing.members')}
+        footnote={canManage ? undefined : t('sharing.memberHint')}>
         {members.map(({id, role}) => (
           <ListRow
             key={id}

@@ -34,7 +34,7 @@ export function PendingInviteSection({
           <ListRow
             key={id}
             icon="link"
-            title={t(`sharing.roles.${role}`)}
+            title={t(`ledgers.roles.${role}`)}
             subtitle={t('sharing.expires', {
               time: formatDateTime(expiresAt, utcOffsetMinutes),
             })}

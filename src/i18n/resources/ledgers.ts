@@ -53,7 +53,7 @@ export const zh: Translation<typeof en> = {
   tooMany: '最多只能有 {{limit}} 个账本，请先删除一个。',
   roles: {
     owner: '所有者',
-    editor: '可编辑',
-    viewer: '仅查看',
+    editor: '编辑者',
+    viewer: '查看者',
   },
 };

@@ -3,23 +3,21 @@ import type {Translation} from '../translation';
 export const en = {
   title: 'Sharing',
   invite: 'Invite someone',
-  access: 'Access',
-  roles: {viewer: 'Read-only', editor: 'Can edit'},
+  role: 'Role',
   roleDescriptions: {
-    viewer:
-      'A viewer sees expenses, receipts and statistics, and can like and comment.',
-    editor:
-      'An editor sees everything, and can also add, edit and delete expenses.',
+    viewer: 'Sees every expense and receipt, and can like and comment',
+    editor: 'Sees everything, and can also add, edit and delete expenses',
   },
   shareLink: 'Share invite link',
   inviteHint:
-    'Each link admits one person and is valid for {{days}} days. Members do not need Pro.',
+    'Each link works for one person and expires in {{days}} days. Members do not need Pro.',
   inviteText: 'Join my ledger “{{name}}” in Tallygoose: {{url}}',
   pendingInvites: 'Pending invites',
   expires: 'Expires {{time}}',
   cancelInvite: 'Cancel invite',
   members: 'Members',
-  nameMissing: 'Members cannot see your name yet.',
+  memberHint: 'Only the owner can invite people and change roles.',
+  nameMissing: 'Set a display name so that members know who you are.',
   revoke: 'Remove from ledger',
   revokeTitle: 'Remove {{name}}?',
   revokeMessage:
@@ -28,14 +26,14 @@ export const en = {
   leaveLedger: 'Leave this ledger',
   leaveTitle: 'Leave “{{name}}”?',
   leaveMessage:
-    'It will disappear from your devices, and what you added stays in it. To return, you need a new invite.',
+    'It will disappear from your devices, and what you added stays in it. You will need a new invite to rejoin.',
   leave: 'Leave',
   join: {
     title: 'Join a ledger',
     link: 'Invite link',
-    placeholder: 'Paste the link or the whole message',
-    hint: 'Ask the ledger’s owner for an invite link. Joining is free.',
-    invitedBy: '{{name}} invites you to',
+    placeholder: 'Paste the link here',
+    hint: 'Ask the ledger’s owner for an invite link.\nJoining is free.',
+    invitedBy: '{{name}} invites you to join',
     action: 'Join',
   },
 };
@@ -43,11 +41,10 @@ export const en = {
 export const zh: Translation<typeof en> = {
   title: '共享',
   invite: '邀请成员',
-  access: '权限',
-  roles: {viewer: '仅查看', editor: '可编辑'},
+  role: '角色',
   roleDescriptions: {
-    viewer: '可以查看账目、票据和统计，也可以点赞、评论。',
-    editor: '可以查看全部内容，还可以添加、修改和删除账目。',
+    viewer: '可以查看全部账目和票据，并点赞、评论',
+    editor: '可以查看、添加、修改和删除账目',
   },
   shareLink: '分享邀请链接',
   inviteHint: '每个链接限一人使用，{{days}} 天内有效。成员无需购买 Pro。',
@@ -56,7 +53,8 @@ export const zh: Translation<typeof en> = {
   expires: '{{time}} 到期',
   cancelInvite: '取消邀请',
   members: '成员',
-  nameMissing: '你还没有昵称，成员认不出你。',
+  memberHint: '只有所有者可以邀请成员、更改角色。',
+  nameMissing: '设置一个昵称，方便其他成员认出你。',
   revoke: '移出账本',
   revokeTitle: '将 {{name}} 移出账本？',
   revokeMessage: '账本会从对方的设备上消失，对方记过的账仍会保留。',
@@ -70,7 +68,7 @@ export const zh: Translation<typeof en> = {
     title: '加入账本',
     link: '邀请链接',
     placeholder: '粘贴链接或整条消息',
-    hint: '请账本的所有者发给你一个邀请链接，加入免费。',
+    hint: '向账本的所有者要一个邀请链接，\n即可免费加入。',
     invitedBy: '{{name}} 邀请你加入',
     action: '加入',
   },

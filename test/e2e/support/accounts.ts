@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {expect} from '@playwright/test';
-import {getButton, getRadio} from './actions';
+import {getButton} from './actions';
 
 /** The `devState` of a device whose cloud account no other test uses. */
 export const createLoginState = name => ({
@@ -16,10 +16,14 @@ export async function turnOnSync(page) {
   await getButton(page, 'Back').click();
 }
 
+/** The accessible name of a role continues with its description. */
+export const chooseRole = (page, name) =>
+  page.getByRole('radio', {name}).click();
+
 /** Starts in a tab of a device that is signed out, and ends there. Returns the text that was shared. */
-export async function shareInvite(page, access) {
+export async function shareInvite(page, roleName) {
   await getButton(page, 'Sharing').click();
-  await getRadio(page, access).click();
+  await chooseRole(page, roleName);
   await getButton(page, 'Share invite link').click();
   await getButton(page, 'Sign in with Google').click();
   const shareSheet = page.getByRole('dialog', {name: 'Join my ledger'});
