@@ -23,6 +23,7 @@ import {createAuthorizer, type SessionPlatform} from './session';
 
 const RATES_TIMEOUT_MS = 8_000;
 const SYNC_TIMEOUT_MS = 60_000;
+const MAX_SYNC_TIMEOUT_MS = 240_000;
 const LONG_POLL_MARGIN_MS = 10_000;
 const FILE_BASE_TIMEOUT_MS = 30_000;
 /** The slowest connection on which a file transfer still completes. */
@@ -49,6 +50,21 @@ const getInvitesUrl = (ledgerId: string) => `/ledgers/${ledgerId}/invites`;
 
 const getParticipantUrl = ({ledgerId, userId}: ParticipantKey) =>
   `/ledgers/${ledgerId}/participants/${userId}`;
+
+/** A retry has the same size, so a fixed timeout could fail forever. Each sync gets twice the duration of the last. */
+function createSyncSender(sendRequest: SendRequest): SendRequest {
+  let lastDurationMs = 0;
+  return request => {
+    const startTime = Date.now();
+    const timeout = Math.min(
+      Math.max(SYNC_TIMEOUT_MS, 2 * lastDurationMs),
+      MAX_SYNC_TIMEOUT_MS,
+    );
+    return sendRequest({...request, timeout}).finally(() => {
+      lastDurationMs = Date.now() - startTime;
+    });
+  };
+}
 
 export function createHttpApi(
   platform: Pick<PlatformServices, 'apiUrl' | 'network'> & SessionPlatform,
@@ -95,6 +111,8 @@ export function createHttpApi(
   const sendAuthorized: SendRequest = request =>
     authorizeRequest(sessionToken => sendRequest({...request, sessionToken}));
 
+  const sendSync = createSyncSender(sendAuthorized);
+
   return {
     ...openApi,
     getAccount: () => sendAuthorized({url: '/account', schema: accountSchema}),
@@ -113,12 +131,11 @@ export function createHttpApi(
         timeout: SYNC_TIMEOUT_MS,
       }),
     syncLedgers: (data, signal) =>
-      sendAuthorized({
+      sendSync({
         method: 'POST',
         url: '/sync',
         data,
         schema: syncResponseSchema,
-        timeout: SYNC_TIMEOUT_MS,
         signal,
       }),
     waitForChanges: (data, signal) =>
