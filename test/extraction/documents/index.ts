@@ -14,6 +14,9 @@ export const RECOGNIZED_DOCUMENTS = readCases('../documents/recognized');
 /** Bank and wallet messages whose wording or layout differs from the usual. */
 export const NOTICES = readCases('../documents/notices');
 
+/** Receipts, folios and tickets of many countries, written with joined words and lost symbols. */
+export const BILLS = readCases('../documents/bills');
+
 /** Reads recognized text whose rows are separated by `|`, sent from Riyadh at noon on 7 January 2027. */
 export function extractRows(
   rows: string,

@@ -30,7 +30,10 @@ export interface ResolvedCurrency {
   isFlagged: boolean;
 }
 
-function createUniqueTerm(currency: string, isHomograph = false): CurrencyTerm {
+export function createUniqueTerm(
+  currency: string,
+  isHomograph = false,
+): CurrencyTerm {
   return {currencies: [currency], likeliest: currency, isHomograph};
 }
 

@@ -25,7 +25,9 @@ const hasCertainAmount = ({amount, flaggedFields}: ExtractedDraft) =>
 /** Returns no draft for a fragment of a notice. */
 function extractPartDrafts(input: ExtractionInput): ExtractedDraft[] {
   if (isPaymentNotice(input.text)) {
-    return [extractDocumentDraft(input)].filter(hasCertainAmount);
+    return [extractDocumentDraft(input)].filter(
+      draft => hasCertainAmount(draft) || (draft.amount && draft.merchant),
+    );
   }
   const drafts = LABEL_PATTERN.test(input.text)
     ? []

@@ -1,6 +1,7 @@
 /** Reads a document's currency from its symbols and codes, or infers it from the issuer's country. */
 import {BASE_CURRENCY} from '../../currencies';
 import {
+  createUniqueTerm,
   type CurrencyTerm,
   findCurrencyTerms,
   findPlaceCurrencies,
@@ -8,11 +9,11 @@ import {
   type ResolvedCurrency,
   resolveCurrency,
 } from '../currency';
-import type {TextMatch} from '../textMatch';
+import {findPatternMatches, removeOverlaps, type TextMatch} from '../textMatch';
 import {YUAN_CURRENCIES} from '../vocabulary/currencyTerms';
 import type {LabelledAmount} from './amount/labelledAmounts';
 import type {ParsedDocument} from './types';
-import {REGION_MARKERS} from './vocabulary/regionMarkers';
+import {LETTER_SYMBOLS, REGION_MARKERS} from './vocabulary/regionMarkers';
 
 const REGION_WEIGHTS = {marker: 4, place: 2, timeZone: 1};
 
@@ -27,6 +28,9 @@ const CURRENCY_FIELD =
 const MONETARY_SUFFIX = /^[ :.)=-]{0,3}\d(?!\d{7})/;
 /** In a payment, this makes a code of a word such as `try` or `mad`. */
 const PRICE_SUFFIX = /^ ?[\d,]+\.\d/;
+
+/** The rest of a reference code whose first letters spell a currency: `TL59PQ81`. */
+const REFERENCE_SUFFIX = /^\d+[a-z]{1,4}\d/;
 
 /** Returns each distinct value with the sum of its weights, the heaviest first. */
 function sumWeights<T>(votes: [T, number][]): [T, number][] {
@@ -65,23 +69,41 @@ export function inferRegionCurrency(
   return sumWeights(votes)[0]?.[0] ?? null;
 }
 
+function findLetterSymbols(
+  foldedText: string,
+  currency: string,
+): TextMatch<CurrencyTerm>[] {
+  const pattern = LETTER_SYMBOLS[currency];
+  return pattern
+    ? findPatternMatches(foldedText, [
+        {pattern, parseMatch: () => createUniqueTerm(currency)},
+      ])
+    : [];
+}
+
 /** Omits a word or abbreviation that the issuer's country contradicts: `SR` is also a tax code, `BHD` a legal form. */
 export function findPlausibleTerms(
   foldedText: string,
   {isPayment, regionCurrency, timeZone}: ParsedDocument,
 ): TextMatch<CurrencyTerm>[] {
-  return findCurrencyTerms(foldedText).filter(({start, end, value: term}) => {
+  const homeCurrency = regionCurrency ?? getLocalCurrency(timeZone) ?? '';
+  const terms = removeOverlaps([
+    ...findCurrencyTerms(foldedText),
+    ...findLetterSymbols(foldedText, homeCurrency),
+  ]);
+  return terms.filter(({start, end, value: term}) => {
     const termText = foldedText.slice(start, end);
     const suffix = foldedText.slice(end, end + CONTEXT_LENGTH);
     const isCode =
       termText.toUpperCase() === term.likeliest &&
       (termText !== 'bhd' || regionCurrency !== 'MYR');
+    if (/[a-z]$/.test(termText) && REFERENCE_SUFFIX.test(suffix)) {
+      return false;
+    }
     return (
       (isCode && isPayment && PRICE_SUFFIX.test(suffix)) ||
       UNMISTAKABLE_TERM.test(termText) ||
-      term.currencies.includes(
-        regionCurrency ?? getLocalCurrency(timeZone) ?? '',
-      ) ||
+      term.currencies.includes(homeCurrency) ||
       (!term.isHomograph &&
         (isCode ||
           (regionCurrency === null &&
@@ -163,14 +185,10 @@ export function resolveAmountCurrency(
     amount.term.currencies.length > 1 &&
     !amount.term.currencies.includes(regionCurrency);
   if (isForeignDollarSign) {
-    const printsLocalCurrency = findPlausibleTerms(
-      document.foldedText,
-      document,
-    ).some(({value}) => value.likeliest === regionCurrency);
-    return {
-      currency: printsLocalCurrency ? regionCurrency : 'USD',
-      isFlagged: true,
-    };
+    const terms = findPlausibleTerms(document.foldedText, document);
+    return terms.some(({value}) => value.likeliest === regionCurrency)
+      ? {currency: regionCurrency, isFlagged: true}
+      : {currency: 'USD', isFlagged: !/\busd\b/.test(document.foldedText)};
   }
   if (amount.term) {
     return resolveTerm(amount.term, document);

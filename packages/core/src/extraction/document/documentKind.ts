@@ -3,10 +3,12 @@ import type {AttachmentKind} from '../../records';
 import {foldText, normalizeText} from '../normalize';
 import {parseDocumentText} from './documentText';
 import {findInvoiceQr} from './invoiceQr';
+import type {Keywords} from './keywords';
 import {
   BILL_MARKERS,
   CONVERSATIONAL_DAYS,
   DECISIVE_NOTICE_MARKERS,
+  GENERATED_TEXT_TRAITS,
   INVOICE_MARKERS,
   INVOICE_TITLES,
   NOTICE_TITLES,
@@ -17,11 +19,15 @@ import {
 
 const BILL_MARKER_WEIGHT = 2;
 const MIN_NOTICE_TRAIT_COUNT = 2;
+const MESSAGE_TRAITS = [...NOTICE_TRAITS, ...GENERATED_TEXT_TRAITS];
 
-function hasNoticeWording(foldedText: string): boolean {
+function hasNoticeWording(
+  foldedText: string,
+  traits: readonly Keywords[],
+): boolean {
   return (
     DECISIVE_NOTICE_MARKERS.test(foldedText) ||
-    NOTICE_TRAITS.filter(trait => trait.test(foldedText)).length >=
+    traits.filter(trait => trait.test(foldedText)).length >=
       MIN_NOTICE_TRAIT_COUNT
   );
 }
@@ -29,14 +35,17 @@ function hasNoticeWording(foldedText: string): boolean {
 /** True for a pasted bank or wallet notice, false for a sentence that a person typed. */
 export function isPaymentNotice(text: string): boolean {
   const foldedText = foldText(normalizeText(text));
-  return hasNoticeWording(foldedText) && !CONVERSATIONAL_DAYS.test(foldedText);
+  return (
+    hasNoticeWording(foldedText, MESSAGE_TRAITS) &&
+    !CONVERSATIONAL_DAYS.test(foldedText)
+  );
 }
 
 /** True for the recognized text of a wallet screen, a banking app or a bank's message. */
 export function isPaymentScreen(foldedText: string): boolean {
   const screenMarkerCount =
     PAYMENT_SCREEN_MARKERS.countDistinct(foldedText) +
-    Number(hasNoticeWording(foldedText));
+    Number(hasNoticeWording(foldedText, NOTICE_TRAITS));
   return (
     NOTICE_TITLES.test(foldedText) ||
     screenMarkerCount >

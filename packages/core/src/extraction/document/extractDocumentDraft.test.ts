@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {findFailures} from '../../../../../test/extraction/corpus';
 import {
+  BILLS,
   extractRows,
   NOTICES,
   RECOGNIZED_DOCUMENTS,
@@ -13,7 +14,7 @@ import {extractDocumentDraft} from './extractDocumentDraft';
 describe.each([
   ['transcript', TRANSCRIBED_DOCUMENTS],
   ['recognized text', RECOGNIZED_DOCUMENTS],
-  ['text', NOTICES],
+  ['text', [...NOTICES, ...BILLS]],
 ])('the %s', (_name, documents) => {
   it.each(documents)('of $id gives its labelled draft', labelledCase => {
     const failedMetrics = Object.entries(findFailures([labelledCase])).flatMap(

@@ -22,6 +22,7 @@ import {parseDocumentText} from './documentText';
 import {findInvoiceQr} from './invoiceQr';
 import {findDocumentMerchant} from './merchant/documentMerchant';
 import type {ParsedDocument} from './types';
+import {joinWrappedLines} from './wrappedLines';
 
 const APPENDED_REMARK = /[\n.。】,] ?([a-z ]{4,14}|[\u4e00-\u9fff]{2,4})$/;
 
@@ -31,7 +32,9 @@ function parseDocument({
   qrPayloads = [],
   timeZone,
 }: ExtractionInput): ParsedDocument {
-  const {rows, foldedText} = parseDocumentText(text);
+  const {rows, foldedText} = parseDocumentText(
+    source === 'ocr' ? joinWrappedLines(text) : text,
+  );
   const invoiceQr = findInvoiceQr(qrPayloads);
   return {
     rows,
@@ -95,7 +98,7 @@ export function extractDocumentDraft(input: ExtractionInput): ExtractedDraft {
     currency: fields.currency.currency,
     occurredAt: fields.occurredAt.occurredAt,
     merchant,
-    category: classifyDocumentCategory(document.foldedText, merchant),
+    category: classifyDocumentCategory(document, amounts, merchant),
     kind: findAppendedKind(input, document),
     flaggedFields: FLAGGABLE_FIELDS.filter(field => fields[field].isFlagged),
   };

@@ -9,6 +9,7 @@ export interface Keywords {
   test(foldedText: string): boolean;
   findFirst(foldedText: string): RegExpExecArray | null;
   countDistinct(foldedText: string): number;
+  removeAll(foldedText: string): string;
 }
 
 /**
@@ -42,5 +43,6 @@ export function defineKeywords(template: TemplateStringsArray): Keywords {
       resetPattern().test(foldedText)
         ? new Set(foldedText.match(getPattern())).size
         : 0,
+    removeAll: foldedText => foldedText.replace(getPattern(), ''),
   };
 }

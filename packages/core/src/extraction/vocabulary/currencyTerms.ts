@@ -12,7 +12,7 @@ export const UNIQUE_CURRENCY_TERMS: Record<string, string> = {
   COP: 'col$|colombian peso|colombian pesos|哥伦比亚比索',
   CZK: 'kč|koruna|korun|czech koruna|czech crowns|捷克克朗',
   DKK: 'danish krone|danish kroner|丹麦克朗',
-  EGP: 'e£|egyptian pound|egyptian pounds|埃镑|埃及镑|ج.م',
+  EGP: 'e£|l.e|egyptian pound|egyptian pounds|埃镑|埃及镑|ج.م',
   ETB: 'birr|比尔',
   EUR: '€|euro|euros|欧元|欧',
   GBP: '£|quid|sterling|pound sterling|pounds sterling|british pound|british pounds|英镑|英磅|镑',

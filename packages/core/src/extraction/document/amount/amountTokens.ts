@@ -83,6 +83,7 @@ function findNumberTokens(
         hasMinusSign:
           isMinusSignAt(row, start - 1) ||
           isMinusSignAt(row, tokenStart - 1) ||
+          (tokenStart === 2 && row.startsWith('- ')) ||
           (end === row.length - 1 &&
             isMinusSignAt(row, end) &&
             digits.includes('.')),

@@ -54,6 +54,14 @@ export function sumValues(amounts: LabelledAmount[]): Thousandths {
   return amounts.reduce((sum, {value}) => sum + value, 0n);
 }
 
+/** Subtracts discounts and amounts with a minus sign, and adds the others. */
+export function sumSignedValues(amounts: LabelledAmount[]): Thousandths {
+  const credits = amounts.filter(
+    ({hasMinusSign, role}) => hasMinusSign || role === 'discount',
+  );
+  return sumValues(amounts) - 2n * sumValues(credits);
+}
+
 export function compareValues(left: Thousandths, right: Thousandths): number {
   return Number(left - right);
 }
@@ -106,7 +114,9 @@ function applyAdjustment(
   {role, value, hasMinusSign}: LabelledAmount,
 ): PartialSum[] {
   const signs =
-    role === null ? [hasMinusSign ? -1n : 1n] : (SIGNS_BY_ROLE[role] ?? []);
+    role === null || role === 'amount'
+      ? [hasMinusSign ? -1n : 1n]
+      : (SIGNS_BY_ROLE[role] ?? []);
   return value === 0n || partialSums.length > MAX_PARTIAL_SUM_COUNT
     ? []
     : signs.flatMap(sign =>
@@ -172,7 +182,13 @@ export function deriveAmounts(
 export function listSettledValues(summary: LabelledAmount[]): Thousandths[] {
   const tenders = summary.filter(isTender);
   const change = summary.find(amount => amount.role === 'change')?.value ?? 0n;
-  return [...tenders.map(({value}) => value), sumValues(tenders)]
+  // `Amount paid` restates the row of the card.
+  const distinctTenders = tenders.filter(
+    ({role, value}) =>
+      role !== 'paid' ||
+      !tenders.some(other => other.role !== 'paid' && other.value === value),
+  );
+  return [...tenders.map(({value}) => value), sumValues(distinctTenders)]
     .map(value => value - change)
     .filter(value => value > 0n);
 }

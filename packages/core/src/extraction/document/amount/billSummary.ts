@@ -2,7 +2,7 @@
 import type {DocumentRow} from '../documentText';
 import {TAX_SUMMARY_HEADINGS} from '../vocabulary/amountLabels';
 import {hasSeparator, isMonetary} from './amountTokens';
-import {compareValues, hasRole, isTotal, sumValues} from './arithmetic';
+import {compareValues, hasRole, isTotal, sumSignedValues} from './arithmetic';
 import {correctRoles} from './contextualRoles';
 import type {LabelledAmount, Thousandths} from './labelledAmounts';
 import {MAX_LABEL_LENGTH} from './labelRole';
@@ -131,10 +131,7 @@ export function summarizeBill(
   const taxSummaryRowIndex = rows.findIndex(row =>
     TAX_SUMMARY_HEADINGS.test(row.foldedText),
   );
-  const credits = items.filter(
-    item => item.hasMinusSign || item.role === 'discount',
-  );
-  const itemSum = sumValues(items) - 2n * sumValues(credits);
+  const itemSum = sumSignedValues(items);
   return {
     summary: correctRoles(
       billAmounts.slice(items.length).slice(-MAX_SUMMARY_LENGTH),

@@ -4,6 +4,8 @@ import {
   AMOUNT_LABELS,
   type AmountRole,
   ITEM_COUNTS,
+  PAID_SUFFIXES,
+  UNRELATED_SUFFIXES,
 } from '../vocabulary/amountLabels';
 
 export const MAX_LABEL_LENGTH = 64;
@@ -36,6 +38,16 @@ export function classifyLabel(foldedLabel: string): AmountRole | null {
   return itemCount && !/^\d/.test(itemCount) && /^tot(?:al)?$/.test(label)
     ? 'subtotal'
     : (AMOUNT_LABELS.find(([keywords]) => keywords.test(label))?.[1] ?? null);
+}
+
+/** Lets the words directly after an amount rule it out, or give it a role where `labelRole` is null. */
+export function classifySuffix(
+  suffix: string,
+  labelRole: AmountRole | null,
+): AmountRole | null {
+  return UNRELATED_SUFFIXES.test(suffix)
+    ? 'unrelated'
+    : (labelRole ?? (PAID_SUFFIXES.test(suffix) ? 'paid' : null));
 }
 
 /** Returns the role that the row above gives an amount that is alone in the row `rowIndex`. */

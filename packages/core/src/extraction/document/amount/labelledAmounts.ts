@@ -8,12 +8,13 @@ import {
 import {findPlausibleTerms} from '../documentCurrency';
 import type {DocumentRow} from '../documentText';
 import type {ParsedDocument} from '../types';
-import {type AmountRole, UNRELATED_SUFFIXES} from '../vocabulary/amountLabels';
+import type {AmountRole} from '../vocabulary/amountLabels';
 import {type AmountToken, findAmountTokens, isMonetary} from './amountTokens';
 import {
   classifyLabel,
   classifyLabelAbove,
   classifyLabelBelow,
+  classifySuffix,
   MAX_LABEL_LENGTH,
 } from './labelRole';
 
@@ -152,7 +153,7 @@ function findRowAmounts(
       term,
       hasMinusSign,
       value,
-      role: UNRELATED_SUFFIXES.test(suffix) ? 'unrelated' : role,
+      role: classifySuffix(suffix, role),
       rowIndex,
       isAlone,
       furtherValues: [],

@@ -1,6 +1,6 @@
 /** Decides whether a bill's own arithmetic leaves its selected total uncertain. */
 import {hasSeparator} from './amountTokens';
-import {hasRole, isTender, isTotal} from './arithmetic';
+import {hasRole, isTender, isTotal, sumSignedValues} from './arithmetic';
 import {type Bill, isDerived, isRepeated, isSuperseded} from './billEvidence';
 import type {LabelledAmount, Thousandths} from './labelledAmounts';
 
@@ -81,6 +81,20 @@ function isUncontested(
   );
 }
 
+/** An app's receipt states the total first, and then the parts that add up to it. */
+function precedesBreakdown({summary}: Bill, source: LabelledAmount): boolean {
+  const laterAmounts = summary
+    .slice(summary.indexOf(source) + 1)
+    .filter(({value}) => value !== source.value);
+  const parts = laterAmounts.filter(({role}) => role !== 'subtotal');
+  return (
+    !parts.some(part => isTotal(part) || isTender(part)) &&
+    [parts, laterAmounts].some(
+      amounts => sumSignedValues(amounts) === source.value,
+    )
+  );
+}
+
 /** `source` is the printed amount that states `value`, or the tender that it is computed from. */
 export function isTotalUncertain(
   bill: Bill,
@@ -98,6 +112,13 @@ export function isTotalUncertain(
       (settledValues.includes(total.value) ||
         ((total.role === 'grandTotal' || total.value > value) && !isSettled)),
   );
+  if (
+    conflictingTotals.length === 0 &&
+    bill.itemSum === 0n &&
+    precedesBreakdown(bill, source)
+  ) {
+    return false;
+  }
   if (hasStrongConflict || hasPendingAdjustment(bill, value)) {
     return true;
   }

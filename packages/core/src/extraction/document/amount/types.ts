@@ -6,3 +6,9 @@ export interface SelectedAmount {
   source: LabelledAmount | null;
   isFlagged: boolean;
 }
+
+export interface AmountStatus {
+  isRefund: boolean;
+  /** The money may have moved the other way, or not at all. */
+  isUncertain: boolean;
+}

@@ -10,7 +10,7 @@ import {
 } from '../vocabulary/dateLabels';
 import type {PrintedDate} from './dateOrder';
 
-interface DateCandidate extends PrintedDate {
+export interface DateCandidate extends PrintedDate {
   rowIndex: number;
   /** Negative for the date of something other than the payment, such as an arrival. */
   labelScore: number;
@@ -21,10 +21,11 @@ const CONTEXT_LENGTH = 28;
 const SCORES = {hasTime: 3, hasYear: 4, refundLabel: 14, deadline: -3};
 
 export function findTimeOfDay(foldedText: string): number | null {
-  // 8:53:47P, 12h54m03s, 10点02分, and the Arabic p.m. and a.m.
+  // 8:53:47P, 6:02PMTable, 12h54m03s, 10点02分, and the Arabic p.m. and a.m.
   const [time] = findTimes(
     foldedText
       .replace(/:\d\d ?[ap]\b/, '$&m')
+      .replace(/:\d\d ?pm(?=[a-z]{3})/, '$& ')
       .replace(/(\dh\d\d)m/, '$1 ')
       .replace(/(:\d\d) ?(?:مساء|م(?!\p{L}))/u, '$1pm ')
       .replace(/(:\d\d) ?(?:صباح|ص(?!\p{L}))/u, '$1am ')

@@ -19,6 +19,7 @@ export interface DateContext {
   issuerCurrency: string | null;
   /** How many days after its date such a document is typically recorded. */
   recentDayCount: number;
+  isPayment: boolean;
   clock: SenderClock;
 }
 
@@ -55,12 +56,13 @@ function readYearFirst(
 
 /**
  * Returns the issuer's conventional reading, unless it is in the future, or old while another reading is recent. Such
- * a departure from the convention is flagged, and so is an order that only the sender's time zone suggests.
+ * a departure from the convention is flagged, unless the country's banks also write the year first and the two readings
+ * are over a year apart. An order that only the sender's time zone suggests is flagged too.
  */
 export function resolvePrintedDate(
   {date, dateText}: PrintedDate,
   evidentOrder: DateOrder | null,
-  {issuerCurrency, recentDayCount, clock}: DateContext,
+  {issuerCurrency, recentDayCount, isPayment, clock}: DateContext,
 ): ResolvedDay {
   const getAge = ({epochDay}: ResolvedDay) => clock.today - epochDay;
   const order = evidentOrder ?? getDateOrder(issuerCurrency);
@@ -79,6 +81,7 @@ export function resolvePrintedDate(
   if (age >= -1 && age <= recentDayCount) {
     return conventionalDay;
   }
+  const isMixedOrder = MIXED_ORDER_CURRENCIES.includes(issuerCurrency ?? '');
   const readings = [
     resolveDate(date, 'dayFirst', clock),
     resolveDate(date, 'monthFirst', clock),
@@ -87,7 +90,7 @@ export function resolvePrintedDate(
     yearFirstDay &&
     (age < 0 ||
       issuerCurrency === null ||
-      MIXED_ORDER_CURRENCIES.includes(issuerCurrency) ||
+      isMixedOrder ||
       getAge(yearFirstDay) <= recentDayCount)
   ) {
     readings.push(yearFirstDay);
@@ -98,8 +101,15 @@ export function resolvePrintedDate(
   if (!latestDay || latestDay.epochDay === conventionalDay.epochDay) {
     return conventionalDay;
   }
-  return age < 0 || getAge(latestDay) <= recentDayCount
-    ? {...latestDay, isFlagged: true}
+  const isRecent = getAge(latestDay) <= recentDayCount;
+  const isEvidentlyYearFirst =
+    latestDay === yearFirstDay &&
+    isRecent &&
+    isPayment &&
+    isMixedOrder &&
+    Math.abs(age) > STALE_DAY_COUNT;
+  return age < 0 || isRecent
+    ? {...latestDay, isFlagged: !isEvidentlyYearFirst}
     : {
         ...conventionalDay,
         isFlagged:

@@ -11,6 +11,7 @@ import {
 import {getLocalCurrency} from '../../currency';
 import {parseSentence} from '../../sentence/parseSentence';
 import type {ExtractionInput} from '../../types';
+import {findPlausibleTerms} from '../documentCurrency';
 import {parseDocumentText} from '../documentText';
 import type {InvoiceQr} from '../invoiceQr';
 import type {ParsedDocument} from '../types';
@@ -24,7 +25,7 @@ const SAUDI_UTC_OFFSET_MS = 3 * HOUR_MS;
 const RELATIVE_TIME =
   /(?:(?:to|yester|mon|tues|wednes|thurs|fri|satur|sun)day|[今昨前][天日]|(?:星期|周)[一二三四五六日]|\d\d?日|\bat|(?<=于|time|时间))[,: ]{0,3}(?:at |[上下中]午 ?)?\d\d?(?::\d\d(?::\d\d)?|时\d\d?分)(?: ?[ap]m)?|(?<=[\u4e00-\u9fff])\d\d?:\d\d(?=[\u4e00-\u9fff])|\byesterday\b|昨[天日]|(?<!\d[.,]?)\d\d?日(?![元币圆内前后起])/;
 const UNREADABLE_DATE =
-  /\d[-/]\d\d?[-/]\d|\b(?!24\/7)\d\d?\/\d\d?\b|\d{4} \d\d:\d\d|\d年|\d月\d/;
+  /\d[-/]\d\d?[-/]\d|\b(?!24\/7)\d\d?\/\d\d?\b|(?<![a-z]-?)\d{4} \d\d:\d\d|\d年|\d月\d/;
 const TIME_LABEL_LENGTH = 12;
 const DATE_FIELD =
   /(?:交易|支付|付款|消费|转账|退款|创建)(?:时间|日期)|^(?:date|on) ?:/m;
@@ -83,18 +84,27 @@ function resolveUndated(
   };
 }
 
-/** A bank reports purchases in any currency, so one in dollars or yen does not show that it writes the month first. */
+/**
+ * A bank reports purchases in any currency, so one in dollars or yen does not show that it writes the month first. A
+ * balance in the sender's local currency shows a local bank.
+ */
 function getIssuerCurrency(
-  {isPayment, regionCurrency, timeZone}: ParsedDocument,
+  document: ParsedDocument,
   currency: string | null,
 ): string | null {
+  const {foldedText, isPayment, regionCurrency, timeZone} = document;
   if (!isPayment) {
     return currency;
   }
-  const isEvidence =
-    getDateOrder(currency) === 'dayFirst' ||
-    currency === getLocalCurrency(timeZone);
-  return regionCurrency ?? (isEvidence ? currency : null);
+  const localCurrency = getLocalCurrency(timeZone);
+  const isLocal =
+    currency === localCurrency ||
+    findPlausibleTerms(foldedText, document).some(
+      ({value}) => value.likeliest === localCurrency,
+    );
+  const foreignCurrency =
+    getDateOrder(currency) === 'dayFirst' ? currency : null;
+  return regionCurrency ?? (isLocal ? localCurrency : foreignCurrency);
 }
 
 /** `currency` is the document's prevailing one. */

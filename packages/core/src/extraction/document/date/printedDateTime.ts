@@ -3,6 +3,7 @@ import type {ResolvedDay} from '../../calendar';
 import type {DocumentRow} from '../documentText';
 import {TIME_LABELS, TIME_RANGES} from '../vocabulary/dateLabels';
 import {
+  type DateCandidate,
   findTimeOfDay,
   listDateCandidates,
   scoreCandidate,
@@ -18,7 +19,6 @@ export interface LocalDateTime extends ResolvedDay {
 }
 
 interface SelectionContext extends DateContext {
-  isPayment: boolean;
   isRefund: boolean;
 }
 
@@ -42,6 +42,27 @@ function findSeparateTime(
       .filter(row => row.dates.length === 0)
       .map(row => findTimeOfDay(row.foldedText))
       .find(timeOfDayMs => timeOfDayMs !== null) ?? null
+  );
+}
+
+/** Only a label decides between the days of a payment. On a bill, a better label or a timestamp of another year contests too. */
+function isRival(
+  other: DateCandidate,
+  best: DateCandidate,
+  isPayment: boolean,
+): boolean {
+  if (isPayment) {
+    return other.labelScore >= best.labelScore;
+  }
+  const isOnlyTimestamp =
+    other.labelScore === 0 &&
+    other.timeOfDayMs !== null &&
+    best.timeOfDayMs === null;
+  return (
+    scoreCandidate(other) === scoreCandidate(best) ||
+    (other.date.year !== null &&
+      (other.labelScore > best.labelScore ||
+        (isOnlyTimestamp && other.date.year !== best.date.year)))
   );
 }
 
@@ -74,13 +95,10 @@ export function findPrintedDateTime(
           best.dateText.replace(/\d/g, '0') &&
         other.dateText !== best.dateText,
     );
-  // Only a label decides between the days of a payment.
   const hasConflict = candidates.some(
     other =>
       other.dateText !== best.dateText &&
-      (context.isPayment
-        ? other.labelScore >= best.labelScore
-        : scoreCandidate(other) === scoreCandidate(best)) &&
+      isRival(other, best, context.isPayment) &&
       resolvePrintedDate(other, order, context).epochDay !== epochDay,
   );
   const restatement = candidates.find(

@@ -94,11 +94,11 @@ const PRINTED_DATE_RULES: PatternRule<CalendarDate>[] = [
       ),
   },
   {
-    // 08/11/2569 in Thailand
-    pattern: /(?<!\d)(\d\d?)\/(\d\d?)\/(25[5-9]\d)/g,
+    // 08/11/2569 and 08/11/69 in Thailand
+    pattern: /(?<!\d)(\d\d?)\/(\d\d?)\/(?:25(?=[5-9])|(?=[67]\d\b))(\d\d)/g,
     parseMatch: ([, day, month, year]) =>
       createCalendarDate(
-        String(Number(year) + ERA_OFFSETS.buddhist),
+        String(Number(`25${year}`) + ERA_OFFSETS.buddhist),
         Number(month),
         Number(day),
       ),
@@ -112,7 +112,7 @@ const PRINTED_DATE_RULES: PatternRule<CalendarDate>[] = [
   {
     // on 11/27, 11-27 12:17
     pattern:
-      /(?<=\b(?:on|dated?|posted|mon|tue|wed|thu|fri|sat|sun)[:,]? ?|于)(\d\d?)[-/](\d\d?)(?![-/.]?\d)|(?<![\d/.-])(\d\d?)[-/](\d\d?)(?=,? (?:at )?\d\d?:\d\d)/g,
+      /(?<=\b(?:on|em|el|le|dated?|made|posted|mon|tue|wed|thu|fri|sat|sun)[:,]? ?|于)(\d\d?)[-/](\d\d?)(?![-/.]?\d)|(?<![\d/.-])(\d\d?)[-/](\d\d?)(?=,? (?:at )?\d\d?:\d\d)/g,
     parseMatch: parseNumericMatch,
   },
 ];
@@ -120,8 +120,8 @@ const PRINTED_DATE_RULES: PatternRule<CalendarDate>[] = [
 export function findPrintedDates(foldedRow: string): TextMatch<CalendarDate>[] {
   return DATE_HINT.test(foldedRow)
     ? removeOverlaps([
-        ...findDates(foldedRow),
         ...findPatternMatches(foldedRow, PRINTED_DATE_RULES),
+        ...findDates(foldedRow),
       ])
     : [];
 }

@@ -54,9 +54,7 @@ function findPaymentMerchant(
   rows: DocumentRow[],
   amount: LabelledAmount | null,
 ): string | null {
-  const headlinePayee = amount?.isAlone
-    ? findHeadlinePayee(rows, amount.rowIndex)
-    : null;
+  const headlinePayee = amount && findHeadlinePayee(rows, amount);
   return (
     // A wallet's signed headline is under the trade name, which says more than the legal name in the fields.
     (amount?.hasMinusSign ? headlinePayee : null) ??

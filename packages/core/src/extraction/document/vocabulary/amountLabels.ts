@@ -35,16 +35,20 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   [defineKeywords`(?:paid|pay) (?:by|with) balance|余额宝|余额支付`, 'card'],
   [defineKeywords`余额变动$`, 'amount'],
   [
+    defineKeywords`^(?:fees?|tax|levy) charged$|transaction (?:cost|fee|charge)s?$`,
+    'charge',
+  ],
+  [
     defineKeywords`
       \b(?:avl|avbl|avail|available|remaining|outstanding|opening|closing|previous|current|new|card|account|award) (?:cr |credit )?(?:bal|limit|lmt)|\blimit\b|^avail(?:able)?$|(?:available|remaining) (?:credit|funds|amount)
       \bsaldo|baki (?:kad|akaun)|points?\b(?! of sale)|\bpoin\b|pontos|\bqty|quantit|^total (?:items?|pcs|units?)\b(?! disc)|item count|items? sold|\b(?:no|number) of\b|^items?\b(?! (?:total|disc|sub))|total de (?:pecas|artigos)
-      (?:exchange|fx|conversion|daily|room) rate|unit price|cap(?:ital)? soc|suggest|year to date|spent (?:today|this|at)|[领返送]$|(?:exceed(?:s|ed|ing)?|above|\bover|(?:more|greater) than)(?: your| the)?$|instal+ments of$|\bmin(?:imum)? payment|(?:alert amount|threshold) of$|\bearned$|you save|\bref$|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
-      余额|余$|额度|可用|剩余|[每首]期|保额|本[月年].{0,8}(?:消费|支出|产生)|面额|积分|汇率|单价|(?:件数|数量|点数|人数|号|码|满|[低高]于)$|累计|待还|رصيد|الحد|عدد|رقم`,
+      (?:exchange|fx|conversion|daily|room) rate|unit price|cap(?:ital)? soc|suggest|add a tip|\bp[ae]r (?:guest|person|head|couvert)|estimated annual|year to date|spent (?:today|this|at)|[领返送]$|(?:exceed(?:s|ed|ing)?|above|\bover|(?:more|greater) than)(?: your| the)?$|instal+ments of$|\bmin(?:imum)? payment|(?:alert amount|threshold) of$|\bearned$|you (?:save|can)|\bref$|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
+      余额|余$|额度|可用|剩余|[每首]期|保额|本[月年].{0,8}(?:消费|支出|产生)|面额|积分|汇率|单价|(?:件数|数量|点数|人数|号|码|满|[低高]于)$|累计|待还|رصيد|баланс|누적|잔액|残高|الحد|عدد|رقم`,
     'unrelated',
   ],
   [defineKeywords`\bbal(?:ance)?(?: (?:is|of|now))?$`, 'balance'],
   [
-    defineKeywords`(?<!ex)chang(?:e|$)|\bchg due|^cg$|kembali|\bbaki\b|troco|\brendu|ruckgeld|zuruck|\bcambio|^resto\b|wisselgeld|para ustu|tien thua|找零|找回|退还?押金|找[续赎贖]|釣|钓$|거스름|เงินทอน|сдача|الباقي|المتبقي`,
+    defineKeywords`(?<!ex)chang(?:e(?! fee)|$)|\bchg due|^cg$|kembali|\bbaki\b|troco|\brendu|ruckgeld|zuruck|\bcambio|^resto\b|wisselgeld|reszta|para ustu|tien thua|找零|找回|退还?押金|找[续赎贖]|釣|钓$|거스름|เงินทอน|сдача|الباقي|المتبقي`,
     'change',
   ],
   [
@@ -73,7 +77,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     'taxedTotal',
   ],
   [
-    defineKeywords`gst|\b[hpsq]st\b|\bvat|vat\b|tax(?!i)|\b(?:i v a|t v a|v a t|p rest[o]?|ust|btw|kdv|ppn|pb|tps|tvq|moms|mva)\b|mwst|topkdv|imposto|pajak|cukai|(?<!退)税|부가세|ضريبة`,
+    defineKeywords`gst|\b[hpsq]st\b|\bvat|vat\b|tax(?!i)|\b(?:i v a|t v a|v a t|p rest[o]?|ust|btw|kdv|ptu|dph|afa|ppn|pb|tps|tvq|moms|mva)\b|mwst|topkdv|imposto|pajak|cukai|(?<!退)税|부가세|ضريبة`,
     'tax',
   ],
   [
@@ -84,7 +88,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     defineKeywords`\btips?\b|gratuity|\bgrat\b|trinkgeld|pourboire|propina|gorjeta|小费`,
     'tip',
   ],
-  [defineKeywords`voucher`, 'voucher'],
+  [defineKeywords`voucher|titre restaurant`, 'voucher'],
   [defineKeywords`(?<!no )refund(?!able)|[实应]退|退款(?:金额)?$`, 'refund'],
   [
     defineKeywords`
@@ -93,12 +97,12 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     'grandTotal',
   ],
   [
-    defineKeywords`cash(?!ier|ew|less)|tender|tunai|numerario|dinheiro|entreg|efectivo|especes|contant|^bar\b(?! [a-z])|gegeben|nakit|tien mat|现金|预り|현금|เงินสด|наличны|نقد`,
+    defineKeywords`cash(?!ier|ew|less)|tender|tunai|numerario|dinheiro|entreg|efectivo|especes|contant|^bar\b(?! [a-z])|gegeben|nakit|gotowka|tien mat|现金|预り|현금|เงินสด|наличны|نقد`,
     'cash',
   ],
   [
     defineKeywords`
-      \bpaid|paid\b|^pay\b|^compra$|payment|received|charged|debited|\bspent|purchase|used for|transaction (?:amount|of|for)|total credit|accepted|bayar|diterima|\bpago\b|pagamento|pagato|thanh toan
+      \bpaid|paid\b|^pay\b|^compra$|payment|received|charged|debited|\bspent|you sent|покупка|purchase|used for|transaction (?:amount|of|for)|total credit|accepted|bayar|diterima|\bpago\b|pagamento|pagato|thanh toan
       实[付收扣缴]|自[费付](?:支付|金额)|付款合计|实际支付|已支?付|(?:支付|付款|交易|消费|扣款|扣费|转账|缴费)金额|(?:消费|支出|支取|支付|扣款|付款|交易)$|결제|المدفوع`,
     'paid',
   ],
@@ -107,13 +111,13 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     'charge',
   ],
   [
-    defineKeywords`total|\b(?:ttl|tot|tl)\b|^.?otal|^tota|totaal|jumlah|\bsumm[ea](?!r)|gesamt|toplam|\bsuma\b|razem|celkem|tong (?:cong|tien)|合 计|总[计额价数]|总金额|总费用|共计|합 계|รวม|итог|جمالي|مجموع`,
+    defineKeywords`total|\b(?:ttl|tot|tl)\b|^.?otal|^tota|totaal|jumlah|\bsumm[ea](?!r)|gesamt|toplam|\bsuma\b|razem|osszesen|celkem|tong (?:cong|tien)|合 计|总[计额价数]|总金额|总费用|共计|합 계|รวม|итог|جمالي|مجموع`,
     'total',
   ],
   [
     defineKeywords`
       visa|master|amex|american express|discover|maestro|union pay|card\b|credit|debit|kredit|\b(?:mada|span|knet|edc|nets|eftpos|cb|ec|pin|upi|qris|ovo|bca)\b|contactless|(?:apple|google|samsung|stc|ali|go|grab|pay) pay|paypal|wechat|wallet
-      deposit|advance|multibanco|cartao|\bcarte\b|karte|tarjeta|bancomat|微信|支付宝|银联|云闪付|[行用值员刷]卡|押金|预付|八达通|クレジット|카드|مدى|بطاقة|شبكة`,
+      deposit|advance|multibanco|cartao|\bcarte\b|(?<!fahr|tages|eintritts)karte|tarjeta|bancomat|微信|支付宝|银联|云闪付|[行用值员刷]卡|押金|预付|八达通|クレジット|카드|مدى|بطاقة|شبكة`,
     'card',
   ],
   [
@@ -125,10 +129,13 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
 
 /** Words directly after an amount that is not a part of the payment: `a $510.42 balance`, `2元红包`. */
 export const UNRELATED_SUFFIXES = defineKeywords`
-  ^\s?(?:bal|limit|available|remaining|threshold)\w*(?:[.,](?!\s?[a-z$]{0,3}\s?\d)|\s?\(|$)|^\scash back (?:on|for)\b|^(?:红包|[\u4e00-\u9fff]{0,2}券)(?:[,。!]|$)`;
+  ^\s?(?:bal|limit|available|remaining|threshold)\w*(?:[.,](?!\s?[a-z$]{0,3}\s?\d)|\s?\(|$)|^\scash back (?:on|for)\b|^\s(?:so far|this (?:week|month|year)|today$)|^(?:红包|[\u4e00-\u9fff]{0,2}券)(?:[,。!]|$)`;
 
 /** The heading of a table that splits the total by tax rate. Its own totals leave out the tax or the rounding. */
 export const TAX_SUMMARY_HEADINGS = defineKeywords`(?:gst|tax|vat|sst) (?:summ|analysis|breakdown)|^tax code|^taxa\b|resumo d[eo] iva`;
 
 /** A count that shares a row with an amount: `Total 4 items 27.48`. */
 export const ITEM_COUNTS = defineKeywords`(?:qty|quantity|item count|items?|件数|数量)(?:\(s\))?[\s:.=]{0,4}\d+|\d (?:items?(?:\(s\))?|件)`;
+
+/** The verb of a notice whose subject is the amount: `KES 900.00 sent to`. */
+export const PAID_SUFFIXES = defineKeywords`^\s(?:(?:was|is|has been)\s)?(?:transferred|paid|sent|spent|debited|charged|deducted|withdrawn)\s(?:to|at|on|from)\b`;

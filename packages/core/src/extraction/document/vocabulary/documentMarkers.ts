@@ -14,24 +14,30 @@ export const DECISIVE_NOTICE_MARKERS = defineKeywords`
 export const NOTICE_TRAITS: readonly Keywords[] = [
   // A masked card or account number
   defineKeywords`
-    \bending (?:in |with )?[:(]? [*x]{0,12}\d{3}|[*•]\d{4}\b|\b\d{4}\*|xx\d{3}|\bx\d{4}\b|\.\.\.\d{4}|尾[号数]为?\d{3}|(?:卡|账户)\d{4}(?![\d.元块])
-    \b(?:card|account|acct|a/c) (?:no|number)?[:#(]? \(?[a-z]{0,2}\d{4}\b|^by: \d{4}`,
+    \bending (?:in |with )?[:(]? [*x]{0,12}\d{3}|[*•]\d{4}\b|\b\d{4}\*|xx\d{3}|\bx\d{4}\b|尾[号数]为?\d{3}|(?:卡|账户)\d{4}(?![\d.元块])
+    \b(?:card|account|acct|a/c) (?:no|number)?[:#(]? \(?[a-z]{0,2}\d{4}\b|^by: \d{4}|\.\.\d{4}|\b(?:final|terminada en|visa|ecmc|mir)[\s-]\d{4}\s(?:de|por|\d\d:)|카드\(?\d{4}`,
   // The form of address
-  defineKeywords`\byour\b.{0,40}\b(?:card|account|acct|a/c|wallet|payment|purchase|transaction|order|receipt)|\byou(?:'ve|\shave)? (?:just )?(?:made|paid|sent|spent|authori[sz]ed)|thank you for using|\breply\s|您|حسابك|بطاقتك|عزيزي|عميلنا`,
+  defineKeywords`\byour\b.{0,40}\b(?:card|account|acct|a/c|wallet|payment|purchase|transaction|order|receipt)|\byou(?:'ve|\shave)? (?:just )?(?:made|paid|sent|spent|bought|received|withdr[ae]w|transferred|authori[sz]ed)|\byour\s(?:\S+\s){0,2}balance|\b(?:sent|paid) you\b|thank you for using|\breply\s|您|حسابك|بطاقتك|عزيزي|عميلنا`,
   // A bank's verbs
   defineKeywords`
-    \bdebited|\b(?:was|been|is) (?:successfully )?(?:used|sent|spent|posted|deducted|withdrawn|made|approved|authori[sz]ed|declined|processed|credited|charged|reversed|refunded|returned|completed)|\bauthori[sz]ed for\b
+    \bdebited|\b(?:was|been|is) (?:successfully )?(?:used|sent|spent|transferred|posted|deducted|withdrawn|made|approved|authori[sz]ed|declined|processed|credited|charged|reversed|refunded|returned|completed)|\bauthori[sz]ed for\b
     \b(?:purchase|transaction|trx|txn|payment|charge|refund|debit|credit|withdrawal) (?:of|for|amount)\b|\.\d\d\s(?:[a-z]+\s)?(?:purchase|transaction|transfer|withdrawal)\b|\b(?:pos|online|internet|card|international|local|outgoing) (?:purchase|transaction|transfer|withdrawal|charge)
     (?:payment|transaction|transfer) (?:is |was )?(?:successful|completed)|(?:支付|付款|交易|消费|扣款|扣费|退[款票]|缴费)成功|(?:消费|支出|支取)(?:人民币|rmb)|快捷支付|成功(?:支付|扣款)|已支付¥|\bspent today|\b(?:trx|txn)\b|(?:charge|purchase|transaction) approved|\bpurchase\s[a-z]{3}\s\d
-    شراء|مشتريات|سداد|حوالة|سحب|تم خصم|مرتجع|استرداد`,
+    \bpurchase\s-|\d\s(?:paid|sent) to\b|compra aprovada|покупка|승인|شراء|مشتريات|سداد|حوالة|سحب|تم خصم|مرتجع|استرداد`,
   // An amount with its cents, directly before the payee
   defineKeywords`\d\.\d\d\d?\s(?:[a-z]{3}\s)?(?:(?:spent|paid|charged)\s(?:at|to)|at(?!\s\d))\b`,
   // A labelled field
   defineKeywords`\b(?:amount|amt) :|金额:|مبلغ|بقيمة|القيمة :`,
   defineKeywords`^(?:at|from|by|via|merchant|biller|beneficiary|card|account) :|商户|收款方|(?:支付|付款)(?:方式|时间)|لدى|بطاقة|^(?:من|عبر|[إا]لى) :`,
   // A balance, or a sender
-  defineKeywords`\bbal(?:ance)? (?:is|:|(?:[a-z]{3}|\$) [\d,]+\.\d\d)|\b(?:bal|avail|avl)\b|\b(?:remaining|current|new) (?:balance|limit)|余额[为:]?(?:人民币)?\d|\bavailable (?:credit|funds)|\bmin(?:imum)? payment|رصيد|الحد\s|\bnot you\b|\bref (?:no|#|:|\d{6})`,
+  defineKeywords`\bbal(?:ance)? (?:is|:|(?:[a-z]{3}|\$) [\d,]+\.\d\d)|\b(?:bal|avail|avl)\b|\b(?:remaining|current|new) (?:balance|limit)|余额[为:]?(?:人民币)?\d|\bavailable (?:credit|funds)|\bmin(?:imum)? payment|رصيد|баланс|\bsaldo|الحد\s|\bnot you\b|\bref (?:no|#|:|\d{6})`,
   defineKeywords`^[a-z\s.]{0,20}(?:bank|alert|amex|chase|citi|bofa|paypal|venmo|revolut|capital one|wells fargo|discover)[a-z\s]{0,16}:|^[a-z][a-z\d\s.&]{1,19}:\s(?:you|(?:an?\s)?transaction)|^【[^】\n]{2,10}】`,
+];
+
+/** Details that no one types: a full date with its time, a reference code, a masked number. Receipts have them too. */
+export const GENERATED_TEXT_TRAITS: readonly Keywords[] = [
+  defineKeywords`\d[-/]\d\d?[-/]\d{2,4},?\s(?:[a-z]{1,3}\s)?\d\d?:\d\d`,
+  defineKeywords`^(?=[a-z\d]{10,12}\s)\d{0,3}[a-z]+\d+[a-z]+\d|\d[*x]{3,12}\d|\[web발신\]`,
 ];
 
 /** Banks print dates. A screen's "Yesterday" has a clock time after it. */
@@ -43,12 +49,12 @@ export const NOTICE_TITLES = defineKeywords`(?<![\s\S])(?:.*\n){0,2}.{2,8}(?:成
 
 export const PAYMENT_SCREEN_MARKERS = defineKeywords`
   (?:账单|交易|消费|支付|订单|转账|退款)详情|当前状态|(?:交易|订单)状态|(?:支付|付款|交易|扣款|扣费|退款|转账|缴费|充值)成功|已支付|收单机构|商户全称|商家订单号|转账单号|^微信支付$|通知$|提醒$|^we(?:ixin|chat) pay$|全部账单|订单已完成|再来一单
-  退款(?:到账|方式)|(?:支付|创建|到账)时间|等待(?:发货|确认收货)|商品说明|交易对象
-  (?:payment|transaction|transfer|refund) (?:was )?(?:successful|success|complete|sent)|(?:transaction|transfer|bill) details|\bpaid to\b|\byou (?:paid|sent)|\bacquirer|^status\W{1,3}(?:approved|completed|pending|paid)|upi transaction|^refunded$|report a problem|تفاصيل (?:العملية|المعاملة)`;
+  退款(?:到账|方式)|(?:支付|付款|创建|到账)时间|等待(?:发货|确认收货)|^(?:立即|确认|去)(?:支付|付款)|商品说明|交易对象
+  (?:payment|transaction|transfer|refund) (?:was )?(?:successful|success|complete|sent)|(?:transaction|transfer|bill) details|transfer receipt|\bpaid to\b|\byou (?:paid|sent)|\bacquirer|^status\W{1,3}(?:approved|completed|pending|paid|success|failed|declined)|upi transaction|^(?:refunded|completed|successful)$|report (?:a problem|an issue)|\bpay again|\bsplit (?:this )?bill|(?:pembayaran|transaksi) berhasil|تفاصيل (?:العملية|المعاملة)`;
 
 /** Wording of a printed bill, which can also say that a payment succeeded. */
 export const BILL_MARKERS = defineKeywords`
-  sub total|cashier|\bqty\b|\bchange\b|tax invoice|\bserver\b|\btable\b|(?:customer|merchant) copy|\bfolio\b|come again|invoice date|^arrival|room charge|فاتورة ضريبية
+  sub total|cashier|\bqty\b|\bchange\b|tax invoice|\bserver\b|\btable\b|(?:customer|merchant) copy|^tip\b|\bfolio\b|come again|invoice date|^arrival|room charge|فاتورة ضريبية
   收银|找零|小票|小计|单价|桌号|台号|惠顾|光临|签购单|发票号码|价税合计`;
 
 /** Till receipts are also titled "tax invoice" in many countries, so an invoice needs a buyer or payment terms. */
@@ -58,34 +64,14 @@ export const INVOICE_TITLES = defineKeywords`invoice|rechnung|facture|fac?tura|f
 export const TILL_MARKERS = defineKeywords`
   simplifi|مبسطة|cashier|\bchange\b|\btable\b|\bserver\b|\btill\b|\bpos\b|\bcash\b|come again|troco|recibo|\bmesa\b`;
 
-export const PAYMENT_REFUND_MARKERS = defineKeywords`
-  (?<!申请|理由|无忧|发起|不|极速|(?:可|支持|如需|若|扫码)[^\n,。\d]{0,10})(?:退款|退货)(?!规则|政策|/售后|包运费|宝)|退[回还汇费]|退票(?:款|成功)|冲[正账销]|(?<![不可])撤[销消]
-  (?<!(?:request|no|for|get) (?:a )?)refund(?!able| policy)|\brevers(?:al|e)|\b(?:credit|return) of\b.{0,80}\bcard\b
-  \b(?:credited|returned|credit (?:pending|posted)) (?:back )?(?:to|on)\b.{0,24}\bcard\b|\bcard\b.{0,32}\bcredited|\b(?:merchant|statement) credit|\bpurchase cancel
-  عكس|استرداد|استرجاع|[إا]رجاع|مسترد|مرتجع|[إا]لغاء (?:عملية )?شراء`;
-
-export const REFUND_STATUSES = defineKeywords`
-  (?:状态|类型|摘要|用途|status|type).{0,24}(?:退[款货回汇]|冲[正账销]|撤[销消]|refund|revers)|退款(?:成功|方式|时间|单号|原因)|已(?:全额|部分|原路)?退[款回还]
-  (?:^|(?:was|been|is) )(?:refunded|reversed)|^refund(?: success| complete|$)`;
-
 export const REFUND_TITLES = defineKeywords`
   ^\W{0,9}(?:(?:sales? |tax |customer )?(?:refund|credit note)|(?:sales? )?return)(?: (?:receipt|invoice|slip|voucher|transaction))?(?:[^a-z\n]{0,30}$| (?:no\b|#))
   nota de credito|退[款货]单|退[款货]小票|退款成功|红字发票|销项负数|\(负数\)|红冲|اشعار دائن|إشعار دائن`;
 
-/** The notice reports no completed expense, or a refund of only a part. */
-export const UNSETTLED_PAYMENT_MARKERS = defineKeywords`
-  declined|\bfailed|unsuccessful|insufficient|\brejected|\bcancell?(?:ed|ation)(?! (?:fee|policy))|\bvoided|\b(?:otp|code) (?:is|for|:)|is (?:your|the) (?:otp|one time)|partial(?:ly)? refund|\b(?:minimum|min) (?:amount |amt |payment )?due|will be (?:debited|charged)|did you (?:attempt|try)|[إا]لغاء
-  失败|余额不足|交易关闭|已取消|待支付|待付款|验证码[为是:]?\d|部分退款|已退款 \(?¥|最低还款|مرفوض`;
-
-/** Wording that shows money leaving the account. The names of wallets and cards (支付宝, debit card) do not. */
-export const DEBIT_MARKERS = defineKeywords`
-  purchas|\bdebit(?! card)|\bpaid|\bpay(?:ment|ee|able)|\bspen[dt]|\bused\b|\busing\b|\bch(?:arge|rg)|withdr|\bsent\b|transfer|remittance|instal+ment|top(?:ped)? up|\bche(?:que|ck)\b|\bauthori[sz]|approved|\b(?:pos|atm|sale|fees?|fare|bill|order|merchant|total)\b|\b(?:transaction|trx|txn) (?:of|for|with)\b|\bat\b(?! \d\d?:)
-  支付(?!宝)|(?<![支财])付|消费|支[出取]|[转汇取]出|取[款现]|转[账支]|出账|[扣缴购费]|还款|充值|刷卡|加油|签账|快捷|(?:网上|境外)交易|预授权|订单|票价
-  شراء|مشتريات|خصم|سحب|سداد|دفع|حوالة|تحويل|لدى|رسوم`;
-
-export const INCOME_MARKERS = defineKeywords`
-  \bcredited|\d\scredit\b(?! card)|\bsalary|\bdeposited|\byou(?:'ve|\shave)? received|\bcredit of\b|incoming transfer|^cash back$
-  收入|存入|转入|汇入|工资|收款(?:成功|到账)|入账(?:人民币|\d)|إيداع|حوالة واردة`;
+/** The title or the status of a bill or a card slip that records no payment. */
+export const UNPAID_BILL_MARKERS = defineKeywords`
+  ^\W{0,9}(?:(?:sales |price |repair )?(?:quot(?:e|ation)|estimate)|pro forma(?: invoice)?|purchase order|(?:transaction )?(?:declined|not approved|cancell?ed|voided)|void sale|pre auth(?:ori[sz]ation)?|angebot|devis|presupuesto)\W{0,9}$
+  报价单|^预授权$|交易失败|^作废$`;
 
 /** Forms whose layout gives the category, whatever the merchant's name suggests. */
 export const CATEGORY_MARKERS: readonly [Keywords, Category][] = [

@@ -9,21 +9,21 @@ export const MERCHANT_LABELS: readonly Keywords[] = [
 
 /** Labels that name the payee only in a payment. */
 export const PAYMENT_MERCHANT_LABELS: readonly Keywords[] = [
-  defineKeywords`^at\b|^(?:to|location|where|store) (?=:|$)|支付场景|交易地[点址]|消费地点|门店(?=:)|[缴收]费单位|收款人|^(?:من|عند|إلى|الى)(?=:|\s)|^ل\u0640`,
+  defineKeywords`^at\b|^(?:to|location|where|store|service) (?=:|$)|^to\s(?!\S+\s(?:this|your|out)\b)|支付场景|交易地[点址]|消费地点|门店(?=:)|[缴收]费单位|收款人|^(?:من|عند|إلى|الى)(?=:|\s)|^ل\u0640`,
   defineKeywords`交易(?:说明|摘要)|\b(?:description|info) (?=:)|^(?:from|transaction) (?=:)`,
 ];
 
 /** Field values and screen furniture that name nobody. */
 export const PLACEHOLDER_NAMES = defineKeywords`
-  点击|查看|详情$|账单$|成功|通知$|提醒$|凭证$|金额|^(?:主页|返回|完成|微信支付分?|支付宝|云闪付|数字人民币|支出|消费|已支付)$|^使用.*支付$|尾号|您|¥|盖章|^\(?章|\d月\d|\d:\d\d|^تفاصيل
-  ^(?:your|the|a|an)$|\byour\b|(?:credit|debit) card|\b(?:card|account|a/c|checking|savings) (?:ending|no|[*x\d])|^[*x]{0,12}\d{3}[\d*]*(?![\d*]|\s[a-z])|details$|success|purchase(?: amount)?$|^(?:visa|mastercard) \d{4}$|^available|completed?$|^(?:done|back|sale|debit|amount|total|paid|you paid|receipt|payment|transaction)$`;
+  点击|查看|[买卖]家已|详情$|账单$|成功|通知$|提醒$|凭证$|金额|^(?:主页|返回|完成|微信支付分?|支付宝|云闪付|数字人民币|支出|消费|已支付)$|^使用.*支付$|尾号|您|¥|盖章|^\(?章|\d月\d|\d:\d\d|^تفاصيل
+  ^(?:your|the|a|an)$|\byour\b|(?:credit|debit) card|\b(?:card|account|a/c|checking|savings) (?:ending|no|[*x\d])|^[*x]{0,12}\d{3}[\d*]*(?![\d*]|\s[a-z])|details$|\bago$|success|berhasil|points$|purchase(?: amount)?$|^(?:visa|mastercard) \d{4}$|^available|completed?$|^(?:done|back|sale|debit|amount|total|paid|you paid|receipt|payment|transaction)$`;
 
 /** Senders that report a payment to someone else. */
 export const PAYMENT_PROVIDERS = defineKeywords`银行|[工农中建交招]行|信用|农[信商金]|银联|支付|[闪月]付|白条|花呗|钱包|余额|零钱|金融|人民币|助手|卡$|^中国(?:移动|联通|电信)`;
 
 /** Payment processors that banks print before the payee: `支付宝-某某公司`, `SQ *BLUE DOOR`. */
 export const PROCESSOR_PREFIXES = defineKeywords`
-  ^(?:(?:消费|支付宝|财付通|微信支付|美团支付|京东支付|抖音支付|网银在线|银联|云闪付)(?:\([^)]{1,8}\))?[-,]|美团app|(?:消费|退款)(?=支付宝|财付通|[a-z]))+|^(?:sq|tst|pp|paypal|sumup|zettle) \*\s?|^(?:\d{6,24}|0\d\d)\s`;
+  ^(?:(?:消费|支付宝|财付通|微信支付|美团支付|京东支付|抖音支付|网银在线|银联|云闪付)(?:\([^)]{1,8}\))?[-,]|美团app|消费(?=[^者金]{2})|退款(?=支付宝|财付通|[a-z]))+|^(?:sq|tst|pp|paypal|sumup|zettle) \*\s?|^(?:\d{6,24}|0\d\d)\s`;
 
 /** Legal forms of countries where a bill is issued in the company's name. */
 export const LEGAL_FORMS = defineKeywords`
@@ -33,6 +33,12 @@ export const LEGAL_FORMS = defineKeywords`
 export const BUSINESS_WORDS = defineKeywords`
   \b(?:inc|corp|co|est|plc)\b|company|enterprise|trading|perniagaan|syarikat|\bkedai|restaurant|restoran|\bcafe|coffee|bistro|bakery|kitchen|\bgrill|pizz|hotel|resort|market|mart\b|\bstores?$|\bshop$|hardware|pharmacy|stationer|\bbooks?\b
   公司|[酒饭药书商分]店|店\)?$|宾馆|超市|餐厅|医院|商场|加油站|株式会社|مطعم|شركة|مؤسسة`;
+
+/** Short kinds of business that are no part of another word. */
+export const BUSINESS_NOUNS = defineKeywords`^(?:hotel|hostel|resort|cafe|coffee|bakery|bistro|burger|grill|pizza|sushi|kebab|noodle|taxi|petrol|clinic|cinema|museum)$`;
+
+/** Words that stand beside a chain's name without changing its trade. */
+export const NAME_QUALIFIERS = defineKeywords`^(?:the|stores?|shop|marke?t|mart|express|city|extra|local|station|wholesale|retail|online|trip|ride|com)?(?:llc|ltd|inc|gmbh)?$`;
 
 /** Greetings and labels that lead into the name. */
 export const NAME_PREFIXES = defineKeywords`
@@ -55,7 +61,7 @@ export const HEADER_BOILERPLATE = defineKeywords`
   fac?tura|rechnung|quittung|kassenbon|\bbeleg|documento|contribuinte|^\W*(?:销售|购物|收银|消费|结账|结算|预结|宾客)?(?:小票|单|账单|凭证|收据)\W*$|发票|领[収收]|签购单|存根|行程单|税务|监制|电话|单号|فاتورة`;
 
 export const ADDRESS_WORDS = defineKeywords`
-  \b(?:jalan|jln|jl|lorong|taman|lot|level|floor|flr|suite|unit|p o box)\b|\b(?:rua|avenida|calle|rue)\b(?!$)|^no\W{0,2}\d|^\d{1,5}[a-z]?,?\s.*\b(?:st|street|rd|road|ave|avenue|blvd|dr|drive|hwy|highway|way|lane)\b|\b(?:road|street|district)\b(?:,|$)|^(?:av|r|urb|bandar)\b[.\s]|stra(?:ss|ß)e|\b\d{5}\b|\b\d{4}-\d{3}\b
+  \b(?:jalan|jln|jl|lorong|taman|lot|level|floor|flr|suite|unit|p o box)\b|\b(?:rua|avenida|calle|rue)\b(?!$)|^no\W{0,2}\d|^\d{1,5}[a-z]?,?\s.*\b(?:st|street|rd|road|ave|avenue|blvd|dr|drive|hwy|highway|way|lane)\b|\b(?:road|street|district)\b(?:,|$)|^(?:av|r|urb|bandar)\b[.\s]|^c/|stra(?:ss|ß)e|\b\d{5}\b|\b\d{4}-\d{3}\b
   地址|[路街道]\d+号`;
 
 /** Rows that introduce the customer, whose name can look like the merchant's. */

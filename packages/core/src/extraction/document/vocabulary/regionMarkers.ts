@@ -36,3 +36,12 @@ export const REGION_MARKERS: Record<string, Keywords> = {
     \([2-9]\d\d\) \d{3}-\d{4}\b|(?<![\d-])[2-9]\d\d[-.]\d{3}[-.]\d{4}\b|sales tax|,\s(?:ca|fl|il|la|nj|ny|tx|wa)$`,
   VND: defineKeywords`tong cong|thanh toan|tien mat|\+84|\.vn\b`,
 };
+
+/** Currency symbols that are one letter. They count only in their own country, beside a price. */
+export const LETTER_SYMBOLS: Partial<Record<string, RegExp>> = {
+  NGN: /\bn(?=\d{1,9}[.,]\d\d)/g,
+  PHP: /\bp(?= ?\d{1,9}[.,]\d\d)/g,
+  RUB: /р(?<=\d ?.)(?![а-я])/g,
+  ZAR: /\br(?= ?\d{1,9}[.,]\d\d)/g,
+  ZMW: /\bk(?= ?\d{1,9}[.,]\d\d)/g,
+};

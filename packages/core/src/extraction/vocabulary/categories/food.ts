@@ -119,7 +119,7 @@ export const FOOD_VOCABULARY: CategoryVocabulary = {
       woolworths|coles|lulu hypermarket|lulu|panda retail|hyperpanda|panda|tamimi markets|tamimi|danube|al othaim
       othaim|bindawood|bin dawood|nesto|spinneys|choithrams|union coop|al maya|al meera|west zone|instashop|bigbasket
       blinkit|zepto|instamart|dmart|reliance fresh|fairprice|ntuc|cold storage|sheng siong|99 speed mart|speedmart
-      jaya grocer|mydin|aeon|big c|lotus's|indomaret|alfamart|familymart|family mart|lawson|emart|gs25|parknshop
+      jaya grocer|mydin|aeon|big c|lotus's|indomaret|alfamart|familymart|family mart|lawson|oxxo|emart|gs25|parknshop
       wellcome|meijer|food lion|stop & shop|giant eagle|harris teeter|ralphs|vons|sprouts|shoprite|wawa|sobeys
       no frills|t&t|iceland foods|m&s food|penny markt|hofer|jumbo supermarkt|delhaize|colruyt|super u|picard|eroski
       alcampo|eurospin|biedronka|żabka|rema 1000|pyaterochka|magnit|bim|a101|farm superstores|manuel market|al raya
