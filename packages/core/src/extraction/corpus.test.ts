@@ -12,7 +12,6 @@ const KNOWN_INEXACT_IDS = [
   'dictated-078',
   'dictated-081',
   'dictated-082',
-  'difficult-092',
   'difficult-118',
   'shorthand-019',
   'topics-089',

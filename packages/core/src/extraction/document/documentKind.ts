@@ -1,9 +1,9 @@
 /** Tells payments, invoices and receipts apart by their wording. */
 import type {AttachmentKind} from '../../records';
+import type {Keywords} from '../keywordPatterns';
 import {foldText, normalizeText} from '../normalize';
 import {parseDocumentText} from './documentText';
 import {findInvoiceQr} from './invoiceQr';
-import type {Keywords} from './keywords';
 import {
   BILL_MARKERS,
   CONVERSATIONAL_DAYS,

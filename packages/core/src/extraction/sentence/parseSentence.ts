@@ -14,6 +14,7 @@ import {
   FLAGGABLE_FIELDS,
 } from '../types';
 import {findAmounts} from './candidates/findAmounts';
+import {findCaveats} from './resolve/caveats';
 import {resolveAmount, type ResolvedAmount} from './resolve/resolveAmount';
 import {
   findDetachedTerm,
@@ -51,6 +52,7 @@ interface SentenceContext {
 
 interface ExpenseFields {
   tokens: readonly Token[];
+  template: string;
   amount: ResolvedAmount;
   term: SharedValue<CurrencyTerm>;
   kind: SharedValue<ExpenseKind>;
@@ -80,7 +82,7 @@ function resolveExpense(
   expense: ExpenseFields,
   {clock, places, languageOrder}: SentenceContext,
 ): ParsedExpense {
-  const {tokens, amount, term, time} = expense;
+  const {tokens, template, amount, term, time} = expense;
   const description = joinTokens(
     tokens.filter(token => !isOutsideDescription(token)),
   );
@@ -102,6 +104,11 @@ function resolveExpense(
     tokens,
     isJourneyCategory(category),
   );
+  const caveats = findCaveats(
+    template,
+    amount.source?.role,
+    time.value?.filter(({day, elapsedMs}) => day ?? elapsedMs).length ?? 0,
+  );
   const isFlagged = {
     // An item of a list that names nothing to buy may be a remark: `taxi 45 SAR, meter said 38`.
     amount:
@@ -119,7 +126,9 @@ function resolveExpense(
       merchant,
       category,
       kind: expense.kind.isContested ? null : expense.kind.value,
-      flaggedFields: FLAGGABLE_FIELDS.filter(field => isFlagged[field]),
+      flaggedFields: FLAGGABLE_FIELDS.filter(
+        field => isFlagged[field] || caveats[field],
+      ),
     },
     hasStatedTime: time.value !== null,
     hasNamedPayee: isPayee,
@@ -141,13 +150,13 @@ export function parseSentence(
   const expenses = splitExpenses(
     sentenceTokens,
     findAmounts(sentenceTokens),
-  ).map(({amounts, tokens, mayContinuePrevious}) => {
-    const amount = resolveAmount(amounts, tokens);
+  ).map(({amounts, tokens, template, mayContinuePrevious}) => {
+    const amount = resolveAmount(amounts, tokens, template);
     const term =
       amount.source?.term ??
       amounts.find(candidate => candidate.term)?.term ??
       findDetachedTerm(tokens);
-    return {tokens, amount, term, mayContinuePrevious};
+    return {tokens, template, amount, term, mayContinuePrevious};
   });
   const openingType = sentenceTokens[0]?.type;
   const getTerm = shareValues(
@@ -163,20 +172,22 @@ export function parseSentence(
     openingType === 'time',
   );
 
-  return expenses.map(({tokens, amount, mayContinuePrevious}, index) =>
-    resolveExpense(
-      {
-        tokens,
-        amount,
-        term: getTerm(index),
-        kind: getKind(index),
-        time: getTime(index),
-        isListItem: expenses.length > 1,
-        isSplitUncertain:
-          mayContinuePrevious ||
-          Boolean(expenses[index + 1]?.mayContinuePrevious),
-      },
-      context,
-    ),
+  return expenses.map(
+    ({tokens, template, amount, mayContinuePrevious}, index) =>
+      resolveExpense(
+        {
+          tokens,
+          template,
+          amount,
+          term: getTerm(index),
+          kind: getKind(index),
+          time: getTime(index),
+          isListItem: expenses.length > 1,
+          isSplitUncertain:
+            mayContinuePrevious ||
+            Boolean(expenses[index + 1]?.mayContinuePrevious),
+        },
+        context,
+      ),
   );
 }

@@ -50,9 +50,9 @@ export const KEYWORDS = {
     paid|pay|payed|charged|actually paid|ended up paying|now|down to|reduced to|on sale|sale price|discounted|discounted to|marked down to|final|final price
     after discount|after the discount|after coupon|after tax|with tip|with tax|my share|my part|my half|got it for
     got them for|gave|settled on|settled for|haggled to|给了|砍到|砍价到|讲到|还价到|成交|实付|实际|实际支付|实收|实花|付了|付的|付款|支付|只付|最后|到手|到手价|现价|折后|折后价|打折|打折后|特价|促销价|活动价|会员价|打完折|券后|优惠后
-    用券后|我付|我出|我出了|我那份|我的那份`,
+    用券后|退税后|我付|我出|我出了|我那份|我的那份`,
   correction: `
-    no wait|wait no|wait|sorry|i mean|i meant|actually|make that|make it|不对|说错了|错了|应该是|改成|哦不`,
+    no wait|wait no|wait|sorry|i mean|i meant|actually|make that|make it|不对|说错了|错了|应该是|改成|哦不|哦不对`,
   listPrice: `
     list price|original price|originally|regular price|full price|normally|usually|rrp|subtotal|instead of|down from
     reduced from|asked for|asking price|quoted|原价|标价|吊牌价|小计|本来|原来|要价|开价`,
@@ -103,7 +103,7 @@ export const COMPOUND_WORDS = `
   下午茶|中午饭|早上好|晚上好|疯狂星期四|黑色星期五|周年|周边|日本料理|日本菜|日本豆腐|含早|含税|共享|目的|的士|用品|用餐|在线|到付
   飞机|就餐|就医|就诊|酒吧|网吧|清吧|水吧|成都|首都|和牛|高跟|整理|调整|加班|加蛋|加急|工作|公司
   还信用卡|包邮|包月|包年|包间|大杯|小杯|大碗|小碗|大份|小份|年卡|月卡|周卡|次卡|套餐
-  约会|预约|合约|大寿|618活动|618买`;
+  约会|预约|合约|大寿|618活动|618买|比昨天|跟昨天一样|和昨天一样|than yesterday|same as yesterday`;
 
 /** Payees whose names are also numbers, days or ordinary words. */
 export const HOMOGRAPH_CHAIN_NAMES = `

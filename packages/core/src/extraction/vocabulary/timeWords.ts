@@ -55,7 +55,7 @@ export const VAGUE_DAYS: readonly [phrases: string, dayOffset: number][] = [
   ['the other day|couple of days ago|couple days ago|前两天', -2],
   ['few days ago|several days ago|前几天|几天前|前些天', -3],
   ['last week|上周|上星期|上个星期|上礼拜|上个礼拜', -7],
-  ['上上周', -14],
+  ['a fortnight ago|上上周', -14],
   ['next week|下周|下星期|下个星期', 7],
 ];
 

@@ -78,6 +78,14 @@ function classifyByPosition(
         earlierAmounts.some(({role}) => role === 'cash')
         ? 'change'
         : null;
+    case 'balance': {
+      const previous = earlierAmounts.at(-1);
+      return lastTotal &&
+        previous?.role === 'cash' &&
+        previous.value > lastTotal.value
+        ? 'change'
+        : 'balance';
+    }
     case 'paid':
       // Far above the total, it is a deposit or a banknote.
       return lastTotal && amount.value * 2n > lastTotal.value * 3n

@@ -1,6 +1,12 @@
 /** Recovers an unknown or illegible label from the sum tendered − change = total. */
 import type {AmountRole} from '../vocabulary/amountLabels';
-import {hasRole, isAdjustment, isTender, isTotal} from './arithmetic';
+import {
+  hasRole,
+  isAdjustment,
+  isTender,
+  isTotal,
+  sumSignedValues,
+} from './arithmetic';
 import type {LabelledAmount} from './labelledAmounts';
 
 function replaceRole(
@@ -13,7 +19,10 @@ function replaceRole(
   );
 }
 
-/** Total, tender and change stand together and add up, so the labels of two of them identify the third. */
+/**
+ * Total, tender and change stand together and add up, so the labels of two of them identify the third. In a script that
+ * recognition cannot read, the sum of the items identifies all three.
+ */
 export function labelSettlement(amounts: LabelledAmount[]): LabelledAmount[] {
   for (const [index, change] of amounts.entries()) {
     const due = amounts[index - 2];
@@ -41,6 +50,18 @@ export function labelSettlement(amounts: LabelledAmount[]): LabelledAmount[] {
     }
     if (due.role === null && isTender(tender) && hasChangeLabel) {
       return replaceRole(amounts, due, 'total');
+    }
+    if (
+      index === amounts.length - 1 &&
+      amounts.every(({role}) => role === null) &&
+      sumSignedValues(amounts.slice(0, -3)) === due.value
+    ) {
+      return [
+        ...amounts.slice(0, -3),
+        {...due, role: 'total'},
+        {...tender, role: 'cash'},
+        {...change, role: 'change'},
+      ];
     }
   }
   return amounts;

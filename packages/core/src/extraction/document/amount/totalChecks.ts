@@ -127,8 +127,13 @@ export function isTotalUncertain(
       isSettled &&
       (isSum ||
         (hasChange ? bill.rowCounts.has(value) : isRepeated(bill, value)));
+    // A deduction with an unknown label can be a deposit, which is a part of the payment.
+    const hasUnknownDeduction = summary.some(
+      ({role, hasMinusSign}) => role === null && hasMinusSign,
+    );
     return (
       conflictingTotals.length > 0 ||
+      hasUnknownDeduction ||
       !(isConfirmed || isUncontested(bill, source))
     );
   }

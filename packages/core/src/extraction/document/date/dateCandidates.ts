@@ -24,7 +24,7 @@ export function findTimeOfDay(foldedText: string): number | null {
   // 8:53:47P, 6:02PMTable, 12h54m03s, 10点02分, and the Arabic p.m. and a.m.
   const [time] = findTimes(
     foldedText
-      .replace(/:\d\d ?[ap]\b/, '$&m')
+      .replace(/:\d\d ?[ap]\b(?!\/)/, '$&m')
       .replace(/:\d\d ?pm(?=[a-z]{3})/, '$& ')
       .replace(/(\dh\d\d)m/, '$1 ')
       .replace(/(:\d\d) ?(?:مساء|م(?!\p{L}))/u, '$1pm ')

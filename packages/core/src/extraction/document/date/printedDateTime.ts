@@ -25,6 +25,7 @@ interface SelectionContext extends DateContext {
 const MAX_PLAUSIBLE_AGE_DAYS = 12 * 365;
 /** A date without a year that resolves further back than this can be a deadline in the coming weeks. */
 const MAX_YEARLESS_AGE_DAYS = 325;
+const MAX_BOOKING_LEAD_DAYS = 120;
 
 /** Looks in a row labelled as the time, then in the rows beside the date's. A row with a date has its own time. */
 function findSeparateTime(
@@ -45,24 +46,27 @@ function findSeparateTime(
   );
 }
 
-/** Only a label decides between the days of a payment. On a bill, a better label or a timestamp of another year contests too. */
+/**
+ * A time does not decide between two days, because a ticket prints one beside the day of travel. On a bill, a distant
+ * date is usually a version or a code, unless it is the only timestamp: then `best` can be the date of the till's permit.
+ */
 function isRival(
   other: DateCandidate,
   best: DateCandidate,
+  dayDistance: number,
   isPayment: boolean,
 ): boolean {
-  if (isPayment) {
+  if (
+    isPayment ||
+    (other.date.year !== null && dayDistance <= MAX_BOOKING_LEAD_DAYS)
+  ) {
     return other.labelScore >= best.labelScore;
   }
-  const isOnlyTimestamp =
-    other.labelScore === 0 &&
-    other.timeOfDayMs !== null &&
-    best.timeOfDayMs === null;
   return (
     scoreCandidate(other) === scoreCandidate(best) ||
-    (other.date.year !== null &&
-      (other.labelScore > best.labelScore ||
-        (isOnlyTimestamp && other.date.year !== best.date.year)))
+    (other.labelScore === 0 &&
+      other.timeOfDayMs !== null &&
+      best.timeOfDayMs === null)
   );
 }
 
@@ -95,12 +99,16 @@ export function findPrintedDateTime(
           best.dateText.replace(/\d/g, '0') &&
         other.dateText !== best.dateText,
     );
-  const hasConflict = candidates.some(
-    other =>
-      other.dateText !== best.dateText &&
-      isRival(other, best, context.isPayment) &&
-      resolvePrintedDate(other, order, context).epochDay !== epochDay,
-  );
+  const hasConflict = candidates
+    .filter(other => other.dateText !== best.dateText)
+    .some(other => {
+      const dayDistance = Math.abs(
+        resolvePrintedDate(other, order, context).epochDay - epochDay,
+      );
+      return (
+        dayDistance > 0 && isRival(other, best, dayDistance, context.isPayment)
+      );
+    });
   const restatement = candidates.find(
     other => other.dateText === best.dateText && other.timeOfDayMs !== null,
   );

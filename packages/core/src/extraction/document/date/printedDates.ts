@@ -84,11 +84,12 @@ const PRINTED_DATE_RULES: PatternRule<CalendarDate>[] = [
     parseMatch: parseNumericMatch,
   },
   {
-    // 令和8年11月8日, 民国115年11月8日
-    pattern: /(令和|民国) ?(\d{1,3}) ?年 ?(\d\d?) ?月 ?(\d\d?) ?日/g,
+    // 令和8年11月8日, R8.11.8, 民国115年11月8日
+    pattern:
+      /(令和|民国|\br(?=\d\d?[.年])) ?(\d{1,3}) ?[.年] ?(\d\d?) ?[.月] ?(\d\d?)(?!\d)(?: ?日)?/g,
     parseMatch: ([, era, year, month, day]) =>
       createCalendarDate(
-        String(Number(year) + ERA_OFFSETS[era === '令和' ? 'reiwa' : 'minguo']),
+        String(Number(year) + ERA_OFFSETS[era === '民国' ? 'minguo' : 'reiwa']),
         Number(month),
         Number(day),
       ),

@@ -1,8 +1,8 @@
 /** Finds the payee of a document: in a labelled field, in a notice's prose, in the QR code or in a bill's head. */
+import type {Keywords} from '../../keywordPatterns';
 import {normalizeText} from '../../normalize';
 import type {LabelledAmount} from '../amount/labelledAmounts';
 import {type DocumentRow, joinRows} from '../documentText';
-import type {Keywords} from '../keywords';
 import type {ParsedDocument} from '../types';
 import {RAILWAY_TICKET_MARKERS} from '../vocabulary/documentMarkers';
 import {

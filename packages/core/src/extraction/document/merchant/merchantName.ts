@@ -1,7 +1,7 @@
 import {LIMITS} from '../../../limits';
 import {truncateText} from '../../../text';
+import type {Keywords} from '../../keywordPatterns';
 import {foldText} from '../../normalize';
-import type {Keywords} from '../keywords';
 import {
   PLACEHOLDER_NAMES,
   PROCESSOR_PREFIXES,

@@ -1,5 +1,6 @@
 /** Finds the payee in the prose of a bank notice, and above the amount of a payment screen. */
 import {foldText} from '../../normalize';
+import {lexicon} from '../../sentence/tokenize/lexicon';
 import type {LabelledAmount} from '../amount/labelledAmounts';
 import {type DocumentRow, joinRows} from '../documentText';
 import {
@@ -14,7 +15,7 @@ const PAYEE_PATTERNS = [
   / @(?=([A-Z].{1,79}))/g,
   /[向在给](?!线)([^,。;:]{2,40}?)(?:簽賬|消費|支出|消费|网上|支付(?![宝-])|付[款\d]|转账|成功|发生|完成|快捷|扣款|刷卡|进行|使用|通过|有一笔|的订单)/g,
   /(?:消费|支出|收入|退款|退货|支付|扣款)[([]([^)\]]{2,40})[)\]]/g,
-  /(?:付款给|转账?给)-?(.{2,40})/g,
+  /(?:付款给|转账?给|,商户:?)-?([^,。\n]{2,40})/g,
   /\b(?:to|towards|transaction with|from|by|you paid(?! \S{0,4} ?\d)) (?!(?:end|opt|stop|block|report|view|avoid|enjoy|acc|dispute|cancel|unsubscribe|be|transfer)\b)(?:vpa )?(?=(.{2,80}))/gi,
   /: ([^:\n]{2,40}) charged\b/g,
   /(?:\bon|\bfor|\d,?) (?=([A-Z][A-Z*.]{3}.{0,76}))/g,
@@ -31,6 +32,7 @@ const WALLET_NAME = /^(?:微信支付|支付宝|we(?:ixin|chat) pay)$/;
 /** The signature of a text message, or the account name above a notice's title. */
 const SENDER =
   /^【(.{2,12}?)】|^([\u4e00-\u9fff]{2,12})\n.*(?:通知|提醒|成功)\n/;
+const LATIN_SENDER = /^[A-Za-z&' -]{2,24}(?=: )/;
 
 const HEADLINE_NAME_ROW_COUNT = 2;
 
@@ -93,12 +95,17 @@ export function findHeadlinePayee(
   ]);
 }
 
-/** A wallet names the payee under its own name. A sender that is no bank or wallet is the payee itself. */
+/** A wallet names the payee under its own name. A known chain or another sender that is no bank is the payee. */
 export function findSenderPayee(rows: DocumentRow[]): string | null {
   if (WALLET_NAME.test(rows[0]?.foldedText ?? '')) {
     return findNameRow(rows.slice(1, 1 + HEADLINE_NAME_ROW_COUNT));
   }
-  const [, signature, accountName] = SENDER.exec(joinRows(rows)) ?? [];
+  const text = joinRows(rows);
+  const latinSender = LATIN_SENDER.exec(text)?.[0] ?? '';
+  if (lexicon.matchAt(foldText(latinSender), 0)?.value.type === 'chain') {
+    return latinSender;
+  }
+  const [, signature, accountName] = SENDER.exec(text) ?? [];
   const sender = signature ?? accountName ?? '';
   return PAYMENT_PROVIDERS.test(foldText(sender))
     ? null

@@ -1,4 +1,4 @@
-import {defineKeywords, type Keywords} from '../keywords';
+import {defineKeywords, type Keywords} from '../../keywordPatterns';
 
 export type AmountRole =
   /** Not a part of the payment: a balance, a count, a rate or an identifier. */
@@ -42,8 +42,8 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     defineKeywords`
       \b(?:avl|avbl|avail|available|remaining|outstanding|opening|closing|previous|current|new|card|account|award) (?:cr |credit )?(?:bal|limit|lmt)|\blimit\b|^avail(?:able)?$|(?:available|remaining) (?:credit|funds|amount)
       \bsaldo|baki (?:kad|akaun)|points?\b(?! of sale)|\bpoin\b|pontos|\bqty|quantit|^total (?:items?|pcs|units?)\b(?! disc)|item count|items? sold|\b(?:no|number) of\b|^items?\b(?! (?:total|disc|sub))|total de (?:pecas|artigos)
-      (?:exchange|fx|conversion|daily|room) rate|unit price|cap(?:ital)? soc|suggest|add a tip|\bp[ae]r (?:guest|person|head|couvert)|estimated annual|year to date|spent (?:today|this|at)|[领返送]$|(?:exceed(?:s|ed|ing)?|above|\bover|(?:more|greater) than)(?: your| the)?$|instal+ments of$|\bmin(?:imum)? payment|(?:alert amount|threshold) of$|\bearned$|you (?:save|can)|\bref$|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
-      余额|余$|额度|可用|剩余|[每首]期|保额|本[月年].{0,8}(?:消费|支出|产生)|面额|积分|汇率|单价|(?:件数|数量|点数|人数|号|码|满|[低高]于)$|累计|待还|رصيد|баланс|누적|잔액|残高|الحد|عدد|رقم`,
+      (?:exchange|fx|conversion|daily|room) rate|unit price|^(?:distance|mileage|volume|weight)$|cap(?:ital)? soc|suggest|add a tip|\bp[ae]r (?:guest|person|passenger|head|couvert)|(?:fares?|prices?|starting).{0,24}\bfrom$|\bup to$|estimated annual|year to date|spent (?:today|this|at)|[领返送]$|(?:exceed(?:s|ed|ing)?|above|\bover|(?:more|greater) than)(?: your| the)?$|instal+ments of$|\bmin(?:imum)? payment|(?:alert amount|threshold) of$|\bearned$|you (?:save|can)|\bref$|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
+      余额|余$|额度|限额|还差|可用|剩余|[每首]期|保额|本[月年].{0,8}(?:消费|支出|产生)|面额|积分|汇率|单价|(?:件数|数量|点数|人数|号|码|满|[低高]于)$|累计|待还|رصيد|баланс|누적|잔액|残高|الحد|عدد|رقم`,
     'unrelated',
   ],
   [defineKeywords`\bbal(?:ance)?(?: (?:is|of|now))?$`, 'balance'],
@@ -62,7 +62,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   [
     defineKeywords`
       sub (?:total|ttl|tot)|\bs/total|\bsbtl|sous total|zwischensumme|subtotaal|ara toplam|jumlah kecil|excl|\bex (?:gst|vat|tax)|(?:before|without|w/o|pre|b4) (?:gst|vat|tax|disc|round)|after disc|taxable|vatable|\bgross
-      items? total|merchandise|^(?:food|liquor|beverages?)$|\bh t$|^net$|\bnetto|imponi[bv]|incidencia|total liq|\bs(?:/|em|in) iva|iliquido|(?:original|list) price|original (?:purchase|amount|payment)|order amount|base fare
+      items? total|merchandise|^(?:food|liquor|beverages?)$|\bh t$|^net$|\bnetto(?!t)|imponi[bv]|incidencia|total liq|\bs(?:/|em|in) iva|iliquido|(?:original|list) price|original (?:purchase|amount|payment)|order amount|base fare
       小计|原价|商品(?:总[额价]|金额|合计)|订单金额|不含税|税前|税抜|[对対]象|قبل الضريبة|غير شامل|الخاضع|الفرعي`,
     'subtotal',
   ],
@@ -111,13 +111,13 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     'charge',
   ],
   [
-    defineKeywords`total|\b(?:ttl|tot|tl)\b|^.?otal|^tota|totaal|jumlah|\bsumm[ea](?!r)|gesamt|toplam|\bsuma\b|razem|osszesen|celkem|tong (?:cong|tien)|合 计|总[计额价数]|总金额|总费用|共计|합 계|รวม|итог|جمالي|مجموع`,
+    defineKeywords`total|\b(?:ttl|tot|tl)\b|^.?otal|^tota|totaal|jumlah|\bsumm[ea](?!r)|gesamt|(?:rechnungs|end)betrag|toplam|\bsuma\b|razem|osszesen|celkem|tong (?:cong|tien)|合 计|总[计额价数]|总金额|总费用|共计|^计$|합 계|รวม|итог|جمالي|مجموع`,
     'total',
   ],
   [
     defineKeywords`
       visa|master|amex|american express|discover|maestro|union pay|card\b|credit|debit|kredit|\b(?:mada|span|knet|edc|nets|eftpos|cb|ec|pin|upi|qris|ovo|bca)\b|contactless|(?:apple|google|samsung|stc|ali|go|grab|pay) pay|paypal|wechat|wallet
-      deposit|advance|multibanco|cartao|\bcarte\b|(?<!fahr|tages|eintritts)karte|tarjeta|bancomat|微信|支付宝|银联|云闪付|[行用值员刷]卡|押金|预付|八达通|クレジット|카드|مدى|بطاقة|شبكة`,
+      deposit|advance|anzahlung|acompte|acconto|caparra|anticipo|multibanco|cartao|\bcarte\b|(?<!fahr|tages|eintritts)karte|tarjeta|bancomat|微信|支付宝|银联|云闪付|[行用值员刷]卡|押金|预付|八达通|クレジット|카드|مدى|بطاقة|شبكة`,
     'card',
   ],
   [

@@ -1,8 +1,8 @@
-import {defineKeywords, type Keywords} from '../keywords';
+import {defineKeywords, type Keywords} from '../../keywordPatterns';
 
 /** Labels of dates on which nothing was paid. */
 export const UNRELATED_DATE_LABELS = defineKeywords`
-  \bdue\b|expir|\bexp\b|valid|until|\btill\W*$|\bbefore\b|(?:pay|return|use|redeem) by|\bby $|\bthru\b|effective|\bsince\b|birth|\bdob\b|warranty|promo(?!ter)|\bptu\b|permit|accredit|next (?:bill|pay)|original (?:invoice|order|purchase|receipt|sale|trans)|vencimento|\bate\b|fallig|echeance
+  \bdue\b|expir|\bexp\b|valid|until|\btill\W*$|\bbefore\b|(?:pay|return|use|redeem) by|\bby $|\bthru\b|effective|starting|\bsince\b|birth|\bdob\b|warranty|promo(?!ter)|\bptu\b|permit|accredit|next (?:bill|pay)|orig(?:inal)? (?:invoice|order|purchase|receipt|rcpt|sale|trans)|vencimento|\bate\b|fallig|echeance
   有效|到期|截止|起至|还款日(?!期)|最[后迟]还款|账单日|出生|生产日期|预计|下[次期]|原(?:订单|交易|发票)`;
 
 /** Words directly after a date that make it a deadline. */
@@ -12,7 +12,7 @@ export const DEADLINE_SUFFIXES = defineKeywords`^(?:之?前|到期|截止)`;
 export const DATE_LABEL_SCORES: readonly [Keywords, number][] = [
   [
     defineKeywords`
-      (?:invoice|inv|issue|transaction|trans|txn|payment|receipt|bill|purchase|sale|booking) date|(?:booked|purchased) on|gebucht|bezahlt|date (?:of issue|paid|issued)|\bissued|paid on|pagamento|rechnungsdatum|date de factur|emissao
+      (?:invoice|inv|issue|transaction|trans|txn|payment|receipt|bill|purchase|sale|booking) date|\b(?:booked|purchased|ordered|sold) (?:on|at)\b|gebucht|gekauft|bezahlt|acquist|achete|comprado|emesso|date (?:of (?:issue|purchase|payment|booking)|paid|issued)|\bissued|paid on|pagamento|rechnungsdatum|date de factur|emissao
       (?:开票|填开|申请|交易|支付|付款|消费|扣款|扣费|结账|退款|转账|缴费|还款|充值)(?:日期|时间)|تاريخ (?:الفاتورة|الإصدار)`,
     6,
   ],

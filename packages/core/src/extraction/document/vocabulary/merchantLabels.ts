@@ -1,4 +1,4 @@
-import {defineKeywords, type Keywords} from '../keywords';
+import {defineKeywords, type Keywords} from '../../keywordPatterns';
 
 /** Labels that start a cell and precede the payee, the most specific first. */
 export const MERCHANT_LABELS: readonly Keywords[] = [
@@ -16,7 +16,7 @@ export const PAYMENT_MERCHANT_LABELS: readonly Keywords[] = [
 /** Field values and screen furniture that name nobody. */
 export const PLACEHOLDER_NAMES = defineKeywords`
   点击|查看|[买卖]家已|详情$|账单$|成功|通知$|提醒$|凭证$|金额|^(?:主页|返回|完成|微信支付分?|支付宝|云闪付|数字人民币|支出|消费|已支付)$|^使用.*支付$|尾号|您|¥|盖章|^\(?章|\d月\d|\d:\d\d|^تفاصيل
-  ^(?:your|the|a|an)$|\byour\b|(?:credit|debit) card|\b(?:card|account|a/c|checking|savings) (?:ending|no|[*x\d])|^[*x]{0,12}\d{3}[\d*]*(?![\d*]|\s[a-z])|details$|\bago$|success|berhasil|points$|purchase(?: amount)?$|^(?:visa|mastercard) \d{4}$|^available|completed?$|^(?:done|back|sale|debit|amount|total|paid|you paid|receipt|payment|transaction)$`;
+  ^(?:your|the|a|an)$|\byour\b|(?:credit|debit) card|\b(?:card|account|a/c|checking|savings) (?:ending|no|[*x\d])|^[*x]{0,12}\d{3}[\d*]*(?![\d*]|\s[a-z])|details$|transaction$|^alipay|\bago$|success|berhasil|points$|purchase(?: amount)?$|^(?:visa|mastercard) \d{4}$|^available|completed?$|^(?:done|back|sale|debit|amount|total|paid|you paid|receipt|payment|transaction)$`;
 
 /** Senders that report a payment to someone else. */
 export const PAYMENT_PROVIDERS = defineKeywords`银行|[工农中建交招]行|信用|农[信商金]|银联|支付|[闪月]付|白条|花呗|钱包|余额|零钱|金融|人民币|助手|卡$|^中国(?:移动|联通|电信)`;

@@ -1,5 +1,5 @@
 /** Wording that tells what happened to the money of a notice or a payment screen. */
-import {defineKeywords, type Keywords} from '../keywords';
+import {defineKeywords, type Keywords} from '../../keywordPatterns';
 
 /** Conditions and instructions, up to the end of their sentence. They do not report on the payment. */
 export const ADVICE = defineKeywords`
@@ -22,19 +22,19 @@ export const UNSETTLED_PAYMENT_MARKERS: readonly Keywords[] = [
   defineKeywords`
     declined|\bfail(?:ed|ure)|unsuccessful|insufficient|not enough|\b(?:rejected|refused|denied|blocked|stopped|bounced|unpaid|voided|expired|timed out)\b|(?:incorrect|wrong|invalid) (?:pin|cvv)|\bcancell?(?:ed|ation)(?! (?:fee|policy))
     (?:not|n't|unable to) (?:be |been )?(?:complet|process|approv|authori|accept|success|go through|made|make|paid|pay\b|sent|charg|debit|honou?r)
-    失败|[未不]成功|未能|未完成|无法|不足|拒绝|被拒|拦截|超时|(?:交易|订单|已)关闭|已取消|مرفوض|رفض|فشل|تعذر|غير (?:كاف|ناجح)|لم (?:تتم|يتم)|[إا]لغاء|\bgagal|recusad|rechazad`,
+    失败|[未不]成功|未能|未(?:完成|支付|付款|缴)|无法|不足|拒绝|被拒|拦截|超时|(?:交易|订单|已)关闭|已取消|مرفوض|رفض|فشل|تعذر|غير (?:كاف|ناجح)|لم (?:تتم|يتم)|[إا]لغاء|\bgagal|recusad|rechazad`,
   // Requested, or still to come
   defineKeywords`
-    (?:will|'ll|to|would) be (?:auto(?:matically)? )?(?:debited|charged|deducted|taken|paid|collected|withdrawn)|(?:will|'ll) (?:auto(?:matically)? )?(?:debit|charge|deduct|take|renew)\b|\b(?:is|been) scheduled|scheduled (?:for|on)|upcoming|\brequest(?:ed|ing|s)\b|(?:payment|collect) request|\bpay\s(?:now|by\s\d|before)|please pay|(?:confirm|review|approve|awaiting|pending) (?:your |this |the )?(?:payment|transfer|purchase)|did you (?:attempt|try)
-    将[于在从会]|[即将]自动|即将|待(?:支付|付款|缴|扣)|等待.{0,2}付款|(?:立即|确认|去|继续)(?:支付|付款)|提交订单|欠费|缴费截止|请.{0,12}(?:缴[费纳]|支付|付款|还款)`,
+    (?:will|'ll|to|would) be (?:auto(?:matically)? )?(?:debited|charged|deducted|taken|paid|collected|withdrawn)|(?:will|'ll) (?:auto(?:matically)? )?(?:debit|charge|deduct|take|renew)\b|\b(?:is|been) scheduled|scheduled (?:for|on)|upcoming|\brequest(?:ed|ing|s)\b|(?:payment|collect) request|\bpay\s(?:now|by\s\d|before)|please pay|(?:confirm|review|approve|awaiting|pending) (?:your |this |the )?(?:payment|transfer|purchase)|\battempt|did you try|\brenews\b
+    将[于在从会]|[即将]自动|即将|待(?:支付|付款|缴|扣)|等待.{0,2}付款|(?:立即|确认|去|继续)(?:支付|付款)|提交订单|欠费|剩余时间|缴费截止|请.{0,12}(?:缴[费纳]|支付|付款|还款)`,
   // Held as a security
   defineKeywords`\bpre auth|(?:temporary|authori[sz]ation|\bon|\ba) hold\b|\bhold of|预授权(?!完成)|冻结|حجز مبلغ`,
   // Awaiting a one-time password
   defineKeywords`\b(?:otp|tac)\b|one time (?:pass|pin|code)|(?:verification|security|secure|authentication) code|\bcode (?:is|for)\b|\b(?:use|enter) (?:the )?code|passcode|验证码|校验码|动态(?:密?码|口令)|一次性密码|رمز|كلمة (?:ال)?مرور`,
-  // A statement, or the repayment of a card, whose purchases are the expenses
+  // A statement, a card's repayment or a move between own accounts, which repeat other expenses or are none
   defineKeywords`
-    \b(?:minimum|min) (?:amount |amt |payment )?due|\b(?:is|now|past|over) due\b|\bstatement (?:is|for|of|bal|date)|payment.{0,40}\b(?:to|towards|for|on) your.{0,24}\bcard.{0,40}(?:received|credited)|received (?:your |a )?payment.{0,60}\bcredit card|credit card :? (?:re)?payment|payment thank you
-    最低还款|应还|还款日(?!期)|账单已出|已出账|(?:本期|\d月)账单(?<!计入.{0,12})|信用卡还款|卡.{0,24}还款(?:人民币|成功|\d)|سداد بطاقة`,
+    \b(?:minimum|min) (?:amount |amt |payment )?due|\b(?:is|now|past|over) due\b|\d\sdue (?:on|by)\b|\bstatement (?:is|for|of|bal|date)|payment.{0,40}\b(?:to|towards|for|on) your.{0,24}\bcard.{0,40}(?:received|credited)|received (?:your |a )?payment.{0,60}\bcredit card|credit card :? (?:re)?payment|payment thank you|(?:billing|statement) (?:period|cycle)|between your accounts|own account transfer
+    最低还款|应还|还款日(?!期)|账单已出|已出账|(?:本期|\d月)账单(?<!计入.{0,12})|(?:信用卡|花呗|白条).{0,2}还款|卡.{0,24}还款(?:人民币|成功|\d)|سداد بطاقة`,
   // An offer
   defineKeywords`when you (?:spend|pay|shop)|\bmin(?:imum)? spend|pre approved|\b(?:off|loan(?: of)?) up to\b`,
   // Refunded in part
@@ -42,13 +42,14 @@ export const UNSETTLED_PAYMENT_MARKERS: readonly Keywords[] = [
 ];
 
 /**
- * Words for money that leaves the account. A wallet or a card (支付宝, debit card), a place (ATM), a sum that is owed (bill,
- * 电费) and a transfer without a recipient are none.
+ * Words for money that leaves the account. They exclude wallets and cards (支付宝, debit card), places (ATM), sums that
+ * are owed (bill, 电费), and a payment or a transfer without a direction.
  */
 export const DEBIT_WORDS = defineKeywords`
-  purchas|\bbought|\bdebit(?! card)|\d\s?dr\b|\bdr amt|deducted|outgoing|\bpaid|\bpayment|\bspen[dt]|\bused\b|\busing\b|charge|\bchrg|withdr|\bsent\b|transfer[\s\S]{0,80}\b(?:to|beneficiary|recipient)\b|remittance|instal+ment|top(?:ped)? up|\bche(?:que|ck)\b|\bauthori[sz]|approved|^pos\b|\bsale\b
+  purchas|\bbought|\bdebit(?! card)|\d\s?dr\b|\bdr amt|deducted|outgoing|\bpaid|(?:\byour\b.{0,24}|\b(?:bill|sadad|card|loan) )payment|payment(?:s?[-\n]|[\s\S]{0,80}\b(?:to|at|towards|using|via|made|success|complete|processed|method))
+  \bspen[dt]|\bused\b|\busing\b|charge|\bchrg|withdr|\bsent\b|transfer[\s\S]{0,80}\b(?:to|beneficiary|recipient)\b|remittance|instal+ment|top(?:ped)? up|\bche(?:que|ck)\b|\bauthori[sz]|approved|^pos\b|\bsale\b
   \b(?:transaction|trx|txn)(?: (?:of|for|with)\b|[\s\S]{0,80}\b(?:at\s(?!\d\d?:)|merchant))|\d\s(?:[a-z]{3}\s)?at\s(?!\d\d?:)
-  支付(?!宝)|付[款费\d]|[实已]付|消费(?![贷券])|支[出取]|[转汇取]出|取[款现]|转[账支]|汇款|出账|扣|[实已]缴|[缴交][费纳]|购[买物票]|已购|还款|充值|刷卡|加油|签账|快捷|(?:网上|境外)交易|预授权
+  (?<!微信)支付(?![宝至])|付[款费\d]|[实已]付|消费(?![贷券满限])|支[出取]|[转汇取]出|取[款现]|转[账支]|汇款|出账|扣|[实已]缴|[缴交][费纳]|购[买物票]|已购|还款|充值|刷卡|加油|签账|快捷|(?:网上|境外)交易|预授权
   شراء|مشتريات|خصم|سحب|سداد|دفع|حوالة|تحويل|\bcompra|\bpag(?:o|amento)\b|paiement|zahlung|harcama|bayar|покупка|оплата|승인|결제|利用|支払`;
 
 /** Statuses and fields that only a debit has. */
@@ -56,5 +57,7 @@ export const DEBIT_STATUSES = defineKeywords`
   (?:支付|付款|扣[款费]|代扣|缴费|消费|充值|订单)已?(?:成功|完成)|(?:行程|充电|骑行)已?结束|transfer (?:complete|success)|已(?:成功)?(?:支付|扣)|[入出]口(?:站|时间)|\bpay again|\bpayee|لدى`;
 
 export const INCOME_MARKERS = defineKeywords`
-  \bcredited(?<!debited.{0,90})|\d\scredit\b(?! card)|\.\d\d cr$|^cr (?:amt|:)|\bsalary|\bdeposit(?:ed|\sof|$)|^(?:txn|type) : credit$|\d\sto you\b|\byou(?:'ve|\shave)? (?:just )?(?:received|got)|\breceived from|money (?:received|in\b)|\b(?:sent|paid) you\b|\bcredit (?:of\b|transfer|alert)|\b(?:incoming|inward)\b|(?:sent|paid|transferred|added|received) (?:to|in|into) your\b|^cash back$
-  收入|存入|[转汇]入|转存|工资|代发|结息|收益|收到.{0,8}(?:返现|转账|红包)|收款(?:成功|到账)|[你您]已收款|入账(?:人民币|\d)|[向给][你您](?:转账|付款)|(?:转账|红包) 来自|[إا]يداع|واردة|راتب`;
+  \bcredited(?<!debited.{0,90})|\d\scredit\b(?! card)|\.\d\d cr$|^cr (?:amt|:)|\bsalary|\bdeposit(?:ed|\sof|$)|^(?:txn|type) : credit$
+  \d\sto you\b|\byou(?:'ve|\shave)? (?:just )?(?:received|got)|\breceived from|(?:payment|transfer)\b[^\n]{0,32}\d(?:\s[a-z]{3})?\sfrom\s(?!your|card|a/?c|\W{0,4}\d|.{0,60}\bto\b)|paid to (?:cheq|current|savings) a/c|money (?:received|in\b)
+  \b(?:sent|paid) you\b|\bcredit (?:of\b|transfer|alert)|\b(?:incoming|inward)\b|(?:sent|paid|transferred|added|received) (?:to|in|into) your\b|^cash back$
+  收入|存入|[转汇]入|转存|工资|代发|结息|收益|收到.{0,8}(?:返现|转账|红包)|收款(?:成功|到账|方式|\d)|查收|解冻|[你您]已收款|入账(?:人民币|\d)|[向给][你您](?:转账|付款)|(?:转账|红包) 来自|[إا]يداع|واردة|راتب`;

@@ -1,4 +1,4 @@
-import {defineKeywords, type Keywords} from '../keywords';
+import {defineKeywords, type Keywords} from '../../keywordPatterns';
 
 /** Tax identifiers, legal forms, calling codes, address formats and till wording, by their country's currency. */
 export const REGION_MARKERS: Record<string, Keywords> = {

@@ -1,4 +1,5 @@
 /** Adds the numbers after a price that are its tenths and hundredths: `六毛五`, `and 50 cents`, the `5` of `7块5`. */
+import type {CurrencyTerm} from '../../currency';
 import {addDecimals, type Decimal, multiplyDecimals} from '../../decimals';
 import {
   areAdjacent,
@@ -23,16 +24,34 @@ export function getMinorUnitScale(
   return token && SCALE_BY_UNIT[token.type];
 }
 
+/** Returns the currency that `following` names for a price in 块: the `新币` of `二十八块六新币`. */
+function getSpecifiedTerm(
+  last: Token,
+  number: Token,
+  following: Token | undefined,
+): CurrencyTerm | null {
+  const continuesPrice =
+    last.type === 'currency' &&
+    last.term.localCurrencies &&
+    areAdjacent(last, number);
+  return continuesPrice &&
+    following?.type === 'currency' &&
+    !following.term.localCurrencies
+    ? following.term
+    : null;
+}
+
 /** Returns the scale of a `number` without a unit that directly follows the unit `last`: `7块5`, `3 pounds 99`. */
 function getImpliedScale(
   last: Token,
   number: Token,
   following: Token | undefined,
 ): Decimal | null {
-  // In `30块5毛` and `30块 5块钱` the number has a unit of its own, but in `7块5人民币` it does not.
+  // In `30块5毛` and `30块 5块钱` the number has a unit of its own, but in `7块5美金` it does not.
   const hasOwnUnit =
     isUnit(following) ||
-    (following?.type === 'currency' && following.foldedText !== '人民币');
+    (following?.type === 'currency' &&
+      !getSpecifiedTerm(last, number, following));
   if (last.type === 'number' || hasOwnUnit) {
     return null;
   }
@@ -90,7 +109,13 @@ export function readMinorUnits(tokens: readonly Token[], price: Price): Price {
         );
   }
   const impliedScale = number === next && getImpliedScale(last, next, unit);
-  return impliedScale
-    ? addFraction(price, multiplyDecimals(value, impliedScale), index)
-    : price;
+  if (!impliedScale) {
+    return price;
+  }
+  const term = getSpecifiedTerm(last, next, unit);
+  return addFraction(
+    {...price, term: term ?? price.term},
+    multiplyDecimals(value, impliedScale),
+    index + (term ? 1 : 0),
+  );
 }

@@ -119,6 +119,7 @@ function hasUnpricedSurcharge(tokens: readonly Token[]): boolean {
 export function resolveAmount(
   amounts: readonly AmountCandidate[],
   tokens: readonly Token[],
+  template: string,
 ): ResolvedAmount {
   const {value, isFlagged, source} = calculateAmount(amounts);
   const amount = toAmount(value);
@@ -126,7 +127,7 @@ export function resolveAmount(
     const isTooLarge = value !== null && exceedsAmountLimit(value);
     return {amount: null, isFlagged: true, isTooLarge, source};
   }
-  const sign = resolveSign(source, tokens);
+  const sign = resolveSign(source, tokens, template);
   const isIncomplete = hasUnpricedSurcharge(
     tokens.filter(token => token.start > source.numberToken.start),
   );

@@ -1,4 +1,5 @@
 /** Decides whether an amount is a refund. */
+import {UNREALIZED_REFUND_PATTERNS} from '../../vocabulary/caveatPatterns';
 import type {AmountCandidate} from '../candidates/types';
 import {isWordOf, matchTypes, type Token} from '../tokens';
 import {isNegated} from './resolveKind';
@@ -19,11 +20,15 @@ export function findRefundWords(tokens: readonly Token[]): Token[] {
 export function resolveSign(
   source: AmountCandidate,
   tokens: readonly Token[],
+  template: string,
 ): {isNegative: boolean; isFlagged: boolean} {
+  const refundWords = findRefundWords(tokens);
+  if (refundWords.length > 0 && UNREALIZED_REFUND_PATTERNS.test(template)) {
+    return {isNegative: false, isFlagged: true};
+  }
   const amountIndex = tokens.findIndex(
     ({start}) => start === source.numberToken.start,
   );
-  const refundWords = findRefundWords(tokens);
   const isReceivedBack =
     tokens.slice(0, amountIndex).some(token => isWordOf(token, 'receiving')) &&
     tokens

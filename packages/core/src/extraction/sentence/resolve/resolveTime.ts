@@ -96,7 +96,7 @@ function resolveDayPart(
   };
 }
 
-/** Of several days, the first that is not in the future is the day of payment: `昨天买了明天的票`. */
+/** Of several days, the first that is certain, or not in the future, is the day of payment: `昨天买了明天的票`. */
 function selectDay(
   expressions: readonly TimeExpression[],
   order: DateOrder | null,
@@ -112,7 +112,10 @@ function selectDay(
     // The weekday of `Friday, 3 May` repeats the date.
     .filter(({type}) => !(hasDate && type === 'weekday'))
     .map(reference => resolveDay(reference, order, clock));
-  const day = days.find(({epochDay}) => epochDay <= clock.today) ?? days[0];
+  const day =
+    days.find(({isFlagged}) => !isFlagged) ??
+    days.find(({epochDay}) => epochDay <= clock.today) ??
+    days[0];
   return (
     day && {
       epochDay: day.epochDay,

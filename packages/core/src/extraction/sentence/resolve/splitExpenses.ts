@@ -15,11 +15,14 @@ import {
   type Token,
 } from '../tokens';
 import {calculateAmount} from './resolveAmount';
+import {createTemplate} from './template';
 
 interface ExpensePhrase {
   amounts: AmountCandidate[];
   /** The tokens outside the amounts. Each amount is replaced by a separator. */
   tokens: Token[];
+  /** The result of `createTemplate`. */
+  template: string;
   /** A cue that no amount took suggests that this is a part of the previous expense. */
   mayContinuePrevious: boolean;
 }
@@ -156,12 +159,20 @@ export function splitExpenses(
 ): ExpensePhrase[] {
   let pendingTokens = sliceBetween(tokens, undefined, amounts[0]);
   if (amounts.length === 0) {
-    return [{amounts: [], tokens: pendingTokens, mayContinuePrevious: false}];
+    return [
+      {
+        amounts: [],
+        tokens: pendingTokens,
+        template: createTemplate(tokens, []),
+        mayContinuePrevious: false,
+      },
+    ];
   }
   const opening = {
     hasDescription: pendingTokens.some(isDescriptive),
     hasAttribute: pendingTokens.some(isAttribute),
   };
+  let endIndex = 0;
   return groupAmounts(tokens, amounts).map((group, groupIndex, groups) => {
     const expenseTokens = pendingTokens;
     const mayContinuePrevious =
@@ -180,6 +191,15 @@ export function splitExpenses(
         ...gap,
       );
     });
-    return {amounts: group, tokens: expenseTokens, mayContinuePrevious};
+    const startIndex = endIndex;
+    endIndex =
+      (nextExpenseAmount?.firstIndex ?? tokens.length) - pendingTokens.length;
+    const template = createTemplate(tokens.slice(startIndex, endIndex), group);
+    return {
+      amounts: group,
+      tokens: expenseTokens,
+      template,
+      mayContinuePrevious,
+    };
   });
 }

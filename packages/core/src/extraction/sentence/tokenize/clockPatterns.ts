@@ -81,7 +81,7 @@ export const CLOCK_RULES: PatternRule<TimeExpression>[] = [
   {
     // at 8, where no noun or price follows
     pattern: new RegExp(
-      `\\b(?:at|(?:around|about)(?= \\w+ (?:last night|this|tonight|in the)\\D{1,20}[\\d#])) (${HOUR_WORD_SOURCE}|1[0-2]|[1-9])(?=$|, | [\\d#$€£]| (?:in the|at night|this|last|yesterday|today|tonight|on|for|to|with)\\b)`,
+      `\\b(?:at|(?:around|about)(?= \\w+ (?:last night|this|tonight|in the)\\D{1,40}[\\d#])) (${HOUR_WORD_SOURCE}|1[0-2]|[1-9])(?=$|, | [\\d#$€£]| (?:in the|at night|this|last|yesterday|today|tonight|on|for|to|with)\\b)`,
       'g',
     ),
     parseMatch: ([, hour]) => createSpokenTime(String(parseCount(hour)), 0),

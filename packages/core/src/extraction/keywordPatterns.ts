@@ -2,8 +2,8 @@
  * Keyword patterns for folded text. Unlike the phrases of `createPhraseMatcher`, they match inside words, because
  * recognized text loses spaces (`TOTALSALES`).
  */
-import {createLazyGetter} from '../../lazy';
-import {foldText} from '../normalize';
+import {createLazyGetter} from '../lazy';
+import {foldText} from './normalize';
 
 export interface Keywords {
   test(foldedText: string): boolean;
