@@ -132,6 +132,9 @@ export const sizes = {
   maxFontSize: 36,
 };
 
+/** The header and banners do not scroll, so like the system's own bars they leave the room to the content. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
 export const FONT_FAMILY = 'Inter';
 
 export const typography = {

@@ -1,8 +1,7 @@
 import {useWindowDimensions} from 'react-native';
+import {estimateAmountWidth} from './amountSize';
 import {sizes, typography} from './theme';
 
-/** Of Inter's tabular digits, relative to the font size. */
-const DIGIT_WIDTH = 0.66;
 /** No column of a tablet is narrower. */
 const MIN_PANE_WIDTH = 384;
 
@@ -18,7 +17,7 @@ export function useFittedFontSize(
   const {width, fontScale} = useWindowDimensions();
   const lineWidth = Math.min(width, MIN_PANE_WIDTH) - reservedWidth;
   const fittingSize = Math.max(
-    lineWidth / (amountText.length * DIGIT_WIDTH),
+    lineWidth / estimateAmountWidth(amountText),
     typography.caption.fontSize,
   );
   return Math.min(fontSize * fontScale, sizes.maxFontSize, fittingSize);

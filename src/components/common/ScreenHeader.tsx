@@ -3,21 +3,22 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {HeaderBannerContext} from '../../contexts/HeaderBannerContext';
+import {limitFontScale} from '../../styles/amountSize';
 import {layout} from '../../styles/layout';
-import {spacing} from '../../styles/theme';
+import {MAX_BAR_FONT_SCALE, spacing, typography} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/useTheme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Touchable} from './Touchable';
 
-/** The header does not scroll, so like the system's own bars it leaves the room to the content. */
-const MAX_FONT_SCALE = 1.2;
+/** The longest title then still fits on a screen of 320 points. */
+const MAX_TITLE_FONT_SCALE = 1.1;
 
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
-  /** For a subtitle with an amount, which must not be cut. */
+  /** For a subtitle that must not be cut, such as an amount. */
   canSubtitleWrap?: boolean;
   /** Makes the subtitle a selector. */
   onPressSubtitle?(): void;
@@ -52,8 +53,12 @@ export function ScreenHeader({
     <AppText
       variant="detail"
       color="onPrimary"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      numberOfLines={canSubtitleWrap ? 2 : 1}
+      maxFontSizeMultiplier={limitFontScale(
+        subtitle,
+        typography.detail.fontSize,
+        MAX_BAR_FONT_SCALE,
+      )}
+      numberOfLines={canSubtitleWrap ? undefined : 1}
       style={layout.shrink}>
       {subtitle}
     </AppText>
@@ -74,7 +79,7 @@ export function ScreenHeader({
             role="heading"
             variant="title"
             color="onPrimary"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             numberOfLines={1}>
             {title}
           </AppText>

@@ -1,6 +1,7 @@
 import {BASE_CURRENCY, type Conversion, formatCny} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {estimateAmountWidth} from '../../styles/amountSize';
 import {layout} from '../../styles/layout';
 import {radii, spacing, typography} from '../../styles/theme';
 import {useFittedFontSize} from '../../styles/useFittedFontSize';
@@ -15,8 +16,9 @@ import {CurrencyPicker} from '../expense/CurrencyPicker';
 import type {ExpenseForm} from './useExpenseForm';
 
 const AMOUNT_PLACEHOLDER = '0.00';
-/** The margins and the currency chip. */
-const RESERVED_WIDTH = 176;
+const INPUT_PADDING = spacing.sm;
+/** The paddings of the sheet, the flag and the input. */
+const RESERVED_WIDTH = 2 * (spacing.xl + spacing.md + INPUT_PADDING);
 
 interface AmountFieldProps {
   form: ExpenseForm;
@@ -35,12 +37,16 @@ export function AmountField({form, conversion, flagLabel}: AmountFieldProps) {
     typography.display,
     RESERVED_WIDTH,
   );
+  // The currency moves to its own line when the amount needs the width.
+  const flexBasis =
+    fontSize * estimateAmountWidth(form.amountText || AMOUNT_PLACEHOLDER) +
+    2 * INPUT_PADDING;
   // The input is not a child of the notice, so that it keeps the focus when recognition adds or removes a flag.
   return (
     <View style={isFlagged && styles.flagged}>
       {isFlagged && <Notice message={flagLabel} />}
       <View style={isFlagged && styles.flaggedContent}>
-        <View style={layout.row}>
+        <View style={layout.wrap}>
           <AppTextInput
             autoFocus={form.amountText === ''}
             inputMode="decimal"
@@ -49,7 +55,7 @@ export function AmountField({form, conversion, flagLabel}: AmountFieldProps) {
             value={form.amountText}
             onChangeText={form.changeAmountText}
             allowFontScaling={false}
-            style={[styles.input, {fontSize}]}
+            style={[styles.input, {fontSize, flexBasis}]}
           />
           <CurrencyPicker
             value={currency}
@@ -83,9 +89,10 @@ const useStyles = createThemedStyles(({colors}) => ({
   flaggedContent: {paddingHorizontal: spacing.md, paddingBottom: spacing.sm},
   input: {
     ...typography.display,
-    flex: 1,
-    marginLeft: -spacing.sm,
-    paddingHorizontal: spacing.sm,
+    flexGrow: 1,
+    flexShrink: 1,
+    marginLeft: -INPUT_PADDING,
+    paddingHorizontal: INPUT_PADDING,
     paddingVertical: 0,
     fontVariant: ['tabular-nums'],
   },

@@ -31,7 +31,7 @@ export const en = {
     invalid: 'Enter a rate above zero, such as 1.92.',
   },
   recalculated:
-    'The CNY value changes from {{oldAmount}} to {{newAmount}}, at the current rate.',
+    'Recalculated at the current rate:\n{{oldAmount}} → {{newAmount}}',
   kindLocked: 'Move this expense back to Pending before making it Personal.',
   discardTitle: 'Discard your changes?',
   discardMessage: 'What you changed here has not been saved.',
@@ -68,7 +68,7 @@ export const zh: Translation<typeof en> = {
     prefix: '1 {{currency}} =',
     invalid: '请输入大于 0 的汇率，例如 1.92。',
   },
-  recalculated: '将按当前汇率重新折算：{{oldAmount}} → {{newAmount}}',
+  recalculated: '将按当前汇率重新折算：\n{{oldAmount}} → {{newAmount}}',
   kindLocked: '这笔账已进入报销流程，退回“待报销”后才能改为个人。',
   discardTitle: '放弃修改？',
   discardMessage: '刚才的修改还没有保存。',
