@@ -1,5 +1,4 @@
 import {type PropsWithChildren, useEffect, useMemo} from 'react';
-import {QueryState} from '../components/common/QueryState';
 import {HeaderBannerContext} from '../contexts/HeaderBannerContext';
 import {LedgersContext} from '../contexts/LedgerContext';
 import {RateSourceContext} from '../contexts/RateSourceContext';
@@ -7,6 +6,7 @@ import {useEntitlementUpdates} from '../hooks/useEntitlementUpdates';
 import {useLanguageSetting} from '../hooks/useLanguageSetting';
 import {useRateRefresh} from '../hooks/useRateRefresh';
 import {useStoreNotices} from '../hooks/useStoreNotices';
+import {StartFailureScreen} from '../screens/StartFailureScreen';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {useListLedgersQuery} from '../store/ledgerEndpoints';
 import {saveManualRate} from '../store/settingsSlice';
@@ -47,7 +47,14 @@ export function AppContainer({
   }, [ledgersQuery.isLoading, onReady]);
 
   if (!ledgersQuery.data) {
-    return ledgersQuery.isError && <QueryState query={ledgersQuery} />;
+    return (
+      ledgersQuery.isError && (
+        <StartFailureScreen
+          failureKey="errors.startFailed"
+          onRetry={ledgersQuery.refetch}
+        />
+      )
+    );
   }
   return (
     <LedgersContext value={ledgersQuery.data}>

@@ -1,12 +1,11 @@
 import {Fragment, type PropsWithChildren, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Provider} from 'react-redux';
-import {ErrorState} from '../components/common/QueryState';
 import {usePlatform} from '../contexts/PlatformContext';
 import {i18n} from '../i18n';
 import {resolveLocale} from '../i18n/resolveLocale';
 import type {PlatformServices} from '../platform';
 import {DatabaseInUseError} from '../platform/sqlite';
+import {StartFailureScreen} from '../screens/StartFailureScreen';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {runSyncClient} from '../store/runSyncClient';
 import {type AppStore, openStore} from '../store/store';
@@ -62,7 +61,6 @@ export function StoreContainer({
   children,
   onFailure,
 }: PropsWithChildren<{onFailure?(): void}>) {
-  const {t} = useTranslation();
   const platform = usePlatform();
   const [store, setStore] = useState<AppStore>();
   const [failureKey, setFailureKey] = useState<LocalizedMessage['key']>();
@@ -92,9 +90,9 @@ export function StoreContainer({
 
   if (failureKey) {
     return (
-      <ErrorState
-        message={t(failureKey)}
-        onAction={() => setFailureKey(undefined)}
+      <StartFailureScreen
+        failureKey={failureKey}
+        onRetry={() => setFailureKey(undefined)}
       />
     );
   }

@@ -1,14 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import {GIGABYTE, LIMITS} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
-import {Notice} from '../components/common/Notice';
+import {Notice, type NoticeProps} from '../components/common/Notice';
 import {useLedgers} from '../contexts/LedgerContext';
 import {useSignInMutation} from '../store/accountEndpoints';
 import {useAppSelector} from '../store/hooks';
 import {useGetSyncBacklogQuery} from '../store/syncEndpoints';
 
-/** Shows the most urgent state of sync that needs the user's attention. Being offline is not one. */
-export function SyncBannerContainer() {
+const PROBLEM_ICONS = {
+  needs_update: 'download',
+  storage_failed: 'hard-drive',
+} as const;
+
+/** Returns the most urgent state of sync that needs the user's attention. Being offline is not one. */
+function useSyncNotice(): NoticeProps | undefined {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const ledgers = useLedgers();
@@ -21,52 +26,58 @@ export function SyncBannerContainer() {
   const [signIn] = useSignInMutation();
 
   if (!isSyncEnabled) {
-    return null;
+    return undefined;
   }
   if (needsSignIn) {
-    const action = {label: t('account.signIn'), onPress: () => signIn('sync')};
-    return (
-      <Notice
-        message={t('syncStatus.problems.needs_sign_in')}
-        action={action}
-      />
-    );
+    return {
+      icon: 'cloud-off',
+      message: t('syncStatus.banners.needs_sign_in'),
+      action: {label: t('account.signIn'), onPress: () => signIn('sync')},
+    };
   }
   if (problem === 'needs_update' || problem === 'storage_failed') {
-    return <Notice message={t(`syncStatus.problems.${problem}`)} />;
+    return {
+      icon: PROBLEM_ICONS[problem],
+      message: t(`syncStatus.banners.${problem}`),
+    };
   }
   if (backlog?.unsentChangeCount) {
-    const action = {
-      label: t('unsentChanges.review'),
-      onPress: () => navigation.navigate('UnsentChanges'),
+    return {
+      message: t('unsentChanges.banner', {count: backlog.unsentChangeCount}),
+      action: {
+        label: t('unsentChanges.review'),
+        onPress: () => navigation.navigate('UnsentChanges'),
+      },
     };
-    return (
-      <Notice
-        message={t('unsentChanges.banner', {count: backlog.unsentChangeCount})}
-        action={action}
-      />
-    );
   }
   if (progress) {
-    return (
-      <Notice
-        isBusy
-        tone="accent"
-        message={t('syncStatus.progress', {...progress})}
-      />
-    );
+    return {
+      isBusy: true,
+      tone: 'accent',
+      message: t('syncStatus.progress', {...progress}),
+    };
   }
   const ledgerProblem = backlog?.ledgerProblems[0];
-  const name = ledgers.find(({id}) => id === ledgerProblem?.ledgerId)?.name;
-  return (
-    ledgerProblem && (
-      <Notice
-        message={t(`syncStatus.ledgerProblems.${ledgerProblem.problem}`, {
-          name,
-          limit: LIMITS.ledgersPerAccount,
-          gigabytes: ledgerProblem.quotaBytes / GIGABYTE,
-        })}
-      />
-    )
-  );
+  if (!ledgerProblem) {
+    return undefined;
+  }
+  const ledger = ledgers.find(({id}) => id === ledgerProblem.ledgerId);
+  const isOwnQuota =
+    ledgerProblem.problem === 'storage_limit' && ledger?.role === 'owner';
+  return {
+    icon: 'cloud-off',
+    message: t(
+      `syncStatus.ledgerProblems.${isOwnQuota ? 'own_storage_limit' : ledgerProblem.problem}`,
+      {
+        name: ledger?.name,
+        limit: LIMITS.ledgersPerAccount,
+        gigabytes: ledgerProblem.quotaBytes / GIGABYTE,
+      },
+    ),
+  };
+}
+
+export function SyncBannerContainer() {
+  const notice = useSyncNotice();
+  return notice && <Notice isInHeader {...notice} />;
 }

@@ -94,6 +94,7 @@ export function LedgerListScreen({
       <ScreenHeader
         title={t('ledgers.title')}
         hasBanner
+        canSubtitleWrap
         subtitle={syncStatusText}
         actions={
           <>

@@ -12,7 +12,7 @@ export function SettingsScreen({
   const {t} = useTranslation();
   return (
     <Screen>
-      <ScreenHeader title={t('settings.title')} onBack={onBack} />
+      <ScreenHeader title={t('settings.title')} onBack={onBack} hasBanner />
       <ScreenContent>
         <Columns>{children}</Columns>
       </ScreenContent>

@@ -47,6 +47,7 @@ export function SharingScreen({
         title={t('sharing.title')}
         subtitle={ledger.name}
         onBack={onBack}
+        hasBanner
       />
       {isNameMissing && (
         <Notice

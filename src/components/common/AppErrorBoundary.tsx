@@ -1,12 +1,12 @@
 import type {PropsWithChildren} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
-import {ErrorState} from './QueryState';
+import {ErrorScreen} from './ErrorScreen';
 
 function AppErrorFallback({resetErrorBoundary}: FallbackProps) {
   const {t} = useTranslation();
   return (
-    <ErrorState
+    <ErrorScreen
       message={t('errors.screenFailed')}
       onAction={resetErrorBoundary}
     />

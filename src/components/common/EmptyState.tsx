@@ -5,7 +5,7 @@ import {AppText} from './AppText';
 import type {IconName} from './Icon';
 import {IconCircle} from './IconCircle';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: IconName;
   tone?: Tone;
   title: string;
@@ -31,7 +31,11 @@ export function EmptyState({
         <AppText role="heading" variant="heading" align="center">
           {title}
         </AppText>
-        <AppText variant="detail" color="textSecondary" align="center">
+        <AppText
+          variant="detail"
+          color="textSecondary"
+          align="center"
+          style={styles.message}>
           {message}
         </AppText>
         {children}
@@ -53,4 +57,5 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.maxMessageWidth,
   },
+  message: {marginTop: -spacing.xs, marginBottom: spacing.sm},
 });

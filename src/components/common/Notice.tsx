@@ -1,13 +1,20 @@
 import type {ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {layout} from '../../styles/layout';
-import {radii, sizes, spacing, type Tone, TONES} from '../../styles/theme';
+import {
+  MAX_BAR_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  type Tone,
+  TONES,
+} from '../../styles/theme';
 import {useTheme} from '../../styles/useTheme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
 
-interface NoticeProps {
+export interface NoticeProps {
   message: string;
   tone?: Tone;
   icon?: IconName;
@@ -18,6 +25,8 @@ interface NoticeProps {
   onPress?(): unknown;
   /** Spans the screen below its header. */
   isBanner?: boolean;
+  /** Has the margins of the header's summary card. */
+  isInHeader?: boolean;
   /** The controls that answer the notice. */
   children?: ReactNode;
 }
@@ -30,16 +39,25 @@ export function Notice({
   action,
   onPress,
   isBanner,
+  isInHeader,
   children,
 }: NoticeProps) {
   const {colors} = useTheme();
   const {color, tint} = TONES[tone];
+  const textProps = {
+    variant: 'label',
+    color,
+    ...((isBanner || isInHeader) && {
+      maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
+    }),
+  } as const;
   const notice = (
     <View
       style={[
         styles.notice,
         onPress && styles.button,
         isBanner && styles.banner,
+        isInHeader && styles.headerNotice,
         {backgroundColor: colors[tint]},
       ]}>
       <View style={layout.row}>
@@ -48,12 +66,12 @@ export function Notice({
         ) : (
           <Icon name={icon} size={16} color={color} />
         )}
-        <AppText variant="label" color={color} style={layout.fill}>
+        <AppText {...textProps} style={layout.fill}>
           {message}
         </AppText>
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
-            <AppText variant="label" color={color} style={styles.actionLabel}>
+            <AppText {...textProps} style={styles.actionLabel}>
               {action.label}
             </AppText>
           </Touchable>
@@ -75,6 +93,10 @@ const styles = StyleSheet.create({
   },
   button: {justifyContent: 'center', minHeight: sizes.touchTarget},
   banner: {paddingHorizontal: spacing.xl, borderRadius: 0},
+  headerNotice: {
+    marginHorizontal: spacing.lg - spacing.xl,
+    borderRadius: radii.md,
+  },
   action: {
     ...layout.touchTarget,
     alignItems: 'flex-end',

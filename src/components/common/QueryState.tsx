@@ -9,23 +9,25 @@ import {
   type LocalizedMessage,
 } from '../../utils/userError';
 import {Button} from './Button';
-import {EmptyState} from './EmptyState';
+import {EmptyState, type EmptyStateProps} from './EmptyState';
 import {Notice} from './Notice';
 
-interface ErrorStateProps {
+export interface ErrorStateProps extends Partial<
+  Pick<EmptyStateProps, 'icon' | 'tone' | 'title'>
+> {
   message: string;
   actionLabel?: string;
   onAction(): unknown;
 }
 
-export function ErrorState({message, actionLabel, onAction}: ErrorStateProps) {
+export function ErrorState({actionLabel, onAction, ...props}: ErrorStateProps) {
   const {t} = useTranslation();
   return (
     <EmptyState
       icon="alert-triangle"
       tone="danger"
       title={t('errors.title')}
-      message={message}>
+      {...props}>
       <Button label={actionLabel ?? t('common.retry')} onPress={onAction} />
     </EmptyState>
   );

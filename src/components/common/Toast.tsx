@@ -9,7 +9,7 @@ import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
 /**
- * At the top of its layer, where the keyboard cannot cover it. It floats below the root's header, and takes a row of a modal.
+ * At the top of its layer, where the keyboard cannot cover it. It floats below the root's title, and takes a row of a modal.
  * A toast with an action belongs to the screen, so no modal shows it.
  */
 export function Toast({isInRootLayer}: {isInRootLayer: boolean}) {
@@ -27,7 +27,7 @@ export function Toast({isInRootLayer}: {isInRootLayer: boolean}) {
         styles.container,
         isInRootLayer && [
           styles.overlay,
-          {top: insets.top + sizes.headerHeight},
+          {top: insets.top + sizes.headerHeight - spacing.md},
         ],
       ]}>
       <View role="status" style={styles.toast}>

@@ -10,16 +10,22 @@ export const en = {
   problems: {
     offline: 'Offline',
     unreachable: 'Cannot reach the server',
+    needs_sign_in: 'Sign-in needed',
+    needs_update: 'Update needed',
+    storage_failed: 'Storage is full',
+  },
+  banners: {
     needs_sign_in: 'Sign in again to keep syncing',
     needs_update: 'Update Tallygoose to keep syncing',
     storage_failed: 'Free up storage on this device to keep syncing',
   },
   ledgerProblems: {
-    unavailable: '“{{name}}” will sync again once its owner has opened the app',
-    ledger_limit:
-      '“{{name}}” is not synced, because your account has {{limit}} ledgers',
+    unavailable: '“{{name}}” will sync again when its owner opens the app',
+    ledger_limit: '“{{name}}” cannot sync: you already have {{limit}} ledgers',
     storage_limit:
-      'Receipts of “{{name}}” are not uploaded, because its owner’s {{gigabytes, number}} GB of storage is full',
+      'Receipts in “{{name}}” cannot sync: its owner’s {{gigabytes, number}}\u00a0GB of cloud storage is full',
+    own_storage_limit:
+      'New receipts cannot sync: your {{gigabytes, number}}\u00a0GB of cloud storage is full',
   },
 };
 
@@ -32,6 +38,11 @@ export const zh: Translation<typeof en> = {
   problems: {
     offline: '离线',
     unreachable: '无法连接服务器',
+    needs_sign_in: '登录已过期',
+    needs_update: '需要更新',
+    storage_failed: '存储空间不足',
+  },
+  banners: {
     needs_sign_in: '请重新登录以继续同步',
     needs_update: '请更新鸿雁账以继续同步',
     storage_failed: '请清理本机存储空间以继续同步',
@@ -40,6 +51,8 @@ export const zh: Translation<typeof en> = {
     unavailable: '所有者打开应用后，“{{name}}”会恢复同步',
     ledger_limit: '账号已有 {{limit}} 个账本，“{{name}}”无法同步',
     storage_limit:
-      '所有者的 {{gigabytes, number}} GB 存储空间已满，“{{name}}”的票据无法上传',
+      '所有者的 {{gigabytes, number}}\u00a0GB 云空间已满，“{{name}}”的票据无法同步',
+    own_storage_limit:
+      '你的 {{gigabytes, number}}\u00a0GB 云空间已满，新票据无法同步',
   },
 };
