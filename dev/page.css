@@ -13,12 +13,20 @@ textarea {
 }
 
 .date-time-input {
-  box-sizing: border-box;
-  min-height: 44px;
-  padding: 0;
-  border: 0;
-  background: none;
-  font: 16px Inter;
+  position: relative;
+
+  input {
+    position: absolute;
+    inset: 0;
+    box-sizing: border-box;
+    width: 100%;
+    opacity: 0;
+    cursor: pointer;
+  }
+
+  &:focus-within > div > div {
+    outline: auto;
+  }
 }
 
 .system-prompt {
