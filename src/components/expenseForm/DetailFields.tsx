@@ -1,16 +1,15 @@
 import {LIMITS} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {layout} from '../../styles/layout';
 import {AppText} from '../common/AppText';
 import {Chevron} from '../common/ListRow';
-import {Notice} from '../common/Notice';
 import {SwitchRow} from '../common/SwitchRow';
 import {CategoryIcon} from '../expense/CategoryIcon';
 import {CategoryPicker} from '../expense/CategoryPicker';
 import {TagSelector} from '../expense/TagSelector';
 import {DateTimeField} from './DateTimeField';
-import {FormRow, FormTextRow} from './FormRow';
+import {FormRow, FormSection, FormTextRow} from './FormRow';
 import type {ExpenseForm} from './useExpenseForm';
 
 interface DetailFieldsProps {
@@ -28,56 +27,63 @@ export function DetailFields({
   const {t} = useTranslation();
   const {fields, changeFields} = form;
   return (
-    <>
-      {isTimeFlagged && (
-        <Notice message={t('expenseForm.flags.occurredAt')}>
-          <DateTimeField form={form} />
-        </Notice>
-      )}
-      <View>
-        <FormTextRow
-          label={t('expense.fields.merchant')}
-          placeholder={t('expenseForm.merchantPlaceholder')}
-          maxLength={LIMITS.merchantLength}
-          value={fields.merchant}
-          onChangeText={merchant => changeFields({merchant})}
-        />
-        {!isTimeFlagged && (
-          <FormRow label={t('expense.fields.time')}>
-            <DateTimeField form={form} />
-          </FormRow>
-        )}
-        <CategoryPicker
-          label={t('expense.fields.category')}
-          value={fields.category}
-          onChange={category => changeFields({category})}>
-          <FormRow label={t('expense.fields.category')}>
-            <View style={layout.row}>
-              <CategoryIcon category={fields.category} size={28} />
-              <AppText>{t(`categories.${fields.category}`)}</AppText>
-              <Chevron />
-            </View>
-          </FormRow>
-        </CategoryPicker>
-        <FormTextRow
-          multiline
-          label={t('expense.fields.note')}
-          placeholder={t('common.optional')}
-          maxLength={LIMITS.noteLength}
-          value={fields.note}
-          onChangeText={note => changeFields({note})}
-        />
-        <TagSelector
-          availableTags={availableTags}
-          selectedTags={fields.tags}
-          onChange={tags => changeFields({tags})}
-        />
+    <View>
+      <FormTextRow
+        label={t('expense.fields.merchant')}
+        placeholder={t('expenseForm.merchantPlaceholder')}
+        maxLength={LIMITS.merchantLength}
+        value={fields.merchant}
+        onChangeText={merchant => changeFields({merchant})}
+      />
+      <FormRow
+        label={t('expense.fields.time')}
+        flagLabel={
+          isTimeFlagged ? t('expenseForm.flags.occurredAt') : undefined
+        }>
+        <DateTimeField form={form} />
+      </FormRow>
+      <CategoryPicker
+        label={t('expense.fields.category')}
+        value={fields.category}
+        onChange={category => changeFields({category})}>
+        <FormRow label={t('expense.fields.category')}>
+          <View style={layout.row}>
+            <CategoryIcon category={fields.category} size={28} />
+            <AppText>{t(`categories.${fields.category}`)}</AppText>
+            <Chevron />
+          </View>
+        </FormRow>
+      </CategoryPicker>
+      <FormTextRow
+        multiline
+        label={t('expense.fields.note')}
+        placeholder={t('common.optional')}
+        maxLength={LIMITS.noteLength}
+        value={fields.note}
+        onChangeText={note => changeFields({note})}
+      />
+      <FormRow label={t('expense.fields.tags')}>
+        <View style={styles.tags}>
+          <TagSelector
+            availableTags={availableTags}
+            selectedTags={fields.tags}
+            onChange={tags => changeFields({tags})}
+          />
+        </View>
+      </FormRow>
+      <FormSection>
         <SwitchRow
           title={t('expense.refund')}
+          subtitle={t('expenseForm.refundHint')}
           isOn={form.isRefund}
           onChange={form.setIsRefund}
         />
-      </View>
-    </>
+      </FormSection>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // With less than this width beside their label, the tags move below it.
+  tags: {flexGrow: 1, flexShrink: 1, flexBasis: 220},
+});

@@ -52,12 +52,12 @@ export function ExpenseFormSheet({
   const {t} = useTranslation();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const expense = 'cnyAmount' in record ? record : undefined;
-  const flaggedFields =
-    'flaggedFields' in record && record.recognitionStatus !== 'pending'
-      ? record.flaggedFields
-      : [];
   const form = useExpenseForm(record);
   const {fields, changes} = form;
+  const flaggedFields =
+    'flaggedFields' in record && record.recognitionStatus !== 'pending'
+      ? record.flaggedFields.filter(field => !(field in changes))
+      : [];
   const {
     conversion,
     keepsSavedRate,
@@ -95,6 +95,7 @@ export function ExpenseFormSheet({
             label={t('expenseForm.saveDraft')}
             disabled={hasFieldError}
             onPress={() => saveAndClose(onSaveDraft)}
+            style={layout.grow}
           />
         )}
         <Button

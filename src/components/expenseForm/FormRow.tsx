@@ -1,19 +1,46 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../../styles/theme';
+import {layout} from '../../styles/layout';
+import {radii, spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/useTheme';
 import {AppText} from '../common/AppText';
 import {AppTextInput, type AppTextInputProps} from '../common/AppTextInput';
 import {LengthError} from '../common/FieldError';
+import {Icon} from '../common/Icon';
+
+interface FormRowProps extends PropsWithChildren {
+  label: string;
+  /** Highlights the row, and replaces `label`. */
+  flagLabel?: string;
+}
+
+/** Holds a control that takes the whole width. */
+export function FormSection({children}: PropsWithChildren) {
+  return <View style={useStyles().separator}>{children}</View>;
+}
 
 /** A label and, on the right, a control that has its own accessible name. */
-export function FormRow({label, children}: PropsWithChildren<{label: string}>) {
+export function FormRow({label, flagLabel, children}: FormRowProps) {
   const styles = useStyles();
   return (
-    <View style={styles.row}>
-      <AppText aria-hidden color="textSecondary">
-        {label}
-      </AppText>
+    <View
+      style={[
+        styles.separator,
+        styles.row,
+        flagLabel !== undefined && styles.flaggedRow,
+      ]}>
+      {flagLabel === undefined ? (
+        <AppText aria-hidden color="textSecondary">
+          {label}
+        </AppText>
+      ) : (
+        <View style={[layout.row, styles.flag]}>
+          <Icon name="alert-circle" size={16} color="warning" />
+          <AppText variant="label" color="warning" style={layout.fill}>
+            {flagLabel}
+          </AppText>
+        </View>
+      )}
       {children}
     </View>
   );
@@ -35,6 +62,10 @@ export function FormTextRow({
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
+  separator: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -44,9 +75,17 @@ const useStyles = createThemedStyles(({colors}) => ({
     columnGap: spacing.md,
     minHeight: 52,
     paddingVertical: spacing.xs,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.border,
   },
+  flaggedRow: {
+    // Hides the separator of the next row.
+    zIndex: 1,
+    marginBottom: -StyleSheet.hairlineWidth,
+    paddingHorizontal: spacing.md,
+    borderTopWidth: 0,
+    borderRadius: radii.sm,
+    backgroundColor: colors.warningTint,
+  },
+  flag: {width: '100%', paddingTop: spacing.xs},
   input: {
     flex: 1,
     marginRight: -spacing.sm,

@@ -4,7 +4,8 @@ export const en = {
   editDraft: 'Edit draft',
   editExpense: 'Edit expense',
   saveDraft: 'Keep draft',
-  merchantPlaceholder: 'Who was paid',
+  merchantPlaceholder: 'Who you paid',
+  refundHint: 'Subtracted from your totals',
   missing: {
     amount: 'Enter the amount.',
     currency: 'Choose a currency.',
@@ -43,6 +44,7 @@ export const zh: Translation<typeof en> = {
   editExpense: '编辑账目',
   saveDraft: '存草稿',
   merchantPlaceholder: '付给了谁',
+  refundHint: '金额会从总支出中扣除',
   missing: {
     amount: '请填写金额。',
     currency: '请选择币种。',
