@@ -29,6 +29,7 @@ export function LedgerListContainer() {
       syncStatusText={syncStatusText}
       onOpenJoin={() => navigation.navigate('Join')}
       onOpenLedger={ledgerId => navigation.navigate('Ledger', {ledgerId})}
+      onOpenSharing={ledgerId => navigation.navigate('Sharing', {ledgerId})}
       onOpenSettings={() => navigation.navigate('Settings')}
       onCreateLedger={name => hasSucceeded(createLedger(name))}
       onRenameLedger={(ledgerId, name) =>

@@ -2,12 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import {ProScreen} from '../screens/ProScreen';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {useGetProPriceQuery, useObtainProMutation} from '../store/proEndpoints';
-import {setEntitlement} from '../store/settingsSlice';
+import {setEntitlement, updateSettings} from '../store/settingsSlice';
 
 export function ProContainer() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const isPro = useAppSelector(state => state.settings.isPro);
+  const aiBoost = useAppSelector(state => state.settings.aiBoost);
   const priceQuery = useGetProPriceQuery(undefined, {skip: isPro});
   const [obtainPro, {data: outcome, isLoading}] = useObtainProMutation();
 
@@ -20,12 +21,14 @@ export function ProContainer() {
   return (
     <ProScreen
       isPro={isPro}
+      aiBoost={aiBoost}
       price={priceQuery.data}
       priceQuery={priceQuery}
       outcome={outcome}
       isBusy={isLoading}
       onPurchase={() => obtainEntitlement('purchase')}
       onRestore={() => obtainEntitlement('restore')}
+      onChangeAiBoost={isOn => dispatch(updateSettings({aiBoost: isOn}))}
       onBack={navigation.goBack}
     />
   );

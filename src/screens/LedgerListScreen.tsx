@@ -26,6 +26,7 @@ interface LedgerListScreenProps {
   syncStatusText: string | undefined;
   onOpenJoin(): void;
   onOpenLedger(ledgerId: string): void;
+  onOpenSharing(ledgerId: string): void;
   onOpenSettings(): void;
   onCreateLedger(name: string): Promise<boolean>;
   onRenameLedger(ledgerId: string, name: string): Promise<boolean>;
@@ -38,6 +39,7 @@ export function LedgerListScreen({
   syncStatusText,
   onOpenJoin,
   onOpenLedger,
+  onOpenSharing,
   onOpenSettings,
   onCreateLedger,
   onRenameLedger,
@@ -144,6 +146,7 @@ export function LedgerListScreen({
       {optionsLedger && (
         <LedgerOptionsSheet
           ledger={optionsLedger}
+          onOpenSharing={() => onOpenSharing(optionsLedger.id)}
           onRename={name => onRenameLedger(optionsLedger.id, name)}
           onDelete={() => onDeleteLedger(optionsLedger.id)}
           onClose={() => setOptionsLedgerId(undefined)}

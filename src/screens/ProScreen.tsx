@@ -14,6 +14,7 @@ import {
 import {Screen, ScreenContent} from '../components/common/Screen';
 import {ScreenHeader} from '../components/common/ScreenHeader';
 import {ListSection} from '../components/common/Section';
+import {SwitchRow} from '../components/common/SwitchRow';
 import {ProBadge} from '../components/pro/ProBadge';
 import type {PurchaseResult} from '../platform/billing';
 import {layout} from '../styles/layout';
@@ -28,6 +29,7 @@ const BENEFITS = [
 
 interface ProScreenProps {
   isPro: boolean;
+  aiBoost: boolean;
   price: string | undefined;
   priceQuery: QueryStatus;
   /** Of the last purchase or restore. */
@@ -35,17 +37,20 @@ interface ProScreenProps {
   isBusy: boolean;
   onPurchase(): unknown;
   onRestore(): unknown;
+  onChangeAiBoost(isOn: boolean): void;
   onBack(): void;
 }
 
 export function ProScreen({
   isPro,
+  aiBoost,
   price,
   priceQuery,
   outcome,
   isBusy,
   onPurchase,
   onRestore,
+  onChangeAiBoost,
   onBack,
 }: ProScreenProps) {
   const {t} = useTranslation();
@@ -74,14 +79,22 @@ export function ProScreen({
               ))}
             </ListSection>
             {isPro ? (
-              <View style={layout.stack}>
+              <>
                 <Notice
                   tone="success"
                   icon="check-circle"
                   message={t('pro.owned')}
                 />
+                <ListSection footnote={t('aiBoost.settingHint')}>
+                  <SwitchRow
+                    icon="zap"
+                    title={t('aiBoost.title')}
+                    isOn={aiBoost}
+                    onChange={onChangeAiBoost}
+                  />
+                </ListSection>
                 <Button label={t('common.done')} onPress={onBack} />
-              </View>
+              </>
             ) : (
               <View aria-live="polite" style={layout.stack}>
                 {outcome && outcome !== 'purchased' && (

@@ -85,8 +85,13 @@ export function UnsentChangesScreen({
           icon="check"
           tone="success"
           title={t('unsentChanges.emptyTitle')}
-          message={t('unsentChanges.emptyMessage')}
-        />
+          message={t('unsentChanges.emptyMessage')}>
+          <Button
+            variant="secondary"
+            label={t('common.done')}
+            onPress={onBack}
+          />
+        </EmptyState>
       ) : (
         <FlashList
           data={changes}

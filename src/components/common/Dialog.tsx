@@ -128,10 +128,15 @@ const useStyles = createThemedStyles(({colors}) => ({
     width: '100%',
     maxWidth: 420,
     maxHeight: '90%',
+    paddingTop: spacing.xl,
     borderRadius: radii.xl,
     backgroundColor: colors.surface,
   },
-  content: {gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.sm},
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.sm,
+  },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',

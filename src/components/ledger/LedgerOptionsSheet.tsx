@@ -6,9 +6,11 @@ import {BottomSheet} from '../common/BottomSheet';
 import {DestructiveRow} from '../common/DestructiveRow';
 import {ListRow} from '../common/ListRow';
 import {LedgerNameDialog} from './LedgerNameDialog';
+import {getSharingLabel} from './ledgerSharing';
 
 interface LedgerOptionsSheetProps {
   ledger: LedgerSummary;
+  onOpenSharing(): void;
   onRename(name: string): Promise<boolean>;
   onDelete(): unknown;
   onClose(): void;
@@ -16,6 +18,7 @@ interface LedgerOptionsSheetProps {
 
 export function LedgerOptionsSheet({
   ledger,
+  onOpenSharing,
   onRename,
   onDelete,
   onClose,
@@ -25,6 +28,15 @@ export function LedgerOptionsSheet({
   return (
     <BottomSheet title={ledger.name} onRequestClose={onClose}>
       <View>
+        <ListRow
+          icon="users"
+          title={t('sharing.title')}
+          value={getSharingLabel(t, ledger)}
+          onPress={() => {
+            onClose();
+            onOpenSharing();
+          }}
+        />
         <ListRow
           icon="edit-2"
           title={t('ledgers.rename')}

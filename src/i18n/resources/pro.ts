@@ -6,7 +6,7 @@ export const en = {
   badge: 'PRO',
   active: 'Active',
   upgrade: 'Upgrade',
-  headline: 'A second reading for difficult receipts',
+  headline: 'A second look at tricky receipts',
   benefits: {
     recognition: {
       title: 'AI Boost',
@@ -26,7 +26,7 @@ export const en = {
   freeFeatures: 'Everything else is free, including sync, sharing and export.',
   purchase: 'Buy Pro for {{price}}',
   restore: 'Restore purchase',
-  owned: 'You have Pro. You can turn on AI Boost in Settings.',
+  owned: 'You have Pro. Thank you!',
   storeUnreachable:
     'The app store could not be reached. Check your connection.',
   outcomes: {
@@ -64,7 +64,7 @@ export const zh: Translation<typeof en> = {
   freeFeatures: '同步、共享、导出等其他功能全部免费。',
   purchase: '{{price}} 购买 Pro',
   restore: '恢复购买',
-  owned: '你已开通 Pro，可以在设置中打开 AI 增强。',
+  owned: '你已开通 Pro，感谢支持！',
   storeUnreachable: '无法连接应用商店，请检查网络。',
   outcomes: {
     pending: '付款正在等待批准，完成后会自动开通 Pro。',
