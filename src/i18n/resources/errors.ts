@@ -4,7 +4,7 @@ export const en = {
   title: 'Something went wrong',
   screenFailed: 'This screen could not be shown.\nYour expenses are safe.',
   backToLedgers: 'Back to ledgers',
-  startFailedTitle: 'Your ledgers could not be opened',
+  startFailedTitle: 'Ledgers could not be opened',
   startFailed: 'Free up some storage on this device, then try again.',
   databaseInUseTitle: 'One window at a time',
   databaseInUse:
@@ -16,7 +16,7 @@ export const en = {
   saveFailed:
     'Not saved. Check that this device has free storage, then try again.',
   forbidden: 'You no longer have permission to do this in this ledger.',
-  deleted: 'This has been deleted in the meantime.',
+  deleted: 'This has already been deleted.',
   textTooLong: 'Too long: the limit is {{limit, number}} characters.',
 };
 
@@ -34,5 +34,5 @@ export const zh: Translation<typeof en> = {
   saveFailed: '未能保存。请检查设备存储空间后重试。',
   forbidden: '你在这个账本中已没有此操作的权限。',
   deleted: '这条内容已被删除。',
-  textTooLong: '内容太长了，最多 {{limit}} 个字。',
+  textTooLong: '内容太长了，最多 {{limit, number}} 个字。',
 };

@@ -22,6 +22,18 @@ export async function interruptSql(page, sqlText, action) {
   await page.waitForFunction(() => window.isInterrupted);
 }
 
+/** Makes every statement with `sqlText` fail that the page has not prepared yet. */
+export const setSqlFault = (page, sqlText) =>
+  page.evaluate(text => {
+    const {postMessage} = Worker.prototype;
+    Worker.prototype.postMessage = function (message, ...args) {
+      if (JSON.stringify(message).includes(text)) {
+        throw new Error('SQL fault');
+      }
+      postMessage.call(this, message, ...args);
+    };
+  }, sqlText);
+
 /** Runs `action`, and resolves when the server has handled a matching request, whose response the page never gets. */
 export async function withholdResponse(page, matchesRequest, action) {
   let isHandled = false;

@@ -1,0 +1,94 @@
+import {checkScreen} from './accessibilityChecks';
+import {createLoginState, turnOnSync} from './support/accounts';
+import {
+  createFirstLedger,
+  getButton,
+  getVisibleText,
+  openTab,
+  operateDevPanel,
+} from './support/actions';
+import {
+  setRenderingFault,
+  setSqlFault,
+  takeExpectedErrors,
+} from './support/faults';
+import {expect, TABLET_VIEWPORT, test} from './support/fixtures';
+
+const setDiskFull = (page, isFull) =>
+  operateDevPanel(page, panel =>
+    panel.getByLabel('Full disk').setChecked(isFull),
+  );
+
+test('the error screens have no serious accessibility violation', async ({
+  openDevice,
+  pageErrors,
+}) => {
+  const page = await openDevice({devState: {isDiskFull: true}});
+
+  await test.step('a failed start', async () => {
+    await checkScreen(getVisibleText(page, 'Ledgers could not be opened'));
+    await setDiskFull(page, false);
+    await getButton(page, 'Try again').click();
+    await createFirstLedger(page);
+  });
+
+  // It waits for the database lock during the next steps.
+  const secondTab = await page.context().newPage();
+  await secondTab.goto('/');
+
+  await test.step('a failed query', async () => {
+    await setSqlFault(page, 'SELECT');
+    await openTab(page, 'Reimbursement');
+    await checkScreen(getVisibleText(page, 'This could not be loaded'));
+  });
+
+  await test.step('a rendering error in a screen, and one outside all screens', async () => {
+    await setRenderingFault(page, 'Invite someone');
+    await getButton(page, 'Sharing').click();
+    await checkScreen(getButton(page, 'Back to ledgers'));
+    await setRenderingFault(page, 'Settings');
+    await page.setViewportSize(TABLET_VIEWPORT);
+    await checkScreen(getButton(page, 'Try again'));
+  });
+
+  await test.step('a database that is in use', () =>
+    checkScreen(getVisibleText(secondTab, 'One window at a time')));
+  takeExpectedErrors(
+    pageErrors,
+    /^Opening the store failed|(SQL|Rendering) fault/,
+  );
+});
+
+test('the sync banners have no serious accessibility violation', async ({
+  openDevice,
+  pageErrors,
+}) => {
+  const page = await openDevice({devState: createLoginState('Lin')});
+  const rejectSync = (status, code) =>
+    page.route('**/sync', route =>
+      route.fulfill({status, json: {code, message: 'test'}}),
+    );
+
+  async function checkBanner(bannerText, statusText) {
+    await getButton(page, 'Sync now').click();
+    await checkScreen(getVisibleText(page, bannerText));
+    await expect(getVisibleText(page, statusText)).toBeVisible();
+  }
+
+  await turnOnSync(page);
+  await getButton(page, 'Settings').click();
+
+  await setDiskFull(page, true);
+  await checkBanner('Free up storage on this device', 'Storage is full');
+  await setDiskFull(page, false);
+
+  await rejectSync(426, 'upgrade_required');
+  await checkBanner(/^Update Tallygoose to keep syncing$/, 'Update needed');
+
+  await operateDevPanel(page, panel =>
+    panel.getByLabel('Test login').selectOption('Ask at sign-in'),
+  );
+  await rejectSync(401, 'unauthorized');
+  await checkBanner('Sign in again to keep syncing', 'Sign-in needed');
+  takeExpectedErrors(pageErrors, /^(Sync|Endpoint syncNow) failed/);
+});
