@@ -167,7 +167,7 @@ test('a transcript is appended to the text box and persists, and a denied permis
   await getTextBox(page, 'Message').fill('Dubai:');
   await getButton(page, 'Speak').click();
   await expect(listeningBar).toContainText('Airport');
-  await getButton(page, 'Cancel listening').click();
+  await getButton(page, 'Cancel voice input').click();
   await expect(getTextBox(page, 'Message')).toHaveValue('Dubai:');
 
   await getButton(page, 'Speak').click();

@@ -84,7 +84,10 @@ test('the edit sheet validates amounts, asks before discarding, and saves every 
   for (const [text, expectedText] of [
     ['0', 'The amount cannot be zero.'],
     ['1.005', 'Use at most two decimal places.'],
-    ['600000000000', 'The amount must be below one trillion, also in CNY.'],
+    [
+      '600000000000',
+      'The amount and its CNY value must be under one trillion.',
+    ],
     ['1,234.5', '¥2,370.24'],
     ['１００', '¥192.00'],
     ['12,50', '¥24.00'],

@@ -67,7 +67,7 @@ test('a purchase can be cancelled, fail, await approval, work offline and be ref
   await getButton(page, 'Tallygoose Pro Upgrade').click();
   await getButton(page, 'Restore purchase').click();
   await expect(
-    page.getByText('This store account has not bought Pro.'),
+    page.getByText('No Pro purchase was found for this store account.'),
   ).toBeVisible();
   for (const [choice, expectedText] of [
     ['Cancel', 'The purchase was cancelled.'],

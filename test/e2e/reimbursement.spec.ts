@@ -118,7 +118,7 @@ test('acceptance 9: coverage lists the missing receipt; acceptance 10: Export ZI
   await getButton(page, 'Pending').click();
   await getRadio(page, 'Submitted').click();
   await getButton(page, 'Mark reimbursed').click();
-  await expect(getVisibleText(page, 'Nothing awaits payment')).toBeVisible();
+  await expect(getVisibleText(page, 'Nothing awaiting payment')).toBeVisible();
 
   await openTab(page, 'Timeline');
   const workbook = openWorkbook(

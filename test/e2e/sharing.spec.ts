@@ -100,7 +100,7 @@ test("acceptance 8: an editor's edit on a tablet reaches the owner's timeline; r
   await getTextBox(editor, 'Ledger name').fill('Mine');
   await getButton(editor, 'Create').click();
   await expect(
-    editor.getByRole('heading', {name: 'Nothing is left unsent'}),
+    editor.getByRole('heading', {name: 'No unsent changes'}),
   ).toBeVisible();
   await openTab(editor, 'Timeline');
   await expect(getExpenseCard(editor, 'Panda')).toContainText('¥96.00');

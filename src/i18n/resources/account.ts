@@ -3,7 +3,7 @@ import type {Translation} from '../translation';
 export const en = {
   section: 'Account',
   turnOnSync: 'Turn on sync',
-  syncBenefit: 'Use your ledgers on your other devices, and share them',
+  syncBenefit: 'Use your ledgers on other devices and share them',
   uploadSummary:
     'These will be uploaded to our server, for your devices and the people you invite. Chat messages and drafts stay on this device.',
   emptyUploadSummary:
@@ -23,15 +23,15 @@ export const en = {
   signOutTitle: 'Sign out?',
   signOutMessages: {
     synced:
-      'Your ledgers will be removed from this device, with its chat messages. The ledgers return when you sign in again.',
+      'Your ledgers and chat messages will be removed from this device. Sign in again to get the ledgers back.',
     deviceOnly:
-      'Some changes or drafts exist only on this device. They stay here, closed, until you sign in to this account again.',
+      'Some changes or drafts exist only on this device. They stay here, hidden, until you sign in to this account again.',
     local: 'Your ledgers stay on this device.',
   },
   delete: 'Delete account',
   deleteTitle: 'Delete your account?',
   deleteMessage:
-    'The synced ledgers that you own will be deleted on every device and for every member, and your name will be removed from the others. This cannot be undone.',
+    'The synced ledgers that you own will be deleted on every device and for every member, and your name will be removed from ledgers shared with you. This cannot be undone.',
 };
 
 export const zh: Translation<typeof en> = {
@@ -58,7 +58,7 @@ export const zh: Translation<typeof en> = {
   signOutMessages: {
     synced: '账本和记账页的消息将从本机移除。再次登录后，账本会恢复。',
     deviceOnly:
-      '有些修改或草稿只存在于本机。它们会封存在这里，直到你再次登录这个账号。',
+      '有些修改或草稿只存在于本机。它们会保留在本机，再次登录这个账号后即可查看。',
     local: '账本会保留在本机。',
   },
   delete: '注销账号',

@@ -24,12 +24,12 @@ export const en = {
     failed: 'AI Boost could not read this. Your draft is unchanged.',
     offline: 'AI Boost needs a connection. Your draft is unchanged.',
     dailyLimit:
-      'You have reached today’s limit of AI Boost. Your draft is unchanged.',
+      'You have reached today’s AI Boost limit. Your draft is unchanged.',
     notOffered: 'This server does not offer AI Boost. Your draft is unchanged.',
     proRequired: 'AI Boost needs Pro. Buy or restore it in Settings.',
-    invalidPurchase: 'Your purchase of Pro could not be verified.',
-    purchaseInUse: 'This purchase of Pro belongs to another account.',
-    purchaseRefunded: 'This purchase of Pro has been refunded.',
+    invalidPurchase: 'Your Pro purchase could not be verified.',
+    purchaseInUse: 'This Pro purchase belongs to another account.',
+    purchaseRefunded: 'This Pro purchase has been refunded.',
   },
 };
 

@@ -3,7 +3,7 @@ import type {Translation} from '../translation';
 export const en = {
   title: 'App lock',
   description:
-    'Asks for your face, fingerprint or passcode, and hides the amounts in widgets',
+    'Unlock with your face, fingerprint or passcode. Widgets hide amounts.',
   locked: 'Tallygoose is locked',
   unlock: 'Unlock',
   prompt: 'Unlock Tallygoose',

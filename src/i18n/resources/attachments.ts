@@ -24,7 +24,7 @@ export const en = {
     cameraUnavailable: 'The camera is not available. Choose a photo instead.',
     permissionDenied:
       'Access was denied. Allow it in the system settings, then try again.',
-    pickerError: 'The file could not be fetched. Try again.',
+    pickerError: 'The file could not be opened. Try again.',
   },
   importing_one: 'Adding the file…',
   importing_other: 'Adding file {{number}} of {{count}}…',
@@ -37,7 +37,7 @@ export const en = {
     unreadable: '{{fileName}} could not be opened.',
     corrupt: '{{fileName}} is damaged.',
     unsupported: '{{fileName}} is not a supported image or PDF.',
-    encrypted: '{{fileName}} is protected by a password.',
+    encrypted: '{{fileName}} is password-protected.',
     tooManyBytes: '{{fileName}} is larger than {{limit}} MB.',
     tooManyPixels: '{{fileName}} has more than {{limit}} megapixels.',
     tooManyPages: '{{fileName}} has more than {{limit}} pages.',
@@ -57,7 +57,7 @@ export const zh: Translation<typeof en> = {
   kinds: {receipt: '小票', invoice: '发票', screenshot: '支付截图'},
   thumbnail: '{{kind}}，第 {{number}} 张，共 {{total}} 张',
   pdf: 'PDF',
-  states: {offline: '未联网', notUploaded: '尚未上传', unavailable: '无法显示'},
+  states: {offline: '离线', notUploaded: '尚未上传', unavailable: '无法显示'},
   pagePosition: '{{number}} / {{total}}',
   previousPage: '上一页',
   nextPage: '下一页',
@@ -73,7 +73,7 @@ export const zh: Translation<typeof en> = {
   },
   importing_other: '正在添加文件（{{number}}/{{count}}）…',
   textTruncated:
-    '文件超过 {{limit}} 个字。已识别全文，但只能搜索到开头和结尾的内容。',
+    '文件超过 {{limit, number}} 个字。已识别全文，但只能搜索到开头和结尾的内容。',
   unnamedFile: '所选文件',
   moreRejections_other: '另有 {{count}} 个文件未添加。',
   failures: {
@@ -86,7 +86,7 @@ export const zh: Translation<typeof en> = {
     tooManyPages: '{{fileName}} 超过 {{limit}} 页。',
     tooManyFiles: '{{fileName}} 超出上限，一次最多 {{limit}} 个文件。',
     tooManyAttachments: '{{fileName}} 超出上限，每笔账最多 {{limit}} 张票据。',
-    textTooLong: '文字超过 {{limit}} 个字。',
+    textTooLong: '文字超过 {{limit, number}} 个字。',
     tooManyDrafts: '文字里的账目超过 {{limit}} 笔。',
   },
 };

@@ -18,7 +18,7 @@ export const en = {
   education: 'Education',
   insurance: 'Insurance',
   gifts: 'Gifts',
-  fees: 'Fees',
+  fees: 'Visas and fees',
   office: 'Office',
   other: 'Other',
 };

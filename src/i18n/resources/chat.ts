@@ -26,7 +26,7 @@ export const en = {
   discardTitle: 'Discard this draft?',
   discardMessage: 'The photos and files in it will be deleted from Tallygoose.',
   recognizing: 'Reading the receipt…',
-  unreadable: 'No amount could be read. Enter it.',
+  unreadable: 'No amount was found. Tap to enter it.',
   notAdded: 'Not added',
   dismiss: 'Dismiss',
   otherCurrency: 'Other…',
@@ -35,7 +35,7 @@ export const en = {
   possibleDuplicate: 'Possible duplicate',
   viewDuplicate: 'View',
   tooManyDrafts:
-    'One message can list up to {{limit}} expenses. Split it in two.',
+    'One message can list up to {{limit}} expenses. Send the rest separately.',
 };
 
 export const zh: Translation<typeof en> = {

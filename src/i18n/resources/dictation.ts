@@ -3,7 +3,7 @@ import type {Translation} from '../translation';
 export const en = {
   start: 'Speak',
   stop: 'Stop listening',
-  cancel: 'Cancel listening',
+  cancel: 'Cancel voice input',
   listening: 'Listening…',
   failures: {
     unavailable:
@@ -12,7 +12,7 @@ export const en = {
       'English speech recognition is not on this device yet. Download it in the system settings, or use the microphone key on your keyboard.',
     permissionDenied:
       'Allow the microphone and speech recognition in the system settings, then try again.',
-    noSpeech: 'Nothing was heard. Tap the microphone and say it again.',
+    noSpeech: 'Didn’t catch that. Tap the microphone and try again.',
     recognizerError: 'Speech recognition was interrupted. Try again.',
   },
 };

@@ -27,7 +27,7 @@ export const en = {
     },
     ledger: {
       title: 'This ledger is no longer available',
-      message: 'It was deleted, or your access to it has ended.',
+      message: 'It was deleted, or you are no longer a member.',
     },
   },
 };
@@ -49,7 +49,7 @@ export const zh: Translation<typeof en> = {
   },
   deleteTitle: '删除这笔账？',
   deleteMessage: '账目和票据将一并删除，且无法恢复。',
-  deleteSharedMessage: '所有成员都将失去这笔账及其票据和评论，且无法恢复。',
+  deleteSharedMessage: '这笔账及其票据和评论将对所有成员删除，且无法恢复。',
   missing: {
     expense: {
       title: '这笔账已被删除',

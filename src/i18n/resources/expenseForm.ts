@@ -23,10 +23,10 @@ export const en = {
     malformed: 'Enter a number, such as 12.50.',
     zero: 'The amount cannot be zero.',
     tooManyDecimals: 'Use at most two decimal places.',
-    tooLarge: 'The amount must be below one trillion, also in CNY.',
+    tooLarge: 'The amount and its CNY value must be under one trillion.',
   },
   manualRate: {
-    title: 'No {{currency}} rate on this device. Enter it.',
+    title: 'No saved rate for {{currency}}. Enter one.',
     label: 'Exchange rate',
     prefix: '1 {{currency}} =',
     invalid: 'Enter a rate above zero, such as 1.92.',
@@ -35,7 +35,7 @@ export const en = {
     'Recalculated at the current rate:\n{{oldAmount}} → {{newAmount}}',
   kindLocked: 'Move this expense back to Pending before making it Personal.',
   discardTitle: 'Discard your changes?',
-  discardMessage: 'What you changed here has not been saved.',
+  discardMessage: 'Your changes have not been saved.',
   keepEditing: 'Keep editing',
 };
 

@@ -10,11 +10,11 @@ export const en = {
   },
   ready: 'Exported',
   shareAgain: 'Share again',
-  incomplete_one: 'Not exported: a receipt of 1 expense is unavailable',
+  incomplete_one: 'Not exported: 1 expense has an unavailable receipt',
   incomplete_other:
-    'Not exported: receipts of {{count}} expenses are unavailable',
+    'Not exported: {{count}} expenses have unavailable receipts',
   deselect_one: 'Deselect it',
-  deselect_other: 'Deselect these',
+  deselect_other: 'Deselect them',
   errors: {
     empty: 'There are no expenses to export.',
     tooManyReceipts:

@@ -2,8 +2,7 @@ import type {Translation} from '../translation';
 
 export const en = {
   title: 'Ledgers',
-  tagline:
-    'One sentence or receipt becomes an expense in CNY, wherever you are, even offline.',
+  tagline: 'Turn a sentence or a receipt into an expense in CNY, even offline.',
   createFirst: 'Create your first ledger',
   createTitle: 'New ledger',
   create: 'Create',
@@ -44,7 +43,7 @@ export const zh: Translation<typeof en> = {
   renameTitle: '重命名账本',
   deleteTitle: '删除“{{name}}”？',
   deleteMessage: '账本中的账目和票据将一并删除，且无法恢复。',
-  deleteSharedMessage: '所有成员都将失去这个账本中的账目和票据，且无法恢复。',
+  deleteSharedMessage: '账本中的账目和票据将对所有成员删除，且无法恢复。',
   options: '“{{name}}”的更多操作',
   owned: '我的账本',
   sharedWithMe: '共享给我的',

@@ -4,7 +4,7 @@ export const en = {
   emptyWidget: 'Open Tallygoose to see your spending here.',
   sharedFileName: 'Shared file',
   shareFailed:
-    'Couldn’t read what you shared. Save it first, then add it in Chat.',
+    'What you shared could not be read. Save it first, then add it in Chat.',
 };
 
 export const zh: Translation<typeof en> = {

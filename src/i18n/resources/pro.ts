@@ -11,12 +11,12 @@ export const en = {
     recognition: {
       title: 'AI Boost',
       description:
-        'For handwriting, faded print, and scripts that your device cannot read',
+        'Reads handwriting, faded print and languages that your device cannot.',
     },
     consent: {
       title: 'You decide each time',
       description:
-        'You see exactly what would be sent before it leaves the device',
+        'See exactly what will be sent before it leaves your device.',
     },
     payment: {
       title: 'Pay once',
@@ -36,7 +36,7 @@ export const en = {
     unavailable: 'Purchases are not available on this device.',
     failed:
       'The purchase did not go through. Try again, or restore it if you were charged.',
-    notOwned: 'This store account has not bought Pro.',
+    notOwned: 'No Pro purchase was found for this store account.',
   },
 };
 
@@ -50,11 +50,11 @@ export const zh: Translation<typeof en> = {
   benefits: {
     recognition: {
       title: 'AI 增强',
-      description: '适合手写、褪色，以及本机无法识别的文字',
+      description: '能识别手写、褪色和本机读不出的文字。',
     },
     consent: {
       title: '每次都由你决定',
-      description: '发送之前，先让你看清将要发送的全部内容',
+      description: '要发送的内容，都会先给你过目。',
     },
     payment: {
       title: '一次买断',
@@ -62,7 +62,7 @@ export const zh: Translation<typeof en> = {
     },
   },
   freeFeatures: '同步、共享、导出等其他功能全部免费。',
-  purchase: '{{price}} 购买 Pro',
+  purchase: '以 {{price}} 购买 Pro',
   restore: '恢复购买',
   owned: '你已开通 Pro，感谢支持！',
   storeUnreachable: '无法连接应用商店，请检查网络。',

@@ -9,7 +9,7 @@ export const en = {
   refresh: 'Update rates',
   refreshFailed: 'The rates could not be updated. Check your connection.',
   source:
-    'Rates come from the European Central Bank and official currency pegs. Saved expenses keep the rate they were saved with.',
+    'Rates come from the European Central Bank and official currency pegs. Saved expenses keep their original rate.',
 };
 
 export const zh: Translation<typeof en> = {
@@ -20,6 +20,5 @@ export const zh: Translation<typeof en> = {
   updating: '正在更新…',
   refresh: '更新汇率',
   refreshFailed: '汇率更新失败，请检查网络。',
-  source:
-    '汇率来自欧洲中央银行及官方联系汇率。已保存的账目始终沿用当时的汇率。',
+  source: '汇率来自欧洲中央银行及官方联系汇率。账目始终沿用入账时的汇率。',
 };

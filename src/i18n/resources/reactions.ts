@@ -9,7 +9,7 @@ export const en = {
   commentWithCount_one: 'Comment, {{count}} comment',
   commentWithCount_other: 'Comment, {{count}} comments',
   comments: 'Comments',
-  noComments: 'No comments yet. Write the first one.',
+  noComments: 'No comments yet. Be the first.',
   showAllComments: 'View all {{commentCount}} comments',
   placeholder: 'Write a comment…',
   post: 'Post',
@@ -21,7 +21,8 @@ export const en = {
   deletedComment: 'This comment was deleted.',
   deleteComment: 'Delete comment',
   deleteTitle: 'Delete this comment?',
-  deleteMessage: 'It will be deleted for every member. Replies to it stay.',
+  deleteMessage:
+    'It will be deleted for every member. Its replies will remain.',
 };
 
 export const zh: Translation<typeof en> = {

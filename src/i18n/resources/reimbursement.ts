@@ -53,7 +53,7 @@ export const en = {
       message: 'Expenses that you confirm as Business appear here.',
     },
     submitted: {
-      title: 'Nothing awaits payment',
+      title: 'Nothing awaiting payment',
       message: 'After you send a claim, mark it submitted to track it here.',
     },
     reimbursed: {

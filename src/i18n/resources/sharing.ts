@@ -5,8 +5,8 @@ export const en = {
   invite: 'Invite someone',
   role: 'Role',
   roleDescriptions: {
-    viewer: 'Sees every expense and receipt, and can like and comment',
-    editor: 'Sees everything, and can also add, edit and delete expenses',
+    viewer: 'Can view everything, like and comment',
+    editor: 'Can view, add, edit and delete expenses',
   },
   shareLink: 'Share invite link',
   inviteHint:
@@ -43,7 +43,7 @@ export const zh: Translation<typeof en> = {
   invite: '邀请成员',
   role: '角色',
   roleDescriptions: {
-    viewer: '可以查看全部账目和票据，并点赞、评论',
+    viewer: '可以查看全部内容，点赞和评论',
     editor: '可以查看、添加、修改和删除账目',
   },
   shareLink: '分享邀请链接',

@@ -16,10 +16,10 @@ export const en = {
       'The server cannot be reached right now. Try again in a moment.',
     rateLimited: 'Too many requests. Wait a minute, then try again.',
     updateRequired:
-      'Update Tallygoose to go on syncing and sharing. Your expenses are safe on this device.',
+      'Update Tallygoose to keep syncing and sharing. Your expenses are safe on this device.',
     notConfigured: 'This feature is not available on the server yet.',
-    signInRequired: 'Sign in under Settings to continue.',
-    signInFailed: 'Signing in did not work. Try again.',
+    signInRequired: 'Sign in from Settings to continue.',
+    signInFailed: 'Sign-in failed. Try again.',
     signInUnavailable: {
       apple:
         'Sign in to your Apple Account in this device’s settings, then try again.',
@@ -69,7 +69,7 @@ export const zh: Translation<typeof en> = {
       google:
         '登录需要本机装有 Google Play 服务并已添加 Google 账号。不登录也可以照常记账。',
     },
-    displayNameMissing: '请填写家人能认出你的昵称。',
+    displayNameMissing: '请填写昵称，方便家人认出你。',
     revoked: '你已不再是这个账本的成员。',
     ledgerDeleted: '这个账本已被删除。',
     ledgerNotSynced: '这个账本还没有同步到服务器，请同步完成后再试。',

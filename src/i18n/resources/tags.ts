@@ -22,7 +22,7 @@ export const zh: Translation<typeof en> = {
     business_journey: '出差',
     life_abroad: '海外生活',
   },
-  create: '新建标签',
+  create: '新标签',
   name: '标签名称',
   namePlaceholder: '例如：一月迪拜行',
   tooMany: '每笔账最多 {{limit}} 个标签。',

@@ -28,7 +28,7 @@ export const en = {
     family: {
       title: 'No family spending yet',
       message:
-        'The expenses of shared ledgers appear here. Invite your family to a ledger to begin.',
+        'Expenses from shared ledgers appear here. Invite your family to a ledger to get started.',
     },
     tag: {
       title: 'No expenses with this tag',

@@ -6,17 +6,17 @@ export const en = {
   banner_other: '{{count, number}} changes could not be sent',
   review: 'Review',
   explanation:
-    'These exist only on this device. Save them to a ledger of yours, or discard them.',
+    'These exist only on this device. Save them to one of your ledgers, or discard them.',
   save: 'Save to…',
   saveAll: 'Save all to…',
   saveTitle: 'Save to which ledger?',
   draftsMoved: 'Moved. Confirm the drafts in that ledger’s Chat.',
   discardAll: 'Discard all',
-  discardTitle: 'Discard for good?',
+  discardTitle: 'Discard permanently?',
   discardMessage:
     'The unsent version and its receipts will be deleted from this device.',
-  emptyTitle: 'Nothing is left unsent',
-  emptyMessage: 'If a ledger cannot accept a change of yours, it waits here.',
+  emptyTitle: 'No unsent changes',
+  emptyMessage: 'Changes that a ledger cannot accept are kept here.',
   reasons: {
     forbidden: 'You can no longer edit “{{name}}”',
     revoked: 'You are no longer a member of “{{name}}”',

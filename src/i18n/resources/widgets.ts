@@ -9,7 +9,7 @@ export const en = {
 
 export const zh: Translation<typeof en> = {
   ledger: '小组件账本',
-  lastOpened: '最近打开的',
+  lastOpened: '最近打开',
   hint: '长按主屏幕即可添加小组件。',
   periods: {day: '今日', week: '本周', month: '本月'},
 };
