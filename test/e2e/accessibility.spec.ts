@@ -108,8 +108,8 @@ test('the Ledger list, Settings, Pro and the lock have no serious accessibility 
   await checkScreen(getRow(page, '¥68.00'));
   await getRow(page, '¥68.00').click();
   await getButton(page, 'Pay').click();
-  await getButton(page, 'Done').click();
   await page.getByRole('switch', {name: 'AI Boost'}).click();
+  await getButton(page, 'Done').click();
 
   await operateDevPanel(page, async panel => {
     await panel.getByLabel('Shared text').fill('coffee 18');

@@ -74,13 +74,31 @@ test('acceptance 4: a refund is negative and lowers the month total', async ({
   await expect(getVisibleText(page, '· ¥2,340.00')).toBeVisible();
 });
 
+test('the longest amount stays whole and large in the edit sheet, at 320 points', async ({
+  page,
+}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await sendMessage(page, 'hotel refund 999999999999.99');
+  await getButton(page, 'Edit').click();
+  const input = getTextBox(page, 'Amount');
+  await expect(input).toHaveValue('-999999999999.99');
+  const {hiddenWidth, fontSize} = await input.evaluate(element => ({
+    hiddenWidth: element.scrollWidth - element.clientWidth,
+    fontSize: parseFloat(element.style.fontSize),
+  }));
+  expect(hiddenWidth).toBe(0);
+  expect(fontSize).toBeGreaterThanOrEqual(20);
+});
+
 test('the edit sheet validates amounts, asks before discarding, and saves every field', async ({
   page,
 }) => {
   await sendMessage(page, 'something');
   await getButton(page, 'Edit').click();
   const sheet = page.getByRole('dialog');
+  await expect(sheet).toContainText('How much was it? · Which currency?');
   await sheet.getByRole('combobox', {name: 'Currency'}).selectOption('SAR');
+  await expect(sheet).not.toContainText('Which currency?');
   for (const [text, expectedText] of [
     ['0', 'The amount cannot be zero.'],
     ['1.005', 'Use at most two decimal places.'],
@@ -95,6 +113,7 @@ test('the edit sheet validates amounts, asks before discarding, and saves every 
     await getTextBox(sheet, 'Amount').fill(text);
     await expect(sheet).toContainText(expectedText);
   }
+  await expect(sheet).not.toContainText('How much was it?');
   await getButton(sheet, 'Close').click();
   await getButton(page, 'Keep editing').click();
 

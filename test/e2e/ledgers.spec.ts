@@ -15,6 +15,11 @@ test('a ledger shows its month total, is renamed, and is deleted after confirmat
   await recordExpense(page, 'lunch 45 SAR, personal');
   await getButton(page, 'Back').click();
   await getButton(page, 'Options for Family').click();
+  await getButton(page, 'Sharing Private').click();
+  await expect(getButton(page, 'Share invite link')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'Options for Family').click();
   await getButton(page, 'Rename').click();
   await getTextBox(page, 'Ledger name').fill('x'.repeat(61));
   await expect(page.getByRole('alert')).toHaveText(
