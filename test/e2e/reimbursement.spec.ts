@@ -77,9 +77,9 @@ test('acceptance 9: coverage lists the missing receipt; acceptance 10: Export ZI
   await getButton(page, /^Claim form/).click();
   await getTextBox(page, 'Claimant').fill('林伟');
   await getButton(page, 'Save').click();
-  await getButton(page, 'Package language English').click();
+  await getButton(page, 'Export language English').click();
   await getRadio(page, '简体中文').click();
-  await expect(getButton(page, 'Package language 简体中文')).toBeVisible();
+  await expect(getButton(page, 'Export language 简体中文')).toBeVisible();
   const archive = await openArchive(
     await downloadFile(getButton(page, 'Export ZIP')),
   );

@@ -14,6 +14,8 @@ import {getSharingIcon} from './ledgerSharing';
 import {TAB_ICONS} from './ledgerTabs';
 
 const TAB_NAMES = Object.keys(TAB_ICONS) as LedgerTabName[];
+/** The longest tab label then still fits on one line. */
+const MAX_LABEL_FONT_SCALE = 1.2;
 
 interface SidebarProps {
   /** The ledger whose sections are listed. */
@@ -56,6 +58,7 @@ export function Sidebar({
           isSelected={routeName === 'LedgerList'}
           onPress={onOpenLedgerList}
         />
+        <View style={styles.separator} />
         {ledgers.map(ledger => (
           <View key={ledger.id}>
             <SidebarItem
@@ -120,7 +123,8 @@ function SidebarItem({
       <AppText
         variant="label"
         color={isSelected ? 'accent' : 'text'}
-        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        numberOfLines={2}
         style={layout.fill}>
         {label}
       </AppText>
@@ -144,6 +148,12 @@ const useStyles = createThemedStyles(({colors}) => ({
     gap: spacing.md,
     minHeight: sizes.headerHeight,
     paddingHorizontal: spacing.sm,
+  },
+  separator: {
+    height: 1,
+    marginHorizontal: spacing.md,
+    marginVertical: spacing.sm,
+    backgroundColor: colors.border,
   },
   tabs: {
     marginLeft: spacing.xl,

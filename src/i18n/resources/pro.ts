@@ -10,8 +10,7 @@ export const en = {
   benefits: {
     recognition: {
       title: 'AI Boost',
-      description:
-        'Reads handwriting, faded print and languages that your device cannot.',
+      description: 'Reads handwriting, faded print and more languages.',
     },
     consent: {
       title: 'You decide each time',

@@ -10,7 +10,7 @@ export const en = {
   },
   shareLink: 'Share invite link',
   inviteHint:
-    'Each link works for one person and expires in {{days}} days. Members do not need Pro.',
+    'Each link works for one person and expires in {{days}} days.\nMembers do not need Pro.',
   inviteText: 'Join my ledger “{{name}}” in Tallygoose: {{url}}',
   pendingInvites: 'Pending invites',
   expires: 'Expires {{time}}',
