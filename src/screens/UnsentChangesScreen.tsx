@@ -90,6 +90,7 @@ export function UnsentChangesScreen({
             variant="secondary"
             label={t('common.done')}
             onPress={onBack}
+            style={layout.soleButton}
           />
         </EmptyState>
       ) : (

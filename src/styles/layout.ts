@@ -20,6 +20,8 @@ export const layout = StyleSheet.create({
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
   },
+  /** Widens the only button of a screen, whose label can be two Chinese characters. */
+  soleButton: {minWidth: 160},
   /** Has the screen's side margins, and is centred when it is given a maximum width. */
   column: {width: '100%', alignSelf: 'center', paddingHorizontal: spacing.lg},
 });

@@ -28,7 +28,11 @@ export function ErrorState({actionLabel, onAction, ...props}: ErrorStateProps) {
       tone="danger"
       title={t('errors.title')}
       {...props}>
-      <Button label={actionLabel ?? t('common.retry')} onPress={onAction} />
+      <Button
+        label={actionLabel ?? t('common.retry')}
+        onPress={onAction}
+        style={layout.soleButton}
+      />
     </EmptyState>
   );
 }

@@ -45,7 +45,7 @@ export function AmountField({form, conversion, flagLabel}: AmountFieldProps) {
   return (
     <View style={isFlagged && styles.flagged}>
       {isFlagged && <Notice message={flagLabel} />}
-      <View style={isFlagged && styles.flaggedContent}>
+      <View style={[styles.content, isFlagged && styles.flaggedContent]}>
         <View style={layout.wrap}>
           <AppTextInput
             autoFocus={form.amountText === ''}
@@ -86,6 +86,7 @@ export function AmountField({form, conversion, flagLabel}: AmountFieldProps) {
 
 const useStyles = createThemedStyles(({colors}) => ({
   flagged: {borderRadius: radii.sm, backgroundColor: colors.warningTint},
+  content: {gap: spacing.xs},
   flaggedContent: {paddingHorizontal: spacing.md, paddingBottom: spacing.sm},
   input: {
     ...typography.display,

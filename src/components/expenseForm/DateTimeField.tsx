@@ -19,7 +19,7 @@ export function DateTimeField({form}: {form: ExpenseForm}) {
       occurredAt: combineDateAndTime(newDate, newTime, utcOffsetMinutes),
     });
   return (
-    <View style={layout.wrap}>
+    <View style={[layout.wrap, layout.shrink]}>
       <DateTimeInput
         mode="date"
         label={t('expense.fields.date')}

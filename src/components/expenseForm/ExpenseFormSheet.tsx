@@ -1,4 +1,5 @@
 import {
+  type Amount,
   canChangeKind,
   exceedsLength,
   type Expense,
@@ -28,6 +29,10 @@ import {useExpenseForm} from './useExpenseForm';
 
 /** Resolves with false when the edit was not stored, which keeps the sheet open. */
 type SaveEdit = (edit: ExpenseEdit) => Promise<boolean>;
+
+/** Without a word joiner, a line can break between the sign and `¥`. */
+const formatUnbreakableCny = (amount: Amount) =>
+  formatCny(amount).replace('−', '−\u2060');
 
 interface ExpenseFormSheetProps {
   record: Draft | Expense;
@@ -124,8 +129,8 @@ export function ExpenseFormSheet({
           tone="accent"
           icon="refresh-cw"
           message={t('expenseForm.recalculated', {
-            oldAmount: formatCny(expense.cnyAmount),
-            newAmount: formatCny(conversion.cnyAmount),
+            oldAmount: formatUnbreakableCny(expense.cnyAmount),
+            newAmount: formatUnbreakableCny(conversion.cnyAmount),
           })}
         />
       )}

@@ -77,9 +77,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingVertical: spacing.xs,
   },
   flaggedRow: {
-    // Hides the separator of the next row.
-    zIndex: 1,
-    marginBottom: -StyleSheet.hairlineWidth,
+    marginBottom: spacing.sm,
     paddingHorizontal: spacing.md,
     borderTopWidth: 0,
     borderRadius: radii.sm,
@@ -87,7 +85,8 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   flag: {width: '100%', paddingTop: spacing.xs},
   input: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 160,
     marginRight: -spacing.sm,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md - 1,

@@ -27,7 +27,7 @@ export const zh: Translation<typeof en> = {
   startFailedTitle: '无法打开账本',
   startFailed: '请清理本机存储空间后重试。',
   databaseInUseTitle: '只能打开一个窗口',
-  databaseInUse: '鸿雁账已在另一个窗口中打开，请先关闭那个窗口再重试。',
+  databaseInUse: '鸿雁账已在另一个窗口中打开。\n请关闭那个窗口后重试。',
   newerFormatTitle: '需要更新',
   newerFormat: '账本是用新版鸿雁账保存的，更新应用后即可打开。',
   loadFailed: '内容加载失败，你的账目不受影响。',

@@ -53,6 +53,6 @@ export const zh: Translation<typeof en> = {
     storage_limit:
       '所有者的 {{gigabytes, number}}\u00a0GB 云空间已满，“{{name}}”的票据无法同步',
     own_storage_limit:
-      '你的 {{gigabytes, number}}\u00a0GB 云空间已满，新票据无法同步',
+      '{{gigabytes, number}}\u00a0GB 云空间已满，新票据无法同步',
   },
 };

@@ -44,7 +44,7 @@ export const zh: Translation<typeof en> = {
   discardTitle: '确定放弃？',
   discardMessage: '未发送的内容及其票据将从本机删除，无法恢复。',
   emptyTitle: '没有未发送的修改',
-  emptyMessage: '账本无法接受你的修改时，修改会保留在这里。',
+  emptyMessage: '没能存入账本的修改会保留在这里。',
   reasons: {
     forbidden: '你已不能编辑“{{name}}”',
     revoked: '你已不再是“{{name}}”的成员',
