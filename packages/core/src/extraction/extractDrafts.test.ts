@@ -180,7 +180,7 @@ describe('pasted notices', () => {
     english[0].replace('. ', '.\n'),
     `${english[0]}\nFees: SAR 2.00`,
     `${labelled[0]}\n\nAvailable balance SAR 3,200.00`,
-  ])('give no draft for a line of their own: %j', text => {
+  ])('are not split at a line break inside a notice: %j', text => {
     expect(extractDrafts({...CONTEXT, text})).toMatchObject([
       {amount: '45.00'},
     ]);

@@ -17,7 +17,7 @@ function createModels() {
 const detectInImage = (models, source) =>
   detectLines(models, source, getImageBox(source));
 
-it('returns a box along each skewed line, and ignores specks', async () => {
+it('returns a box along each skewed line, and ignores noise', async () => {
   const angle = 0.2;
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   const source = createImageSource(

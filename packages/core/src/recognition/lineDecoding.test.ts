@@ -18,7 +18,7 @@ it('collapses repeated steps unless a blank separates them', () => {
   });
 });
 
-it('has no confidence in a line of blanks', () => {
+it('returns zero confidence for a line of blanks', () => {
   expect(decodeLine(createSteps('__ _'))).toEqual({text: '', confidence: 0});
 });
 

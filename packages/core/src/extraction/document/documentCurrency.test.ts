@@ -52,7 +52,7 @@ describe("a document's currency", () => {
       true,
     ],
     ['nothing but the time zone', 'Total  5.00', null, true],
-  ])('follows from %s', (_name, rows, expectedCurrency, expectedFlag) => {
+  ])('is resolved from %s', (_name, rows, expectedCurrency, expectedFlag) => {
     const draft = extractRows(rows);
     expect(draft.currency).toBe(expectedCurrency);
     expect(draft.flaggedFields.includes('currency')).toBe(expectedFlag);

@@ -48,7 +48,7 @@ describe('a ZATCA code', () => {
     ).toMatchObject({amount: '115.00', flaggedFields: ['amount']});
   });
 
-  it('yields to the English name of a bilingual receipt', () => {
+  it('has lower precedence than the English name of a bilingual receipt', () => {
     expect(
       extractRows('Riyadh Restaurant', {qrPayloads: [createZatcaQr()]})
         .merchant,

@@ -12,7 +12,7 @@ export const UNIQUE_CURRENCY_TERMS: Record<string, string> = {
   COP: 'col$|colombian peso|colombian pesos|哥伦比亚比索',
   CZK: 'kč|koruna|korun|czech koruna|czech crowns|捷克克朗',
   DKK: 'danish krone|danish kroner|丹麦克朗',
-  EGP: 'e£|l.e|egyptian pound|egyptian pounds|埃镑|埃及镑|ج.م',
+  EGP: 'e£|l.e|egyptian pound|egyptian pounds|埃镑|埃及镑|ج.م|جم|جنيه',
   ETB: 'birr|比尔',
   EUR: '€|euro|euros|欧元|欧',
   GBP: '£|quid|sterling|pound sterling|pounds sterling|british pound|british pounds|英镑|英磅|镑',
@@ -107,6 +107,7 @@ export const KUAI_TERMS = '块|块钱|快钱|大洋|kuai|kuai qian';
 
 /** Abbreviations that are also ordinary words or initials. */
 export const HOMOGRAPH_CURRENCY_TERMS: Record<string, string> = {
+  BDT: 'tk',
   BHD: 'bd',
   EGP: 'le',
   HUF: 'ft',

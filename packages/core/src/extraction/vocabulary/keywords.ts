@@ -103,7 +103,7 @@ export const COMPOUND_WORDS = `
   下午茶|中午饭|早上好|晚上好|疯狂星期四|黑色星期五|周年|周边|日本料理|日本菜|日本豆腐|含早|含税|共享|目的|的士|用品|用餐|在线|到付
   飞机|就餐|就医|就诊|酒吧|网吧|清吧|水吧|成都|首都|和牛|高跟|整理|调整|加班|加蛋|加急|工作|公司
   还信用卡|包邮|包月|包年|包间|大杯|小杯|大碗|小碗|大份|小份|年卡|月卡|周卡|次卡|套餐
-  约会|预约|合约|大寿|618活动|618买|比昨天|跟昨天一样|和昨天一样|than yesterday|same as yesterday`;
+  约会|预约|合约|大寿|618活动|618买|711买|比昨天|跟昨天一样|和昨天一样|than yesterday|same as yesterday`;
 
 /** Payees whose names are also numbers, days or ordinary words. */
 export const HOMOGRAPH_CHAIN_NAMES = `

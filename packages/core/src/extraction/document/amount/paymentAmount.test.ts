@@ -95,9 +95,12 @@ describe("a payment's amount", () => {
       true,
     ],
     ['a balance alone', 'Your available balance is SAR 900.00', null, true],
-  ])('with %s', (_name, rows, expectedAmount, expectedFlag) => {
-    const draft = extractRows(rows);
-    expect(draft.amount).toBe(expectedAmount);
-    expect(draft.flaggedFields.includes('amount')).toBe(expectedFlag);
-  });
+  ])(
+    'has the expected value and flag with %s',
+    (_name, rows, expectedAmount, expectedFlag) => {
+      const draft = extractRows(rows);
+      expect(draft.amount).toBe(expectedAmount);
+      expect(draft.flaggedFields.includes('amount')).toBe(expectedFlag);
+    },
+  );
 });

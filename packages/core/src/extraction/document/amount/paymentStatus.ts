@@ -6,6 +6,7 @@ import {
   DEBIT_STATUSES,
   DEBIT_WORDS,
   INCOME_MARKERS,
+  NON_FACTUAL_WORDS,
   PAYMENT_REFUND_MARKERS,
   REFUND_STATUSES,
   UNSETTLED_PAYMENT_MARKERS,
@@ -13,8 +14,8 @@ import {
 import type {LabelledAmount} from './labelledAmounts';
 import type {AmountStatus, SelectedAmount} from './types';
 
-const SENTENCE_END = /[。!]|\. (?=[a-z])/;
-const CLAUSE_END = /[。!]|,(?=[\u4e00-\u9fff])|(?<=\w{4})\. /;
+const SENTENCE_END = /[。!?]|\. (?=[a-z])/;
+const CLAUSE_END = /[。!]|,(?=[\u4e00-\u9fff])|(?<!\b(?:no|acc|rs|cr|trx))\. /;
 
 /** A refund word counts above the amount, in its sentence and in a status. Elsewhere it can be advice or an offer. */
 function isRefundPayment(
@@ -56,6 +57,21 @@ function omitTrailingClauses(
     .join('\n');
 }
 
+function isStatedAsFact(
+  rows: DocumentRow[],
+  amount: LabelledAmount | null,
+): boolean {
+  const row = rows[amount?.rowIndex ?? 0]?.foldedText ?? '';
+  const [title] = amount?.rowIndex === 0 ? [] : rows;
+  const sentence = [
+    row.slice(0, amount?.end).split(SENTENCE_END).pop(),
+    row.slice(amount?.end).split(CLAUSE_END, 1)[0],
+  ].join('');
+  return !NON_FACTUAL_WORDS.test(
+    ADVICE.removeAll(`${title?.foldedText ?? ''}\n${sentence}`),
+  );
+}
+
 /** Requires evidence of a debit, so that an unknown word for a refund or for income cannot pass as an expense. */
 function isCertainDebit(
   {source}: SelectedAmount,
@@ -71,6 +87,7 @@ function isCertainDebit(
     (source?.hasMinusSign === true ||
       DEBIT_STATUSES.test(textWithoutAdvice) ||
       DEBIT_WORDS.test(ADVICE.removeAll(omitTrailingClauses(rows, source)))) &&
+    isStatedAsFact(rows, source) &&
     !hasPlusSign &&
     !INCOME_MARKERS.test(textWithoutAdvice) &&
     !PAYMENT_REFUND_MARKERS.test(foldedText)

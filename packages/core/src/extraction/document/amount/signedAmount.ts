@@ -2,11 +2,13 @@
 import {isZeroDecimalCurrency} from '../../../currencies';
 import {type Amount, negateAmount} from '../../../money';
 import {isThreeDecimalCurrency, toAmount} from '../../decimals';
+import type {DocumentRow} from '../documentText';
 import type {ParsedDocument} from '../types';
 import {
   REFUND_TITLES,
   UNPAID_BILL_MARKERS,
 } from '../vocabulary/documentMarkers';
+import {hasRole, isTender, isTotal} from './arithmetic';
 import {fromThousandths, type LabelledAmount} from './labelledAmounts';
 import {resolvePaymentStatus} from './paymentStatus';
 import type {AmountStatus, SelectedAmount} from './types';
@@ -19,6 +21,22 @@ function isSeparatorAmbiguous(
   return isThreeDecimalCurrency(currency)
     ? /^\d{1,3},\d{3}$/.test(digits)
     : /^\d{1,3}\.\d{3}$/.test(digits) && !isZeroDecimalCurrency(currency ?? '');
+}
+
+/** A price without a date, a total, a fee or a tender can be on any screen: a balance, a keypad, an advertisement. */
+function hasBillTraits(
+  amounts: LabelledAmount[],
+  rows: DocumentRow[],
+): boolean {
+  return (
+    rows.some(({dates}) => dates.length > 0) ||
+    amounts.some(
+      amount =>
+        isTotal(amount) ||
+        isTender(amount) ||
+        hasRole(amount, 'charge', 'change'),
+    )
+  );
 }
 
 /** A bill's footer states its refund policy, so only a title or a refund of the whole total counts. */
@@ -38,6 +56,9 @@ function resolveBillStatus(
   return {
     isRefund,
     isUncertain:
+      (source !== null &&
+        !invoiceQr &&
+        !hasBillTraits([source, ...amounts], rows)) ||
       (!isRefund && source?.hasMinusSign === true && source.role !== 'card') ||
       UNPAID_BILL_MARKERS.test(foldedText),
   };

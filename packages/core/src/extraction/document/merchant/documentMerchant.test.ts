@@ -43,7 +43,7 @@ describe("a document's merchant", () => {
       '$5.00 was debited from your account ending 4412',
       null,
     ],
-  ])('is not confused by %s', (_name, rows, expectedMerchant) => {
+  ])('is extracted despite %s', (_name, rows, expectedMerchant) => {
     expect(extractRows(rows).merchant).toBe(expectedMerchant);
   });
 });

@@ -40,9 +40,9 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
   ],
   [
     defineKeywords`
-      \b(?:avl|avbl|avail|available|remaining|outstanding|opening|closing|previous|current|new|card|account|award) (?:cr |credit )?(?:bal|limit|lmt)|\blimit\b|^avail(?:able)?$|(?:available|remaining) (?:credit|funds|amount)
+      \b(?:avl|avbl|avail|available|remaining|outstanding|opening|closing|previous|current|new|card|account|award) (?:cr |credit )?(?:bal|limit|lmt)|\blimit\b|\bavail(?:able)?$|(?:available|remaining) (?:credit|funds|amount)
       \bsaldo|baki (?:kad|akaun)|points?\b(?! of sale)|\bpoin\b|pontos|\bqty|quantit|^total (?:items?|pcs|units?)\b(?! disc)|item count|items? sold|\b(?:no|number) of\b|^items?\b(?! (?:total|disc|sub))|total de (?:pecas|artigos)
-      (?:exchange|fx|conversion|daily|room) rate|unit price|^(?:distance|mileage|volume|weight)$|cap(?:ital)? soc|suggest|add a tip|\bp[ae]r (?:guest|person|passenger|head|couvert)|(?:fares?|prices?|starting).{0,24}\bfrom$|\bup to$|estimated annual|year to date|spent (?:today|this|at)|[领返送]$|(?:exceed(?:s|ed|ing)?|above|\bover|(?:more|greater) than)(?: your| the)?$|instal+ments of$|\bmin(?:imum)? payment|(?:alert amount|threshold) of$|\bearned$|you (?:save|can)|\bref$|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
+      (?:exchange|fx|conversion|daily|room) rate|unit price|^(?:distance|mileage|volume|weight)$|cap(?:ital)? soc|suggest|sugerid|\b(?:km|min)$|add a tip|no show fee|\bp[ae]r (?:guest|person|passenger|head|couvert)|(?:fares?|prices?|starting).{0,24}\bfrom$|\bup to$|estimated annual|year to date|average spend|total spent|spent (?:today|this|at)|[领返送]$|(?:exceed(?:s|ed|ing)?|above|\bover|(?:more|greater) than)(?: your| the)?$|instal+ments of$|\bmin(?:imum)? payment|(?:alert amount|threshold) of$|\bearned$|you (?:save|can)|\bref$|\btel\b|\bfax\b|(?:card|invoice|receipt|bill|order|ref|tax|vat|gst|reg) (?:no|number|id)\b
       余额|余$|额度|限额|还差|可用|剩余|[每首]期|保额|本[月年].{0,8}(?:消费|支出|产生)|面额|积分|汇率|单价|(?:件数|数量|点数|人数|号|码|满|[低高]于)$|累计|待还|رصيد|баланс|누적|잔액|残高|الحد|عدد|رقم`,
     'unrelated',
   ],
@@ -111,7 +111,7 @@ export const AMOUNT_LABELS: readonly [Keywords, AmountRole][] = [
     'charge',
   ],
   [
-    defineKeywords`total|\b(?:ttl|tot|tl)\b|^.?otal|^tota|totaal|jumlah|\bsumm[ea](?!r)|gesamt|(?:rechnungs|end)betrag|toplam|\bsuma\b|razem|osszesen|celkem|tong (?:cong|tien)|合 计|总[计额价数]|总金额|总费用|共计|^计$|합 계|รวม|итог|جمالي|مجموع`,
+    defineKeywords`total|\b(?:ttl|tot|tl)\b|^.?otal|^tota|totaal|jumlah|\bsumm[ea](?!r)|gesamt|(?:rechnungs|end)betrag|toplam|\bsuma\b|razem|osszesen|yhteensa|celkem|tong (?:cong|tien)|合 计|总[计额价数]|总金额|总费用|共计|^计$|합 계|รวม|итог|جمالي|مجموع`,
     'total',
   ],
   [

@@ -5,7 +5,7 @@ import {defineKeywords, type Keywords} from '../../keywordPatterns';
 /** Wording that only a bank or a wallet writes. */
 export const DECISIVE_NOTICE_MARKERS = defineKeywords`
   [【[][^】\]\n]{0,10}(?:银行|农信|农商|农金|信用社|信用卡|银联|云闪付|支付宝|微信支付|月付|白条|花呗)[^】\]\n]{0,4}[】\]]
-  (?:您|贵(?=[账卡])|閣下).{0,16}(?:尾号|尾数|末四位|账户|账号|卡号|信用卡|借记卡|储蓄卡|银行卡|贷记卡)|本次(?:消费|交易|扣款|支付)(?:金额)?:
+  (?:您|你(?=的?尾)|贵(?=[账卡])|閣下).{0,16}(?:尾号|尾数|末四位|账户|账号|卡号|信用卡|借记卡|储蓄卡|银行卡|贷记卡)|本次(?:消费|交易|扣款|支付)(?:金额)?:
   (?:交易|扣款|扣费|动账|消费|付款|支付|退款)(?:成功|结果|完成|到账)?(?:提醒|通知|凭证)|交易(?:金额|单号|时间)|商户单号|可用(?:余额|额度)|[你您].{0,20}有一笔\d|^微信支付\n
   \b(?:avl|avbl|avail|available) (?:cr |credit )?(?:bal|limit|lmt)|\b(?:reply|txt|text) (?:stop|help|yes or no)\b|\b(?:transaction|txn) id\b|\bstop to (?:end|opt|cancel)|\bdear (?:customer|card ?(?:holder|member))
   \b(?:transaction|purchase|card|account) alert|^you(?:'ve|\shave)? (?:just )?(?:paid|sent|spent)\b|\bupi ref|الرصيد المتاح|عملية شراء|نقاط (?:ال)?بيع`;
@@ -30,7 +30,7 @@ export const NOTICE_TRAITS: readonly Keywords[] = [
   defineKeywords`\b(?:amount|amt) :|金额:|مبلغ|بقيمة|القيمة :`,
   defineKeywords`^(?:at|from|by|via|merchant|biller|beneficiary|card|account) :|商户|收款方|(?:支付|付款)(?:方式|时间)|لدى|بطاقة|^(?:من|عبر|[إا]لى) :`,
   // A balance, or a sender
-  defineKeywords`\bbal(?:ance)? (?:is|:|(?:[a-z]{3}|\$) [\d,]+\.\d\d)|\b(?:bal|avail|avl)\b|\b(?:remaining|current|new) (?:balance|limit)|余额[为:]?(?:人民币)?\d|\bavailable (?:credit|funds)|outstanding (?:amount|bal)|total amount due|\bmin(?:imum)? payment|رصيد|баланс|\bsaldo|الحد\s|\bnot you\b|\bref (?:no|#|:|\d{6})`,
+  defineKeywords`\bbal(?:ance)? (?:is|:|(?:[a-z]{2,3}|\$) [\d,]+\.\d\d)|\b(?:bal|avail|avl)\b|\b(?:remaining|current|new) (?:balance|limit)|余额[为:]?(?:人民币)?\d|\bavailable (?:credit|funds)|outstanding (?:amount|bal)|total amount due|\bmin(?:imum)? payment|رصيد|баланс|\bsaldo|الحد\s|\bnot you\b|\bref (?:no|#|:|\d{6})`,
   defineKeywords`^[a-z\s.]{0,20}(?:bank|alert|amex|chase|citi|bofa|paypal|venmo|revolut|capital one|wells fargo|discover)[a-z\s]{0,16}:|^[a-z][a-z\d\s.&]{1,19}:\s(?:you|(?:an?\s)?transaction)|^【[^】\n]{2,10}】`,
 ];
 
@@ -50,7 +50,7 @@ export const NOTICE_TITLES = defineKeywords`(?<![\s\S])(?:.*\n){0,2}.{2,8}(?:成
 export const PAYMENT_SCREEN_MARKERS = defineKeywords`
   (?:账单|交易|消费|支付|订单|转账|退款)详情|当前状态|(?:交易|订单)状态|(?:支付|付款|交易|扣款|扣费|退款|转账|缴费|充值)成功|已支付|收单机构|商户全称|商家订单号|转账单号|^微信支付$|通知$|提醒$|^we(?:ixin|chat) pay$|全部账单|订单已完成|再来一单
   退款(?:到账|方式)|(?:支付|付款|创建|到账)时间|等待(?:发货|确认收货)|^(?:立即|确认|去)(?:支付|付款)|支付剩余时间|商品说明|交易对象
-  (?:payment|transaction|transfer|refund) (?:was )?(?:successful|success|complete|sent)|(?:transaction|transfer|bill) details|transfer receipt|\bpaid to\b|\byou (?:paid|sent)|\bacquirer|^status\W{1,3}(?:approved|completed|pending|paid|success|failed|declined)|upi transaction|^(?:refunded|completed|successful)$|report (?:a problem|an issue)|\bpay again|\bsplit (?:this )?bill|(?:pembayaran|transaksi) berhasil|تفاصيل (?:العملية|المعاملة)`;
+  (?:payment|transaction|transfer|refund) (?:was )?(?:(?:un)?successful|success|complete|sent|failed|processing)|card transaction$|(?:transaction|transfer|bill) details|transfer receipt|umsatzdetails|^(?:apple|google|samsung) wallet|\bpaid to\b|\byou (?:paid|sent)|\bacquirer|^status\W{1,3}(?:approved|completed|pending|paid|success|failed|declined)|upi transaction|^(?:refunded|completed|successful)$|report (?:a problem|an issue)|\bpay again|\bsplit (?:this )?bill|(?:pembayaran|transaksi) berhasil|تفاصيل (?:العملية|المعاملة)`;
 
 /** Wording of a printed bill, which can also say that a payment succeeded. */
 export const BILL_MARKERS = defineKeywords`
@@ -66,12 +66,12 @@ export const TILL_MARKERS = defineKeywords`
 
 export const REFUND_TITLES = defineKeywords`
   ^\W{0,9}(?:(?:sales? |tax |customer )?(?:refund|credit note)|(?:sales? )?return)(?: (?:receipt|invoice|slip|voucher|transaction))?(?:[^a-z\n]{0,30}$| (?:no\b|#))
-  ^\W{0,9}(?:gutschrift|retoure|ruckgabe|avoir|remboursement|devolucion|devolucao|reembolso|reso|rimborso|iade|返品|返金)[^a-z\n]{0,30}$
+  ^\W{0,9}(?:gutschrift|retoure|avoir|remboursement|devolucion|devolucao|reembolso|reso|rimborso|iade|返品|返金)[\s*=-]{0,9}$
   nota d[ei] credito|退[款货]单|退[款货]小票|退款成功|红字发票|销项负数|\(负数\)|红冲|اشعار دائن|إشعار دائن`;
 
 /** The title, status or button of a bill, a card slip or a checkout page that records no payment. */
 export const UNPAID_BILL_MARKERS = defineKeywords`
-  ^\W{0,9}(?:(?:sales |price |repair )?(?:quot(?:e|ation)|estimate)|pro forma(?: invoice)?|purchase order|place (?:your )?order|(?:proceed|continue|go) to (?:checkout|payment)|add to (?:cart|basket)|(?:book|buy) now|confirm and pay|(?:transaction )?(?:declined|not approved|cancell?ed|voided)|void sale|pre auth(?:ori[sz]ation)?|angebot|devis|presupuesto)\W{0,9}$
+  ^\W{0,9}(?:(?:sales |price |repair )?(?:quot(?:e|ation)|estimate)|pro forma(?: invoice)?|purchase order|place (?:your )?order|(?:proceed|continue|go) to (?:checkout|payment)|add to (?:cart|basket)|(?:book|buy) now|reserve|confirm and pay|(?:transaction )?(?:declined|not approved|cancell?ed|voided)|void sale|pre auth(?:ori[sz]ation)?|angebot|devis|presupuesto)\W{0,9}$
   ^购物车|去结算|结算\(\d|提交订单|立即(?:购买|预订)|报价单|^预授权$|交易失败|^作废$`;
 
 /** Forms whose layout gives the category, whatever the merchant's name suggests. */

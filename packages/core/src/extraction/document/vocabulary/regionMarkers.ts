@@ -11,7 +11,7 @@ export const REGION_MARKERS: Record<string, Keywords> = {
   CNY: defineKeywords`发票[号代]码|价税合计|开票|纳税人|微信|支付宝|财付通|花呗|零钱|余额宝|银联|储蓄卡|尾号|实[付收]|找零|收银员|惠顾|订单号|(?:支付|交易)(?:成功|时间)|[一二]等座`,
   EGP: defineKeywords`\+20\s|\.eg\b`,
   EUR: defineKeywords`
-    \bmwst|\bust id|steuer nr|\bsumme\b|\btva\b|\bsiret|\bttc\b|\biva\b|\b[nc]if\b|contribuinte|\bfatura|\bbtw\b|\btotaal|\btotale\b|\balv\b|φπα
+    \bmwst|\bust id|steuer nr|\bsumme\b|\btva\b|\bsiret|\bttc\b|\biva\b|\b[nc]if\b|contribuinte|(?<!arsiv )\bfatura|\bbtw\b|\btotaal|\btotale\b|\balv\b|φπα
     \+(?:3[0-49]|35[138]|4[39])|\w\.(?:de|fr|it|es|pt|nl|ie)$`,
   GBP: defineKeywords`\bvat\D{0,16}gb \d|\+44|\.co\.uk\b|\b[a-z]{1,2}\d[a-z\d]?\s\d[abd-hjlnp-uw-z]{2}$`,
   HKD: defineKeywords`\bhkd\b|\+852|\.hk\b|八达通|\boctopus (?:card|no)|alipayhk`,
@@ -29,7 +29,7 @@ export const REGION_MARKERS: Record<string, Keywords> = {
   SAR: defineKeywords`(?<!\d)3\d{13}3(?!\d)|(?:\+|\b00)966|\.com\.sa\b|\bmada\b|\bsadad\b|مدى`,
   SGD: defineKeywords`\bsgd\b|pte ltd|\buen\b|\+65|\.sg\b|singapore \d{6}`,
   THB: defineKeywords`[ก-ฮ]{2}|\+66|\.co\.th\b`,
-  TRY: defineKeywords`kdv\b|\btoplam|\+90`,
+  TRY: defineKeywords`kdv\b|\btutar|\btoplam|\+90`,
   TWD: defineKeywords`\btwd\b|[统統]一?[编編]|证明联|[随隨]机码|\+886`,
   USD: defineKeywords`
     [a-z,.]\s?\b(?:a[klrz]|c[aot]|d[ce]|fl|ga|hi|i[aln]|k[sy]|la|m[adeinost]|n[cdehjmvy]|o[hkr]|pa|ri|s[cd]|t[nx]|ut|v[at]|w[aivy])[.,]?\s?\d{5}(?:-\d{4})?$

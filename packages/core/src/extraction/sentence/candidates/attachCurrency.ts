@@ -95,7 +95,8 @@ function isSuffixLink(tokens: readonly Token[], index: number): boolean {
     return link.text !== '\n' && (!following || following.type === 'separator');
   }
   return (
-    (isWordOf(link, 'suffixLink') || link?.type === 'place') &&
+    ((isWordOf(link, 'suffixLink') && following?.type !== 'number') ||
+      link?.type === 'place') &&
     currency?.text.length !== 1
   );
 }

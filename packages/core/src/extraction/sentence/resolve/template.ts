@@ -8,6 +8,12 @@ const PLACEHOLDER_BY_TYPE: Partial<Record<TokenType, string>> = {
 };
 const PRICE = /(?:CURRENCY ?)?AMOUNT(?: ?CURRENCY)?/g;
 
+function getPlaceholder({type, foldedText}: Token): string | undefined {
+  return type === 'time' && foldedText.endsWith("'s")
+    ? "TIME's"
+    : PLACEHOLDER_BY_TYPE[type];
+}
+
 /** `AMOUNT` covers the currency beside it: `Ali owes me $15` gives `ali owes me AMOUNT`. */
 export function createTemplate(
   tokens: readonly Token[],
@@ -21,7 +27,7 @@ export function createTemplate(
       template += 'AMOUNT';
       amountIndex++;
     } else {
-      template += PLACEHOLDER_BY_TYPE[token.type] ?? token.foldedText;
+      template += getPlaceholder(token) ?? token.foldedText;
     }
   });
   return template.replace(PRICE, 'AMOUNT');

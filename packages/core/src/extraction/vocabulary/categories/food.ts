@@ -109,7 +109,7 @@ export const FOOD_VOCABULARY: CategoryVocabulary = {
       香肠|腊肉|火腿|培根|三文鱼|带鱼|虾仁|买鱼|生抽|老抽|蚝油|料酒|陈醋|香醋|食盐|白糖|味精|鸡精|花椒|豆瓣酱|辣酱|榨菜
       咸菜|泡菜|腐乳|淀粉|粉丝|粉条|麦片|燕麦|蜂蜜|果酱|黄油|奶酪|芝士|橄榄油|花生油|菜籽油|香油|袋米|吐司|饼干|薯片
       辣条|糖果|巧克力|口香糖|罐头|咖啡豆|茶叶|鲜奶|豆奶|奶粉|辅食|尿不湿|纸尿裤|湿巾|抽纸|卷纸|厕纸|垃圾袋|保鲜膜
-      洗衣粉|消毒液|清洁剂|箱水|桶水
+      洗衣粉|消毒液|清洁剂|桶水
       بقالة|تموينات|أسواق|سوبرماركت`,
     chains: `
       walmart|wal-mart|costco|sam's club|sams club|kroger|safeway|whole foods|trader joe's|trader joes|publix
@@ -130,6 +130,6 @@ export const FOOD_VOCABULARY: CategoryVocabulary = {
       美宜佳|全家便利店|百佳|惠康|全聯|温超|苏果|中百|家家悦|天虹|世纪联华|京客隆|红旗连锁|七鲜|易捷|十足|每日优鲜
       京东到家|鲜丰水果|锅圈|三只松鼠|良品铺子|来伊份|零食很忙|赵一鸣
       بنده|العثيم|الدانوب|كارفور`,
-    weak: 'market|mart|coop|co-op|water|rice|chicken|beef|fish|chocolate|produce|菜|肉|水|米|鱼|虾|面包|苹果|食品|全家',
+    weak: 'market|mart|coop|co-op|water|rice|chicken|beef|fish|chocolate|produce|菜|肉|水|米|鱼|虾|面包|苹果|食品|全家|箱水',
   },
 };

@@ -39,7 +39,7 @@ export const TRAVEL_VOCABULARY: CategoryVocabulary = {
       fuel|refuel|refueled|refuelled|petrol|gasoline|diesel|unleaded|gas station|filling station|service station
       tank of gas|full tank|fill up|filled up|fill-up|ev charging|supercharger|ron95|ron 95|ron97|gasolina|gasoleo
       gazole|benzin|tankstelle|lpg|cng|autogas|adblue|gas for the car|charging station|car charging|charging the car
-      charged the car|tesla charging|carburant|carburante|combustível|benzina|加油|加满|加了油|加个油|箱油|油费|油钱
+      charged the car|tesla charging|carburant|carburante|combustível|benzina|加油|加满|加了油|加个油|油费|油钱
       油卡|汽油|柴油|燃油|充电桩|充电站|汽车充电|电车充电|92号|95号|98号|91号|加92|加95|加了一箱|加气|给车充电|车充电
       超充|换电|油站
       بنزين|وقود`,
@@ -50,7 +50,7 @@ export const TRAVEL_VOCABULARY: CategoryVocabulary = {
       petro-canada|ampol|q8|agip|orlen|lukoil|opet|bapco|oman oil|al maha|petrolimex|idemitsu|chargepoint
       electrify america|ionity|中国石化|中国石油|中石化|中石油|壳牌|特来电|中海油|中化石油|星星充电|小桔充电|团油
       الدريس`,
-    weak: 'gas|tank|pump|litre|liter|petroleum|充电|石油|石化|油',
+    weak: 'gas|tank|pump|litre|liter|petroleum|充电|石油|石化|箱油|油',
   },
   hotels: {
     terms: `
