@@ -26,7 +26,6 @@ export const shareSheet: ShareSheet = {
     } else if (choice) {
       openSecondDevice(`/invite/${findInviteToken(text)}`);
     }
-    return choice ? 'shared' : 'dismissed';
   },
   async createFile(fileName, mimeType) {
     const chunks: Blob[] = [];
@@ -36,7 +35,6 @@ export const shareSheet: ShareSheet = {
       },
       async shareFile() {
         downloadFile(new File(chunks, fileName, {type: mimeType}));
-        return 'shared';
       },
       async deleteFile() {
         chunks.length = 0;

@@ -22,7 +22,7 @@ function setLockState(state) {
 
 beforeEach(() => {
   lockState = 'unlocked';
-  shareFile = jest.fn(async () => 'shared');
+  shareFile = jest.fn(async () => {});
   hook = renderHook(() => useExport({filter: {ledgerIds: []}}, 'en'), {
     wrapper: ({children}) => (
       <AppLockContext value={{state: lockState}}>

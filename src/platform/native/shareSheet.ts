@@ -7,15 +7,14 @@ import {
 import {fromByteArray} from 'base64-js';
 import Share, {type ShareOptions} from 'react-native-share';
 import {v4 as generateUuid} from 'uuid';
-import type {ShareOutcome, ShareSheet} from '../shareSheet';
+import type {ShareSheet} from '../shareSheet';
 import {deleteIfExists, toFileUri} from './fileSystem';
 
 /** On Android, react-native-share can serve no private directory other than the cache. */
 const OUTGOING_DIRECTORY = `${CachesDirectoryPath}/OutgoingFiles`;
 
-async function openShareSheet(options: ShareOptions): Promise<ShareOutcome> {
-  const {success} = await Share.open({...options, failOnCancel: false});
-  return success ? 'shared' : 'dismissed';
+async function openShareSheet(options: ShareOptions): Promise<void> {
+  await Share.open({...options, failOnCancel: false});
 }
 
 export const shareSheet: ShareSheet = {
