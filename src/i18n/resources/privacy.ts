@@ -34,7 +34,7 @@ export const en = {
     },
     logs: {
       title: 'Server logs',
-      text: 'Logs hold no expense content, tokens or invite links. The server uses your IP address to limit excessive requests.',
+      text: 'Logs hold no expense content, tokens or invite links. The server uses your IP address to limit excessive requests. The id of a deleted account is logged, so that it can be deleted again after a backup is restored.',
     },
     deletion: {
       title: 'Deleting your data',
@@ -76,7 +76,7 @@ export const zh: Translation<typeof en> = {
     },
     logs: {
       title: '服务器日志',
-      text: '日志不含账目内容、令牌或邀请链接。服务器会根据 IP 地址限制过于频繁的请求。',
+      text: '日志不含账目内容、令牌或邀请链接。服务器会根据 IP 地址限制过于频繁的请求。已注销账号的编号会记入日志，以便在恢复备份后再次删除。',
     },
     deletion: {
       title: '删除数据',
