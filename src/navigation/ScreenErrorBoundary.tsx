@@ -2,13 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
-import {ErrorState} from '../components/common/QueryState';
+import {ErrorScreen} from '../components/common/ErrorScreen';
 
 function ScreenErrorFallback({resetErrorBoundary}: FallbackProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
-    <ErrorState
+    <ErrorScreen
       message={t('errors.screenFailed')}
       actionLabel={t('errors.backToLedgers')}
       onAction={() => {

@@ -56,7 +56,7 @@ test('the timeline survives a reload and follows each change of an expense', asy
     await getButton(page, 'Edit').click();
     await getTextBox(page, 'Amount').fill('60');
     await expect(getDialog(page, 'Edit expense')).toContainText(
-      'from ¥108.96 to ¥115.20',
+      '¥108.96 → ¥115.20',
     );
     await getButton(page, 'Save').click();
     await expect(settledAmountRow).toContainText('Add');

@@ -1,11 +1,12 @@
 import {StyleSheet, Text, type TextProps} from 'react-native';
+import {limitFontScale} from '../../styles/amountSize';
 import {
   FONT_FAMILY,
   sizes,
   typography,
   type ColorName,
 } from '../../styles/theme';
-import {useTheme} from '../../styles/useTheme';
+import {createThemedStyles} from '../../styles/useTheme';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -23,22 +24,34 @@ export function AppText({
   style,
   ...props
 }: AppTextProps) {
-  const {colors} = useTheme();
+  const colorStyles = useColorStyles();
+  const {fontSize} = typography[variant];
+  const text = typeof props.children === 'string' ? props.children : '';
   return (
     <Text
-      maxFontSizeMultiplier={sizes.maxFontSize / typography[variant].fontSize}
+      maxFontSizeMultiplier={limitFontScale(
+        text,
+        fontSize,
+        sizes.maxFontSize / fontSize,
+      )}
       {...props}
       style={[
         styles.text,
         styles[variant],
         align && styles[align],
         isTabular && styles.tabular,
-        {color: colors[color]},
+        colorStyles[color],
         style,
       ]}
     />
   );
 }
+
+const useColorStyles = createThemedStyles(({colors}) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, {color}]),
+  ),
+);
 
 const styles = StyleSheet.create({
   ...typography,

@@ -13,6 +13,8 @@ import {TextField} from '../common/TextField';
 
 /** An amount that is copied from a bank's app includes its unit. */
 const CNY_UNIT_PATTERN = /[¥￥元]|CNY|RMB/gi;
+/** The longest amount then still fits on a screen of 320 points. */
+const MAX_FONT_SCALE = 1.4;
 
 interface SettledAmountDialogProps {
   title: string;
@@ -57,6 +59,7 @@ export function SettledAmountDialog({
         label={t('expenseDetail.settled.label')}
         placeholder={t('common.optional')}
         maxLength={Infinity}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={text}
         onChangeText={setText}
         onSubmitEditing={submitAmount}

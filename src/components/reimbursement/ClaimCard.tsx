@@ -96,7 +96,7 @@ export const ClaimCard = memo(function ClaimCardView({
               variant="captionStrong"
               color="accent"
               align="right">
-              {getSettledAmountTitle(t, expense)} {formatCny(settledCnyAmount)}
+              {`${getSettledAmountTitle(t, expense)} ${formatCny(settledCnyAmount)}`}
             </AppText>
           )}
         </Touchable>

@@ -63,8 +63,8 @@ export function ClaimList({
   const isAllChecked = isCheckedByDefault && toggledKeys.length === 0;
 
   const renderHeading = (name: SectionName, isFirst: boolean) => (
-    <View style={[layout.row, styles.heading]}>
-      <AppText role="heading" variant="subheading" style={layout.fill}>
+    <View style={[layout.wrap, styles.heading]}>
+      <AppText role="heading" variant="subheading" style={layout.grow}>
         {t(`reimbursement.sections.${name}`)}
       </AppText>
       {isFirst && (
@@ -121,6 +121,10 @@ export function ClaimList({
 const styles = StyleSheet.create({
   content: {paddingHorizontal: spacing.sm},
   header: {marginHorizontal: -spacing.sm},
-  heading: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm},
+  heading: {
+    alignContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+  },
   cell: {padding: spacing.sm, paddingTop: 0},
 });

@@ -39,7 +39,7 @@ function describeChange(
 ): string {
   const baseline = t(`statistics.baselines.${selection.period}`);
   if (total === previousTotal) {
-    return t('statistics.unchanged', {baseline});
+    return total === '0.00' ? '' : t('statistics.unchanged', {baseline});
   }
   const change = sumAmounts([total, negateAmount(previousTotal)]);
   const amount = formatCny(getAbsoluteAmount(change));
@@ -99,7 +99,7 @@ export function PeriodSummary({statistics, onChangeDate}: PeriodSummaryProps) {
       <View style={styles.kindTotals}>
         {EXPENSE_KINDS.map(kind => (
           <AppText key={kind} isTabular variant="detail" color="onPrimary">
-            {t(`expense.kinds.${kind}`)} {formatCny(kindTotals[kind])}
+            {`${t(`expense.kinds.${kind}`)} ${formatCny(kindTotals[kind])}`}
           </AppText>
         ))}
       </View>
