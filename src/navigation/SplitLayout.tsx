@@ -22,6 +22,7 @@ import {createThemedStyles} from '../styles/useTheme';
 import type {DetailFocus, ExpenseDetailParams} from '../types/routes';
 import {getRecordKey} from '../utils/recordKeys';
 import {ScreenErrorBoundary} from './ScreenErrorBoundary';
+import {useBackKey} from './useBackKey';
 import {useIncomingLinks} from './useIncomingLinks';
 
 interface SplitLayoutProps {
@@ -49,19 +50,24 @@ export function SplitLayout({state, children}: SplitLayoutProps) {
 
   // The pane closes when the list beside it changes.
   const listKey = `${ledger?.id}/${routeName}`;
-  const [pane, setPane] = useState<ExpenseDetailParams & {listKey: string}>();
-  if (pane && pane.listKey !== listKey) {
+  const [pane, setPane] = useState<ExpenseDetailParams>();
+  const [previousListKey, setPreviousListKey] = useState(listKey);
+  if (listKey !== previousListKey) {
+    setPreviousListKey(listKey);
     setPane(undefined);
   }
+  const closePane = () => setPane(undefined);
+  useBackKey(pane && closePane);
 
+  // Every card reads this function, so it must not change with the route.
   const openExpense = useCallback(
     (key: RecordKey, focus?: DetailFocus) => {
       const params = {expenseKey: getRecordKey(key), focus};
       return isTablet
-        ? setPane({...params, listKey})
+        ? setPane(params)
         : navigation.navigate('ExpenseDetail', params);
     },
-    [isTablet, listKey, navigation],
+    [isTablet, navigation],
   );
 
   return (
@@ -95,7 +101,7 @@ export function SplitLayout({state, children}: SplitLayoutProps) {
               <ExpenseDetailContainer
                 expenseKey={pane.expenseKey}
                 focus={pane.focus}
-                onClose={() => setPane(undefined)}
+                onClose={closePane}
               />
             </ScreenErrorBoundary>
           </View>
