@@ -29,6 +29,21 @@ it('rolls back a failed transaction without affecting concurrent calls', async (
   expect(rows.value).toEqual([{value: 'committed'}]);
 });
 
+it('delays a write until the queries of a snapshot have ended', async () => {
+  const database = await createTestDatabase();
+  const selectItems = sql`SELECT value FROM items`;
+  const [results] = await Promise.all([
+    database.readSnapshot(async snapshot => {
+      const firstRows = await snapshot.queryRows(selectItems);
+      await new Promise(resolve => setTimeout(resolve));
+      return [firstRows, await snapshot.queryRows(selectItems)];
+    }),
+    database.runTransaction(transaction => insertItem(transaction, 'later')),
+  ]);
+  expect(results).toEqual([[], []]);
+  expect(await database.queryRows(selectItems)).toEqual([{value: 'later'}]);
+});
+
 it('reports a full disk and stays usable', async () => {
   const database = await createTestDatabase();
   await expect(

@@ -17,6 +17,10 @@ export interface Database extends Queryable {
   runTransaction<Result>(
     operation: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result>;
+  /** Runs queries with no write between them. Using the database itself inside deadlocks. */
+  readSnapshot<Result>(
+    operation: (snapshot: Queryable) => Promise<Result>,
+  ): Promise<Result>;
   close(): Promise<void>;
 }
 
@@ -46,6 +50,7 @@ export function createDatabase(driver: SqlDriver): Database {
           throw error;
         }
       }),
+    readSnapshot: operation => mutex.runExclusive(() => operation(transaction)),
     close: () => mutex.runExclusive(() => driver.close()),
   };
 }

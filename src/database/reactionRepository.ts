@@ -27,24 +27,25 @@ function listComments(
     ORDER BY created_at, id`);
 }
 
-/** Adds each expense's likes and its latest `maxCommentCount` comments, by default all of them, in two queries. */
-export async function includeReactions<Value extends RecordKey>(
+/** Returns a lookup of the likes and the latest `maxCommentCount` comments, by default all, of each of `expenseKeys`. */
+export async function readReactions(
   queryable: Queryable,
-  expenses: readonly Value[],
+  expenseKeys: readonly RecordKey[],
   maxCommentCount?: number,
-): Promise<(Value & Reactions)[]> {
-  const likes = await likeTable.selectRows(
-    queryable,
-    sql`WHERE (ledger_id, expense_id) IN ${selectKeys(expenses)} AND is_liked ORDER BY created_at, id`,
-  );
-  const allComments = await listComments(queryable, expenses, maxCommentCount);
-  return expenses.map(expense => {
-    const comments = filterByExpense(allComments, expense);
+): Promise<(expenseKey: RecordKey) => Reactions> {
+  const [likes, allComments] = await Promise.all([
+    likeTable.selectRows(
+      queryable,
+      sql`WHERE (ledger_id, expense_id) IN ${selectKeys(expenseKeys)} AND is_liked ORDER BY created_at, id`,
+    ),
+    listComments(queryable, expenseKeys, maxCommentCount),
+  ]);
+  return expenseKey => {
+    const comments = filterByExpense(allComments, expenseKey);
     return {
-      ...expense,
-      likedBy: filterByExpense(likes, expense).map(like => like.createdBy),
+      likedBy: filterByExpense(likes, expenseKey).map(like => like.createdBy),
       commentCount: comments[0]?.commentCount ?? 0,
       comments: comments.map(({commentCount, ...comment}) => comment),
     };
-  });
+  };
 }

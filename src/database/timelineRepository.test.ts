@@ -94,7 +94,7 @@ describe('query plans', () => {
         readPage(conditions, null, queryable),
       );
       expect(plans).toHaveLength(5);
-      expect(plans[1]).toContain('local_date>? AND local_date<?');
+      expect(plans[4]).toContain('local_date>? AND local_date<?');
       expectChildSeeks(plans);
     },
   );

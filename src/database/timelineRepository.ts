@@ -4,7 +4,7 @@ import type {ExpenseEntry, TimelinePage} from '../types/timeline';
 import {includeAttachments} from './attachmentRepository';
 import type {Queryable} from './database';
 import {readExpensePage, summarizeExpenses} from './expenseRepository';
-import {includeReactions} from './reactionRepository';
+import {readReactions} from './reactionRepository';
 import {expenseTable} from './recordTables';
 
 const PAGE_SIZE = 40;
@@ -15,11 +15,11 @@ async function createEntries(
   expenses: Expense[],
   maxCommentCount?: number,
 ): Promise<ExpenseEntry[]> {
-  return includeReactions(
-    queryable,
-    await includeAttachments(queryable, expenses),
-    maxCommentCount,
-  );
+  const [items, getReactions] = await Promise.all([
+    includeAttachments(queryable, expenses),
+    readReactions(queryable, expenses, maxCommentCount),
+  ]);
+  return items.map(item => ({...item, ...getReactions(item)}));
 }
 
 export async function readTimelinePage(
@@ -33,17 +33,19 @@ export async function readTimelinePage(
     cursor,
     PAGE_SIZE,
   );
-  const lastDaySummary =
+  const [entries, lastDaySummary] = await Promise.all([
+    createEntries(queryable, items, COMMENTS_PER_CARD),
     nextCursor &&
-    (await summarizeExpenses(queryable, {
-      ...filter,
-      dateRange: {
-        startDate: nextCursor.localDate,
-        endDate: nextCursor.localDate,
-      },
-    }));
+      summarizeExpenses(queryable, {
+        ...filter,
+        dateRange: {
+          startDate: nextCursor.localDate,
+          endDate: nextCursor.localDate,
+        },
+      }),
+  ]);
   return {
-    items: await createEntries(queryable, items, COMMENTS_PER_CARD),
+    items: entries,
     nextCursor,
     lastDayTotal: lastDaySummary?.total ?? null,
   };

@@ -4,7 +4,7 @@ export type SqlValue = string | number | null;
 export interface SqlDriver {
   /** Runs one or more statements without parameters. */
   executeScript(sql: string): Promise<void>;
-  /** Runs one statement with positional parameters and returns its rows. */
+  /** Runs one statement with positional parameters and returns its rows. Different statements can run concurrently. */
   queryRows<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
   close(): Promise<void>;
 }

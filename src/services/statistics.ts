@@ -86,16 +86,16 @@ export function getStatistics(
   const barStarts =
     interval === 'hour' ? HOUR_STARTS : listPeriodStarts(dateRange, interval);
 
-  // One transaction, so that a sync cannot make the figures disagree.
-  return database.runTransaction(async transaction => {
-    const rows = await listGroupTotals(transaction, filter, interval);
+  // One snapshot, so that a sync cannot make the figures disagree.
+  return database.readSnapshot(async snapshot => {
+    const rows = await listGroupTotals(snapshot, filter, interval);
     const total = sumTotals(rows);
-    const previous = await summarizeExpenses(transaction, {
+    const previous = await summarizeExpenses(snapshot, {
       ...filter,
       dateRange: previousRange,
     });
     const recent = await readExpensePage(
-      transaction,
+      snapshot,
       filter,
       null,
       LISTED_EXPENSE_COUNT,
@@ -115,7 +115,7 @@ export function getStatistics(
         start,
         total: sumTotals(rows.filter(row => row.key === start)),
       })),
-      categories: await listCategoryTotals(transaction, filter),
+      categories: await listCategoryTotals(snapshot, filter),
       recentExpenses: recent.items,
     };
   });
@@ -126,15 +126,15 @@ export function getPendingReimbursements(
   ledgerId: string,
 ): Promise<PendingReimbursements> {
   const filter: ExpenseFilter = {ledgerIds: [ledgerId], status: 'pending'};
-  return database.runTransaction(async transaction => {
+  return database.readSnapshot(async snapshot => {
     const {items} = await readExpensePage(
-      transaction,
+      snapshot,
       filter,
       null,
       LISTED_EXPENSE_COUNT,
     );
     return {
-      ...(await summarizeExpenses(transaction, filter)),
+      ...(await summarizeExpenses(snapshot, filter)),
       latestExpenses: items,
     };
   });

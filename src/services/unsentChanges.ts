@@ -47,8 +47,8 @@ export async function readUnsentChanges(
   context: ServiceContext,
   cursor: UnsentChangeCursor | null,
 ): Promise<Page<UnsentChange, UnsentChangeCursor>> {
-  const changes = await context.database.runTransaction(transaction =>
-    listUnsentChanges(transaction, cursor, PAGE_SIZE),
+  const changes = await context.database.readSnapshot(snapshot =>
+    listUnsentChanges(snapshot, cursor, PAGE_SIZE),
   );
   const lastChange = changes[PAGE_SIZE - 1];
   return {

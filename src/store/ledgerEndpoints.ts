@@ -18,9 +18,7 @@ export const {
   endpoints: build => ({
     listLedgers: build.query({
       queryFn: createQueryFn(({database, userId}, _: void) =>
-        database.runTransaction(transaction =>
-          listLedgers(transaction, userId),
-        ),
+        database.readSnapshot(snapshot => listLedgers(snapshot, userId)),
       ),
       providesTags: ['ledger', 'participant'],
     }),

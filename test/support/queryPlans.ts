@@ -15,6 +15,8 @@ export async function recordQueryPlans(database, operation) {
   });
   await operation({
     ...addRecording(database),
+    readSnapshot: callback =>
+      database.readSnapshot(snapshot => callback(addRecording(snapshot))),
     runTransaction: callback =>
       database.runTransaction(transaction =>
         callback(addRecording(transaction)),

@@ -75,8 +75,8 @@ export function exportPackage(
   const {database, storageId, platform} = context;
   const t = i18n.getFixedT(request.locale);
   return runExport(platform.shareSheet, request, async () => {
-    const expenses = await database.runTransaction(transaction =>
-      readExpenses(transaction, request.selection),
+    const expenses = await database.readSnapshot(snapshot =>
+      readExpenses(snapshot, request.selection),
     );
     const claim = {
       ...(await readClaimDetails(database)),
