@@ -1,5 +1,5 @@
 import {Picker} from '@react-native-picker/picker';
-import {type ReactNode, useState} from 'react';
+import {type ReactNode, useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
 import {radii, spacing} from '../../styles/theme';
@@ -42,6 +42,11 @@ function MenuPickerField<Value extends string>({
 }: PickerFieldProps<Value>) {
   const styles = useStyles();
   const {focusHandlers, ringStyle} = useFocusRing();
+  // The closed menu shows none of its options, and there are about 160 currencies.
+  const hasAllOptions = useDeferredValue(true, false);
+  const menuOptions = hasAllOptions
+    ? options
+    : options.filter(option => option.value === value);
   return (
     <View>
       <View aria-hidden style={[styles.field, ringStyle]}>
@@ -57,7 +62,7 @@ function MenuPickerField<Value extends string>({
         }
         style={styles.overlay}>
         {renderItems(
-          value === null ? [{value: '', label}, ...options] : options,
+          value === null ? [{value: '', label}, ...menuOptions] : menuOptions,
         )}
       </Picker>
     </View>

@@ -32,7 +32,7 @@ export function Touchable({
 }: TouchableProps) {
   const isPendingRef = useRef(false);
 
-  async function handlePress({nativeEvent, timeStamp}: GestureResponderEvent) {
+  function handlePress({nativeEvent, timeStamp}: GestureResponderEvent) {
     const {pageX, pageY, detail}: typeof nativeEvent & {detail?: number} =
       nativeEvent;
     const isDoubleTap = detectDoubleTap({
@@ -44,12 +44,11 @@ export function Touchable({
     if (!isRepeatable && (isDoubleTap || isPendingRef.current)) {
       return;
     }
+    const result = onPress();
     isPendingRef.current = true;
-    try {
-      await onPress();
-    } finally {
+    Promise.resolve(result).finally(() => {
       isPendingRef.current = false;
-    }
+    });
   }
 
   return (
