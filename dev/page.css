@@ -7,11 +7,6 @@ textarea {
   field-sizing: content;
 }
 
-/* A phone detaches the tabs behind the open one, so the keyboard cannot reach their controls. */
-[style*='z-index: -1'] > [aria-hidden='true'] {
-  visibility: hidden;
-}
-
 .date-time-input {
   position: relative;
 

@@ -9,12 +9,15 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-// FlashList renders no row without a layout, so its mock renders the last one.
+// FlashList renders no row without a layout, so its mock renders the header and the last row.
 jest.mock('@shopify/flash-list', () => ({FlashList: jest.fn()}));
 // No test draws a chart or animates, and these are the slowest packages to load.
 jest.mock('react-native-reanimated', () => ({}));
 jest.mock('react-native-zoom-toolkit', () => ({}));
 jest.mock('victory-native', () => ({}));
+jest.mock('../src/components/statistics/TrendPlot', () => ({
+  TrendPlot: () => null,
+}));
 // Loading the stack navigator logs that InteractionManager is deprecated.
 jest.mock('@react-navigation/stack', () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
@@ -30,7 +33,13 @@ const SENTENCE = 'Careem 30 SAR, business';
 const THREAD_PAGE_PATTERN = /^SELECT messages\./;
 const LIST_PAGE_PATTERN = /AS candidates/;
 
-let statements;
+/** Ends before the first background task. */
+const FOREGROUND_DURATION_MS = 100;
+/** Ends after the last one. */
+const BACKGROUND_DURATION_MS = 6_000;
+const TIMER_STEP_MS = 20;
+
+let statements, isDatabaseBlocked;
 
 const subscribe = () => () => {};
 
@@ -38,12 +47,12 @@ const countStatements = pattern =>
   statements.filter(sql => pattern.test(sql)).length;
 
 /** Runs `action` and what follows from it within `durationMs`, counting from zero. */
-async function runAction(action, durationMs = 1_000) {
+async function runAction(action, durationMs = BACKGROUND_DURATION_MS) {
   statements = [];
   FlashList.mockClear();
   await act(async () => action());
-  for (let round = 0; round < 10; round++) {
-    await act(() => jest.advanceTimersByTimeAsync(durationMs / 10));
+  for (let timeMs = 0; timeMs < durationMs; timeMs += TIMER_STEP_MS) {
+    await act(() => jest.advanceTimersByTimeAsync(TIMER_STEP_MS));
   }
 }
 
@@ -60,16 +69,30 @@ const typeText = (label, text, durationMs?) =>
     durationMs,
   );
 
-const getLastListProps = () =>
-  screen.UNSAFE_getAllByType(FlashList).at(-1).props;
+async function recordExpense() {
+  await typeText('Message', SENTENCE);
+  await pressButton('Send');
+  await pressButton('Confirm');
+}
+
+function getListProps(tabName) {
+  const index = ['Chat', 'Timeline'].indexOf(tabName);
+  return screen.UNSAFE_getAllByType(FlashList)[index].props;
+}
 
 beforeEach(async () => {
+  isDatabaseBlocked = false;
   jest.useFakeTimers();
-  FlashList.mockImplementation(({data, renderItem}) =>
-    renderItem({item: data.at(-1), index: data.length - 1}),
-  );
+  FlashList.mockImplementation(({data, renderItem, ListHeaderComponent}) => (
+    <>
+      {ListHeaderComponent}
+      {data.length > 0 &&
+        renderItem({item: data.at(-1), index: data.length - 1})}
+    </>
+  ));
   const platform = createTestPlatform({
     billing: {getEntitlement: async () => null, subscribe},
+    DateTimeInput: () => null,
     deviceAuthentication: {},
     incomingShares: {getPendingShares: async () => [], subscribe},
     permissions: {getStatus: async () => 'granted'},
@@ -90,7 +113,9 @@ beforeEach(async () => {
       ...driver,
       queryRows(sql, parameters) {
         statements.push(sql);
-        return driver.queryRows(sql, parameters);
+        return isDatabaseBlocked
+          ? new Promise(() => {})
+          : driver.queryRows(sql, parameters);
       },
     };
   };
@@ -107,7 +132,7 @@ it('renders no list while a message or a search is typed', async () => {
   await pressButton(/^Timeline/);
   await pressButton('Search');
   for (const text of ['t', 'ta', 'tax']) {
-    await typeText('Search', text, 100);
+    await typeText('Search', text, FOREGROUND_DURATION_MS);
     expect(statements).toEqual([]);
     expect(FlashList).not.toHaveBeenCalled();
   }
@@ -117,34 +142,51 @@ it('renders no list while a message or a search is typed', async () => {
 });
 
 it('sends and confirms with a fixed number of statements, however far the thread was scrolled', async () => {
-  await runAction(() => getLastListProps().onStartReached());
-  await runAction(() => getLastListProps().onStartReached());
+  await runAction(() => getListProps('Chat').onStartReached());
+  await runAction(() => getListProps('Chat').onStartReached());
   await typeText('Message', SENTENCE);
-  await pressButton('Send', 300);
+  await pressButton('Send', FOREGROUND_DURATION_MS);
   expect(countStatements(THREAD_PAGE_PATTERN)).toBe(1);
-  expect(statements).toHaveLength(17);
+  expect(statements).toHaveLength(15);
   await runAction(() => {});
 
-  await pressButton('Confirm');
+  await pressButton('Confirm', FOREGROUND_DURATION_MS);
   expect(screen.queryByLabelText('Draft')).toBeNull();
   expect(screen.getByText('¥57.60')).toBeOnTheScreen();
   expect(statements).toHaveLength(17);
 });
 
-it('reads a hidden list again only when it is shown, and only after a change', async () => {
-  await pressButton(/^Timeline/);
-  await runAction(() => getLastListProps().onEndReached());
-  await pressButton(/^Reimbursement/);
-  await pressButton(/^Chat/);
-  await typeText('Message', SENTENCE);
-  await pressButton('Send');
-  await pressButton('Confirm');
-  expect(countStatements(LIST_PAGE_PATTERN)).toBe(0);
+it('loads and updates the covered tabs in the background', async () => {
+  await recordExpense();
+  for (const tabName of ['Timeline', 'Statistics', 'Reimbursement']) {
+    await pressButton(new RegExp(`^${tabName}`));
+    expect(statements).toEqual([]);
+  }
+  expect(screen.getByText('0/131 covered')).toBeOnTheScreen();
+  expect(getListProps('Timeline').data[1].merchant).toBe('Careem');
+  await pressButton(/^Statistics/);
+  expect(screen.getByText('Business ¥14,222.40')).toBeOnTheScreen();
+});
 
+it('reads a scrolled list again only when it is shown, and only after a change', async () => {
   await pressButton(/^Timeline/);
+  await runAction(() => getListProps('Timeline').onEndReached());
+  await pressButton(/^Chat/);
+  await recordExpense();
+  expect(getListProps('Timeline').data[1].merchant).not.toBe('Careem');
+
+  await pressButton(/^Timeline/, FOREGROUND_DURATION_MS);
   expect(countStatements(LIST_PAGE_PATTERN)).toBe(2);
-  await pressButton(/^Reimbursement/);
-  expect(countStatements(LIST_PAGE_PATTERN)).toBe(1);
+  expect(getListProps('Timeline').data[1].merchant).toBe('Careem');
+  await pressButton(/^Chat/);
   await pressButton(/^Timeline/);
   expect(statements).toEqual([]);
+});
+
+it("shows Expense detail from the Timeline's copy while the database is busy", async () => {
+  await recordExpense();
+  isDatabaseBlocked = true;
+  await pressButton(/Careem/);
+  expect(screen.getByRole('heading', {name: 'Details'})).toBeOnTheScreen();
+  expect(screen.getByText('1 SAR = 1.92 CNY')).toBeOnTheScreen();
 });

@@ -14,7 +14,6 @@ import type {DraftItem} from '../types/thread';
 /** The part of a draft card that offers AI Boost, shows its progress, and lists what it changed. */
 export function AiBoostContainer({draft}: {draft: DraftItem}) {
   const {t} = useTranslation();
-  const isOn = useAppSelector(state => state.settings.aiBoost);
   const needsSignIn = useAppSelector(
     state => !state.account.account || state.account.needsSignIn,
   );
@@ -25,7 +24,7 @@ export function AiBoostContainer({draft}: {draft: DraftItem}) {
 
   const hasContent =
     draft.sourceMessageId !== null || draft.attachments.length > 0;
-  if (!isOn || !hasContent || draft.recognitionStatus === 'pending') {
+  if (!hasContent || draft.recognitionStatus === 'pending') {
     return null;
   }
   if (isLoading) {

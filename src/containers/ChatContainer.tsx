@@ -4,7 +4,7 @@ import {useMemo} from 'react';
 import {useLedger} from '../contexts/LedgerContext';
 import {useToday, useTimeZone} from '../contexts/TodayContext';
 import {useDraftActions} from '../hooks/useDraftActions';
-import {useParserWarmUp} from '../hooks/useParserWarmUp';
+import {useExampleDraft} from '../hooks/useExampleDraft';
 import {useRateStatus} from '../hooks/useRateStatus';
 import {ChatScreen} from '../screens/ChatScreen';
 import {
@@ -13,6 +13,7 @@ import {
   useReadThreadInfiniteQuery,
   useSendMessageMutation,
 } from '../store/chatEndpoints';
+import {useAppSelector} from '../store/hooks';
 import {useGetMonthTotalsQuery} from '../store/ledgerEndpoints';
 import {
   useGetPinnedTagQuery,
@@ -27,11 +28,12 @@ const DEFAULT_CURRENCIES = [BASE_CURRENCY, 'USD', 'EUR'];
 export function ChatContainer() {
   const {id: ledgerId} = useLedger();
   const {timeZone} = useTimeZone();
+  const isAiBoostOn = useAppSelector(state => state.settings.aiBoost);
   const rateStatus = useRateStatus();
   const draftActions = useDraftActions();
   const threadQuery = useReadThreadInfiniteQuery(ledgerId);
   const {hasNextPage, fetchNextPage} = threadQuery;
-  useParserWarmUp(!threadQuery.isLoading);
+  const exampleDraft = useExampleDraft(ledgerId);
   const {data: monthTotals} = useGetMonthTotalsQuery(useToday());
   const {data: recentCurrencies = []} = useListRecentCurrenciesQuery(ledgerId);
   const {data: availableTags = []} = useListTagsQuery([ledgerId]);
@@ -51,6 +53,7 @@ export function ChatContainer() {
     <ChatScreen
       items={items}
       threadQuery={threadQuery}
+      exampleDraft={exampleDraft}
       monthTotal={monthTotals && (monthTotals.byLedgerId[ledgerId] ?? '0.00')}
       rateStatus={rateStatus}
       suggestedCurrencies={[
@@ -62,7 +65,7 @@ export function ChatContainer() {
       pinnedTag={pinnedTag}
       draftActions={draftActions}
       composer={<ChatComposerContainer />}
-      renderAiBoost={draft => <AiBoostContainer draft={draft} />}
+      renderAiBoost={draft => isAiBoostOn && <AiBoostContainer draft={draft} />}
       onSendExample={text => sendMessage({ledgerId, text})}
       onDeleteMessage={deleteMessage}
       onPinTag={tag => pinTag({ledgerId, tag})}

@@ -1,10 +1,11 @@
 import {useLedgers} from '../contexts/LedgerContext';
 import {useCommentDraft} from '../hooks/useCommentDraft';
 import {useExpenseActions} from '../hooks/useExpenseActions';
+import {useExpenseEntry} from '../hooks/useExpenseEntry';
+import {useHasSyncBacklog} from '../hooks/useHasSyncBacklog';
 import {useReactionActions} from '../hooks/useReactionActions';
 import {ExpenseDetailScreen} from '../screens/ExpenseDetailScreen';
 import {MissingExpenseScreen} from '../screens/MissingExpenseScreen';
-import {useGetExpenseQuery} from '../store/expenseEndpoints';
 import {useListTagsQuery} from '../store/tagEndpoints';
 import type {ExpenseDetailParams} from '../types/routes';
 import {SyncBadgeContainer} from './SyncBadgeContainer';
@@ -15,14 +16,14 @@ export function ExpenseDetailContainer({
   onClose,
 }: ExpenseDetailParams & {onClose(): void}) {
   const ledger = useLedgers().find(({id}) => id === expenseKey.ledgerId);
-  const query = useGetExpenseQuery(expenseKey);
+  const {entry, query} = useExpenseEntry(expenseKey);
   const {data: availableTags = []} = useListTagsQuery([expenseKey.ledgerId]);
   const actions = useExpenseActions(expenseKey);
   const reactionActions = useReactionActions();
+  const hasSyncBacklog = useHasSyncBacklog();
   const commentDraft = useCommentDraft(expenseKey);
-  const entry = query.currentData;
 
-  if (!ledger || !entry || commentDraft.isLoading) {
+  if (!ledger || !entry) {
     return (
       <MissingExpenseScreen
         missingRecord={
@@ -40,7 +41,9 @@ export function ExpenseDetailContainer({
       ledger={ledger}
       focus={focus}
       availableTags={availableTags}
-      syncBadge={<SyncBadgeContainer expenseKey={expenseKey} />}
+      syncBadge={
+        hasSyncBacklog && <SyncBadgeContainer expenseKey={expenseKey} />
+      }
       actions={actions}
       reactionActions={reactionActions}
       initialDraft={commentDraft.initialDraft}

@@ -1,9 +1,8 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
-import {useIsFocused} from '@react-navigation/native';
 import {useClaimSelection} from '../hooks/useClaimSelection';
 import {useClaimStatusActions} from '../hooks/useClaimStatusActions';
 import {useExport} from '../hooks/useExport';
-import {useListRefresh} from '../hooks/useListRefresh';
+import {useQueryRefresh} from '../hooks/useQueryRefresh';
 import {useLocale} from '../i18n/useLocale';
 import {ReimbursementScreen} from '../screens/ReimbursementScreen';
 import {
@@ -24,12 +23,10 @@ export function ReimbursementContainer({
   const controls = useClaimSelection();
   const {selection} = controls;
   const listQuery = useReadClaimInfiniteQuery(selection.filter);
-  useListRefresh(listQuery.refetch, CLAIM_TAGS);
+  useQueryRefresh(listQuery.refetch, CLAIM_TAGS, listQuery.data?.pages.length);
   const {hasNextPage, fetchNextPage} = listQuery;
-  // The summary reads every match, so a hidden tab goes without it.
-  const summaryQuery = useSummarizeClaimQuery(selection, {
-    skip: !useIsFocused(),
-  });
+  const summaryQuery = useSummarizeClaimQuery(selection);
+  useQueryRefresh(summaryQuery.refetch, CLAIM_TAGS);
   // The screen waits for this last query, and so appears with its summary in one render.
   const detailsQuery = useGetClaimDetailsQuery();
   const {data: availableTags = []} = useListTagsQuery(

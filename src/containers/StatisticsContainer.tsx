@@ -1,11 +1,12 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
-import {useIsFocused} from '@react-navigation/native';
 import {getPeriodRange} from '@tallygoose/core';
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {useLedger} from '../contexts/LedgerContext';
 import {useToday} from '../contexts/TodayContext';
+import {useQueryRefresh} from '../hooks/useQueryRefresh';
 import {StatisticsScreen} from '../screens/StatisticsScreen';
 import {
+  STATISTICS_TAGS,
   useGetPendingReimbursementsQuery,
   useGetStatisticsQuery,
 } from '../store/statisticsEndpoints';
@@ -25,21 +26,18 @@ export function StatisticsContainer({
   };
   const {period, date, kind, status} = selection;
 
-  // A hidden tab does not repeat its aggregates after each write.
-  const queryOptions = {skip: !useIsFocused()};
-  const statisticsQuery = useGetStatisticsQuery(
-    {ledgerId, selection, today},
-    queryOptions,
-  );
-  const {data: pending} = useGetPendingReimbursementsQuery(
-    ledgerId,
-    queryOptions,
-  );
+  const statisticsQuery = useGetStatisticsQuery({ledgerId, selection, today});
+  useQueryRefresh(statisticsQuery.refetch, STATISTICS_TAGS);
+  const pendingQuery = useGetPendingReimbursementsQuery(ledgerId);
+  useQueryRefresh(pendingQuery.refetch, STATISTICS_TAGS);
+  // Input can interrupt the rendering of deferred values, which are most of the screen.
+  const statistics = useDeferredValue(statisticsQuery.data);
+  const pending = useDeferredValue(pendingQuery.data);
 
   return (
     <StatisticsScreen
       selection={selection}
-      statistics={statisticsQuery.data}
+      statistics={statistics}
       statisticsQuery={statisticsQuery}
       pending={pending}
       onChangeSelection={changes => setChoices({...choices, ...changes})}

@@ -13,7 +13,7 @@ import {
 } from '../../test/support/testDevice';
 import {createTestPlatform} from '../../test/support/testPlatform';
 import {PlatformContext} from '../contexts/PlatformContext';
-import {useIsExpenseUnsynced} from '../hooks/useIsExpenseUnsynced';
+import {useHasSyncBacklog} from '../hooks/useHasSyncBacklog';
 import {createHttpApi} from '../services/api/httpApi';
 import {createLedger, renameLedger} from '../services/ledgers';
 import {createInvite} from '../services/sharing';
@@ -25,7 +25,10 @@ import {
   useListLedgersQuery,
 } from '../store/ledgerEndpoints';
 import {useAcceptInviteMutation} from '../store/sharingEndpoints';
-import {useDownloadAttachmentQuery} from '../store/syncEndpoints';
+import {
+  useDownloadAttachmentQuery,
+  useIsExpenseUnsyncedQuery,
+} from '../store/syncEndpoints';
 import {StoreContainer} from './StoreContainer';
 
 jest.mock('../services/api/httpApi');
@@ -39,7 +42,8 @@ function useStoreProbe() {
     ledgerNames,
     account: useAppSelector(state => state.account),
     sync: useAppSelector(state => state.sync),
-    isUnsynced: useIsExpenseUnsynced(expense),
+    hasBacklog: useHasSyncBacklog(),
+    isUnsynced: useIsExpenseUnsyncedQuery(expense).data,
     download: useDownloadAttachmentQuery(receipt, {
       skip: !ledgerNames?.includes('Family'),
     }),

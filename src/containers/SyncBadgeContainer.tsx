@@ -1,14 +1,17 @@
 import type {RecordKey} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
 import {Badge} from '../components/common/Badge';
-import {useIsExpenseUnsynced} from '../hooks/useIsExpenseUnsynced';
+import {useIsExpenseUnsyncedQuery} from '../store/syncEndpoints';
+import {getRecordKey} from '../utils/recordKeys';
 
-/** Subscribes by itself, so that the progress of a sync renders no list. */
+/**
+ * Shows that an expense or one of its receipts is waiting to be sent. Each badge runs a query, so it is mounted only
+ * while `useHasSyncBacklog` returns true.
+ */
 export function SyncBadgeContainer({expenseKey}: {expenseKey: RecordKey}) {
   const {t} = useTranslation();
+  const {currentData} = useIsExpenseUnsyncedQuery(getRecordKey(expenseKey));
   return (
-    useIsExpenseUnsynced(expenseKey) && (
-      <Badge icon="upload-cloud" label={t('timeline.notSynced')} />
-    )
+    currentData && <Badge icon="upload-cloud" label={t('timeline.notSynced')} />
   );
 }

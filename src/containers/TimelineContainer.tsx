@@ -1,7 +1,9 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {useState} from 'react';
+import {WarmUp} from '../components/common/WarmUp';
 import {useExport} from '../hooks/useExport';
-import {useListRefresh} from '../hooks/useListRefresh';
+import {useHasSyncBacklog} from '../hooks/useHasSyncBacklog';
+import {useQueryRefresh} from '../hooks/useQueryRefresh';
 import {useReactionActions} from '../hooks/useReactionActions';
 import {useResultSummary} from '../hooks/useResultSummary';
 import {useTimelineFilter} from '../hooks/useTimelineFilter';
@@ -13,6 +15,8 @@ import {
 } from '../store/expenseEndpoints';
 import {useListTagsQuery} from '../store/tagEndpoints';
 import type {LedgerTabParamList} from '../types/routes';
+import {getRecordKey} from '../utils/recordKeys';
+import {ExpenseDetailContainer} from './ExpenseDetailContainer';
 import {SyncBadgeContainer} from './SyncBadgeContainer';
 
 export function TimelineContainer({
@@ -21,12 +25,13 @@ export function TimelineContainer({
 }: BottomTabScreenProps<LedgerTabParamList, 'Timeline'>) {
   const selection = route.params?.selection;
   const {filter, view, changeView} = useTimelineFilter(selection);
+  const hasSyncBacklog = useHasSyncBacklog();
   const {setLike} = useReactionActions();
   const exportControls = useExport({filter}, useLocale());
   const timelineQuery = useReadTimelineInfiniteQuery(filter);
-  useListRefresh(timelineQuery.refetch, ENTRY_TAGS);
   const {currentData, data, isError, hasNextPage, fetchNextPage} =
     timelineQuery;
+  useQueryRefresh(timelineQuery.refetch, ENTRY_TAGS, data?.pages.length);
   const {data: availableTags = []} = useListTagsQuery(filter.ledgerIds);
 
   // A count reads every match, so browsing a ledger or a tag goes without it.
@@ -44,24 +49,36 @@ export function TimelineContainer({
   }
   const keepsPreviousList = !isError && data?.pages[0]?.items.length !== 0;
 
+  const firstEntry = data?.pages[0]?.items[0];
+
   return (
-    <TimelineScreen
-      view={view}
-      selection={selection}
-      availableTags={availableTags}
-      listKey={listKey}
-      pages={(keepsPreviousList ? data : currentData)?.pages}
-      timelineQuery={timelineQuery}
-      hasSummary={hasSummary}
-      summary={summary}
-      exportControls={exportControls}
-      showsLedgerName={filter.ledgerIds.length > 1}
-      SyncBadge={SyncBadgeContainer}
-      onChangeView={changeView}
-      onRemoveSelection={() => navigation.setParams({selection: undefined})}
-      onLoadMore={() => hasNextPage && fetchNextPage()}
-      onSetLike={setLike}
-      onOpenChat={() => navigation.navigate('Chat')}
-    />
+    <>
+      <TimelineScreen
+        view={view}
+        selection={selection}
+        availableTags={availableTags}
+        listKey={listKey}
+        pages={(keepsPreviousList ? data : currentData)?.pages}
+        timelineQuery={timelineQuery}
+        hasSummary={hasSummary}
+        summary={summary}
+        exportControls={exportControls}
+        showsLedgerName={filter.ledgerIds.length > 1}
+        SyncBadge={hasSyncBacklog ? SyncBadgeContainer : undefined}
+        onChangeView={changeView}
+        onRemoveSelection={() => navigation.setParams({selection: undefined})}
+        onLoadMore={() => hasNextPage && fetchNextPage()}
+        onSetLike={setLike}
+        onOpenChat={() => navigation.navigate('Chat')}
+      />
+      {firstEntry && (
+        <WarmUp>
+          <ExpenseDetailContainer
+            expenseKey={getRecordKey(firstEntry)}
+            onClose={navigation.goBack}
+          />
+        </WarmUp>
+      )}
+    </>
   );
 }

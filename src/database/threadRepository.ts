@@ -16,7 +16,7 @@ const PAGE_SIZE = 30;
 
 const getSortKey = ({createdAt, id}: ThreadCursor) => createdAt + id;
 
-export async function toDraftItems(
+async function toDraftItems(
   queryable: Queryable,
   drafts: Draft[],
 ): Promise<DraftItem[]> {

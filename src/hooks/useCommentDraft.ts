@@ -1,12 +1,12 @@
 import type {RecordKey} from '@tallygoose/core';
-import {useDebouncedCallback} from 'use-debounce';
 import {
   useGetCommentDraftQuery,
   useSaveCommentDraftMutation,
 } from '../store/reactionEndpoints';
 import type {CommentDraft} from '../types/timeline';
+import {useAutosave} from './useAutosave';
 
-const SAVE_DELAY_MS = 500;
+const EMPTY_DRAFT: CommentDraft = {parentId: null, body: ''};
 
 /** Keeps a comment that was typed but not posted, until the expense is opened again. */
 export function useCommentDraft(expenseKey: RecordKey) {
@@ -14,12 +14,9 @@ export function useCommentDraft(expenseKey: RecordKey) {
   const [saveDraft] = useSaveCommentDraftMutation({
     selectFromResult: () => ({}),
   });
-  const saveDraftLater = useDebouncedCallback(saveDraft, SAVE_DELAY_MS, {
-    flushOnExit: true,
-  });
+  const saveDraftLater = useAutosave(saveDraft);
   return {
-    isLoading: isFetching,
-    initialDraft: currentData ?? {parentId: null, body: ''},
+    initialDraft: isFetching ? undefined : (currentData ?? EMPTY_DRAFT),
     saveDraft: (draft: CommentDraft) =>
       saveDraftLater({...expenseKey, ...draft}),
   };

@@ -21,9 +21,8 @@ import {useLastLedger} from '../hooks/useLastLedger';
 import {layout} from '../styles/layout';
 import {useTheme} from '../styles/useTheme';
 import type {RootStackParamList} from '../types/routes';
-import {FocusScope} from './FocusScope';
 import {LedgerTabs} from './LedgerTabs';
-import {ScreenErrorBoundary} from './ScreenErrorBoundary';
+import {ScreenLayout} from './ScreenLayout';
 import {SplitLayout} from './SplitLayout';
 
 const Stack = createStackNavigator<RootStackParamList>();
@@ -40,9 +39,7 @@ const renderLayout = (props: ComponentProps<typeof SplitLayout>) => (
 );
 
 const renderScreenLayout = ({children}: PropsWithChildren) => (
-  <FocusScope>
-    <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
-  </FocusScope>
+  <ScreenLayout navigatorType="stack">{children}</ScreenLayout>
 );
 
 function ExpenseDetailRoute({
@@ -90,19 +87,31 @@ export function AppNavigator() {
         screenOptions={SCREEN_OPTIONS}
         layout={renderLayout}
         screenLayout={renderScreenLayout}>
-        <Stack.Screen name="LedgerList" component={LedgerListContainer} />
+        <Stack.Screen
+          name="LedgerList"
+          getComponent={() => LedgerListContainer}
+        />
         <Stack.Screen name="Ledger" component={LedgerTabs} />
-        <Stack.Screen name="ExpenseDetail" component={ExpenseDetailRoute} />
-        <Stack.Screen name="Sharing" component={SharingContainer} />
+        <Stack.Screen
+          name="ExpenseDetail"
+          getComponent={() => ExpenseDetailRoute}
+        />
+        <Stack.Screen name="Sharing" getComponent={() => SharingContainer} />
         <Stack.Screen
           name="Join"
-          component={JoinContainer}
+          getComponent={() => JoinContainer}
           getId={({params}) => params?.link}
         />
-        <Stack.Screen name="UnsentChanges" component={UnsentChangesContainer} />
-        <Stack.Screen name="Settings" component={SettingsContainer} />
-        <Stack.Screen name="Pro" component={ProContainer} />
-        <Stack.Screen name="PrivacyPolicy" component={PrivacyPolicyContainer} />
+        <Stack.Screen
+          name="UnsentChanges"
+          getComponent={() => UnsentChangesContainer}
+        />
+        <Stack.Screen name="Settings" getComponent={() => SettingsContainer} />
+        <Stack.Screen name="Pro" getComponent={() => ProContainer} />
+        <Stack.Screen
+          name="PrivacyPolicy"
+          getComponent={() => PrivacyPolicyContainer}
+        />
       </Stack.Navigator>
       <IncomingShareContainer />
     </NavigationContainer>

@@ -26,8 +26,7 @@ import type {
   LedgerTabParamList,
   RootStackParamList,
 } from '../types/routes';
-import {FocusScope} from './FocusScope';
-import {ScreenErrorBoundary} from './ScreenErrorBoundary';
+import {ScreenLayout} from './ScreenLayout';
 
 const TAB_BAR_HEIGHT = 58;
 /** `SplitLayout` has applied them. */
@@ -66,9 +65,9 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 /** Choosing another ledger in the sidebar keeps the tab and resets its state. */
 function LedgerScope({children}: PropsWithChildren) {
   return (
-    <FocusScope key={useLedger().id}>
-      <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
-    </FocusScope>
+    <ScreenLayout key={useLedger().id} navigatorType="tab">
+      {children}
+    </ScreenLayout>
   );
 }
 
@@ -106,6 +105,8 @@ export function LedgerTabs({
           screenOptions={({route: tab}) => ({
             ...getTabOptions(t, tab.name),
             headerShown: false,
+            // `ScreenLayout` decides when a tab's content mounts.
+            lazy: false,
             tabBarAllowFontScaling: false,
             tabBarLabelPosition: 'below-icon',
             tabBarActiveTintColor: colors.accent,
@@ -114,12 +115,15 @@ export function LedgerTabs({
             tabBarItemStyle: styles.tab,
             tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
           })}>
-          <Tabs.Screen name="Chat" component={ChatContainer} />
-          <Tabs.Screen name="Timeline" component={TimelineContainer} />
-          <Tabs.Screen name="Statistics" component={StatisticsContainer} />
+          <Tabs.Screen name="Chat" getComponent={() => ChatContainer} />
+          <Tabs.Screen name="Timeline" getComponent={() => TimelineContainer} />
+          <Tabs.Screen
+            name="Statistics"
+            getComponent={() => StatisticsContainer}
+          />
           <Tabs.Screen
             name="Reimbursement"
-            component={ReimbursementContainer}
+            getComponent={() => ReimbursementContainer}
           />
         </Tabs.Navigator>
       </LedgerContext>

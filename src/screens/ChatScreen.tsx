@@ -10,7 +10,9 @@ import {Notice} from '../components/common/Notice';
 import {QueryState, type QueryStatus} from '../components/common/QueryState';
 import {Screen} from '../components/common/Screen';
 import {HeaderButton} from '../components/common/ScreenHeader';
+import {WarmUp} from '../components/common/WarmUp';
 import {ExpenseFormSheet} from '../components/expenseForm/ExpenseFormSheet';
+import {FormWarmUp} from '../components/expenseForm/FormWarmUp';
 import {LedgerHeader} from '../components/ledger/LedgerHeader';
 import {RatesBanner} from '../components/rates/RatesBanner';
 import {useLedger} from '../contexts/LedgerContext';
@@ -26,6 +28,8 @@ interface ChatScreenProps {
   /** Oldest first. */
   items: ThreadItem[] | undefined;
   threadQuery: QueryStatus;
+  /** Rendered once and never shown. */
+  exampleDraft: DraftItem | undefined;
   monthTotal: Amount | undefined;
   rateStatus: RateStatus;
   suggestedCurrencies: string[];
@@ -43,6 +47,7 @@ interface ChatScreenProps {
 export function ChatScreen({
   items,
   threadQuery,
+  exampleDraft,
   monthTotal,
   rateStatus,
   suggestedCurrencies,
@@ -63,6 +68,29 @@ export function ChatScreen({
   const [isPinningTag, setIsPinningTag] = useState(false);
   const canSend = canEditExpenses(ledger);
   const editedItem = items?.find(item => item.id === editedDraftId);
+
+  const renderDraft = (draft: DraftItem) => (
+    <DraftCard
+      key={draft.id}
+      draft={draft}
+      suggestedCurrencies={suggestedCurrencies}
+      canConfirm={canSend}
+      actions={draftActions}
+      aiBoost={renderAiBoost(draft)}
+      onEdit={setEditedDraftId}
+    />
+  );
+
+  const renderForm = (draft: DraftItem) => (
+    <ExpenseFormSheet
+      record={draft}
+      attachments={draft.attachments}
+      availableTags={availableTags}
+      onSubmit={edit => draftActions.confirmDraft(draft, edit)}
+      onSaveDraft={edit => draftActions.updateDraft(draft, edit)}
+      onClose={() => setEditedDraftId(undefined)}
+    />
+  );
 
   return (
     <Screen>
@@ -90,18 +118,16 @@ export function ChatScreen({
           items={items}
           onDeleteMessage={onDeleteMessage}
           onLoadEarlier={onLoadEarlier}
-          renderDraft={draft => (
-            <DraftCard
-              key={draft.id}
-              draft={draft}
-              suggestedCurrencies={suggestedCurrencies}
-              canConfirm={canSend}
-              actions={draftActions}
-              aiBoost={renderAiBoost(draft)}
-              onEdit={setEditedDraftId}
-            />
-          )}
+          renderDraft={renderDraft}
         />
+      )}
+      {exampleDraft && (
+        <>
+          <WarmUp isUrgent>{renderDraft(exampleDraft)}</WarmUp>
+          <FormWarmUp draft={exampleDraft}>
+            {renderForm(exampleDraft)}
+          </FormWarmUp>
+        </>
       )}
       <ImportProgress isBanner targetId={ledger.id} />
       {canSend && pinnedTag !== null && (
@@ -123,16 +149,7 @@ export function ChatScreen({
           message={t('chat.readOnly')}
         />
       )}
-      {editedItem?.type === 'draft' && (
-        <ExpenseFormSheet
-          record={editedItem}
-          attachments={editedItem.attachments}
-          availableTags={availableTags}
-          onSubmit={edit => draftActions.confirmDraft(editedItem, edit)}
-          onSaveDraft={edit => draftActions.updateDraft(editedItem, edit)}
-          onClose={() => setEditedDraftId(undefined)}
-        />
-      )}
+      {editedItem?.type === 'draft' && renderForm(editedItem)}
       {isPinningTag && (
         <PinnedTagSheet
           availableTags={availableTags}

@@ -1,12 +1,12 @@
-import {type Category, formatCny} from '@tallygoose/core';
+import {type Category, formatCny, getPeriodRange} from '@tallygoose/core';
 import {useTranslation} from 'react-i18next';
-import {AfterPaint} from '../components/common/AfterPaint';
 import {Card} from '../components/common/Card';
 import {Columns} from '../components/common/Columns';
 import {EmptyState} from '../components/common/EmptyState';
 import {ListRow} from '../components/common/ListRow';
 import {QueryState, type QueryStatus} from '../components/common/QueryState';
 import {Screen, ScreenContent} from '../components/common/Screen';
+import {HeaderButton} from '../components/common/ScreenHeader';
 import {LedgerHeader} from '../components/ledger/LedgerHeader';
 import {CategoryCard} from '../components/statistics/CategoryCard';
 import {ExpenseSection} from '../components/statistics/ExpenseSection';
@@ -14,6 +14,7 @@ import {PeriodSummary} from '../components/statistics/PeriodSummary';
 import {StatisticsFilters} from '../components/statistics/StatisticsFilters';
 import {TrendCard} from '../components/statistics/TrendCard';
 import {useLedger} from '../contexts/LedgerContext';
+import {useToday} from '../contexts/TodayContext';
 import type {
   PendingReimbursements,
   Statistics,
@@ -42,11 +43,22 @@ export function StatisticsScreen({
 }: StatisticsScreenProps) {
   const {t} = useTranslation();
   const ledger = useLedger();
+  const today = useToday();
+  const {startDate, endDate} = getPeriodRange(selection.date, selection.period);
   return (
     <Screen>
       <LedgerHeader
         title={t('common.tabs.Statistics')}
         subtitle={ledger.name}
+        actions={
+          (today < startDate || today > endDate) && (
+            <HeaderButton
+              icon="calendar"
+              label={t('dates.today')}
+              onPress={() => onChangeSelection({date: today})}
+            />
+          )
+        }
       />
       {!statistics || statisticsQuery.isError ? (
         <QueryState query={statisticsQuery} />
@@ -82,7 +94,7 @@ export function StatisticsScreen({
                 </>
               )}
             </>
-            <AfterPaint>
+            <>
               {pending && (
                 <ExpenseSection
                   title={t('statistics.pending')}
@@ -110,7 +122,7 @@ export function StatisticsScreen({
                   />
                 </ExpenseSection>
               )}
-            </AfterPaint>
+            </>
           </Columns>
         </ScreenContent>
       )}

@@ -57,7 +57,9 @@ export function TimelineScreen({
   onRemoveSelection,
   onLoadMore,
   onOpenChat,
-  ...cardProps
+  showsLedgerName,
+  SyncBadge,
+  onSetLike,
 }: TimelineScreenProps) {
   const {t} = useTranslation();
   const ledgers = useLedgers();
@@ -65,7 +67,15 @@ export function TimelineScreen({
   function renderEntry(entry: ExpenseEntry) {
     const ledger = ledgers.find(({id}) => id === entry.ledgerId);
     return (
-      ledger && <TimelineCard {...cardProps} entry={entry} ledger={ledger} />
+      ledger && (
+        <TimelineCard
+          entry={entry}
+          ledger={ledger}
+          showsLedgerName={showsLedgerName}
+          SyncBadge={SyncBadge}
+          onSetLike={onSetLike}
+        />
+      )
     );
   }
 

@@ -21,20 +21,28 @@ export function extractFileDraft(
   })[0]!;
 }
 
-/** For the category, the user's last choice at the merchant outranks the parser, which outranks the default. */
-export async function suggestDraftFields(
-  queryable: Queryable,
-  {userId, settings}: ServiceContext,
+export function applyDefaultFields(
+  {settings}: ServiceContext,
   {merchant, category, ...fields}: ExtractedDraft,
 ) {
-  const confirmedCategory = merchant
-    ? await findMerchantCategory(queryable, userId, merchant)
-    : undefined;
   return {
     ...fields,
     merchant: merchant ?? '',
-    category: confirmedCategory ?? category ?? settings.defaultCategory,
+    category: category ?? settings.defaultCategory,
   };
+}
+
+/** For the category, the user's last choice at the merchant outranks the parser, which outranks the default. */
+export async function suggestDraftFields(
+  queryable: Queryable,
+  context: ServiceContext,
+  extractedDraft: ExtractedDraft,
+) {
+  const fields = applyDefaultFields(context, extractedDraft);
+  const confirmedCategory = fields.merchant
+    ? await findMerchantCategory(queryable, context.userId, fields.merchant)
+    : undefined;
+  return {...fields, category: confirmedCategory ?? fields.category};
 }
 
 /** Returns `draft` with the values and flags of `extractedDraft`, except in the fields that the user has set. */

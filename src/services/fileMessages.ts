@@ -16,12 +16,12 @@ import {
 } from './attachments/attachmentFiles';
 import {extractFileDraft, NO_CONTENT} from './draftSuggestions';
 import {
-  createThreadWriter,
   extractMessageDrafts,
   getMessageContext,
   reportOversizedAmount,
 } from './messages';
 import type {ServiceContext} from './serviceContext';
+import {createDraft, createMessage, createThreadWriter} from './threadWriter';
 
 interface Caption {
   /** Empty if there is none, or if it was rejected. */
@@ -87,9 +87,13 @@ export async function storeFileMessage(
     failure: 'tooManyFiles',
     limit,
   });
-  const messageId = caption.text
-    ? (await thread.appendMessage({text: caption.text})).id
+  const message = caption.text
+    ? createMessage(context, {ledgerId, text: caption.text})
     : null;
+  if (message) {
+    await thread.appendMessage(message);
+  }
+  const draftFields = {ledgerId, sourceMessageId: message && message.id};
 
   for (const [index, attachment] of accepted.attachments.entries()) {
     const fileContext = {
@@ -99,9 +103,10 @@ export async function storeFileMessage(
     // Until the file is read, its draft has what the caption states.
     const initialDraft = extractFileDraft(fileContext, NO_CONTENT);
     const {id: expenseId} = await thread.appendDraft(
-      initialDraft,
-      messageId,
-      'pending',
+      createDraft(context, initialDraft, {
+        ...draftFields,
+        recognitionStatus: 'pending',
+      }),
     );
     await draftAttachmentTable.upsertRows(transaction, [
       {...attachment, expenseId},
@@ -112,15 +117,15 @@ export async function storeFileMessage(
   for (const extractedDraft of caption.extractedDrafts.slice(
     hasFiles ? 1 : 0,
   )) {
-    await thread.appendDraft(extractedDraft, messageId);
+    await thread.appendDraft(createDraft(context, extractedDraft, draftFields));
   }
 
   reportOversizedAmount(context, caption);
   const rejections = [...accepted.rejections, ...caption.rejections];
   if (rejections.length > 0) {
-    await thread.appendMessage({rejections});
+    await thread.appendMessage(createMessage(context, {ledgerId, rejections}));
   }
-  return messageId !== null;
+  return message !== null;
 }
 
 /** During an import its text is stored at the start of the composer's, so that closing the app does not lose it. */

@@ -1,4 +1,5 @@
 /** Appends the unconfirmed work of a removed ledger to another ledger's Chat, where it stays unconfirmed. */
+import {v4 as createUuid} from 'uuid';
 import {
   draftAttachmentTable,
   draftTable,
@@ -10,8 +11,8 @@ import type {UnsentDraft, UnsentText} from '../types/sync';
 import {UserError} from '../utils/userError';
 import type {FileCopy} from './attachments/attachmentFiles';
 import {parseCaption, storeFileMessage} from './fileMessages';
-import {createThreadWriter} from './messages';
 import type {ServiceContext} from './serviceContext';
+import {createThreadWriter} from './threadWriter';
 
 export async function saveUnsentDraft(
   transaction: Transaction,
@@ -22,19 +23,14 @@ export async function saveUnsentDraft(
 ): Promise<void> {
   const thread = await createThreadWriter(transaction, context, ledgerId);
   // The message keeps its id, so that its other drafts find it.
-  const message = sourceMessage && {
-    ledgerId,
-    id: sourceMessage.id,
-    text: sourceMessage.text,
-  };
+  const message = sourceMessage && {...sourceMessage, ledgerId};
   if (message && !(await messageTable.findRow(transaction, message))) {
     await thread.appendMessage(message);
   }
-  const {id, createdAt} = await thread.appendDraft(draft, null);
+  const newDraft = {...draft, ledgerId, id: createUuid()};
+  const {id, createdAt} = await thread.appendDraft(newDraft);
   // Replaces the suggestions of `appendDraft` with the user's own values.
-  await draftTable.upsertRows(transaction, [
-    {...draft, ledgerId, id, createdAt},
-  ]);
+  await draftTable.upsertRows(transaction, [{...newDraft, createdAt}]);
   for (const {source, key} of copies) {
     await draftAttachmentTable.upsertRows(transaction, [
       {...source, ...key, expenseId: id},

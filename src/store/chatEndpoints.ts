@@ -20,8 +20,9 @@ import type {ThreadCursor, ThreadItem} from '../types/thread';
 import {createQueryFn} from './createQueryFn';
 import {KEYSET_PAGING} from './endpointOptions';
 import {localApi} from './localApi';
+import type {AppDispatch} from './store';
 import {taskApi} from './taskApi';
-import {appendItems, dropEarlierPages, replaceDraft} from './threadUpdates';
+import {appendMessage, dropEarlierPages, replaceDraft} from './threadUpdates';
 
 const chatApi = localApi.injectEndpoints({
   endpoints: build => ({
@@ -31,10 +32,10 @@ const chatApi = localApi.injectEndpoints({
       ThreadCursor | null
     >({
       infiniteQueryOptions: KEYSET_PAGING,
-      // One transaction, so that a page never holds both a draft and the expense that replaces it.
+      // One snapshot, so that a page never holds both a draft and the expense that replaces it.
       queryFn: createQueryFn(({database}, {queryArg: ledgerId, pageParam}) =>
-        database.runTransaction(transaction =>
-          readThreadPage(transaction, ledgerId, pageParam),
+        database.readSnapshot(snapshot =>
+          readThreadPage(snapshot, ledgerId, pageParam),
         ),
       ),
       providesTags: ['draft', 'expense', 'attachment'],
@@ -84,11 +85,11 @@ const chatApi = localApi.injectEndpoints({
             dropEarlierPages,
           ),
         );
-        const items = (await queryFulfilled.catch(() => null))?.data;
-        if (items) {
+        const sent = (await queryFulfilled.catch(() => null))?.data;
+        if (sent) {
           dispatch(
             chatApi.util.updateQueryData('readThread', ledgerId, thread =>
-              appendItems(thread, items),
+              appendMessage(thread, sent),
             ),
           );
         }
@@ -131,6 +132,13 @@ const chatApi = localApi.injectEndpoints({
     }),
   }),
 });
+
+/** Reads ahead of all other queries, so that the app's first screen appears whole. */
+export function prefetchChat(dispatch: AppDispatch, ledgerId: string): void {
+  const {readThread, getComposerText} = chatApi.endpoints;
+  dispatch(readThread.initiate(ledgerId, {subscribe: false}));
+  dispatch(getComposerText.initiate(ledgerId, {subscribe: false}));
+}
 
 export const {
   useReadThreadInfiniteQuery,

@@ -25,7 +25,7 @@ export const {
   useChangeClaimStatusMutation,
 } = localApi.injectEndpoints({
   endpoints: build => ({
-    /** `useListRefresh` keeps it current. */
+    /** `useQueryRefresh` keeps it current. */
     readClaim: build.infiniteQuery<
       Page<ClaimExpense, ClaimCursor>,
       ClaimFilter,
@@ -33,8 +33,8 @@ export const {
     >({
       infiniteQueryOptions: KEYSET_PAGING,
       queryFn: createQueryFn(({database}, {queryArg: filter, pageParam}) =>
-        database.runTransaction(transaction =>
-          readClaimPage(transaction, filter, pageParam),
+        database.readSnapshot(snapshot =>
+          readClaimPage(snapshot, filter, pageParam),
         ),
       ),
       keepUnusedDataFor: 0,
@@ -43,7 +43,7 @@ export const {
       queryFn: createQueryFn(({database}, selection: ClaimSelection) =>
         summarizeClaim(database, selection),
       ),
-      providesTags: CLAIM_TAGS,
+      keepUnusedDataFor: 0,
     }),
     getClaimDetails: build.query({
       queryFn: createQueryFn(({database}, _: void) =>

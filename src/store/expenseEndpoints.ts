@@ -11,16 +11,22 @@ import {
   updateExpense,
 } from '../services/expenses';
 import type {ExpenseCursor, ExpenseFilter} from '../types/expenseFilter';
-import type {TimelinePage} from '../types/timeline';
+import type {ExpenseEntry, TimelinePage} from '../types/timeline';
 import {createQueryFn} from './createQueryFn';
 import {KEYSET_PAGING} from './endpointOptions';
 import {localApi} from './localApi';
+import type {RootState} from './store';
 
 export const ENTRY_TAGS = ['expense', 'attachment', 'comment', 'like'] as const;
 
+export const findEntry = (pages: TimelinePage[], {ledgerId, id}: RecordKey) =>
+  pages
+    .flatMap(page => page.items)
+    .find(item => item.id === id && item.ledgerId === ledgerId);
+
 export const expenseApi = localApi.injectEndpoints({
   endpoints: build => ({
-    /** `useListRefresh` keeps it current. */
+    /** `useQueryRefresh` keeps it current. */
     readTimeline: build.infiniteQuery<
       TimelinePage,
       ExpenseFilter,
@@ -28,8 +34,8 @@ export const expenseApi = localApi.injectEndpoints({
     >({
       infiniteQueryOptions: KEYSET_PAGING,
       queryFn: createQueryFn(({database}, {queryArg: filter, pageParam}) =>
-        database.runTransaction(transaction =>
-          readTimelinePage(transaction, filter, pageParam),
+        database.readSnapshot(snapshot =>
+          readTimelinePage(snapshot, filter, pageParam),
         ),
       ),
       // A list that is opened again starts at its top, and every cached page would be read again after each edit.
@@ -43,9 +49,7 @@ export const expenseApi = localApi.injectEndpoints({
     }),
     getExpense: build.query({
       queryFn: createQueryFn(({database}, key: RecordKey) =>
-        database.runTransaction(transaction =>
-          findExpenseEntry(transaction, key),
-        ),
+        database.readSnapshot(snapshot => findExpenseEntry(snapshot, key)),
       ),
       providesTags: ENTRY_TAGS,
     }),
@@ -67,6 +71,23 @@ export const expenseApi = localApi.injectEndpoints({
     }),
   }),
 });
+
+/** Returns the expense as a cached Timeline has it, with only its latest comments. */
+export function selectTimelineEntry(
+  state: RootState,
+  key: RecordKey,
+): ExpenseEntry | undefined {
+  const {endpoints, util} = expenseApi;
+  return findEntry(
+    util
+      .selectCachedArgsForQuery(state, 'readTimeline')
+      .flatMap(
+        filter =>
+          endpoints.readTimeline.select(filter)(state).data?.pages ?? [],
+      ),
+    key,
+  );
+}
 
 export const {
   useReadTimelineInfiniteQuery,

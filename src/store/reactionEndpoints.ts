@@ -7,7 +7,7 @@ import {
   setLike,
 } from '../services/reactions';
 import {createQueryFn} from './createQueryFn';
-import {expenseApi} from './expenseEndpoints';
+import {expenseApi, findEntry} from './expenseEndpoints';
 import {getServiceContext} from './serviceContext';
 
 const reactionApi = expenseApi.injectEndpoints({
@@ -25,11 +25,7 @@ const reactionApi = expenseApi.injectEndpoints({
         )) {
           dispatch(
             updateQueryData('readTimeline', filter, ({pages}) => {
-              const entry = pages
-                .flatMap(page => page.items)
-                .find(
-                  item => item.id === expenseId && item.ledgerId === ledgerId,
-                );
+              const entry = findEntry(pages, {ledgerId, id: expenseId});
               if (entry) {
                 const otherIds = entry.likedBy.filter(id => id !== userId);
                 entry.likedBy = isLiked ? [...otherIds, userId] : otherIds;

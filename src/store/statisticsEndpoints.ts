@@ -3,6 +3,8 @@ import {createWidgetSnapshot} from '../services/widgetSnapshot';
 import {createQueryFn} from './createQueryFn';
 import {localApi} from './localApi';
 
+export const STATISTICS_TAGS = ['expense'] as const;
+
 export const {
   useGetStatisticsQuery,
   useGetPendingReimbursementsQuery,
@@ -11,11 +13,11 @@ export const {
   endpoints: build => ({
     getStatistics: build.query({
       queryFn: createQueryFn(getStatistics),
-      providesTags: ['expense'],
+      keepUnusedDataFor: 0,
     }),
     getPendingReimbursements: build.query({
       queryFn: createQueryFn(getPendingReimbursements),
-      providesTags: ['expense'],
+      keepUnusedDataFor: 0,
     }),
     getWidgetSnapshot: build.query({
       queryFn: createQueryFn(createWidgetSnapshot),

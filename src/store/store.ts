@@ -13,7 +13,9 @@ import type {Api} from '../services/api/api';
 import {createHttpApi} from '../services/api/httpApi';
 import {loadPreferences} from '../services/preferences';
 import {SyncClient} from '../services/sync/syncClient';
+import {postponeBackgroundTasks} from '../utils/backgroundTasks';
 import {accountSlice, setAccountState} from './accountSlice';
+import {prefetchChat} from './chatEndpoints';
 import {localApi} from './localApi';
 import {addPreferenceListeners} from './preferenceListeners';
 import {ratesSlice} from './ratesSlice';
@@ -102,5 +104,9 @@ export async function openStore(
   accountManager.setStateListener(state =>
     store.dispatch(setAccountState(state)),
   );
+  store.subscribe(postponeBackgroundTasks);
+  if (settings.lastLedgerId) {
+    prefetchChat(store.dispatch, settings.lastLedgerId);
+  }
   return store;
 }

@@ -2,26 +2,44 @@
 import {current} from '@reduxjs/toolkit';
 import type {InfiniteData} from '@reduxjs/toolkit/query';
 import type {Expense} from '@tallygoose/core';
+import type {ParsedMessage} from '../services/messages';
+import type {Draft} from '../types/draft';
 import type {Page} from '../types/page';
-import type {ThreadCursor, ThreadItem} from '../types/thread';
+import type {DraftItem, ThreadCursor, ThreadItem} from '../types/thread';
 
 type CachedThread = InfiniteData<
   Page<ThreadItem, ThreadCursor>,
   ThreadCursor | null
 >;
 
+export const toNewDraftItem = (draft: Draft): DraftItem => ({
+  ...draft,
+  type: 'draft',
+  attachments: [],
+  duplicateExpenseId: null,
+});
+
 export function dropEarlierPages({pages, pageParams}: CachedThread): void {
   pages.splice(1);
   pageParams.splice(1);
 }
 
-export function appendItems(
-  {pages}: CachedThread,
-  newItems: ThreadItem[],
-): void {
-  const items = pages[0]?.items;
-  if (items && !current(items).some(({id}) => id === newItems[0]?.id)) {
-    items.unshift(...newItems);
+/** Returns a new thread, because inserting into the Immer draft would copy every item that moves, and render its card. */
+export function appendMessage(
+  thread: CachedThread,
+  {message, drafts}: ParsedMessage,
+): CachedThread | undefined {
+  const {
+    pages: [page, ...earlierPages],
+    pageParams,
+  } = current(thread);
+  if (page && !page.items.some(({id}) => id === message.id)) {
+    const items: ThreadItem[] = [
+      ...drafts.map(toNewDraftItem).reverse(),
+      {...message, type: 'message'},
+      ...page.items,
+    ];
+    return {pages: [{...page, items}, ...earlierPages], pageParams};
   }
 }
 

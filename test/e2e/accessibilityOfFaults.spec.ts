@@ -29,7 +29,7 @@ test('the error screens have no serious accessibility violation', async ({
     await checkScreen(getVisibleText(page, 'Ledgers could not be opened'));
     await setDiskFull(page, false);
     await getButton(page, 'Try again').click();
-    await createFirstLedger(page);
+    await expect(getButton(page, 'Create your first ledger')).toBeVisible();
   });
 
   // It waits for the database lock during the next steps.
@@ -37,7 +37,8 @@ test('the error screens have no serious accessibility violation', async ({
   await secondTab.goto('/');
 
   await test.step('a failed query', async () => {
-    await setSqlFault(page, 'SELECT');
+    await setSqlFault(page, 'coveredCount');
+    await createFirstLedger(page);
     await openTab(page, 'Reimbursement');
     await checkScreen(getVisibleText(page, 'This could not be loaded'));
   });

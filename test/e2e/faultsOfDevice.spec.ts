@@ -15,6 +15,7 @@ import {
 } from './support/actions';
 import {
   interruptSql,
+  RENDERING_FAULT_PATTERN,
   reopenApp,
   setRenderingFault,
   takeExpectedErrors,
@@ -75,7 +76,7 @@ test('closing the page during Confirm, sync, upload and export loses and duplica
     page = await openDevice({devState});
     await turnOnSync(page);
     await openLedger(page);
-    await expect(page.locator('img[src^="blob:"]')).toBeVisible();
+    await expect(page.locator('img[src^="blob:"]:visible')).toBeVisible();
     await openTab(page, 'Reimbursement');
     await withholdResponse(
       page,
@@ -218,11 +219,11 @@ test('a rendering error offers a way back, in a tab, a pane and the sidebar', as
   const page = await openDevice();
   const errorTitle = page.getByRole('heading', {name: 'Something went wrong'});
   await createFirstLedger(page);
+  await setRenderingFault(page, 'Spending trend');
   await recordExpense(page, 'Careem 100 SAR, business');
   await getTextBox(page, 'Message').fill('tea 5 SAR');
 
   await test.step('a tab leaves the other tabs usable', async () => {
-    await setRenderingFault(page, 'Spending trend');
     await openTab(page, 'Statistics');
     await expect(errorTitle).toBeVisible();
     await openTab(page, 'Chat');
@@ -248,5 +249,5 @@ test('a rendering error offers a way back, in a tab, a pane and the sidebar', as
     await expect(getButton(page, 'New ledger')).toBeVisible();
     await expect(errorTitle).toBeHidden();
   });
-  takeExpectedErrors(pageErrors, /Rendering fault/);
+  takeExpectedErrors(pageErrors, RENDERING_FAULT_PATTERN);
 });

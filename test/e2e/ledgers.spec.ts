@@ -3,6 +3,7 @@ import {
   getButton,
   getRadio,
   getTextBox,
+  getVisibleText,
   operateDevPanel,
   recordExpense,
 } from './support/actions';
@@ -99,7 +100,7 @@ test('the app lock hides the screens, open sheets and widget amounts', async ({
   await setVisibility('hidden');
   await page.clock.setSystemTime(Date.now() + 120_000);
   await setVisibility('visible');
-  await expect(page.getByText('Life abroad')).toBeHidden();
+  await expect(getVisibleText(page, 'Life abroad')).toBeHidden();
   await getButton(page, 'Matching face').click();
-  await expect(page.getByText('Life abroad')).toBeVisible();
+  await expect(getVisibleText(page, 'Life abroad')).toBeVisible();
 });

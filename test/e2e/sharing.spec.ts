@@ -126,13 +126,12 @@ test('a receipt added offline reaches the second device; signing out and deletin
     getButton(phone, 'Photos'),
     'dev/samples/synthetic-wechat.png',
   );
-  await expect(phone.locator('img[src^="blob:"]').last()).toBeVisible();
+  await expect(phone.locator('img[src^="blob:"]:visible').last()).toBeVisible();
   await phone.reload();
   await setOffline(phone, false);
-  await expect(secondDevice.locator('img[src^="blob:"]')).not.toHaveJSProperty(
-    'naturalWidth',
-    0,
-  );
+  await expect(
+    secondDevice.locator('img[src^="blob:"]:visible'),
+  ).not.toHaveJSProperty('naturalWidth', 0);
 
   for (const [page, action] of [
     [secondDevice, 'Sign out'],

@@ -43,7 +43,7 @@ test('statistics follow the period and filters, and open the expenses of a categ
   await expect(
     page.getByText('¥360.00 less than the year before'),
   ).toBeVisible();
-  await getButton(page, 'Previous year').click();
+  await getButton(page, 'Today').click();
   await getButton(page, 'Status').click();
   await getRadio(page, 'Pending').click();
   await expect(total).toContainText('¥300.00');

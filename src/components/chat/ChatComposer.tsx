@@ -1,5 +1,5 @@
 import {LIMITS} from '@tallygoose/core';
-import {useRef, useState} from 'react';
+import {type RefObject, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {DEVICE_PERMISSIONS} from '../../contexts/PermissionsContext';
@@ -17,34 +17,29 @@ const MIN_WIDTH_WITH_CAMERA = 350;
 const MIN_WIDTH_WITH_FULL_PLACEHOLDER = 384;
 
 interface ChatComposerProps {
+  composerRef: RefObject<ComposerHandle | null>;
   initialText: string;
-  /** A change resets the input to `initialText`. That is how the text of a failed send returns. */
-  textRevision: number;
   onChangeText(text: string): void;
   onSendText(text: string): unknown;
   onSendFiles(files: ExternalFile[], text: string): unknown;
 }
 
 export function ChatComposer({
+  composerRef,
   initialText,
-  textRevision,
   onChangeText,
   onSendText,
   onSendFiles,
 }: ChatComposerProps) {
   const {t} = useTranslation();
   const {width, fontScale} = useWindowDimensions();
-  const composerRef = useRef<ComposerHandle>(null);
   const [areSourcesShown, setAreSourcesShown] = useState(false);
   const dictation = useDictation(transcript =>
     composerRef.current?.appendText(transcript),
   );
   const picker = useFilePicker(LIMITS.draftsPerMessage, files => {
     setAreSourcesShown(false);
-    composerRef.current?.submitText(async text => {
-      onSendFiles(files, text);
-      return true;
-    });
+    composerRef.current?.submitText(text => onSendFiles(files, text));
   });
   const scaledWidth = width / fontScale;
   const hasCameraButton =
@@ -54,7 +49,6 @@ export function ChatComposer({
     <>
       <PermissionNotice isBanner permissions={DEVICE_PERMISSIONS} />
       <Composer
-        key={textRevision}
         ref={composerRef}
         label={t('chat.message')}
         placeholder={t(
@@ -66,10 +60,7 @@ export function ChatComposer({
         maxLength={LIMITS.messageLength}
         initialText={initialText}
         onChangeText={onChangeText}
-        onSend={async text => {
-          onSendText(text);
-          return true;
-        }}
+        onSend={onSendText}
         header={areSourcesShown && <SourceButtons {...picker} />}
         leading={
           <>

@@ -56,7 +56,7 @@ export function Thread({
   const {utcOffsetMinutes} = useTimeZone();
   const {formatRelativeDate} = useDateFormat();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
-  const {scrollProps, setIsAnchored} = useEndAnchor(
+  const {scrollProps, followEnd, setIsAnchored} = useEndAnchor(
     () => listRef.current?.getNativeScrollRef()?.scrollToEnd({animated: false}),
     {startsAtEnd: true},
   );
@@ -130,6 +130,8 @@ export function Thread({
           <View style={[layout.column, styles.row]}>{renderRow(item)}</View>
         )}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        // The content's new size is reported a frame later than this.
+        onCommitLayoutEffect={followEnd}
         onStartReached={onLoadEarlier}
         keyboardShouldPersistTaps="handled"
         viewabilityConfig={VIEWABILITY}

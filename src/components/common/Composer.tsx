@@ -9,6 +9,7 @@ import {
 import {type TextInput, type TextInputKeyPressEvent, View} from 'react-native';
 import {radii, spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/useTheme';
+import {joinLines} from '../../utils/joinLines';
 import {ActionBar} from './ActionBar';
 import {AppTextInput} from './AppTextInput';
 import {LengthError} from './FieldError';
@@ -18,12 +19,13 @@ import {useFocusRing} from './useFocusRing';
 /** The key code of a key press that an input method consumes. */
 const IME_KEY_CODE = 229;
 
-/** Resolves with false when the text was not stored, which puts it back in the input. */
-type SendText = (text: string) => Promise<boolean>;
+type SendText = (text: string) => unknown;
 
 export interface ComposerHandle {
   focus(): void;
   appendText(text: string): void;
+  /** Puts the text of a failed send back, before what was typed since. */
+  restoreText(text: string): void;
   /** Sends the text, even if it is empty or too long, through `send` instead of `onSend`. */
   submitText(send: SendText): void;
 }
@@ -73,7 +75,7 @@ export function Composer({
   const {focusHandlers, ringStyle} = useFocusRing();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(initialText);
-  // A failed send reads the text long after the render in which it started.
+  // A send can fail before the cleared input has rendered.
   const latestTextRef = useRef(text);
   const canSend = sanitizeText(text) !== '' && !exceedsLength(text, maxLength);
 
@@ -83,11 +85,9 @@ export function Composer({
     onChangeText?.(newText);
   }
 
-  async function submitText(send: SendText) {
+  function submitText(send: SendText) {
     changeText('');
-    if (!(await send(text))) {
-      changeText(joinTexts(text, latestTextRef.current));
-    }
+    send(text);
   }
 
   const sendText = () => canSend && submitText(onSend);
@@ -95,6 +95,8 @@ export function Composer({
   useImperativeHandle(ref, () => ({
     focus: () => inputRef.current?.focus(),
     appendText: addedText => changeText(joinTexts(text, addedText)),
+    restoreText: sentText =>
+      changeText(joinLines(sentText, latestTextRef.current)),
     submitText,
   }));
 

@@ -33,6 +33,7 @@ function createEndAnchor(scrollToEnd: () => void, startsAtEnd: boolean) {
 
   return {
     scrollProps,
+    followEnd,
     setIsAnchored(value: boolean) {
       isAnchored = value;
       followEnd();

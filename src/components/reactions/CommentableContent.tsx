@@ -26,7 +26,8 @@ export interface CommentableContentProps {
   ledger: LedgerSummary;
   focus: DetailFocus | undefined;
   reactionActions: ReactionActions;
-  initialDraft: CommentDraft;
+  /** Undefined while it is being read. */
+  initialDraft: CommentDraft | undefined;
   onChangeDraft(draft: CommentDraft): void;
   /** The sections above the comments. */
   children: ReactNode;
@@ -46,8 +47,13 @@ export function CommentableContent({
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
   const composerRef = useRef<ComposerHandle>(null);
-  const bodyRef = useRef(initialDraft.body);
-  const [parentId, setParentId] = useState(initialDraft.parentId);
+  const isDraftLoaded = initialDraft !== undefined;
+  const typedBodyRef = useRef<string>(undefined);
+  const [chosenParentId, setParentId] = useState<string | null>();
+  const parentId =
+    chosenParentId === undefined
+      ? (initialDraft?.parentId ?? null)
+      : chosenParentId;
   const parent = entry.comments.find(({id}) => id === parentId);
   const threads = groupCommentThreads(entry.comments);
 
@@ -58,19 +64,20 @@ export function CommentableContent({
 
   useEffect(() => {
     setIsAnchored(focus !== undefined);
-    if (focus === 'composer') {
+    if (focus === 'composer' && isDraftLoaded) {
       composerRef.current?.focus();
     }
-  }, [focus, setIsAnchored]);
+  }, [focus, isDraftLoaded, setIsAnchored]);
 
   function changeBody(body: string) {
-    bodyRef.current = body;
+    typedBodyRef.current = body;
     onChangeDraft({parentId, body});
   }
 
   function changeParent(newParentId: string | null) {
     setParentId(newParentId);
-    onChangeDraft({parentId: newParentId, body: bodyRef.current});
+    const body = typedBodyRef.current ?? initialDraft?.body ?? '';
+    onChangeDraft({parentId: newParentId, body});
   }
 
   function startReply(comment: CommentItem) {
@@ -87,8 +94,9 @@ export function CommentableContent({
     });
     if (isStored) {
       changeParent(null);
+    } else {
+      composerRef.current?.restoreText(body);
     }
-    return isStored;
   }
 
   return (
@@ -125,16 +133,18 @@ export function CommentableContent({
             }}
           />
         )}
-        <Composer
-          ref={composerRef}
-          label={t('reactions.comment')}
-          placeholder={t('reactions.placeholder')}
-          sendLabel={t('reactions.post')}
-          maxLength={LIMITS.commentLength}
-          initialText={initialDraft.body}
-          onChangeText={changeBody}
-          onSend={sendComment}
-        />
+        {initialDraft && (
+          <Composer
+            ref={composerRef}
+            label={t('reactions.comment')}
+            placeholder={t('reactions.placeholder')}
+            sendLabel={t('reactions.post')}
+            maxLength={LIMITS.commentLength}
+            initialText={initialDraft.body}
+            onChangeText={changeBody}
+            onSend={sendComment}
+          />
+        )}
       </SafeAreaView>
     </>
   );

@@ -1,19 +1,15 @@
 import {StyleSheet, View} from 'react-native';
-import {AfterPaint} from '../common/AfterPaint';
 import {AppText} from '../common/AppText';
 import {TrendPlot, type TrendPlotProps} from './TrendPlot';
+import {useIsChartReady} from './useIsChartReady';
 
 const AXIS_LABEL_WIDTH = 56;
 
 export function TrendChart(props: TrendPlotProps) {
+  const isReady = useIsChartReady();
   return (
     <View>
-      <View style={styles.plot}>
-        {/* The first plot loads Skia, Reanimated and the chart library. */}
-        <AfterPaint>
-          <TrendPlot {...props} />
-        </AfterPaint>
-      </View>
+      <View style={styles.plot}>{isReady && <TrendPlot {...props} />}</View>
       <View aria-hidden style={styles.slots}>
         {props.bars.map(({axisLabel}, index) => (
           <View key={index} style={styles.axisSlot}>

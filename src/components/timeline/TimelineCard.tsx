@@ -27,7 +27,7 @@ export interface TimelineCardProps {
   entry: ExpenseEntry;
   ledger: LedgerSummary;
   showsLedgerName: boolean;
-  SyncBadge: ComponentType<{expenseKey: RecordKey}>;
+  SyncBadge: ComponentType<{expenseKey: RecordKey}> | undefined;
   onSetLike: ReactionActions['setLike'];
 }
 
@@ -42,16 +42,20 @@ export const TimelineCard = memo(function TimelineCardView({
   const styles = useStyles();
   const openExpense = useOpenExpense();
   const isOpen = useContext(PaneExpenseIdContext) === entry.id;
+  const hasAttachments = entry.attachments.length > 0;
+  const hasReactions = shouldShowReactions(ledger, entry);
   return (
     <Card role="article" style={isOpen && styles.openCard}>
       {/* Controls cannot be nested, so this takes the presses beside the thumbnails and buttons. */}
-      <Touchable
-        role="none"
-        aria-hidden
-        tabIndex={-1}
-        onPress={() => openExpense(entry)}
-        style={StyleSheet.absoluteFill}
-      />
+      {(hasAttachments || hasReactions) && (
+        <Touchable
+          role="none"
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => openExpense(entry)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <Touchable onPress={() => openExpense(entry)} style={styles.summary}>
         <View style={[layout.wrap, styles.header]}>
           <View style={[layout.row, styles.author]}>
@@ -70,7 +74,7 @@ export const TimelineCard = memo(function TimelineCardView({
               )}
             </AppText>
           </View>
-          <SyncBadge expenseKey={entry} />
+          {SyncBadge && <SyncBadge expenseKey={entry} />}
           <ExpenseBadges expense={entry} />
         </View>
         <ExpenseRow
@@ -88,12 +92,12 @@ export const TimelineCard = memo(function TimelineCardView({
           </AppText>
         )}
       </Touchable>
-      {entry.attachments.length > 0 && (
+      {hasAttachments && (
         <View style={styles.attachments}>
           <AttachmentStrip attachments={entry.attachments} />
         </View>
       )}
-      {shouldShowReactions(ledger, entry) && (
+      {hasReactions && (
         <CardReactions entry={entry} ledger={ledger} onSetLike={onSetLike} />
       )}
     </Card>

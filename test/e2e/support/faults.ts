@@ -48,6 +48,9 @@ export async function withholdResponse(page, matchesRequest, action) {
   await expect.poll(() => isHandled).toBe(true);
 }
 
+/** React reports an error in an interruptible render as its error 520, and then repeats that render. */
+export const RENDERING_FAULT_PATTERN = /Rendering fault|React error #520/;
+
 /** Makes whichever component renders `text` throw. Null ends the fault. */
 export const setRenderingFault = (page, text) =>
   page.evaluate(faultyText => {

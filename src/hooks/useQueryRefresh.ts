@@ -2,21 +2,25 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useWatchDataQuery} from '../store/localApi';
 import type {DataTag} from '../types/dataTags';
+import {scheduleBackgroundTasks} from '../utils/backgroundTasks';
 
 type QueryRequest = Promise<{requestId?: string}> & {requestId: string};
 
 /**
- * Reads a list again after data of `tags` has changed, but only once its screen has the focus. It replaces the
- * endpoint's `providesTags`, with which a hidden list would read all of its pages after every write.
+ * Repeats a screen's query after data of `tags` has changed: at once while the screen has the focus, and otherwise in
+ * the background. It replaces the endpoint's `providesTags`, with which a covered screen would delay the open one.
  */
-export function useListRefresh(
+export function useQueryRefresh(
   refetch: () => QueryRequest,
   tags: readonly DataTag[],
+  pageCount = 1,
 ): void {
   const isFocused = useIsFocused();
+  // A list reads all of its pages again, so one that was scrolled waits for the focus.
+  const isWatching = isFocused || pageCount === 1;
   const {version} = useWatchDataQuery(tags, {
     selectFromResult: ({requestId}) => ({
-      version: isFocused ? requestId : null,
+      version: isWatching ? requestId : null,
     }),
   });
   const [loaded, setLoaded] = useState({version});
@@ -24,12 +28,15 @@ export function useListRefresh(
     setLoaded({version});
   }
   useEffect(() => {
-    if (version && version !== loaded.version) {
+    function refreshQuery() {
       const request = refetch();
       // While a page is loading, RTK Query answers with that request instead, so this one has to be repeated.
       request.then(({requestId}) =>
         setLoaded({version: requestId === request.requestId ? version : null}),
       );
     }
-  }, [version, loaded, refetch]);
+    if (version && version !== loaded.version) {
+      return isFocused ? refreshQuery() : scheduleBackgroundTasks(refreshQuery);
+    }
+  }, [version, loaded, isFocused, refetch]);
 }

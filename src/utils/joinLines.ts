@@ -1,0 +1,3 @@
+export function joinLines(...lines: (string | undefined)[]): string {
+  return lines.filter(Boolean).join('\n');
+}
