@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
+import {useAppSelector} from '../store/hooks';
 import {useWatchDataQuery} from '../store/localApi';
 import type {DataTag} from '../types/dataTags';
 import {scheduleBackgroundTasks} from '../utils/backgroundTasks';
@@ -16,8 +17,11 @@ export function useQueryRefresh(
   pageCount = 1,
 ): void {
   const isFocused = useIsFocused();
+  const isLongSyncRunning = useAppSelector(
+    state => state.sync.progress !== null,
+  );
   // A list reads all of its pages again, so one that was scrolled waits for the focus.
-  const isWatching = isFocused || pageCount === 1;
+  const isWatching = isFocused || (pageCount === 1 && !isLongSyncRunning);
   const {version} = useWatchDataQuery(tags, {
     selectFromResult: ({requestId}) => ({
       version: isWatching ? requestId : null,
