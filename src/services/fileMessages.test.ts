@@ -58,7 +58,7 @@ it('names each unusable file and its cause, and imports the others', async () =>
   expect(await listRejectionTexts()).toEqual([
     'notes.txt is not a supported image or PDF.',
     'cut.jpg is damaged.',
-    'bank.pdf is protected by a password.',
+    'bank.pdf is password-protected.',
     'book.pdf has more than 20 pages.',
     'raw.jpg is larger than 50 MB.',
     'The file could not be opened.',
