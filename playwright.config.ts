@@ -15,6 +15,8 @@ export default defineConfig({
     baseURL: process.env.BASE_URL,
     launchOptions: CHROMIUM_LAUNCH_OPTIONS,
     actionTimeout: 30_000,
+    // A click is lost when a sheet slides between its press and its release.
+    contextOptions: {reducedMotion: 'reduce'},
     viewport: {width: 390, height: 844},
     locale: 'en-GB',
     timezoneId: 'Asia/Riyadh',

@@ -6,7 +6,14 @@ import {
   useState,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, Easing, Keyboard, ScrollView, View} from 'react-native';
+import {
+  AccessibilityInfo,
+  Animated,
+  Easing,
+  Keyboard,
+  ScrollView,
+  View,
+} from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout} from '../../styles/layout';
@@ -57,6 +64,9 @@ export function BottomSheet({
       easing: Easing.out(Easing.cubic),
       useNativeDriver: false,
     }).start();
+    AccessibilityInfo.isReduceMotionEnabled().then(
+      isMotionReduced => isMotionReduced && bottom.setValue(0),
+    );
   }, [bottom]);
 
   /** RBSheet cannot refuse to close, so it is reopened in the same render, and the parent decides. */
