@@ -1,5 +1,12 @@
-import {act, renderHook, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  render,
+  renderHook,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {useState} from 'react';
+import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {createFakeServer} from '../../test/fakeApi/fakeServer';
 import {
   addExpense,
@@ -14,6 +21,7 @@ import {
 import {createTestPlatform} from '../../test/support/testPlatform';
 import {PlatformContext} from '../contexts/PlatformContext';
 import {useHasSyncBacklog} from '../hooks/useHasSyncBacklog';
+import {DatabaseInUseError} from '../platform/sqlite';
 import {createHttpApi} from '../services/api/httpApi';
 import {createLedger, renameLedger} from '../services/ledgers';
 import {createInvite} from '../services/sharing';
@@ -195,4 +203,21 @@ it('opens the store again when the next profile fails to open', async () => {
     }),
   );
   consoleError.mockRestore();
+});
+
+it('reports a failed start in the language of Settings instead of the device’s', async () => {
+  await runAction(() => unmount());
+  platform = createTestPlatform({languageTag: 'en-GB'});
+  await platform.keyValueStorage.setItem('settings', '{"locale": "zh"}');
+  jest
+    .spyOn(platform.sqlite, 'openDatabase')
+    .mockRejectedValue(new DatabaseInUseError());
+  ({unmount} = render(
+    <SafeAreaInsetsContext value={{top: 0, right: 0, bottom: 0, left: 0}}>
+      <PlatformContext value={platform}>
+        <StoreContainer />
+      </PlatformContext>
+    </SafeAreaInsetsContext>,
+  ));
+  expect(await screen.findByText('只能打开一个窗口')).toBeVisible();
 });

@@ -7,6 +7,8 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import {findProfile} from '../database/profileRepository';
+import {i18n} from '../i18n';
+import {resolveLocale} from '../i18n/resolveLocale';
 import type {PlatformServices} from '../platform';
 import {openAccountManager} from '../services/account/accountManager';
 import type {Api} from '../services/api/api';
@@ -69,6 +71,8 @@ export async function openStore(
   api: Api = createHttpApi(platform),
 ) {
   const {settings, rateSet} = await loadPreferences(platform.keyValueStorage);
+  // A failure of the next steps is reported in the language of Settings.
+  i18n.changeLanguage(resolveLocale(settings.locale, platform.languageTag));
   const accountManager = await openAccountManager(platform);
   const profileRow = await findProfile(accountManager.getProfile().database);
   const syncClient: SyncClient = new SyncClient({
