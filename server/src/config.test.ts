@@ -35,6 +35,7 @@ it.each([
 it.each([
   ['AI_MODEL', 'model', 'AI_COMPLETIONS_URL'],
   ['AI_API_KEY', 'key', 'AI_COMPLETIONS_URL'],
+  ['APP_STORE_KEY_ID', 'KEY', 'APP_STORE_PRIVATE_KEY'],
   ['PLAY_SERVICE_ACCOUNT_EMAIL', 'server@tallygoose.test', 'PLAY_LICENSE_KEY'],
 ])('rejects an integration with only %s', (name, value, missingName) => {
   expect(() => parseConfig({...REQUIRED_VARIABLES, [name]: value})).toThrow(
@@ -53,6 +54,9 @@ it('enables every integration that is configured', () => {
     APPLE_TEAM_ID: 'TEAM',
     APPLE_KEY_ID: 'KEY',
     APPLE_PRIVATE_KEY: pem,
+    APP_STORE_ISSUER_ID: 'issuer-id',
+    APP_STORE_KEY_ID: 'KEY',
+    APP_STORE_PRIVATE_KEY: pem,
     GOOGLE_WEB_CLIENT_ID: 'client-id',
     ANDROID_PACKAGE_NAME: 'app.tallygoose',
     PLAY_LICENSE_KEY: publicKey
@@ -70,6 +74,7 @@ it('enables every integration that is configured', () => {
   const enabledNames = Object.entries({
     ...identityProviders,
     ...others,
+    appStoreServerApi: others.appStore.serverApi,
   }).flatMap(([name, value]) => (value ? name : []));
   expect(enabledNames).toEqual([
     'apple',
@@ -79,5 +84,6 @@ it('enables every integration that is configured', () => {
     'appStore',
     'playStore',
     'aiEndpoint',
+    'appStoreServerApi',
   ]);
 });

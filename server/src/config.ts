@@ -67,6 +67,9 @@ const variablesSchema = z.object({
     .optional(),
 
   PRO_PRODUCT_ID: z.string().default('pro'),
+  APP_STORE_ISSUER_ID: optionalTextSchema,
+  APP_STORE_KEY_ID: optionalTextSchema,
+  APP_STORE_PRIVATE_KEY: privateKeySchema.optional(),
   PLAY_LICENSE_KEY: createParsedSchema(
     key =>
       createPublicKey({
@@ -92,6 +95,12 @@ const PREREQUISITES: [keyof Config, (keyof Config)[]][] = [
   ['APPLE_TEAM_ID', ['APPLE_BUNDLE_ID']],
   ['APPLE_KEY_ID', ['APPLE_PRIVATE_KEY']],
   ['APPLE_PRIVATE_KEY', ['APPLE_TEAM_ID', 'APPLE_KEY_ID']],
+  ['APP_STORE_ISSUER_ID', ['APP_STORE_PRIVATE_KEY']],
+  ['APP_STORE_KEY_ID', ['APP_STORE_PRIVATE_KEY']],
+  [
+    'APP_STORE_PRIVATE_KEY',
+    ['APPLE_BUNDLE_ID', 'APP_STORE_ISSUER_ID', 'APP_STORE_KEY_ID'],
+  ],
   ['ANDROID_CERTIFICATE_FINGERPRINTS', ['ANDROID_PACKAGE_NAME']],
   [
     'PLAY_LICENSE_KEY',

@@ -14,7 +14,7 @@ export function createIntegrations(config: Config, clock: Clock): Integrations {
     rateFeed: createHttpRateFeed(config.RATE_FEED_URL),
     identityProviders: createIdentityProviders(config),
     appleAuthorization: createAppleAuthorization(config, clock),
-    appStore: createAppStore(config),
+    appStore: createAppStore(config, clock),
     playStore: createPlayStore(config, clock),
     aiEndpoint: createAiEndpoint(config),
   };

@@ -1,6 +1,12 @@
 import {toInstant} from '@tallygoose/core';
 import {z} from 'zod';
+import type {Clock} from '../clock';
 import type {Config} from '../config';
+import {
+  APP_STORE_ENVIRONMENTS,
+  type AppStoreServerApi,
+  createAppStoreServerApi,
+} from './appStoreServerApi';
 import type {PurchaseStatus} from './purchaseStatus';
 import {verifyAppleSignature} from './verifyAppleSignature';
 
@@ -12,19 +18,27 @@ export interface AppStore {
   rootFingerprint: string;
   bundleId: string;
   productId: string;
+  /** Absent without an In-App Purchase key. */
+  serverApi?: AppStoreServerApi;
 }
 
 const notificationSchema = z.object({
   data: z.object({signedTransactionInfo: z.string().optional()}).optional(),
 });
 
-export function createAppStore({
-  APPLE_BUNDLE_ID: bundleId,
-  PRO_PRODUCT_ID: productId,
-}: Config): AppStore | undefined {
-  return bundleId
-    ? {rootFingerprint: APPLE_ROOT_FINGERPRINT, bundleId, productId}
-    : undefined;
+export function createAppStore(
+  config: Config,
+  clock: Clock,
+): AppStore | undefined {
+  if (!config.APPLE_BUNDLE_ID) {
+    return undefined;
+  }
+  return {
+    rootFingerprint: APPLE_ROOT_FINGERPRINT,
+    bundleId: config.APPLE_BUNDLE_ID,
+    productId: config.PRO_PRODUCT_ID,
+    serverApi: createAppStoreServerApi(config, clock),
+  };
 }
 
 export async function verifyAppStoreTransaction(
@@ -39,8 +53,7 @@ export async function verifyAppStoreTransaction(
     .object({
       bundleId: z.literal(bundleId),
       productId: z.literal(productId),
-      // App Review and TestFlight buy in the sandbox.
-      environment: z.enum(['Production', 'Sandbox']),
+      environment: z.enum(APP_STORE_ENVIRONMENTS),
       originalTransactionId: z.string(),
       revocationDate: z.number().optional(),
     })

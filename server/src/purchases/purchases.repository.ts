@@ -13,8 +13,9 @@ export class PurchasesRepository {
   async saveStatuses(statuses: readonly PurchaseStatus[]): Promise<void> {
     await this.database.queryRows(
       `INSERT INTO purchases AS stored (store, id, is_refunded, stated_at)
-       SELECT DISTINCT * FROM jsonb_to_recordset($1) AS status (store text, id text, "isRefunded" boolean, "statedAt" timestamptz)
-       ORDER BY id
+       SELECT DISTINCT ON (store, id) *
+       FROM jsonb_to_recordset($1) AS status (store text, id text, "isRefunded" boolean, "statedAt" timestamptz)
+       ORDER BY store, id, "statedAt" DESC, "isRefunded" DESC
        ON CONFLICT (store, id) DO UPDATE SET is_refunded = excluded.is_refunded, stated_at = excluded.stated_at
        WHERE (excluded.stated_at, excluded.is_refunded) > (stored.stated_at, stored.is_refunded)`,
       [JSON.stringify(statuses)],
