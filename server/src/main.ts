@@ -1,22 +1,8 @@
-import {systemClock} from './clock';
-import {parseConfig} from './config';
 import {createApp} from './createApp';
-import {createIntegrations} from './createIntegrations';
-import {createLogger} from './logger';
+import {runEntryPoint} from './runEntryPoint';
 
-const logger = createLogger('info');
-try {
-  const config = parseConfig(process.env);
-  logger.level = config.LOG_LEVEL;
-  const app = await createApp({
-    config,
-    integrations: createIntegrations(config, systemClock),
-    clock: systemClock,
-    logger,
-  });
+await runEntryPoint('startup failed', async dependencies => {
+  const app = await createApp(dependencies);
   app.enableShutdownHooks(['SIGINT', 'SIGTERM'], {useProcessExit: true});
-  await app.listen(config.PORT, config.HOST);
-} catch (err) {
-  logger.fatal({err}, 'startup failed');
-  process.exit(1);
-}
+  await app.listen(dependencies.config.PORT, dependencies.config.HOST);
+});

@@ -15,10 +15,10 @@ import {waitUntil} from './support/waitUntil';
 
 // Shares its database with the production processes, which cannot sign a test user in.
 const server = shareTestServer();
-let bundle, ledger, requests;
+let outputFiles, ledger, requests;
 
 beforeAll(async () => {
-  [bundle] = (await build(buildConfig)).output;
+  outputFiles = (await build(buildConfig)).output;
   ledger = await createSharedLedger(server);
   requests = await createValidRequests(server, ledger);
 });
@@ -87,10 +87,11 @@ async function interruptPush(signal) {
 }
 
 it('bundles nothing from dev/ or test/', () => {
-  const sourcePaths = bundle.moduleIds.map(id =>
-    path.relative(buildConfig.cwd, id),
-  );
+  const sourcePaths = outputFiles
+    .flatMap(({moduleIds = []}) => moduleIds)
+    .map(id => path.relative(buildConfig.cwd, id));
   expect(sourcePaths).toContain(path.join('src', 'main.ts'));
+  expect(sourcePaths).toContain(path.join('src', 'cli.ts'));
   expect(
     sourcePaths.filter(sourcePath => /\b(dev|test|testing)\b/.test(sourcePath)),
   ).toEqual([]);

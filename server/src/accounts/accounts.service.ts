@@ -18,6 +18,7 @@ import {LedgersRepository} from '../ledgers/ledgers.repository';
 import {LedgersService} from '../ledgers/ledgers.service';
 import {LOGGER} from '../logger';
 import {AccountsRepository} from './accounts.repository';
+import {logDeletion} from './deletionLog';
 import {lockCallerAccount} from './lockAccount';
 
 /** Changing this would change every account's id. */
@@ -108,8 +109,7 @@ export class AccountsService {
         return this.accounts.deleteAccount(transaction, id);
       },
     );
-    // A restored backup can contain the account, so the record of its deletion is kept outside the database.
-    this.logger.info({accountId: id}, 'account deleted');
+    logDeletion(this.logger, id);
     return {
       requiresManualRevocation:
         provider === 'apple' &&

@@ -19,7 +19,7 @@ import {verifyIdentityToken} from './verifyIdentityToken';
 
 const TOKEN_BYTES = 32;
 const NONCE_LIFETIME_MS = 10 * millisecondsInMinute;
-const SESSION_IDLE_TIMEOUT_MS = 180 * millisecondsInDay;
+export const SESSION_IDLE_TIMEOUT_MS = 180 * millisecondsInDay;
 /** Limits the writes of `expires_at` to one per interval. */
 const SESSION_EXTENSION_INTERVAL_MS = millisecondsInHour;
 
