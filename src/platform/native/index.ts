@@ -5,6 +5,7 @@ import {Platform} from 'react-native';
 import {expoSqliteProvider} from '../expoSqlite';
 import type {PlatformServices} from '../index';
 import {loadWatermarkFonts} from '../watermarkFonts';
+import {createAndroidPdfRenderer} from './androidPdfRenderer';
 import {appleIdentity} from './appleIdentity';
 import {createAppStoreBilling} from './appStoreBilling';
 import {type BuildConfig, getBuildConfig} from './buildConfig';
@@ -47,7 +48,6 @@ function createCommonServices({apiUrl}: BuildConfig) {
     keyValueStorage: AsyncStorage,
     loadWatermarkFonts,
     network: createNetworkMonitor(),
-    pdfRenderer: createPdfRenderer(requireNativeModule('PdfRenderer')),
     secureStorage: createSecureStorage(AsyncStorage),
     shareSheet,
     sqlite: expoSqliteProvider,
@@ -65,6 +65,7 @@ function createIosServices({appGroupId, proProductId}: BuildConfig) {
     deviceAuthentication,
     identity: appleIdentity,
     incomingShares: createIosIncomingShares(appGroupId),
+    pdfRenderer: createPdfRenderer(requireNativeModule('PdfRenderer')),
     permissions: iosPermissions,
     speech: createSpeechRecognizer(requireNativeModule('OnDeviceSpeech'), {
       en: 'en-US',
@@ -92,6 +93,11 @@ function createAndroidServices(
       googleWebClientId,
     ),
     incomingShares: createAndroidIncomingShares(),
+    pdfRenderer: createAndroidPdfRenderer(
+      requireNativeModule('PdfRenderer'),
+      requireNativeModule('PdfProbe'),
+      Number(Platform.Version),
+    ),
     permissions: createAndroidPermissions(AsyncStorage),
     speech: createSpeechRecognizer(requireNativeModule('OnDeviceSpeech'), {
       en: 'en-US',

@@ -3,7 +3,7 @@ import {EncryptedPdfError, type PdfRenderer} from '../pdfRenderer';
 import {getErrorCode} from './nativeModule';
 
 /** Implemented in modules/pdf-renderer. Each call opens and closes the document. */
-interface PdfRendererModule {
+export interface PdfRendererModule {
   getPageCount(uri: string): Promise<number>;
   getPageSize(uri: string, pageIndex: number): Promise<Size>;
   renderPage(
@@ -15,14 +15,25 @@ interface PdfRendererModule {
   ): Promise<Uint8Array>;
 }
 
-export function createPdfRenderer(pdfModule: PdfRendererModule): PdfRenderer {
+/** A document for which `probeDocument` rejects is not passed to `pdfModule`. */
+export function createPdfRenderer(
+  pdfModule: PdfRendererModule,
+  probeDocument?: (uri: string) => Promise<void>,
+): PdfRenderer {
+  async function getPageCount(uri: string): Promise<number> {
+    try {
+      await probeDocument?.(uri);
+      return await pdfModule.getPageCount(uri);
+    } catch (error) {
+      throw getErrorCode(error) === 'ERR_ENCRYPTED_PDF'
+        ? new EncryptedPdfError()
+        : error;
+    }
+  }
+
   return {
     openDocument: async uri => ({
-      pageCount: await pdfModule.getPageCount(uri).catch(error => {
-        throw getErrorCode(error) === 'ERR_ENCRYPTED_PDF'
-          ? new EncryptedPdfError()
-          : error;
-      }),
+      pageCount: await getPageCount(uri),
       getPageSize: pageIndex => pdfModule.getPageSize(uri, pageIndex),
       renderPage: (pageIndex, {width, height}, quality) =>
         pdfModule.renderPage(uri, pageIndex, width, height, quality),
