@@ -100,8 +100,8 @@ export function updateRecord<Value extends LiveRecord>(
 }
 
 /**
- * Merges two versions of one record. The operation is commutative, associative and idempotent; a tombstone beats any
- * edit. Returns `current` itself when `incoming` changes nothing.
+ * Merges two versions of one record. The operation is commutative, associative and idempotent; a tombstone overrides
+ * any edit. Returns `current` itself when `incoming` changes nothing.
  */
 export function mergeRecords<Value extends SyncRecord>(
   current: Value | undefined,

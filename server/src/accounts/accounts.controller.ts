@@ -33,6 +33,6 @@ export class AccountsController {
   @Delete()
   @JsonResponse(accountDeletionSchema)
   deleteAccount(@CurrentAccount() account: Account): Promise<AccountDeletion> {
-    return this.accounts.deleteAccount(account);
+    return this.accounts.deleteAccount(account.id);
   }
 }

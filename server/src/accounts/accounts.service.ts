@@ -13,11 +13,11 @@ import type {
 import type {Logger} from 'pino';
 import {v5 as createNameBasedUuid} from 'uuid';
 import {Database, type Transaction} from '../database/database';
-import {Integrations} from '../integrations';
 import {LedgersRepository} from '../ledgers/ledgers.repository';
 import {LedgersService} from '../ledgers/ledgers.service';
 import {LOGGER} from '../logger';
 import {AccountsRepository} from './accounts.repository';
+import {AppleTokensService} from './appleTokens.service';
 import {logDeletion} from './deletionLog';
 import {lockCallerAccount} from './lockAccount';
 
@@ -39,13 +39,13 @@ export class AccountsService {
     private readonly accounts: AccountsRepository,
     private readonly ledgers: LedgersRepository,
     private readonly ledgersService: LedgersService,
-    private readonly integrations: Integrations,
+    private readonly appleTokens: AppleTokensService,
     @Inject(LOGGER) private readonly logger: Logger,
   ) {}
 
   /** Returns the identity's account, creating it unless `isRenewal`. `name` applies only while the account has none. */
   async registerAccount(identity: VerifiedIdentity): Promise<Account> {
-    const {provider, subject, name = ''} = identity;
+    const {provider, subject, name = '', authorizationCode} = identity;
     const id = createNameBasedUuid(
       `${provider}:${subject}`,
       ACCOUNT_ID_NAMESPACE,
@@ -54,7 +54,10 @@ export class AccountsService {
       sanitizeText(name),
       LIMITS.displayNameLength,
     );
-    const appleRefreshToken = await this.exchangeAppleCode(identity);
+    const appleRefreshToken =
+      provider === 'apple'
+        ? await this.appleTokens.exchangeCode(authorizationCode)
+        : null;
     return this.database.runInTransaction(async transaction => {
       if (!identity.isRenewal) {
         await this.accounts.insertAccount(transaction, {id, provider});
@@ -81,40 +84,41 @@ export class AccountsService {
   }
 
   /** Deletes the account's own ledgers, and removes it and its name from the others. */
-  async deleteAccount({id, provider}: Account): Promise<AccountDeletion> {
-    const appleRefreshToken = await this.database.runInTransaction(
+  async deleteAccount(accountId: string): Promise<AccountDeletion> {
+    const {provider, appleRefreshToken} = await this.database.runInTransaction(
       async transaction => {
-        await lockCallerAccount(transaction, id);
-        const memberships = await this.ledgers.lockLedgersOfUser(
-          transaction,
-          id,
-        );
-        for (const {ledgerId, role} of memberships) {
-          if (role === 'owner') {
-            const tombstone = createTombstone('ledger', {
-              ledgerId,
-              id: ledgerId,
-            });
-            await this.ledgersService.commitRecords(transaction, ledgerId, [
-              tombstone,
-            ]);
-          } else {
-            await this.ledgersService.updateParticipant(
-              transaction,
-              {ledgerId, id},
-              {displayName: '', isActive: false},
-            );
-          }
-        }
-        return this.accounts.deleteAccount(transaction, id);
+        const account = await lockCallerAccount(transaction, accountId);
+        await this.removeFromLedgers(transaction, accountId);
+        const token = await this.accounts.deleteAccount(transaction, accountId);
+        return {...account, appleRefreshToken: token};
       },
     );
-    logDeletion(this.logger, id);
+    logDeletion(this.logger, accountId);
     return {
       requiresManualRevocation:
         provider === 'apple' &&
-        !(await this.revokeAppleToken(appleRefreshToken)),
+        !(await this.appleTokens.revokeToken(appleRefreshToken)),
     };
+  }
+
+  private async removeFromLedgers(
+    transaction: Transaction,
+    id: string,
+  ): Promise<void> {
+    const memberships = await this.ledgers.lockLedgersOfUser(transaction, id);
+    for (const {ledgerId, role} of memberships) {
+      if (role === 'owner') {
+        await this.ledgersService.commitRecords(transaction, ledgerId, [
+          createTombstone('ledger', {ledgerId, id: ledgerId}),
+        ]);
+      } else {
+        await this.ledgersService.updateParticipant(
+          transaction,
+          {ledgerId, id},
+          {displayName: '', isActive: false},
+        );
+      }
+    }
   }
 
   private async saveDisplayName(
@@ -132,39 +136,5 @@ export class AccountsService {
       );
     }
     return account;
-  }
-
-  /** A failure does not block sign-in; it only makes a later revocation manual. */
-  private async exchangeAppleCode({
-    provider,
-    authorizationCode,
-  }: VerifiedIdentity): Promise<string | null> {
-    const {appleAuthorization} = this.integrations;
-    if (provider !== 'apple' || !authorizationCode || !appleAuthorization) {
-      return null;
-    }
-    try {
-      return await appleAuthorization.exchangeCode(authorizationCode);
-    } catch (err) {
-      this.logger.warn({err}, 'Apple code exchange failed');
-      return null;
-    }
-  }
-
-  /** Returns whether the token was revoked. */
-  private async revokeAppleToken(
-    refreshToken: string | null,
-  ): Promise<boolean> {
-    const {appleAuthorization} = this.integrations;
-    if (!refreshToken || !appleAuthorization) {
-      return false;
-    }
-    try {
-      await appleAuthorization.revokeToken(refreshToken);
-      return true;
-    } catch (err) {
-      this.logger.warn({err}, 'Apple token revocation failed');
-      return false;
-    }
   }
 }

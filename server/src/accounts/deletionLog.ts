@@ -1,12 +1,13 @@
 /** A restored backup can contain a deleted account, so the record of each deletion is kept outside the database. */
 import {createInterface} from 'node:readline';
 import type {Readable} from 'node:stream';
+import {uuidSchema} from '@tallygoose/core';
 import type {Logger} from 'pino';
 import {z} from 'zod';
 
 const MESSAGE = 'account deleted';
 
-const deletionSchema = z.object({accountId: z.uuid(), time: z.number()});
+const deletionSchema = z.object({accountId: uuidSchema, time: z.number()});
 
 export type LoggedDeletion = z.infer<typeof deletionSchema>;
 

@@ -1,5 +1,4 @@
 import {Injectable} from '@nestjs/common';
-import type {Account} from '@tallygoose/core/protocol';
 import {SESSION_IDLE_TIMEOUT_MS} from '../auth/auth.service';
 import {Database} from '../database/database';
 
@@ -7,12 +6,12 @@ import {Database} from '../database/database';
 export class AdminRepository {
   constructor(private readonly database: Database) {}
 
-  async findAccount(accountId: string): Promise<Account | undefined> {
-    const [account] = await this.database.queryRows<Account>(
-      'SELECT id, provider, display_name AS "displayName" FROM accounts WHERE id = $1',
+  async hasAccount(accountId: string): Promise<boolean> {
+    const rows = await this.database.queryRows(
+      'SELECT 1 FROM accounts WHERE id = $1',
       [accountId],
     );
-    return account;
+    return rows.length > 0;
   }
 
   /** Returns whether a session of the account was created or extended after `time`. */

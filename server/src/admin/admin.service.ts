@@ -17,17 +17,14 @@ export class AdminService {
   ) {}
 
   /** Deletes nothing unless every account exists. */
-  async deleteAccounts(accountIds: readonly string[]): Promise<void> {
-    const accounts = [];
-    for (const accountId of new Set(accountIds)) {
-      const account = await this.repository.findAccount(accountId);
-      if (!account) {
+  async deleteAccounts(accountIds: ReadonlySet<string>): Promise<void> {
+    for (const accountId of accountIds) {
+      if (!(await this.repository.hasAccount(accountId))) {
         throw new Error(`account ${accountId} does not exist`);
       }
-      accounts.push(account);
     }
-    for (const account of accounts) {
-      await this.accounts.deleteAccount(account);
+    for (const accountId of accountIds) {
+      await this.accounts.deleteAccount(accountId);
     }
   }
 
@@ -35,13 +32,12 @@ export class AdminService {
   async completeRestore(deletions: readonly LoggedDeletion[]): Promise<void> {
     let deletedCount = 0;
     for (const {accountId, time} of deletions) {
-      const account = await this.repository.findAccount(accountId);
-      // A user who signs up again gets the same id, so a later session identifies a new account.
       if (
-        account &&
+        (await this.repository.hasAccount(accountId)) &&
+        // A user who signs up again gets the same id, so a later session identifies a new account.
         !(await this.repository.hasSessionAfter(accountId, time))
       ) {
-        await this.accounts.deleteAccount(account);
+        await this.accounts.deleteAccount(accountId);
         deletedCount++;
       }
     }

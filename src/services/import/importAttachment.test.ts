@@ -13,7 +13,7 @@ import {
 } from '../../../test/support/importServices';
 import {createTestPlatform} from '../../../test/support/testPlatform';
 import {decodeOnWhite, readPixels} from '../../utils/images/skiaImages';
-import {derivePreviews, importAttachment, ImportError} from '.';
+import {importAttachment, ImportError} from '.';
 
 const LOCATION = {
   storageId: 'storage',
@@ -288,50 +288,5 @@ describe('failures', () => {
 
     await expect(importBytes(createJpegBytes())).rejects.toBe(storageError);
     expect(getStoredNames()).toEqual([]);
-  });
-});
-
-describe('derivePreviews', () => {
-  async function deriveFromDownload(name, bytes, mimeType, pageCount) {
-    await platform.fileStorage.writeFile(`${DIRECTORY}/${name}`, bytes);
-    await derivePreviews(platform, LOCATION, {mimeType, pageCount});
-  }
-
-  it('writes a smaller thumbnail and leaves the original unchanged', async () => {
-    const bytes = createJpegBytes({width: 1000, height: 1600});
-    await deriveFromDownload('original.jpg', bytes, 'image/jpeg', 1);
-
-    expect(getStoredFile('original.jpg')).toBe(bytes);
-    expect(imageDimensionsFromData(getStoredFile('thumbnail.jpg'))).toEqual({
-      type: 'jpeg',
-      width: 500,
-      height: 800,
-    });
-  });
-
-  it('writes the page images of a PDF', async () => {
-    await deriveFromDownload(
-      'original.pdf',
-      createPdfBytes(),
-      'application/pdf',
-      1,
-    );
-    expect(getStoredNames()).toEqual([
-      'original.pdf',
-      'page-1.jpg',
-      'thumbnail.jpg',
-    ]);
-  });
-
-  it('writes no thumbnail when the PDF has fewer pages than its record', async () => {
-    await expect(
-      deriveFromDownload(
-        'original.pdf',
-        createPdfBytes(),
-        'application/pdf',
-        2,
-      ),
-    ).rejects.toMatchObject({failure: 'corrupt'});
-    expect(getStoredNames()).not.toContain('thumbnail.jpg');
   });
 });

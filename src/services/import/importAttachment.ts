@@ -2,30 +2,15 @@
 import {type Attachment, LIMITS} from '@tallygoose/core';
 import type {ExternalFiles} from '../../platform/externalFiles';
 import type {ExternalFile} from '../../platform/filePicker';
-import type {FileStorage} from '../../platform/fileStorage';
-import type {PdfRenderer} from '../../platform/pdfRenderer';
 import {
   type AttachmentLocation,
-  type AttachmentMimeType,
   getAttachmentDirectory,
   getOriginalPath,
-  getPageImagePath,
-  getThumbnailPath,
 } from '../attachmentPaths';
-import {encodeOriginal, encodeThumbnail} from './imageEncoding';
-import {
-  assertWithinLimit,
-  createFailureHandler,
-  ImportError,
-} from './importError';
+import {encodeOriginal} from './imageEncoding';
+import {assertWithinLimit, createFailureHandler} from './importError';
 import {inspectFile, type PdfFile} from './inspectFile';
-import {renderPdfPages} from './renderPdfPages';
-
-interface ImportPlatform {
-  externalFiles: ExternalFiles;
-  fileStorage: FileStorage;
-  pdfRenderer: PdfRenderer;
-}
+import {type ImportPlatform, writePageImages, writeThumbnail} from './previews';
 
 type ImportedFile = Pick<Attachment, 'mimeType' | 'byteSize' | 'pageCount'>;
 
@@ -39,47 +24,6 @@ async function readPdf(
     .catch(createFailureHandler('unreadable'));
   assertWithinLimit('tooManyBytes', bytes.length, LIMITS.attachmentBytes);
   return bytes.slice(headerOffset);
-}
-
-/** Returns the page count. */
-async function writePageImages(
-  {fileStorage, pdfRenderer}: ImportPlatform,
-  location: AttachmentLocation,
-  mimeType: AttachmentMimeType,
-): Promise<number> {
-  if (mimeType === 'image/jpeg') {
-    return 1;
-  }
-  const uri = await fileStorage.getFileUri(getOriginalPath(location, mimeType));
-  const pageImages = await renderPdfPages(pdfRenderer, uri);
-  for (const [pageIndex, bytes] of pageImages.entries()) {
-    await fileStorage.writeFile(
-      getPageImagePath(location, mimeType, pageIndex),
-      bytes,
-    );
-  }
-  return pageImages.length;
-}
-
-async function writeThumbnail(
-  {externalFiles, fileStorage}: ImportPlatform,
-  location: AttachmentLocation,
-  mimeType: AttachmentMimeType,
-): Promise<void> {
-  const uri = await fileStorage.getFileUri(
-    getPageImagePath(location, mimeType, 0),
-  );
-  const firstPage = await inspectFile(externalFiles, uri);
-  if (firstPage.type !== 'jpeg') {
-    throw new ImportError(
-      'corrupt',
-      `page image must have type jpeg, got ${firstPage.type}`,
-    );
-  }
-  await fileStorage.writeFile(
-    getThumbnailPath(location),
-    await encodeThumbnail(externalFiles, firstPage),
-  );
 }
 
 /**
@@ -112,23 +56,4 @@ export async function importAttachment(
     await fileStorage.deleteDirectory(getAttachmentDirectory(location));
     throw error;
   }
-}
-
-/**
- * Writes the page images and the thumbnail of an original that is already at `getOriginalPath`. It rejects with
- * `ImportError` when the original is unusable or contradicts its record, and never deletes it.
- */
-export async function derivePreviews(
-  platform: ImportPlatform,
-  location: AttachmentLocation,
-  {mimeType, pageCount}: Pick<Attachment, 'mimeType' | 'pageCount'>,
-): Promise<void> {
-  const actualPageCount = await writePageImages(platform, location, mimeType);
-  if (actualPageCount !== pageCount) {
-    throw new ImportError(
-      'corrupt',
-      `original must have pageCount ${pageCount}, got ${actualPageCount}`,
-    );
-  }
-  await writeThumbnail(platform, location, mimeType);
 }

@@ -1,3 +1,4 @@
-export {derivePreviews, importAttachment} from './importAttachment';
+export {importAttachment} from './importAttachment';
 export {ImportError} from './importError';
+export {derivePreviews} from './previews';
 export {recognizeAttachment} from './recognizeAttachment';

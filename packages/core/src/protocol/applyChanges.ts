@@ -1,13 +1,13 @@
 /** Decides the outcome of a push to one ledger. The server and the in-memory fake only load and store the records. */
-import {createRecord, mergeRecords} from '../merge';
+import {mergeRecords} from '../merge';
 import {isTombstone, RECORD_TYPES, type SyncRecord} from '../records';
-import type {Account} from './accounts';
 import {
   isChangeAuthorized,
   isRestoringOwner,
   type PushContext,
 } from './authorizeChange';
-import {findExceededLimit, findExceededQuota} from './findExceededLimit';
+import {findExceededLimit} from './findExceededLimit';
+import {findExceededQuota} from './findExceededQuota';
 import type {ParsedChange} from './parseChanges';
 import {RecordIndex} from './recordIndex';
 import type {Rejection, RejectionReason} from './sync';
@@ -16,33 +16,6 @@ interface PushOutcome {
   /** What to store, each record once. Storing a tombstone also erases the children of its ledger or expense. */
   changedRecords: SyncRecord[];
   rejections: Rejection[];
-}
-
-/**
- * Returns the records that create an unknown ledger: its tombstone, or the ledger and its owner. Returns none when
- * `changes` holds no ledger of `account`.
- */
-export function getInitialRecords(
-  account: Pick<Account, 'id' | 'displayName'>,
-  changes: readonly ParsedChange[],
-): SyncRecord[] {
-  const ledger = changes.find(({record}) => record?.type === 'ledger')?.record;
-  if (ledger && isTombstone(ledger)) {
-    return [ledger];
-  }
-  if (ledger?.type !== 'ledger' || ledger.ownerId !== account.id) {
-    return [];
-  }
-  const ownerFields = {
-    ledgerId: ledger.id,
-    id: account.id,
-    displayName: account.displayName,
-    role: 'owner',
-    isActive: true,
-    joinedAt: ledger.createdAt,
-  } as const;
-  // Timestamp 1 beats a device's nameless placeholder, at 0, and yields to any edit that a device restores.
-  return [ledger, createRecord('participant', ownerFields, 1)];
 }
 
 /**

@@ -4,6 +4,7 @@ export * from './aiExtraction';
 export * from './applyChanges';
 export * from './attachments';
 export * from './errors';
+export * from './getInitialRecords';
 export * from './ledgerAccess';
 export * from './membership';
 export * from './parseChanges';

@@ -26,7 +26,7 @@ const SPACE_THRESHOLDS: Array<[pair: RegExp, threshold: number]> = [
   [/^[!-~]{2}$/, 0.05],
 ];
 const DEFAULT_SPACE_THRESHOLD = 0.45;
-/** For two digits whose advance is at least `WIDE_ADVANCE_RATIO` times the usual one of the line. */
+/** For two digits whose advance is at least `WIDE_ADVANCE_RATIO` times the line's median. */
 const WIDE_ADVANCE_SPACE_THRESHOLD = 0.03;
 const WIDE_ADVANCE_RATIO = 1.4;
 const POINT_THRESHOLD = 0.03;
@@ -53,9 +53,9 @@ function collapseSteps(steps: readonly LineStep[]): Glyph[] {
 
 function getSpaceThreshold(
   {pair, advance}: Glyph,
-  usualAdvance: number,
+  medianAdvance: number,
 ): number {
-  if (/^\d\d$/.test(pair) && advance >= WIDE_ADVANCE_RATIO * usualAdvance) {
+  if (/^\d\d$/.test(pair) && advance >= WIDE_ADVANCE_RATIO * medianAdvance) {
     return WIDE_ADVANCE_SPACE_THRESHOLD;
   }
   return (
@@ -75,7 +75,7 @@ function canStartFraction(characters: string[], index: number): boolean {
 export function decodeLine(steps: readonly LineStep[]): DecodedLine {
   const glyphs = collapseSteps(steps);
   const characters = glyphs.map(({character}) => character);
-  const usualAdvance = getMedian(
+  const medianAdvance = getMedian(
     glyphs.filter(({pair}) => /^\w\w$/.test(pair)).map(({advance}) => advance),
   );
   const getSeparator = (glyph: Glyph, index: number) => {
@@ -85,7 +85,7 @@ export function decodeLine(steps: readonly LineStep[]): DecodedLine {
     ) {
       return '.';
     }
-    return glyph.spaceProbability > getSpaceThreshold(glyph, usualAdvance)
+    return glyph.spaceProbability > getSpaceThreshold(glyph, medianAdvance)
       ? ' '
       : '';
   };
