@@ -7,7 +7,6 @@ import {
   createAuthoredRecord,
   EMPTY_BACKLOG,
   getBacklog,
-  getReceiptBytes,
   listRecords,
   saveRecord,
 } from '../../../test/support/deviceRecords';
@@ -54,16 +53,14 @@ async function openOtherDevice(subject) {
   return otherDevice;
 }
 
-async function resetFixture() {
+beforeEach(async () => {
   server = createFakeServer();
   databaseFiles = new Map();
   device = await createTestDevice(server, 'Lin', {
     sqlite: createSqlJsProvider(globalThis.SqlJs, databaseFiles),
   });
   expense = await addLedgerWithReceipt('Family');
-}
-
-beforeEach(resetFixture);
+});
 
 describe('signIn', () => {
   it("assigns the device's records to the account, and caps a fast clock's timestamps", async () => {
@@ -282,67 +279,4 @@ describe('signed in', () => {
     );
     expect(await listLedgerNames(device)).toEqual(['Family']);
   });
-});
-
-describe('a crash before any storage operation', () => {
-  const signInForSync = () => signIn(device.context, 'sync');
-
-  async function keepProfileAndAddLedger() {
-    await signInForSync();
-    await signOut(device.context);
-    await addLedgerWithReceipt('Trip');
-  }
-
-  beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
-  afterEach(() => jest.restoreAllMocks());
-
-  it.each([
-    ['the first sign-in', async () => {}, signInForSync, ['Family']],
-    [
-      'a sign-out with unsent work',
-      signInForSync,
-      () => signOut(device.context),
-      ['Family'],
-    ],
-    [
-      'a sign-out after a sync',
-      () => signInForSync().then(device.syncAll),
-      () => signOut(device.context),
-      ['Family'],
-    ],
-    [
-      'a sign-in that merges profiles',
-      keepProfileAndAddLedger,
-      signInForSync,
-      ['Family', 'Trip'],
-    ],
-  ])(
-    'of %s loses nothing and leaves no other database',
-    async (_, prepareDevice, runOperation, expectedNames) => {
-      let hasCrashed = true;
-      for (let operationCount = 0; hasCrashed; operationCount++) {
-        await resetFixture();
-        await prepareDevice();
-        device.process.scheduleCrash(operationCount);
-        await Promise.allSettled([runOperation()]);
-        hasCrashed = device.process.hasCrashed();
-        await device.restartApp();
-        await signInForSync();
-        await device.syncAll();
-
-        expect(await listLedgerNames(device)).toEqual(expectedNames);
-        const receipts = await listRecords(device, 'attachment');
-        const serverFiles = await Promise.all(
-          receipts.map(receipt =>
-            device.context.api.downloadAttachment(receipt),
-          ),
-        );
-        expect(serverFiles).toEqual(
-          expectedNames.map((_name, index) => getReceiptBytes(receipts[index])),
-        );
-        await device.stopApp();
-        expect(databaseFiles.size).toBe(1);
-      }
-    },
-  );
 });

@@ -1,0 +1,6 @@
+export function createList<Item>(
+  length: number,
+  createItem: () => Item,
+): Item[] {
+  return Array.from({length}, () => createItem());
+}
