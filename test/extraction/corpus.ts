@@ -155,7 +155,7 @@ export function scoreCases(cases: LabelledCase[]) {
   const getAccuracy = (field: 'merchant' | 'category' | 'kind') =>
     100 -
     (100 * failures[field].length) /
-      labels.filter(label => field in label).length;
+      Math.max(1, labels.filter(label => field in label).length);
   return {
     exact: 100 - getCaseShare(failures.inexact),
     silentErrors: getCaseShare(failures.silentErrors),

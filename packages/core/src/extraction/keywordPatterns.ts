@@ -46,3 +46,14 @@ export function defineKeywords(template: TemplateStringsArray): Keywords {
     removeAll: foldedText => foldedText.replace(getPattern(), ''),
   };
 }
+
+/** Matches where any of the groups does. Their names only document them. */
+export function combineKeywords(
+  groups: Record<string, Keywords>,
+): Pick<Keywords, 'test'> {
+  const alternatives = Object.values(groups);
+  return {
+    test: foldedText =>
+      alternatives.some(keywords => keywords.test(foldedText)),
+  };
+}

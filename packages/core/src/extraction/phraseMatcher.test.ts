@@ -1,4 +1,4 @@
-import {createPhraseMatcher} from './phraseMatcher';
+import {createPhraseMatcher, defineWords} from './phraseMatcher';
 
 const matcher = createPhraseMatcher(() => [
   ['car|car wash\n打車', 'first'],
@@ -25,3 +25,17 @@ it('reads its entries once, at the first search', () => {
   lazyMatcher.findAll('two words');
   expect(getEntries).toHaveBeenCalledTimes(1);
 });
+
+it.each([
+  ['went through today', true, true],
+  ['was paid', true, false],
+  ['unpaid', false, false],
+  ['', false, false],
+])(
+  'finds a listed word in %p: %p, and at its start: %p',
+  (text, hasWord, startsWithWord) => {
+    const words = defineWords`paid|went through`;
+    expect(words.test(text)).toBe(hasWord);
+    expect(words.testStart(text)).toBe(startsWithWord);
+  },
+);

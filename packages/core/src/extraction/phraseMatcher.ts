@@ -124,3 +124,12 @@ export function createPhraseMatcher<T>(
 
   return {matchAt, findFirst: foldedText => findNext(foldedText, 0), findAll};
 }
+
+/** Template tag for a list of whole words or phrases, which a text can contain (`test`) or start with (`testStart`). */
+export function defineWords(template: TemplateStringsArray) {
+  const matcher = createPhraseMatcher(() => [[template.join(''), true]]);
+  return {
+    test: (foldedText: string) => matcher.findFirst(foldedText) !== null,
+    testStart: (foldedText: string) => matcher.matchAt(foldedText, 0) !== null,
+  };
+}

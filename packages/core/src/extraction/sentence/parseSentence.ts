@@ -27,7 +27,7 @@ import {resolveMerchant} from './resolve/resolveMerchant';
 import {findRefundWords} from './resolve/resolveSign';
 import {resolveTime} from './resolve/resolveTime';
 import {type SharedValue, shareValues} from './resolve/shareValues';
-import {splitExpenses} from './resolve/splitExpenses';
+import {type ExpensePhrase, splitExpenses} from './resolve/splitExpenses';
 import type {TimeExpression} from './timeExpressions';
 import {isJourneyCategory} from './tokenize/lexicon';
 import {tokenizeSentence} from './tokenize/tokenize';
@@ -51,8 +51,7 @@ interface SentenceContext {
 }
 
 interface ExpenseFields {
-  tokens: readonly Token[];
-  template: string;
+  phrase: ExpensePhrase;
   amount: ResolvedAmount;
   term: SharedValue<CurrencyTerm>;
   kind: SharedValue<ExpenseKind>;
@@ -82,7 +81,8 @@ function resolveExpense(
   expense: ExpenseFields,
   {clock, places, languageOrder}: SentenceContext,
 ): ParsedExpense {
-  const {tokens, template, amount, term, time} = expense;
+  const {phrase, amount, term, time} = expense;
+  const {tokens} = phrase;
   const description = joinTokens(
     tokens.filter(token => !isOutsideDescription(token)),
   );
@@ -105,8 +105,8 @@ function resolveExpense(
     isJourneyCategory(category),
   );
   const caveats = findCaveats(
-    template,
-    amount.source?.role,
+    phrase,
+    amount.source,
     time.value?.filter(({day, elapsedMs}) => day ?? elapsedMs).length ?? 0,
   );
   const isFlagged = {
@@ -150,13 +150,14 @@ export function parseSentence(
   const expenses = splitExpenses(
     sentenceTokens,
     findAmounts(sentenceTokens),
-  ).map(({amounts, tokens, template, mayContinuePrevious}) => {
+  ).map(phrase => {
+    const {amounts, tokens, template} = phrase;
     const amount = resolveAmount(amounts, tokens, template);
     const term =
       amount.source?.term ??
       amounts.find(candidate => candidate.term)?.term ??
       findDetachedTerm(tokens);
-    return {tokens, template, amount, term, mayContinuePrevious};
+    return {phrase, amount, term};
   });
   const openingType = sentenceTokens[0]?.type;
   const getTerm = shareValues(
@@ -164,30 +165,28 @@ export function parseSentence(
     false,
   );
   const getKind = shareValues(
-    expenses.map(({tokens}) => resolveKind(tokens)),
+    expenses.map(({phrase}) => resolveKind(phrase.tokens)),
     openingType === 'business' || openingType === 'personal',
   );
   const getTime = shareValues(
-    expenses.map(({tokens}) => listTimeExpressions(tokens)),
+    expenses.map(({phrase}) => listTimeExpressions(phrase.tokens)),
     openingType === 'time',
   );
 
-  return expenses.map(
-    ({tokens, template, amount, mayContinuePrevious}, index) =>
-      resolveExpense(
-        {
-          tokens,
-          template,
-          amount,
-          term: getTerm(index),
-          kind: getKind(index),
-          time: getTime(index),
-          isListItem: expenses.length > 1,
-          isSplitUncertain:
-            mayContinuePrevious ||
-            Boolean(expenses[index + 1]?.mayContinuePrevious),
-        },
-        context,
-      ),
+  return expenses.map(({phrase, amount}, index) =>
+    resolveExpense(
+      {
+        phrase,
+        amount,
+        term: getTerm(index),
+        kind: getKind(index),
+        time: getTime(index),
+        isListItem: expenses.length > 1,
+        isSplitUncertain:
+          phrase.mayContinuePrevious ||
+          Boolean(expenses[index + 1]?.phrase.mayContinuePrevious),
+      },
+      context,
+    ),
   );
 }

@@ -84,6 +84,13 @@ export function isWordOf(
   return token?.wordClasses?.includes(wordClass) === true;
 }
 
+export function hasWordOf(
+  tokens: readonly Token[],
+  wordClass: WordClass,
+): boolean {
+  return tokens.some(token => isWordOf(token, wordClass));
+}
+
 export const isClauseBreak = matchTypes('separator', 'conjunction', 'plus');
 
 export const isUnit = matchTypes('countUnit', 'measureUnit', 'percent', 'cent');

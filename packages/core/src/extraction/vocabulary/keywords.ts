@@ -6,7 +6,7 @@ export const KEYWORDS = {
     earlier|again|only|about|around|approx|approximately|roughly|maybe|i think|i|i've|i'm|we|we've|me|us|my|our|it|it's
     its|this|that|that's|which|the|a|an|some|another|is|was|were|are|be|been|have|has|had|had to|got|get|took|grabbed
     went|went to|went for|went out|back to|almost|nearly|over|under|more than|less than|picked up|ordered|booked|bought|buy|purchased|spent|dropped|blew|spend|cost|costs|costing|price|amount
-    worth|add|log|record|put|put down|mark|mark as|expense|expenses|forgot to add|forgot to log|can you|at|in|on|for|of
+    worth|add|log|record|put|put down|mark|mark as|expense|expenses|forgot to add|forgot to log|need to add|need to log|can you|at|in|on|for|of
     to|from|with|by|via|as|near|but|both|all of it|all in all|this month|this week|@
     嗯|呃|啊|哦|噢|唉|哎|呀|吧|呢|啦|哈哈|那个|那个什么|对了|那天|不到|将近|超过|买咗|买咗杯|买咗个|这个|就是|就|我|我们|帮我|给我|请帮我|麻烦|记一下|记一笔|记一下账|记下|记账
     记个账|记录一下|记上|补记|补一笔|补录|一下|刚|刚刚|刚才|又|才|只|了|的|是|算|都是|都|全是|全部|用|用的|在|去|去了|到|从|飞|花了|花掉
@@ -95,7 +95,7 @@ export const COMPOUND_WORDS = `
   business center|business centre|business bay|business lounge|business park|business hotel|customer service
   personal trainer|personal training|personal care|personal loan|insurance claim|baggage claim|refund fee
   returned the car|returned the rental|returned rental car|returned from|returned home|new balance|flight change
-  date change|ticket change|room service|drop off|day pass|day trip|day care|top up|top-up|check in|check-in|dine in
+  date change|ticket change|room service|drop off|off peak|off-peak|day pass|day trip|day care|top up|top-up|check in|check-in|dine in
   dine-in|to go|one way|one-way|one time|one-time|one-off|black friday|cyber monday|sunday roast|sunday times|usa today|canada goose
   canada dry|singapore noodles|air jordan|fish and chips|mac and cheese|pound cake|dollar store|24/7|x-ray|add-on
   一起|一块儿|一些|一直|一般|一样|一次性|一日游|一卡通|十三香|十一假期|双十一|双十二|双11|双12|零食|零钱|零件|元旦|元宵|欧洲

@@ -1,5 +1,8 @@
+import {CLAUSE_WORDS} from './clauseWords';
+
 /** Words that rules test by their spelling, whatever their token type. A word can be in several classes. */
 export const WORD_CLASSES = {
+  ...CLAUSE_WORDS,
   /** Before the place where money was spent. */
   locative: 'in|at|在',
   /** Before a payee. */

@@ -6,16 +6,17 @@ import {
   DEBIT_STATUSES,
   DEBIT_WORDS,
   INCOME_MARKERS,
-  NON_FACTUAL_WORDS,
+  NON_EXPENSE_MARKERS,
   PAYMENT_REFUND_MARKERS,
   REFUND_STATUSES,
-  UNSETTLED_PAYMENT_MARKERS,
 } from '../vocabulary/paymentStatuses';
 import type {LabelledAmount} from './labelledAmounts';
+import {
+  CLAUSE_END,
+  isReportedAsCompleted,
+  SENTENCE_END,
+} from './paymentCompletion';
 import type {AmountStatus, SelectedAmount} from './types';
-
-const SENTENCE_END = /[。!?]|\. (?=[a-z])/;
-const CLAUSE_END = /[。!]|,(?=[\u4e00-\u9fff])|(?<!\b(?:no|acc|rs|cr|trx))\. /;
 
 /** A refund word counts above the amount, in its sentence and in a status. Elsewhere it can be advice or an offer. */
 function isRefundPayment(
@@ -57,21 +58,6 @@ function omitTrailingClauses(
     .join('\n');
 }
 
-function isStatedAsFact(
-  rows: DocumentRow[],
-  amount: LabelledAmount | null,
-): boolean {
-  const row = rows[amount?.rowIndex ?? 0]?.foldedText ?? '';
-  const [title] = amount?.rowIndex === 0 ? [] : rows;
-  const sentence = [
-    row.slice(0, amount?.end).split(SENTENCE_END).pop(),
-    row.slice(amount?.end).split(CLAUSE_END, 1)[0],
-  ].join('');
-  return !NON_FACTUAL_WORDS.test(
-    ADVICE.removeAll(`${title?.foldedText ?? ''}\n${sentence}`),
-  );
-}
-
 /** Requires evidence of a debit, so that an unknown word for a refund or for income cannot pass as an expense. */
 function isCertainDebit(
   {source}: SelectedAmount,
@@ -87,7 +73,7 @@ function isCertainDebit(
     (source?.hasMinusSign === true ||
       DEBIT_STATUSES.test(textWithoutAdvice) ||
       DEBIT_WORDS.test(ADVICE.removeAll(omitTrailingClauses(rows, source)))) &&
-    isStatedAsFact(rows, source) &&
+    isReportedAsCompleted(source, {rows, foldedText}) &&
     !hasPlusSign &&
     !INCOME_MARKERS.test(textWithoutAdvice) &&
     !PAYMENT_REFUND_MARKERS.test(foldedText)
@@ -108,10 +94,6 @@ export function resolvePaymentStatus(
     : !isCertainDebit(selected, document, textWithoutAdvice);
   return {
     isRefund,
-    isUncertain:
-      isSignUncertain ||
-      UNSETTLED_PAYMENT_MARKERS.some(markers =>
-        markers.test(textWithoutAdvice),
-      ),
+    isUncertain: isSignUncertain || NON_EXPENSE_MARKERS.test(textWithoutAdvice),
   };
 }

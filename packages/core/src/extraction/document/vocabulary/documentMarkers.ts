@@ -71,7 +71,7 @@ export const REFUND_TITLES = defineKeywords`
 
 /** The title, status or button of a bill, a card slip or a checkout page that records no payment. */
 export const UNPAID_BILL_MARKERS = defineKeywords`
-  ^\W{0,9}(?:(?:sales |price |repair )?(?:quot(?:e|ation)|estimate)|pro forma(?: invoice)?|purchase order|place (?:your )?order|(?:proceed|continue|go) to (?:checkout|payment)|add to (?:cart|basket)|(?:book|buy) now|reserve|confirm and pay|(?:transaction )?(?:declined|not approved|cancell?ed|voided)|void sale|pre auth(?:ori[sz]ation)?|angebot|devis|presupuesto)\W{0,9}$
+  ^\W{0,9}(?:(?:sales |price |repair )?(?:quot(?:e|ation)|estimate)|pro forma(?: invoice)?|purchase order|place (?:your )?order|(?:proceed|continue|go) to (?:checkout|payment)|add to (?:cart|basket)|(?:book|buy) now|reserve|confirm and pay|complete (?:booking|order|purchase)|(?:transaction )?(?:declined|not approved|cancell?ed|voided)|void sale|pre auth(?:ori[sz]ation)?|angebot|devis|presupuesto)\W{0,9}$
   ^购物车|去结算|结算\(\d|提交订单|立即(?:购买|预订)|报价单|^预授权$|交易失败|^作废$`;
 
 /** Forms whose layout gives the category, whatever the merchant's name suggests. */

@@ -105,6 +105,18 @@ function isSpecific({term}: CurrencyToken): boolean {
   return term.currencies.length === 1 && !term.localCurrencies;
 }
 
+/** A code such as `BOB` is an ordinary word only when it is not in upper case. */
+function getWrittenTerm(token: CurrencyToken): CurrencyTerm {
+  const {term, text} = token;
+  return term.isHomograph
+    ? {
+        ...term,
+        isHomograph:
+          !isUpperCase(token) && text.toUpperCase() === term.likeliest,
+      }
+    : term;
+}
+
 /**
  * Returns the range of the number at `index` with its currency tokens, none of them before `minIndex`. Of several, the
  * most specific gives the term: `$64 CAD`, `20块美金`.
@@ -131,9 +143,10 @@ export function attachCurrency(
   const currencyTokens = [suffix, secondSuffix, prefix].filter(
     token => token !== null,
   );
+  const termToken = currencyTokens.find(isSpecific) ?? currencyTokens[0];
   return {
     firstIndex: prefix ? prefixIndex : index,
     lastIndex: suffix ? suffixIndex + (secondSuffix ? 1 : 0) : index,
-    term: (currencyTokens.find(isSpecific) ?? currencyTokens[0])?.term ?? null,
+    term: termToken ? getWrittenTerm(termToken) : null,
   };
 }

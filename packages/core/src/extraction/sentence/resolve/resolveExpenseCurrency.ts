@@ -75,5 +75,12 @@ export function resolveExpenseCurrency(
     term.likeliest !== null &&
     mentions.length > locations.length &&
     currency !== resolveCurrency(term, locations, timeZone).currency;
-  return {currency, isFlagged: isFlagged || dependsOnMention};
+  // `200 bob` is in bolivianos only where a place or the time zone says so.
+  const mayBeOrdinaryWord =
+    term.isHomograph &&
+    ![...mentions, getLocalCurrency(timeZone)].includes(currency);
+  return {
+    currency,
+    isFlagged: isFlagged || dependsOnMention || mayBeOrdinaryWord,
+  };
 }

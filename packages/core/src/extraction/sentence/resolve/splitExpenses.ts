@@ -17,10 +17,12 @@ import {
 import {calculateAmount} from './resolveAmount';
 import {createTemplate} from './template';
 
-interface ExpensePhrase {
+export interface ExpensePhrase {
   amounts: AmountCandidate[];
   /** The tokens outside the amounts. Each amount is replaced by a separator. */
   tokens: Token[];
+  /** Every token of the expense, with those of its amounts. */
+  allTokens: Token[];
   /** The result of `createTemplate`. */
   template: string;
   /** A cue that no amount took suggests that this is a part of the previous expense. */
@@ -163,6 +165,7 @@ export function splitExpenses(
       {
         amounts: [],
         tokens: pendingTokens,
+        allTokens: pendingTokens,
         template: createTemplate(tokens, []),
         mayContinuePrevious: false,
       },
@@ -194,11 +197,12 @@ export function splitExpenses(
     const startIndex = endIndex;
     endIndex =
       (nextExpenseAmount?.firstIndex ?? tokens.length) - pendingTokens.length;
-    const template = createTemplate(tokens.slice(startIndex, endIndex), group);
+    const allTokens = tokens.slice(startIndex, endIndex);
     return {
       amounts: group,
       tokens: expenseTokens,
-      template,
+      allTokens,
+      template: createTemplate(allTokens, group),
       mayContinuePrevious,
     };
   });

@@ -120,7 +120,7 @@ export const DAY_RULES: PatternRule<TimeExpression>[] = [
   {
     // in March, 月初, 3月份买的: no day can be derived
     pattern: new RegExp(
-      `\\bin ${MONTH_NAME_SOURCE}(?! \\d\\d?\\b)|(?<!\\d)\\d{0,2}月(?:[初底末]|份?(?=[买交订付办]的))`,
+      `\\bin ${MONTH_NAME_SOURCE}(?! \\d\\d?\\b)|(?<![\\d按每])\\d{0,2}月(?:[初底末]|份?(?=[买交订付办]的))`,
       'g',
     ),
     parseMatch: () => ({isUncertain: true}),
