@@ -7,6 +7,7 @@ import {
   type ColorName,
 } from '../../styles/theme';
 import {createThemedStyles} from '../../styles/useTheme';
+import {joinAmountSigns} from '../../utils/joinAmountSigns';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -22,11 +23,12 @@ export function AppText({
   align,
   isTabular,
   style,
+  children,
   ...props
 }: AppTextProps) {
   const colorStyles = useColorStyles();
   const {fontSize} = typography[variant];
-  const text = typeof props.children === 'string' ? props.children : '';
+  const text = typeof children === 'string' ? children : '';
   return (
     <Text
       maxFontSizeMultiplier={limitFontScale(
@@ -42,8 +44,9 @@ export function AppText({
         isTabular && styles.tabular,
         colorStyles[color],
         style,
-      ]}
-    />
+      ]}>
+      {text && !props.selectable ? joinAmountSigns(text) : children}
+    </Text>
   );
 }
 
