@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {UnsentChangeCard} from '../components/account/UnsentChangeCard';
+import {ButtonRow} from '../components/common/ActionBar';
 import {AppText} from '../components/common/AppText';
 import {Button} from '../components/common/Button';
 import {Dialog} from '../components/common/Dialog';
@@ -56,7 +57,7 @@ export function UnsentChangesScreen({
   const closePrompt = () => setPrompt(undefined);
 
   const renderButtons = (selection: UnsentChangeSelection) => (
-    <View style={layout.wrap}>
+    <ButtonRow>
       <Button
         variant="plain"
         label={t(
@@ -70,9 +71,8 @@ export function UnsentChangesScreen({
           selection === 'all' ? 'unsentChanges.saveAll' : 'unsentChanges.save',
         )}
         onPress={() => setPrompt({action: 'save', selection})}
-        style={layout.grow}
       />
-    </View>
+    </ButtonRow>
   );
 
   return (

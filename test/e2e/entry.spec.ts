@@ -192,3 +192,16 @@ test('Pinyin composition survives a thread update, and its Enter does not send',
   await expect(getDraft(page)).toContainText('¥30.00');
   await expect(input).toBeEmpty();
 });
+
+test('the buttons of a draft fill their lines when large text wraps them', async ({
+  page,
+}) => {
+  await sendMessage(page, 'Taxi 30 SAR, business');
+  await expect(getDraft(page)).toBeVisible();
+  await page.setViewportSize({width: 320, height: 568});
+  // A browser reports no font scale to the app.
+  await page.addStyleTag({content: 'button div {font-size: 32px !important}'});
+  const editBox = await getButton(page, 'Edit').boundingBox();
+  const confirmBox = await getButton(page, 'Confirm').boundingBox();
+  expect(editBox).toMatchObject({x: confirmBox.x, width: confirmBox.width});
+});

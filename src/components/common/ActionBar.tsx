@@ -2,6 +2,7 @@ import {View, type ViewProps} from 'react-native';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
 import {createThemedStyles} from '../../styles/useTheme';
+import {IsInButtonRowContext} from './Button';
 
 /** Stays at the bottom of a screen. `style` applies to its content. */
 export function ActionBar({style, children, ...props}: ViewProps) {
@@ -13,10 +14,14 @@ export function ActionBar({style, children, ...props}: ViewProps) {
   );
 }
 
-/** Buttons with `layout.grow` share the row, and wrap when they do not fit. */
+/** Its buttons wrap when they do not fit, and fill each line. The primary one takes most of the spare width. */
 export function ButtonRow(props: ViewProps) {
   const styles = useStyles();
-  return <View {...props} style={styles.buttons} />;
+  return (
+    <IsInButtonRowContext value={true}>
+      <View {...props} style={styles.buttons} />
+    </IsInButtonRowContext>
+  );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({

@@ -1,3 +1,4 @@
+import {createContext, useContext} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {layout} from '../../styles/layout';
 import {type ColorName, radii, sizes, spacing, TONES} from '../../styles/theme';
@@ -14,6 +15,8 @@ const VARIANTS: Record<ButtonVariant, {color: ColorName; tint?: ColorName}> = {
   destructive: TONES.danger,
   plain: {color: 'accent'},
 };
+
+export const IsInButtonRowContext = createContext(false);
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -33,13 +36,19 @@ export function Button({
   ...props
 }: ButtonProps) {
   const {colors} = useTheme();
+  const isInRow = useContext(IsInButtonRowContext);
   const {color, tint} = disabled ? TONES.neutral : VARIANTS[variant];
   return (
     <Touchable
       {...props}
       disabled={disabled || isBusy}
       aria-busy={isBusy}
-      style={[styles.button, tint && {backgroundColor: colors[tint]}, style]}>
+      style={[
+        styles.button,
+        tint && {backgroundColor: colors[tint]},
+        style,
+        isInRow && (variant === 'primary' ? styles.primaryInRow : layout.grow),
+      ]}>
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
@@ -68,4 +77,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.md,
   },
+  primaryInRow: {flexGrow: 4},
 });

@@ -1,5 +1,4 @@
 import {
-  type Amount,
   canChangeKind,
   exceedsLength,
   type Expense,
@@ -8,7 +7,6 @@ import {
 } from '@tallygoose/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {layout} from '../../styles/layout';
 import type {AttachmentSummary} from '../../types/attachment';
 import type {Draft, ExpenseEdit} from '../../types/draft';
 import {joinDetails} from '../../utils/joinDetails';
@@ -29,10 +27,6 @@ import {useExpenseForm} from './useExpenseForm';
 
 /** Resolves with false when the edit was not stored, which keeps the sheet open. */
 type SaveEdit = (edit: ExpenseEdit) => Promise<boolean>;
-
-/** Without a word joiner, a line can break between the sign and `¥`. */
-const formatUnbreakableCny = (amount: Amount) =>
-  formatCny(amount).replace('−', '−\u2060');
 
 interface ExpenseFormSheetProps {
   record: Draft | Expense;
@@ -100,14 +94,12 @@ export function ExpenseFormSheet({
             label={t('expenseForm.saveDraft')}
             disabled={hasFieldError}
             onPress={() => saveAndClose(onSaveDraft)}
-            style={layout.grow}
           />
         )}
         <Button
           label={t(expense ? 'common.save' : 'common.confirm')}
           disabled={hasFieldError || validationError !== null}
           onPress={() => saveAndClose(onSubmit)}
-          style={layout.grow}
         />
       </ButtonRow>
     </>
@@ -129,8 +121,8 @@ export function ExpenseFormSheet({
           tone="accent"
           icon="refresh-cw"
           message={t('expenseForm.recalculated', {
-            oldAmount: formatUnbreakableCny(expense.cnyAmount),
-            newAmount: formatUnbreakableCny(conversion.cnyAmount),
+            oldAmount: formatCny(expense.cnyAmount),
+            newAmount: formatCny(conversion.cnyAmount),
           })}
         />
       )}

@@ -77,11 +77,7 @@ export function ExportPanel({
             <ButtonRow>
               {actionButton}
               {!isReady && (
-                <Button
-                  label={t('common.retry')}
-                  onPress={startExport}
-                  style={layout.grow}
-                />
+                <Button label={t('common.retry')} onPress={startExport} />
               )}
             </ButtonRow>
           )}

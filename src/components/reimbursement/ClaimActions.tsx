@@ -100,5 +100,5 @@ export function ClaimActions({
 
 const styles = StyleSheet.create({
   // With this padding two buttons fit in 320 points.
-  button: {flexGrow: 1, paddingHorizontal: spacing.sm},
+  button: {paddingHorizontal: spacing.sm},
 });
