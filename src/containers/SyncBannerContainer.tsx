@@ -5,7 +5,13 @@ import {Notice, type NoticeProps} from '../components/common/Notice';
 import {useLedgers} from '../contexts/LedgerContext';
 import {useSignInMutation} from '../store/accountEndpoints';
 import {useAppSelector} from '../store/hooks';
-import {useGetSyncBacklogQuery} from '../store/syncEndpoints';
+import {
+  useGetSyncBacklogQuery,
+  useSyncNowMutation,
+} from '../store/syncEndpoints';
+import {ellipsizeText} from '../utils/ellipsizeText';
+
+const MAX_LEDGER_NAME_LENGTH = 16;
 
 const PROBLEM_ICONS = {
   needs_update: 'download',
@@ -24,6 +30,7 @@ function useSyncNotice(): NoticeProps | undefined {
     skip: !isSyncEnabled,
   });
   const [signIn] = useSignInMutation();
+  const [syncNow, {isLoading: isRetrying}] = useSyncNowMutation();
 
   if (!isSyncEnabled) {
     return undefined;
@@ -69,11 +76,15 @@ function useSyncNotice(): NoticeProps | undefined {
     message: t(
       `syncStatus.ledgerProblems.${isOwnQuota ? 'own_storage_limit' : ledgerProblem.problem}`,
       {
-        name: ledger?.name,
+        name: ellipsizeText(ledger?.name ?? '', MAX_LEDGER_NAME_LENGTH),
         limit: LIMITS.ledgersPerAccount,
         gigabytes: ledgerProblem.quotaBytes / GIGABYTE,
       },
     ),
+    isBusy: isRetrying,
+    action: isOwnQuota
+      ? {label: t('common.retry'), onPress: () => syncNow()}
+      : undefined,
   };
 }
 

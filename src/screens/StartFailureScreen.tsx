@@ -25,9 +25,10 @@ export function StartFailureScreen({
         />
       );
     case 'errors.newerFormat':
+      // A retry cannot succeed in this version of the app.
       return (
         <ErrorScreen
-          {...props}
+          message={props.message}
           icon="download"
           tone="accent"
           title={t('errors.newerFormatTitle')}

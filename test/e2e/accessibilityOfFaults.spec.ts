@@ -6,12 +6,16 @@ import {
   getVisibleText,
   openTab,
   operateDevPanel,
+  recordExpense,
 } from './support/actions';
 import {
+  overrideSyncResults,
+  setNewerFormatFault,
   setRenderingFault,
   setSqlFault,
   takeExpectedErrors,
 } from './support/faults';
+import {chooseFiles, readSample} from './support/files';
 import {expect, TABLET_VIEWPORT, test} from './support/fixtures';
 
 const setDiskFull = (page, isFull) =>
@@ -60,6 +64,18 @@ test('the error screens have no serious accessibility violation', async ({
   );
 });
 
+test('data of a newer format asks for an update, and offers no retry', async ({
+  openDevice,
+}) => {
+  const page = await openDevice({path: 'about:blank'});
+  await setNewerFormatFault(page);
+  await page.goto('/');
+  await expect(getButton(page, 'Create your first ledger')).toBeVisible();
+  await page.reload();
+  await checkScreen(getVisibleText(page, 'Update needed'));
+  await expect(getButton(page, 'Try again')).toHaveCount(0);
+});
+
 test('the sync banners have no serious accessibility violation', async ({
   openDevice,
   pageErrors,
@@ -92,4 +108,59 @@ test('the sync banners have no serious accessibility violation', async ({
   await rejectSync(401, 'unauthorized');
   await checkBanner('Sign in again to keep syncing', 'Sign-in needed');
   takeExpectedErrors(pageErrors, /^(Sync|Endpoint syncNow) failed/);
+});
+
+test('banners state a full quota, the problem of a ledger, and the progress of a long sync', async ({
+  openDevice,
+}) => {
+  const page = await openDevice({devState: createLoginState('Lin')});
+  await turnOnSync(page);
+  await createFirstLedger(page, 'Family household in Riyadh');
+  await recordExpense(page, 'Careem 100 SAR, personal');
+
+  await test.step('a full quota, until a retry succeeds', async () => {
+    await page.route('**/attachments/**', route =>
+      route.fulfill({
+        status: 413,
+        json: {code: 'storage_limit', message: 'test', limit: 2e9},
+      }),
+    );
+    await getButton(page, /Careem/).click();
+    await getButton(page, 'Add receipt').click();
+    await chooseFiles(
+      getButton(page, 'Photos'),
+      readSample('synthetic-wechat.png'),
+    );
+    await getButton(page, 'Back').click();
+    const banner = getVisibleText(
+      page,
+      'Your 1.86 GB of cloud storage is full',
+    );
+    await checkScreen(banner);
+    await page.unrouteAll();
+    await getButton(page, 'Try again').click();
+    await expect(banner).toHaveCount(0);
+  });
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Settings').click();
+  for (const [status, expectedText] of [
+    ['unavailable', '“Family househol…” will sync again'],
+    ['ledger_limit', 'you already have 200 ledgers. Delete one first.'],
+  ]) {
+    await overrideSyncResults(page, {status});
+    await getButton(page, 'Sync now').click();
+    await expect(getVisibleText(page, expectedText)).toBeVisible();
+  }
+
+  await test.step('a sync whose second request gets no response', async () => {
+    await page.route('**/sync', () => {});
+    await overrideSyncResults(
+      page,
+      {hasMore: true, remainingCount: 128_000},
+      {times: 1},
+    );
+    await getButton(page, 'Sync now').click();
+    await checkScreen(getVisibleText(page, /^Syncing \d of 128,00\d items…$/));
+  });
 });

@@ -17,7 +17,7 @@ export interface ErrorStateProps extends Partial<
 > {
   message: string;
   actionLabel?: string;
-  onAction(): unknown;
+  onAction?(): unknown;
 }
 
 export function ErrorState({actionLabel, onAction, ...props}: ErrorStateProps) {
@@ -28,11 +28,13 @@ export function ErrorState({actionLabel, onAction, ...props}: ErrorStateProps) {
       tone="danger"
       title={t('errors.title')}
       {...props}>
-      <Button
-        label={actionLabel ?? t('common.retry')}
-        onPress={onAction}
-        style={layout.soleButton}
-      />
+      {onAction && (
+        <Button
+          label={actionLabel ?? t('common.retry')}
+          onPress={onAction}
+          style={layout.soleButton}
+        />
+      )}
     </EmptyState>
   );
 }

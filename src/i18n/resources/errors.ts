@@ -11,7 +11,7 @@ export const en = {
     'Tallygoose is already open in another window. Close that one, then try again.',
   newerFormatTitle: 'Update needed',
   newerFormat:
-    'Your ledgers were saved by a newer version of Tallygoose. Update the app to open them.',
+    'Your ledgers are safe, but a newer version of Tallygoose saved them. Update it in your app store to open them.',
   loadFailed: 'This could not be loaded.\nYour expenses are safe.',
   saveFailed:
     'Not saved. Check that this device has free storage, then try again.',
@@ -29,7 +29,7 @@ export const zh: Translation<typeof en> = {
   databaseInUseTitle: '只能打开一个窗口',
   databaseInUse: '鸿雁账已在另一个窗口中打开。\n请关闭那个窗口后重试。',
   newerFormatTitle: '需要更新',
-  newerFormat: '账本是用新版鸿雁账保存的，更新应用后即可打开。',
+  newerFormat: '账本由新版鸿雁账保存，数据完好。\n请到应用商店更新后再打开。',
   loadFailed: '内容加载失败，你的账目不受影响。',
   saveFailed: '未能保存。请检查设备存储空间后重试。',
   forbidden: '你在这个账本中已没有此操作的权限。',

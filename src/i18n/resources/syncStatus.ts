@@ -4,7 +4,8 @@ export const en = {
   title: 'Sync',
   synced: 'Synced · {{time}}',
   syncing: 'Syncing…',
-  progress: 'Syncing {{completedCount, number}} of {{totalCount, number}}…',
+  progress:
+    'Syncing {{completedCount, number}} of {{totalCount, number}} items…',
   backlog_one: '{{count}} change not synced',
   backlog_other: '{{count, number}} changes not synced',
   problems: {
@@ -21,11 +22,12 @@ export const en = {
   },
   ledgerProblems: {
     unavailable: '“{{name}}” will sync again when its owner opens the app',
-    ledger_limit: '“{{name}}” cannot sync: you already have {{limit}} ledgers',
+    ledger_limit:
+      '“{{name}}” cannot sync: you already have {{limit}} ledgers. Delete one first.',
     storage_limit:
-      'Receipts in “{{name}}” cannot sync: its owner’s {{gigabytes, number}}\u00a0GB of cloud storage is full',
+      'Receipts in “{{name}}” cannot sync: its owner’s {{gigabytes, number(maximumSignificantDigits: 3)}}\u00a0GB of cloud storage is full',
     own_storage_limit:
-      'New receipts cannot sync: your {{gigabytes, number}}\u00a0GB of cloud storage is full',
+      'Your {{gigabytes, number(maximumSignificantDigits: 3)}}\u00a0GB of cloud storage is full. Remove old receipts to sync new ones.',
   },
 };
 
@@ -33,7 +35,7 @@ export const zh: Translation<typeof en> = {
   title: '同步',
   synced: '已同步 · {{time}}',
   syncing: '正在同步…',
-  progress: '正在同步 {{completedCount, number}} / {{totalCount, number}}…',
+  progress: '正在同步 {{completedCount, number}} / {{totalCount, number}} 项…',
   backlog_other: '{{count, number}} 项修改待同步',
   problems: {
     offline: '离线',
@@ -48,11 +50,11 @@ export const zh: Translation<typeof en> = {
     storage_failed: '请清理本机存储空间以继续同步',
   },
   ledgerProblems: {
-    unavailable: '所有者打开应用后，“{{name}}”会恢复同步',
-    ledger_limit: '账号已有 {{limit}} 个账本，“{{name}}”无法同步',
+    unavailable: '“{{name}}”暂停同步，所有者打开应用后即可恢复',
+    ledger_limit: '“{{name}}”无法同步：账本已满 {{limit}} 个，请先删除一个',
     storage_limit:
-      '所有者的 {{gigabytes, number}}\u00a0GB 云空间已满，“{{name}}”的票据无法同步',
+      '所有者的 {{gigabytes, number(maximumSignificantDigits: 3)}}\u00a0GB 云空间已满，“{{name}}”的票据无法同步',
     own_storage_limit:
-      '{{gigabytes, number}}\u00a0GB 云空间已满，新票据无法同步',
+      '{{gigabytes, number(maximumSignificantDigits: 3)}}\u00a0GB 云空间已满，移除旧票据后才能同步新票据',
   },
 };

@@ -125,6 +125,19 @@ it('ends the long backoff of an upload when an outage ends', async () => {
   expect(await getBacklog(owner)).toEqual(EMPTY_BACKLOG);
 });
 
+it('retries an upload over the quota on syncNow, but not on an automatic sync', async () => {
+  const error = new ApiError('storage_limit', 'quota exceeded');
+  server.setFault({method: 'uploadAttachment', error});
+  await addReceipt(owner, await addExpense(owner, ledgerId));
+  await writeExpense();
+  server.setFault();
+  await writeExpense();
+  expect(await getBacklog(owner)).toMatchObject({uploadCount: 1});
+
+  await Promise.all([owner.context.syncClient.syncNow(), advanceTime()]);
+  expect(await getBacklog(owner)).toEqual(EMPTY_BACKLOG);
+});
+
 it('only renews the long poll while idle, and makes no request in the background', async () => {
   await owner.stopApp();
   await advanceTime(2 * LONG_POLL_TIMEOUT_MS);

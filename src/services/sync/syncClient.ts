@@ -48,7 +48,7 @@ export class SyncClient {
     unsubscribeFromNetwork(): void;
   };
   private isForeground = true;
-  /** After a start or an outage, the first successful sync ends the backoff of all uploads. */
+  /** After a start, an outage or `syncNow`, the first successful sync ends the backoff of all uploads. */
   private shouldRetryUploads = true;
   private latestRevision = 0;
   private waiters: {resolve(): void; reject(error: unknown): void}[] = [];
@@ -135,6 +135,7 @@ export class SyncClient {
   private async runRecordIteration({stopSignal, wakeSignal}: LoopSignals) {
     const context = this.host.getContext();
     const waiters = this.waiters.splice(0);
+    this.shouldRetryUploads ||= waiters.length > 0;
     const sync = this.syncMutex.runExclusive(() =>
       this.runSync(context, stopSignal),
     );

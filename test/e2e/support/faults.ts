@@ -34,6 +34,34 @@ export const setSqlFault = (page, sqlText) =>
     };
   }, sqlText);
 
+/** Makes the next page that migrates a database mark it with a format that no version of the app has. */
+export const setNewerFormatFault = page =>
+  page.addInitScript(() => {
+    const {postMessage} = Worker.prototype;
+    Worker.prototype.postMessage = function (message, ...args) {
+      if (message.data?.source) {
+        message.data.source = message.data.source.replace(
+          /user_version = \d+/,
+          'user_version = 9999',
+        );
+      }
+      postMessage.call(this, message, ...args);
+    };
+  });
+
+/** Merges `fields` into every ledger's result in the responses of sync. */
+export const overrideSyncResults = (page, fields, routeOptions) =>
+  page.route(
+    '**/sync',
+    async route => {
+      const response = await route.fetch();
+      const json = await response.json();
+      json.ledgers.forEach(result => Object.assign(result, fields));
+      await route.fulfill({response, json});
+    },
+    routeOptions,
+  );
+
 /** Runs `action`, and resolves when the server has handled a matching request, whose response the page never gets. */
 export async function withholdResponse(page, matchesRequest, action) {
   let isHandled = false;
