@@ -26,14 +26,16 @@ export function UnsentChangesContainer() {
     selection: UnsentChangeSelection,
     targetLedgerId: string,
   ) {
-    const {data: hasDrafts, error} = await saveUnsentChanges({
+    const {data: result} = await saveUnsentChanges({
       selection,
       targetLedgerId,
     });
-    if (!error) {
-      showToast({
-        message: t(hasDrafts ? 'unsentChanges.draftsMoved' : 'chat.saved'),
-      });
+    if (result?.hasDrafts) {
+      showToast({message: t('unsentChanges.draftsMoved')});
+    } else if (result?.hasComments) {
+      showToast({message: t('unsentChanges.commentsMoved')});
+    } else if (result) {
+      showToast({message: t('chat.saved')});
     }
   }
 

@@ -7,8 +7,10 @@ import type {
   UnsentChangeCursor,
   UnsentExpense,
 } from '../types/sync';
+import type {CommentDraft} from '../types/timeline';
 import {filterByExpense} from '../utils/recordKeys';
 import {draftTable} from './chatTables';
+import {commentDraftTable} from './commentDraftTable';
 import {hasRows, type Queryable, type Transaction} from './database';
 import {defineTable, selectKeys, selectValues} from './table';
 
@@ -86,6 +88,16 @@ export function listLedgerDrafts(
   ledgerId: string,
 ): Promise<Draft[]> {
   return draftTable.selectRows(queryable, sql`WHERE ledger_id = ${ledgerId}`);
+}
+
+export function listLedgerCommentDrafts(
+  queryable: Queryable,
+  ledgerId: string,
+): Promise<(RecordKey & CommentDraft)[]> {
+  return commentDraftTable.selectRows(
+    queryable,
+    sql`WHERE ledger_id = ${ledgerId}`,
+  );
 }
 
 /** Removes attachments from changes whose reason is `restored`, and returns the ids of their expenses. */

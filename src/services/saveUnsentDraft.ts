@@ -12,7 +12,7 @@ import {UserError} from '../utils/userError';
 import type {FileCopy} from './attachments/attachmentFiles';
 import {parseCaption, storeFileMessage} from './fileMessages';
 import type {ServiceContext} from './serviceContext';
-import {createThreadWriter} from './threadWriter';
+import {createMessage, createThreadWriter} from './threadWriter';
 
 export async function saveUnsentDraft(
   transaction: Transaction,
@@ -42,13 +42,18 @@ export async function saveUnsentDraft(
   }
 }
 
-/** Throws if the text exceeds a limit of a message. */
+/** A comment becomes a message without drafts. Other text is parsed, and throws if it exceeds a limit of a message. */
 export async function saveUnsentText(
   transaction: Transaction,
   context: ServiceContext,
   ledgerId: string,
-  {text}: UnsentText,
+  {text, commentedExpense}: UnsentText,
 ): Promise<void> {
+  if (commentedExpense) {
+    const thread = await createThreadWriter(transaction, context, ledgerId);
+    await thread.appendMessage(createMessage(context, {ledgerId, text}));
+    return;
+  }
   const [rejection] = parseCaption(context, text).rejections;
   if (rejection) {
     const {failure, limit = 0} = rejection;

@@ -66,17 +66,17 @@ const listSelectedKeys = async (
   selection: UnsentChangeSelection,
 ) => (selection === 'all' ? listUnsentChangeKeys(database) : [selection]);
 
-/** Saves and discards run one at a time, so a double tap saves one copy. Returns whether drafts await confirmation. */
+/** Saves and discards run one at a time, so a double tap saves one copy. Returns what has moved to Chat. */
 export function saveUnsentChanges(
   context: ServiceContext,
   {
     selection,
     targetLedgerId,
   }: {selection: UnsentChangeSelection; targetLedgerId: string},
-): Promise<boolean> {
+): Promise<{hasDrafts: boolean; hasComments: boolean}> {
   return runFileOperation(context.database, async () => {
     let incompleteChange: UnsentChange | undefined;
-    let hasDrafts = false;
+    const result = {hasDrafts: false, hasComments: false};
     for (const key of await listSelectedKeys(context, selection)) {
       const [change] = await findUnsentChanges(context.database, [key]);
       if (change) {
@@ -85,7 +85,12 @@ export function saveUnsentChanges(
           await omitMissingFiles(context, change),
           targetLedgerId,
         );
-        hasDrafts ||= change.expense.type !== 'expense';
+        const {expense} = change;
+        if (expense.type === 'text' && expense.commentedExpense) {
+          result.hasComments = true;
+        } else if (expense.type !== 'expense') {
+          result.hasDrafts = true;
+        }
         if (!isComplete) {
           incompleteChange = change;
         }
@@ -97,7 +102,7 @@ export function saveUnsentChanges(
         limit: LIMITS.attachmentsPerExpense,
       });
     }
-    return hasDrafts;
+    return result;
   }).finally(() =>
     context.invalidateQueries([
       'unsentChange',

@@ -69,10 +69,12 @@ export interface UnsentDraft extends Draft {
   recognitionJobs: RecognitionJob[];
 }
 
-/** What was typed in a ledger's composer. */
+/** What was typed in the composer of a ledger's Chat, or of an expense's comments. */
 export interface UnsentText {
   type: 'text';
   text: string;
+  /** Set for a comment. */
+  commentedExpense?: Pick<Expense, 'merchant' | 'category'>;
 }
 
 /** An expense as this device had it when the server refused it or its ledger was removed. The key is the expense's. */

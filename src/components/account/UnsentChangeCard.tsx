@@ -2,6 +2,7 @@ import {GIGABYTE, LIMITS} from '@tallygoose/core';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDateFormat} from '../../contexts/TodayContext';
+import {getExpenseTitle} from '../../i18n/labels';
 import type {UnsentChange} from '../../types/sync';
 import {isolateRightToLeftText} from '../../utils/isolateRightToLeftText';
 import {joinDetails} from '../../utils/joinDetails';
@@ -19,11 +20,16 @@ export function UnsentChangeCard({
   const {t} = useTranslation();
   const {formatDateTime} = useDateFormat();
   const {expense, attachments, comments, reason, ledgerName} = change;
+  const commentedExpense = expense.type === 'text' && expense.commentedExpense;
   return (
     <Card>
       {expense.type !== 'expense' && (
         <AppText variant="overline" color="accent">
-          {t('chat.draftHeading')}
+          {t(
+            commentedExpense
+              ? 'unsentChanges.commentHeading'
+              : 'chat.draftHeading',
+          )}
         </AppText>
       )}
       {expense.type === 'text' ? (
@@ -36,6 +42,13 @@ export function UnsentChangeCard({
             expense.note,
           )}
         />
+      )}
+      {commentedExpense && (
+        <AppText variant="caption" color="textSecondary">
+          {t('unsentChanges.commentSubject', {
+            title: isolateRightToLeftText(getExpenseTitle(t, commentedExpense)),
+          })}
+        </AppText>
       )}
       <AttachmentStrip attachments={attachments} />
       {comments.map((body, index) => (

@@ -11,6 +11,10 @@ export const en = {
   saveAll: 'Save all to…',
   saveTitle: 'Save to which ledger?',
   draftsMoved: 'Moved. Confirm the drafts in that ledger’s Chat.',
+  commentHeading: 'Comment · not posted',
+  commentSubject: 'On “{{title}}”',
+  commentsMoved:
+    'Saved. Unposted comments are in that ledger’s Chat, where only you see them.',
   discardAll: 'Discard all',
   discardTitle: 'Discard permanently?',
   discardMessage:
@@ -40,6 +44,9 @@ export const zh: Translation<typeof en> = {
   saveAll: '全部存入…',
   saveTitle: '存入哪个账本？',
   draftsMoved: '已存入，草稿要到那个账本里确认后才会入账。',
+  commentHeading: '评论 · 尚未发表',
+  commentSubject: '写在“{{title}}”下',
+  commentsMoved: '已存入。未发表的评论在那个账本的“记账”页里，只有你能看到。',
   discardAll: '全部放弃',
   discardTitle: '确定放弃？',
   discardMessage: '未发送的内容及其票据将从本机删除，无法恢复。',

@@ -4,6 +4,7 @@ import {deleteLedgerRows} from '../../database/recordRepository';
 import {insertTombstones} from '../../database/tombstoneRepository';
 import type {LocalizedMessage} from '../../utils/userError';
 import {preserveChat} from './preserveChat';
+import {preserveCommentDrafts} from './preserveCommentDrafts';
 import {
   type LedgerScope,
   preserveDeletedWork,
@@ -21,7 +22,9 @@ export async function removeLedger(
   await (reason === 'revoked'
     ? preserveRevokedWork(scope)
     : preserveDeletedWork(scope, reason));
-  await preserveChat(scope, {reason, ledgerName: ledger?.name ?? ''});
+  const origin = {reason, ledgerName: ledger?.name ?? ''} as const;
+  await preserveChat(scope, origin);
+  await preserveCommentDrafts(scope, origin);
   await deleteLedgerRows(transaction, ledgerId);
   // The owner's devices keep the tombstone, to delete the ledger again if a restored backup contains it.
   if (cause === 'deleted' && ledger?.ownerId === userId) {
