@@ -6,7 +6,7 @@ import {defineWords} from '../../phraseMatcher';
 export const COMPLETION_WORDS = defineWords`
   paid|spent|bought|purchased|used|charged|debited|deducted|billed|withdrawn|withdrew|sent|transferred|remitted|made
   taken|collected|processed|posted|approved|authorised|authorized|initiated|conducted|performed|executed|done|settled
-  cleared|renewed|recharged|topped|received|confirmed|placed|occurred|earned|left your|went through|gone through
+  cleared|renewed|recharged|topped|received|confirmed|placed|applied|occurred|earned|left your|went through|gone through
   complete|completed|success|successful|successfully|berhasil|thank you|thanks|had|has a|there was|pending at
   not present|exceeded|exceeds|over|above|more than|greater than`;
 
@@ -36,7 +36,7 @@ export const CHINESE_CLAUSE_ENDINGS = combineKeywords({
   payee: defineKeywords`^(?:于|用于|给|商户)`,
   balance: defineKeywords`^(?:可用|当前|账户|活期|交易后)?[余额]`,
   paymentNoun: defineKeywords`^[^于]{0,12}(?:交易|消费|支出|支付|扣款|业务)$`,
-  completion: defineKeywords`(?:成功|完成)$|^已.{0,32}(?:扣[款除缴费收]|支付|入账|[转汇]出|[结缴]清)$`,
+  completion: defineKeywords`(?:成功|完成)$|^已.{0,32}(?:扣[款除缴费收]|支付|[入到]账|[转汇]出|[结缴]清)$`,
 });
 
 export const STATUS_FIELD =
@@ -47,7 +47,7 @@ export const COMPLETED_STATUSES = defineKeywords`^pending$|delivered|成功|完�
 
 /** These outweigh a word of completion. They count only in the amount's sentence and in the title. */
 export const NON_FACTUAL_WORDS = combineKeywords({
-  negation: defineKeywords`\b(?:can)?not\b(?! present)|n't\b|没有?(?:通过|成功|完成)|未(?![来名央])|被限`,
+  negation: defineKeywords`\b(?:can)?not\b(?! present)|n't\b|没有?(?:通过|成功|完成|能)|未(?![来名央])|被限`,
   future: defineKeywords`
     \b(?:will|shall|would|gets)\b(?<!\b(?:at|to)\swill)|'ll\b|\bto\sbe\b
     将(?!军)|正在|预计|预约转|付款日(?!期)|开通|签约`,

@@ -35,9 +35,9 @@ export const NON_EXPENSE_MARKERS = combineKeywords({
   request: defineKeywords`
     \b(?<!\bas\s)request(?:ed|ing|s)\b|payment request|upcoming|scheduled (?:for|on)|\b(?:pay|send)\snow
     (?:confirm|review|approve|awaiting|pending) (?:your |this |the )?(?:payment|transfer|purchase)
-    待(?:支付|付款|缴|扣)|等待.{0,2}付款|(?:立即|确认|去|继续)(?:支付|付款)|提交订单|欠费|剩余时间|缴费截止|预通知|[备存]足`,
+    待(?:支付|付款|缴|扣)|等待.{0,2}付款|(?:立即|确认|去|继续)(?:支付|付款)|提交订单|欠费|剩余时间|缴费截止|预通知|续费提醒|[备存]足`,
   fraudCheck: defineKeywords`
-    \b(?:reply|text) (?:yes|y|1)\b|(?:is|was) (?:this|it) you|do you recogni|\battempt|是否.{0,4}本人|可疑`,
+    \b(?:reply|text) (?:yes|y|1)\b|(?:is|was) (?:this|it) you|do you recogni|unusual activity|\battempt|是否.{0,4}本人|可疑`,
   hold: defineKeywords`\bpre auth|\bhold\b|预授权(?!完成)|冻结|حجز مبلغ`,
   oneTimePassword: defineKeywords`
     \botp\b|\btac\b|one time (?:pass|pin|code)|(?:verification|security|secure|purchase) code|passcode
@@ -46,7 +46,7 @@ export const NON_EXPENSE_MARKERS = combineKeywords({
     \bmin(?:imum)? (?:amount |amt |payment )?due|\bstatement (?:is ready|for|of|bal|date)|billing (?:period|cycle)
     最低还款|应还|还款日(?!期)|账单已出|已出账`,
   cardRepayment: defineKeywords`
-    payment.{0,40}\b(?:to|towards) your.{0,24}\bcard|received.{0,70}\bcredit card|credit card :? (?:re)?payment|payment thank you
+    payment.{0,40}\b(?:to|towards) your(?! bill).{0,24}\bcard|received.{0,70}\bcredit card|credit card :? (?:re)?payment|payment thank you
     感谢您的?还款|(?:信用卡|花呗|白条).{0,2}还款|卡.{0,24}还款(?:人民币|成功|\d)|سداد بطاقة`,
   ownAccountTransfer: defineKeywords`
     between (?:your|my|own) accounts|\bown account|\b(?:to|into)\s[^.\n]{0,24}\b(?:savings?|saver|vault)\b
@@ -62,7 +62,7 @@ export const NON_EXPENSE_MARKERS = combineKeywords({
 export const DEBIT_WORDS = combineKeywords({
   spending: defineKeywords`
     purchas|\bbought|\bpaid|\bspen(?:t|ding)|charg(?:e|ing)|\bchrg|instal+ment|top(?:ped)? up|\bsale\b
-    (?<!微信)支付(?![宝至])|付[款费\d]|[实已线]付|消费(?![贷券满限])|收取|结清|[实已]缴|[缴交][费纳]|购[买物票]|已购|还款|充值|加油`,
+    (?<!微信)支付(?![宝至])|付[款费\d]|[实已线]付|消费(?![贷券满限])|收取|结清|[实已]缴|[缴交][费纳]|购[买物票]|已购|还款|归还|充值|加油`,
   cardUse: defineKeywords`\bused\b|\busing\b|\bauthori[sz]|approved(?<!(?:loan|limit).{0,48})|^pos\b|刷卡|签账|快捷|预授权`,
   withdrawal: defineKeywords`
     \bdebit(?! card)|[\d:]\s?dr\b|\bdr amt|deducted|withdr|\bche(?:que|ck)\b

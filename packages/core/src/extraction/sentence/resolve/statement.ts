@@ -17,8 +17,10 @@ export interface Statement {
   tokens: Token[];
 }
 
+/** `won` is a currency token and also a verb. */
 const isOutsidePrice = (token: Token) =>
-  token.type !== 'currency' && !isWordOf(token, 'approximation');
+  (token.type !== 'currency' || isWordOf(token, 'predicate')) &&
+  !isWordOf(token, 'approximation');
 const isKind = matchTypes('business', 'personal');
 const isTopic = (token: Token) =>
   isDescriptive(token) && !isWordOf(token, 'thirdParty');
