@@ -6,6 +6,8 @@ import {
 import {useState} from 'react';
 import type {ExpenseFields} from '../../types/draft';
 
+const SIGN_PATTERN = /[-+−–—－＋]/;
+
 export type ExpenseForm = ReturnType<typeof useExpenseForm>;
 
 /** Holds only what the user has changed, so a field that another device edits meanwhile shows its new value. */
@@ -16,19 +18,27 @@ export function useExpenseForm(storedFields: ExpenseFields) {
   const amountText =
     typedAmount ?? storedFields.amount?.replace(/\.00$/, '') ?? '';
   const {error: amountError} = parseAmountInput(amountText);
+  const isRefund = isNegativeAmount(fields.amount ?? amountText);
 
   const changeFields = (newChanges: Partial<ExpenseFields>) =>
     setChanges(previousChanges => ({...previousChanges, ...newChanges}));
 
-  function changeAmountText(text: string) {
+  function setAmountText(text: string) {
     setTypedAmount(text);
     changeFields({amount: parseAmountInput(text).amount});
   }
 
   /** Decimal keypads have no minus key. */
-  function setIsRefund(isRefund: boolean) {
+  function setIsRefund(isOn: boolean) {
     const magnitude = getAbsoluteAmount(fields.amount ?? amountText);
-    changeAmountText(isRefund ? `-${magnitude}` : magnitude);
+    setAmountText(isOn ? `-${magnitude}` : magnitude);
+  }
+
+  /** Retyping a refund's amount keeps its sign, unless the edit deletes the sign alone. */
+  function changeAmountText(text: string) {
+    const isSignDeleted = text !== '' && text === amountText.slice(1);
+    const needsSign = isRefund && !isSignDeleted && !SIGN_PATTERN.test(text);
+    setAmountText(needsSign ? `-${text}` : text);
   }
 
   return {
@@ -38,7 +48,7 @@ export function useExpenseForm(storedFields: ExpenseFields) {
     amountText,
     amountError:
       amountError === 'missing' || amountText === '-' ? null : amountError,
-    isRefund: isNegativeAmount(fields.amount ?? amountText),
+    isRefund,
     changeFields,
     changeAmountText,
     setIsRefund,

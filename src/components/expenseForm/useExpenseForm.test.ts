@@ -1,0 +1,36 @@
+import {act, renderHook} from '@testing-library/react-native';
+import {useExpenseForm} from './useExpenseForm';
+
+const renderForm = amount => renderHook(() => useExpenseForm({amount})).result;
+
+it.each([
+  [
+    'keeps the sign of a refund whose text is replaced',
+    '-620.00',
+    ['6'],
+    '-6.00',
+  ],
+  [
+    'keeps the sign of a refund whose text is erased',
+    '-6.00',
+    ['-', '', '-7'],
+    '-7.00',
+  ],
+  ['adds no second sign to a pasted amount', '-620.00', ['−600'], '-600.00'],
+  ['ends a refund when only its sign is deleted', '-620.00', ['620'], '620.00'],
+  ['adds no sign to a payment', '620.00', ['', '6'], '6.00'],
+])('%s', (_title, storedAmount, typedTexts, expectedAmount) => {
+  const form = renderForm(storedAmount);
+  for (const text of typedTexts) {
+    act(() => form.current.changeAmountText(text));
+    expect(form.current.isRefund).toBe(expectedAmount.startsWith('-'));
+  }
+  expect(form.current.changes).toEqual({amount: expectedAmount});
+});
+
+it('ends a refund with the switch, also while the amount is empty', () => {
+  const form = renderForm('-620.00');
+  act(() => form.current.changeAmountText(''));
+  act(() => form.current.setIsRefund(false));
+  expect(form.current).toMatchObject({amountText: '', isRefund: false});
+});
