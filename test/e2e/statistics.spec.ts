@@ -16,6 +16,7 @@ test('statistics follow the period and filters, and open the expenses of a categ
   await openTab(page, 'Statistics');
   const total = page.getByRole('group', {name: 'Total'});
   await expect(total).toContainText('¥400.00');
+  await expect(page.getByText('the month before')).toHaveCount(0);
 
   await openTab(page, 'Chat');
   await recordExpense(page, 'refund taxi 40 CNY, personal');

@@ -37,9 +37,13 @@ function describeChange(
   t: TFunction,
   {selection, total, previousTotal}: Statistics,
 ): string {
+  // The change from an empty period would only repeat the total.
+  if (previousTotal === '0.00') {
+    return '';
+  }
   const baseline = t(`statistics.baselines.${selection.period}`);
   if (total === previousTotal) {
-    return total === '0.00' ? '' : t('statistics.unchanged', {baseline});
+    return t('statistics.unchanged', {baseline});
   }
   const change = sumAmounts([total, negateAmount(previousTotal)]);
   const amount = formatCny(getAbsoluteAmount(change));

@@ -8,6 +8,7 @@ import {findNearestBar} from './findNearestBar';
 const BAR_WIDTH_RATIO = 0.7;
 const MAX_BAR_WIDTH = 32;
 const ROUNDED_CORNERS = {topLeft: 3, topRight: 3};
+const UNSELECTED_OPACITY = 0.45;
 const MIN_DRAG_DISTANCE = 8;
 
 export interface ChartBar {
@@ -28,6 +29,7 @@ export function TrendPlot({bars, selectedIndex, onSelect}: TrendPlotProps) {
   const {colors} = useTheme();
   const [plotWidth, setPlotWidth] = useState(1);
   const values = bars.map(bar => bar.value);
+  const isRefund = (index: number) => (values[index] ?? 0) < 0;
 
   const selectBar = ({x}: {x: number}) =>
     onSelect(findNearestBar(values, x / plotWidth));
@@ -58,13 +60,24 @@ export function TrendPlot({bars, selectedIndex, onSelect}: TrendPlotProps) {
             chartBounds,
             barWidth: Math.min(slotWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH),
             roundedCorners: ROUNDED_CORNERS,
-            color: colors.accent,
           };
           return (
             <>
-              <Bar {...barProps} points={points.value} opacity={0.45} />
               <Bar
                 {...barProps}
+                color={colors.accent}
+                opacity={UNSELECTED_OPACITY}
+                points={points.value.filter((_, index) => !isRefund(index))}
+              />
+              <Bar
+                {...barProps}
+                color={colors.success}
+                opacity={UNSELECTED_OPACITY}
+                points={points.value.filter((_, index) => isRefund(index))}
+              />
+              <Bar
+                {...barProps}
+                color={isRefund(selectedIndex) ? colors.success : colors.accent}
                 points={points.value.slice(selectedIndex, selectedIndex + 1)}
               />
             </>
