@@ -15,6 +15,7 @@ import {
 import {hasSucceeded} from '../store/hasSucceeded';
 import {useListTagsQuery} from '../store/tagEndpoints';
 import type {LedgerTabParamList} from '../types/routes';
+import {SubmittedClaimContainer} from './SubmittedClaimContainer';
 
 export function ReimbursementContainer({
   navigation,
@@ -49,6 +50,7 @@ export function ReimbursementContainer({
       query={
         [summaryQuery, detailsQuery].find(({isError}) => isError) ?? listQuery
       }
+      submittedClaim={<SubmittedClaimContainer controls={controls} />}
       exportControls={exportControls}
       onLoadMore={() => hasNextPage && fetchNextPage()}
       onSaveDetails={details => hasSucceeded(saveDetails(details))}

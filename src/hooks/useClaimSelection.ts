@@ -5,7 +5,10 @@ import type {CheckState, ClaimControls, ClaimView} from '../types/claim';
 import {canEditExpenses} from '../utils/canEditExpenses';
 import {getRecordKey, includesKey} from '../utils/recordKeys';
 
-const ALL_CHECKED: CheckState = {isCheckedByDefault: true, toggledKeys: []};
+export const ALL_CHECKED: CheckState = {
+  isCheckedByDefault: true,
+  toggledKeys: [],
+};
 
 /** Starts with all of the user's own pending expenses. A viewer has none in this ledger, and starts with everyone's. */
 export function useClaimSelection(): ClaimControls {

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {QueryState, type QueryStatus} from '../components/common/QueryState';
@@ -23,6 +24,8 @@ interface ReimbursementScreenProps extends ClaimActionsProps {
   details: ClaimDetails | undefined;
   availableTags: string[];
   query: QueryStatus;
+  /** Shown while nothing is pending. */
+  submittedClaim: ReactNode;
   onLoadMore(): void;
   onSaveDetails(details: ClaimDetails): Promise<boolean>;
   onOpenChat(): void;
@@ -33,6 +36,7 @@ export function ReimbursementScreen({
   details,
   availableTags,
   query,
+  submittedClaim,
   onLoadMore,
   onSaveDetails,
   onOpenChat,
@@ -70,6 +74,9 @@ export function ReimbursementScreen({
                 {hasExpenses && (
                   <ClaimOptions details={details} onSave={onSaveDetails} />
                 )}
+                {!hasExpenses &&
+                  controls.view.status === 'pending' &&
+                  submittedClaim}
               </View>
             </>
           }

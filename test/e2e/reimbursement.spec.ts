@@ -134,6 +134,22 @@ test('acceptance 9: coverage lists the missing receipt; acceptance 10: Export ZI
   ]);
 });
 
+test('with nothing pending, a notice totals the submitted expenses and opens them', async ({
+  page,
+}) => {
+  await createFirstLedger(page);
+  await recordExpense(page, 'Hotel 1728 CNY, business');
+  await recordExpense(page, 'Taxi 108.96 CNY, business');
+  await openTab(page, 'Reimbursement');
+  await getButton(page, 'Mark submitted').click();
+  await getButton(
+    page,
+    '2 submitted expenses await payment: ¥1,836.96',
+  ).click();
+  await getButton(page, 'Mark reimbursed').click();
+  await expect(page.getByText('2 expenses marked Reimbursed')).toBeVisible();
+});
+
 test('a viewer exports a package, but cannot change a status or add a receipt', async ({
   openDevice,
 }) => {

@@ -47,6 +47,9 @@ export const en = {
   submitOffer_one: 'Sent it to finance? Mark this expense as submitted.',
   submitOffer_other:
     'Sent it to finance? Mark these {{count, number}} expenses as submitted.',
+  awaitingPayment_one: '{{count}} submitted expense awaits payment: {{amount}}',
+  awaitingPayment_other:
+    '{{count, number}} submitted expenses await payment: {{amount}}',
   empty: {
     pending: {
       title: 'Nothing to claim',
@@ -108,6 +111,7 @@ export const zh: Translation<typeof en> = {
   marked_other: '已将 {{count, number}} 笔标为“{{status}}”',
   nothingMarked: '这些账目已有变动，无需再标记。',
   submitOffer_other: '已经发给财务了？把这 {{count, number}} 笔标为已提交吧。',
+  awaitingPayment_other: '已提交 {{count, number}} 笔，{{amount}} 等待到账',
   empty: {
     pending: {
       title: '没有待报销的账目',
