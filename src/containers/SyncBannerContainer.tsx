@@ -11,7 +11,7 @@ import {
 } from '../store/syncEndpoints';
 import {ellipsizeText} from '../utils/ellipsizeText';
 
-const MAX_LEDGER_NAME_LENGTH = 16;
+const MAX_LEDGER_NAME_LENGTH = 24;
 
 const PROBLEM_ICONS = {
   needs_update: 'download',

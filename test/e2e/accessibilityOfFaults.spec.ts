@@ -145,7 +145,7 @@ test('banners state a full quota, the problem of a ledger, and the progress of a
   await getButton(page, 'Back').click();
   await getButton(page, 'Settings').click();
   for (const [status, expectedText] of [
-    ['unavailable', '“Family househol…” will sync again'],
+    ['unavailable', '“Family household in Riy…” will sync again'],
     ['ledger_limit', 'you already have 200 ledgers. Delete one first.'],
   ]) {
     await overrideSyncResults(page, {status});

@@ -27,7 +27,7 @@ export const en = {
     storage_limit:
       'Receipts in “{{name}}” cannot sync: its owner’s {{gigabytes, number(maximumSignificantDigits: 3)}}\u00a0GB of cloud storage is full',
     own_storage_limit:
-      'Your {{gigabytes, number(maximumSignificantDigits: 3)}}\u00a0GB of cloud storage is full. Remove old receipts to sync new ones.',
+      'Your {{gigabytes, number(maximumSignificantDigits: 3)}}\u00a0GB of cloud storage is full. Remove some old receipts.',
   },
 };
 
