@@ -6,14 +6,14 @@ import {DevPanel} from './panel/DevPanel';
 import {createBrowserServices} from './platform';
 import {loadSampleData} from './sampleData/loadSampleData';
 
-/** The database opens while the assets load. No screen is shown, and nothing uses Skia, before both are ready. */
-export async function mountApp(assetsLoaded: Promise<unknown>): Promise<void> {
+/** The database opens while the fonts load, and no screen is shown before both are ready. */
+export async function mountApp(fontsLoaded: Promise<unknown>): Promise<void> {
   const platformServices = createBrowserServices();
   const {sqlite} = platformServices;
   platformServices.sqlite = {
     ...sqlite,
     openDatabase: fileName =>
-      sqlite.openDatabase(fileName).finally(() => assetsLoaded),
+      sqlite.openDatabase(fileName).finally(() => fontsLoaded),
   };
   // As on a phone, a link applies to one start of the app.
   const initialUrl = await Linking.getInitialURL();

@@ -17,6 +17,7 @@ import {pdfRenderer} from './pdfRenderer';
 import {permissions} from './permissions';
 import {createSecureStorage} from './secureStorage';
 import {shareSheet} from './shareSheet';
+import {loadSkia} from './skia';
 import {speech} from './speech';
 import {sqlite} from './sqlite';
 import {textRecognizer} from './textRecognizer';
@@ -35,6 +36,7 @@ export function createBrowserServices(): PlatformServices {
     identity,
     incomingShares,
     keyValueStorage: AsyncStorage,
+    loadSkia,
     // In a browser, Skia cannot use the system's fonts.
     loadWatermarkFonts: () =>
       loadWatermarkFonts([

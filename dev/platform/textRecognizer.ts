@@ -2,6 +2,7 @@ import type {Tensor} from 'onnxruntime-web';
 import {createOnnxTextRecognizer} from '../../src/platform/onnxTextRecognizer';
 import {externalFiles} from './externalFiles';
 import {importVendorModule} from './importVendorModule';
+import {loadSkia} from './skia';
 
 async function loadRuntime() {
   const runtime = await importVendorModule<typeof import('onnxruntime-web')>(
@@ -14,6 +15,6 @@ async function loadRuntime() {
 }
 
 export const textRecognizer = createOnnxTextRecognizer<Tensor>(
-  externalFiles,
+  {externalFiles, loadSkia},
   loadRuntime,
 );

@@ -1,4 +1,4 @@
-import type {SkData} from '@shopify/react-native-skia';
+import type {SkData, Skia} from '@shopify/react-native-skia';
 import type {ComponentType} from 'react';
 import type {Billing} from './billing';
 import type {Clock} from './clock';
@@ -36,7 +36,9 @@ export interface PlatformServices {
   identity: IdentityProvider;
   incomingShares: IncomingShares;
   keyValueStorage: KeyValueStorage;
-  /** In order of preference. */
+  /** Nothing may use Skia, or a library that draws with it, before this resolves. */
+  loadSkia(): Promise<typeof Skia>;
+  /** In order of preference. Skia must be loaded. */
   loadWatermarkFonts(): Promise<SkData[]>;
   network: NetworkMonitor;
   pdfRenderer: PdfRenderer;
@@ -48,3 +50,8 @@ export interface PlatformServices {
   textRecognizer: TextRecognizer;
   widgets: HomeScreenWidgets;
 }
+
+export type ImageServices = Pick<
+  PlatformServices,
+  'externalFiles' | 'loadSkia'
+>;

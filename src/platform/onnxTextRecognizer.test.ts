@@ -16,7 +16,7 @@ const EMPTY_CONTENT = {text: '', qrPayloads: []};
 
 /** Its runtime finds no text. */
 function createRecognizer() {
-  const {externalFiles} = createTestPlatform();
+  const platform = createTestPlatform();
   const openSessions = new Set();
   const createSession = jest.fn(async uri => {
     openSessions.add(uri);
@@ -32,9 +32,9 @@ function createRecognizer() {
     Tensor: class {},
     InferenceSession: {create: createSession},
   }));
-  const recognizer = createOnnxTextRecognizer(externalFiles, loadRuntime);
+  const recognizer = createOnnxTextRecognizer(platform, loadRuntime);
   const recognizeText = () =>
-    recognizer.recognizeText(externalFiles.addFile().uri);
+    recognizer.recognizeText(platform.externalFiles.addFile().uri);
   return {recognizeText, loadRuntime, createSession, openSessions};
 }
 

@@ -1,5 +1,4 @@
 /** `TextRecognizer` on PP-OCR, for Android and the browser, which each pass their own build of ONNX Runtime. */
-import {Skia} from '@shopify/react-native-skia';
 import {LIMITS} from '@tallygoose/core';
 import {
   loadModels,
@@ -10,7 +9,7 @@ import {
 import {Mutex} from 'async-mutex';
 import {Asset} from 'expo-asset';
 import {withImageSource} from '../utils/images/imageSource';
-import type {ExternalFiles} from './externalFiles';
+import type {ImageServices} from './index';
 import type {TextRecognizer} from './textRecognizer';
 
 /** Long enough for the next page or photo to reuse the models, which hold hundreds of megabytes. */
@@ -37,7 +36,7 @@ async function loadBundledModels<Tensor>(
 
 /** `loadRuntime` is not called before the first image. */
 export function createOnnxTextRecognizer<Tensor>(
-  externalFiles: ExternalFiles,
+  {externalFiles, loadSkia}: ImageServices,
   loadRuntime: () => Promise<OnnxRuntime<Tensor>>,
 ): TextRecognizer {
   const mutex = new Mutex();
@@ -60,7 +59,7 @@ export function createOnnxTextRecognizer<Tensor>(
       const models = (loadedModels ??= await loadBundledModels(
         await loadRuntime(),
       ));
-      return await withImageSource(Skia, bytes, source =>
+      return await withImageSource(await loadSkia(), bytes, source =>
         recognizeImage(models, source),
       );
     } finally {

@@ -59,6 +59,8 @@ export function createImportServices(fileStorage) {
       },
     },
 
+    loadSkia: async () => require('@shopify/react-native-skia').Skia,
+
     pdfRenderer: {
       async openDocument(uri) {
         const content = Buffer.from(await readUri(uri)).toString('latin1');

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {Pie, PolarChart} from 'victory-native';
 import {spacing} from '../../styles/theme';
+import {useIsChartReady} from './useIsChartReady';
 
 interface CategoryPieProps {
   /** The text alternative. */
@@ -9,15 +10,18 @@ interface CategoryPieProps {
 }
 
 export function CategoryPie({label, slices}: CategoryPieProps) {
+  const isReady = useIsChartReady();
   return (
     <View accessible role="img" aria-label={label} style={styles.chart}>
-      <PolarChart
-        data={slices}
-        labelKey="label"
-        valueKey="share"
-        colorKey="color">
-        <Pie.Chart innerRadius="55%" startAngle={-90} />
-      </PolarChart>
+      {isReady && (
+        <PolarChart
+          data={slices}
+          labelKey="label"
+          valueKey="share"
+          colorKey="color">
+          <Pie.Chart innerRadius="55%" startAngle={-90} />
+        </PolarChart>
+      )}
     </View>
   );
 }

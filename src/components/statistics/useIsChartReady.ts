@@ -1,5 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect, useState} from 'react';
+import {usePlatform} from '../../contexts/PlatformContext';
 import {scheduleBackgroundTasks} from '../../utils/backgroundTasks';
 
 /**
@@ -7,21 +8,24 @@ import {scheduleBackgroundTasks} from '../../utils/backgroundTasks';
  * background, and the chart mounts after the frame that first shows the screen.
  */
 export function useIsChartReady(): boolean {
+  const {loadSkia} = usePlatform();
   const [isReady, setIsReady] = useState(false);
   useEffect(
     () =>
       scheduleBackgroundTasks(
         () => require('react-native-reanimated'),
-        () => require('@shopify/react-native-skia'),
-        () => require('victory-native'),
+        () => loadSkia(),
+        () => loadSkia().then(() => require('victory-native')),
       ),
-    [],
+    [loadSkia],
   );
   useFocusEffect(
     useCallback(() => {
-      const frameId = requestAnimationFrame(() => setIsReady(true));
+      const frameId = requestAnimationFrame(() =>
+        loadSkia().then(() => setIsReady(true)),
+      );
       return () => cancelAnimationFrame(frameId);
-    }, []),
+    }, [loadSkia]),
   );
   return isReady;
 }

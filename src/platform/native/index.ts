@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {Skia} from '@shopify/react-native-skia';
 import {requireNativeModule} from 'expo';
 import {getLocales} from 'expo-localization';
 import {Platform} from 'react-native';
@@ -37,6 +38,8 @@ import {createIosWidgets} from './widgets/iosWidgets';
 
 type CommonServices = ReturnType<typeof createCommonServices>;
 
+const loadSkia = async () => Skia;
+
 function createCommonServices({apiUrl}: BuildConfig) {
   return {
     apiUrl,
@@ -46,12 +49,13 @@ function createCommonServices({apiUrl}: BuildConfig) {
     filePicker,
     fileStorage,
     keyValueStorage: AsyncStorage,
+    loadSkia,
     loadWatermarkFonts,
     network: createNetworkMonitor(),
     secureStorage: createSecureStorage(AsyncStorage),
     shareSheet,
     sqlite: expoSqliteProvider,
-    textRecognizer: createTextRecognizer(),
+    textRecognizer: createTextRecognizer({externalFiles, loadSkia}),
   };
 }
 

@@ -1,4 +1,3 @@
-import {Skia} from '@shopify/react-native-skia';
 import type {Expense, RecordKey} from '@tallygoose/core';
 import {includeAttachments} from '../../database/attachmentRepository';
 import {listClaimKeys, readClaimDetails} from '../../database/claimRepository';
@@ -85,7 +84,7 @@ export function exportPackage(
     };
     await downloadReceipts(context, expenses, request);
     renderWatermark ??= createWatermarkRenderer(
-      Skia,
+      await platform.loadSkia(),
       await platform.loadWatermarkFonts(),
     );
     const entries = createPackageEntries(

@@ -1,11 +1,10 @@
-import {Skia} from '@shopify/react-native-skia';
 import {LIMITS} from '@tallygoose/core';
 import {
   getArea,
   getScaleForArea,
   type Size,
 } from '@tallygoose/core/recognition';
-import type {ExternalFiles} from '../../platform/externalFiles';
+import type {ImageServices} from '../../platform';
 import {
   decodeOnWhite,
   disposeAfter,
@@ -33,7 +32,7 @@ function getScaleWithinLimits(size: Size, pixelCount: number): number {
 }
 
 async function encodeOnWhite(
-  externalFiles: ExternalFiles,
+  {externalFiles, loadSkia}: ImageServices,
   {type, uri}: ImageFile,
   scale: number,
 ): Promise<Uint8Array> {
@@ -47,14 +46,14 @@ async function encodeOnWhite(
     .catch(createFailureHandler(failure));
   return format === 'jpeg'
     ? bytes
-    : disposeAfter(decodeOnWhite(Skia, bytes), image =>
+    : disposeAfter(decodeOnWhite(await loadSkia(), bytes), image =>
         encodeJpeg(image, JPEG_QUALITY),
       );
 }
 
 /** Returns `image` as an upright JPEG on white, without metadata and within the byte limit of an attachment. */
 export async function encodeOriginal(
-  externalFiles: ExternalFiles,
+  imageServices: ImageServices,
   image: ImageFile,
 ): Promise<Uint8Array> {
   const minScale = MIN_SHORT_SIDE_LENGTH / Math.min(image.width, image.height);
@@ -67,7 +66,7 @@ export async function encodeOriginal(
     ;
     scale *= Math.SQRT1_2
   ) {
-    const bytes = await encodeOnWhite(externalFiles, image, scale);
+    const bytes = await encodeOnWhite(imageServices, image, scale);
     if (bytes.length <= LIMITS.attachmentBytes) {
       return bytes;
     }
@@ -75,11 +74,11 @@ export async function encodeOriginal(
 }
 
 export function encodeThumbnail(
-  externalFiles: ExternalFiles,
+  imageServices: ImageServices,
   image: ImageFile,
 ): Promise<Uint8Array> {
   return encodeOnWhite(
-    externalFiles,
+    imageServices,
     image,
     getScaleWithinLimits(image, THUMBNAIL_PIXEL_COUNT),
   );

@@ -46,7 +46,7 @@ export async function importAttachment(
   const mimeType = isPdf ? 'application/pdf' : 'image/jpeg';
   const bytes = isPdf
     ? await readPdf(externalFiles, file)
-    : await encodeOriginal(externalFiles, file);
+    : await encodeOriginal(platform, file);
   try {
     await fileStorage.writeFile(getOriginalPath(location, mimeType), bytes);
     const pageCount = await writePageImages(platform, location, mimeType);

@@ -15,7 +15,7 @@ import {renderPdfPages} from './renderPdfPages';
 
 export type ImportPlatform = Pick<
   PlatformServices,
-  'externalFiles' | 'fileStorage' | 'pdfRenderer'
+  'externalFiles' | 'fileStorage' | 'loadSkia' | 'pdfRenderer'
 >;
 
 /** Returns the page count. */
@@ -39,10 +39,11 @@ export async function writePageImages(
 }
 
 export async function writeThumbnail(
-  {externalFiles, fileStorage}: ImportPlatform,
+  platform: ImportPlatform,
   location: AttachmentLocation,
   mimeType: AttachmentMimeType,
 ): Promise<void> {
+  const {externalFiles, fileStorage} = platform;
   const uri = await fileStorage.getFileUri(
     getPageImagePath(location, mimeType, 0),
   );
@@ -55,7 +56,7 @@ export async function writeThumbnail(
   }
   await fileStorage.writeFile(
     getThumbnailPath(location),
-    await encodeThumbnail(externalFiles, firstPage),
+    await encodeThumbnail(platform, firstPage),
   );
 }
 
