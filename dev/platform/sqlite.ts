@@ -9,17 +9,22 @@ const LOCK_TIMEOUT_MS = 2_000;
 
 let startup: Promise<boolean> | undefined;
 
-/** Only one tab of an origin can open SQLite's files. The lock is held until the page closes. */
-function acquireLock(): Promise<boolean> {
+/** A granted lock is held until the page closes. */
+function requestLock(options: LockOptions): Promise<boolean> {
   return new Promise(resolve => {
     navigator.locks
-      .request('sqlite', {signal: AbortSignal.timeout(LOCK_TIMEOUT_MS)}, () => {
-        resolve(true);
-        return new Promise(() => {});
+      .request('sqlite', options, lock => {
+        resolve(lock !== null);
+        return lock && new Promise(() => {});
       })
       .catch(() => resolve(false));
   });
 }
+
+/** Only one tab of an origin can open SQLite's files. The first request has no timeout, which a slow start could exceed. */
+const acquireLock = async () =>
+  (await requestLock({ifAvailable: true})) ||
+  requestLock({signal: AbortSignal.timeout(LOCK_TIMEOUT_MS)});
 
 /** Starts SQLite's worker, which a phone does not need. Resolves with false if another tab has the lock. */
 export function startSqlite(): Promise<boolean> {
