@@ -1,6 +1,7 @@
 import {
   postponeBackgroundTasks,
   scheduleBackgroundTasks,
+  scheduleIdleTasks,
 } from './backgroundTasks';
 
 let completedNames;
@@ -52,4 +53,16 @@ it('continues after a task throws', () => {
   expect(() => jest.advanceTimersToNextTimer()).toThrow('Expected failure');
   jest.runAllTimers();
   expect(completedNames).toEqual(['next']);
+});
+
+it('runs an idle task last, and not between the autosaves of typed text', () => {
+  scheduleIdleTasks(() => completedNames.push('idle'));
+  scheduleTasks('background');
+  for (let index = 0; index < 5; index++) {
+    jest.advanceTimersByTime(1_000);
+    postponeBackgroundTasks();
+  }
+  expect(completedNames).toEqual(['background']);
+  jest.runAllTimers();
+  expect(completedNames).toEqual(['background', 'idle']);
 });

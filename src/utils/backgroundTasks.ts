@@ -1,28 +1,45 @@
 /** Work that prepares what the user may need next. One task runs at a time, each after a pause in other work. */
-const PAUSE_MS = 200;
+type Task = () => unknown;
 
-const pendingTasks = new Set<() => void>();
+interface TaskQueue {
+  pauseMs: number;
+  tasks: Set<Task>;
+}
+
+const backgroundQueue: TaskQueue = {pauseMs: 200, tasks: new Set()};
+/** Its pause is longer than the interval at which typing saves its text. */
+const idleQueue: TaskQueue = {pauseMs: 1_500, tasks: new Set()};
+
 let timeout: ReturnType<typeof setTimeout> | undefined;
 
 /** Starts the pause before the next task again. */
 export function postponeBackgroundTasks(): void {
   clearTimeout(timeout);
-  const [task] = pendingTasks;
+  const {pauseMs, tasks} =
+    backgroundQueue.tasks.size > 0 ? backgroundQueue : idleQueue;
+  const [task] = tasks;
   if (task) {
     timeout = setTimeout(() => {
-      pendingTasks.delete(task);
+      tasks.delete(task);
       postponeBackgroundTasks();
       task();
-    }, PAUSE_MS);
+    }, pauseMs);
   }
 }
 
-/** Runs `tasks` after those that were scheduled earlier. Returns a function that cancels the remaining ones. */
-export function scheduleBackgroundTasks(...tasks: (() => void)[]): () => void {
-  tasks.forEach(task => pendingTasks.add(task));
+function enqueueTasks(queue: TaskQueue, tasks: Task[]): () => void {
+  tasks.forEach(task => queue.tasks.add(task));
   postponeBackgroundTasks();
   return () => {
-    tasks.forEach(task => pendingTasks.delete(task));
+    tasks.forEach(task => queue.tasks.delete(task));
     postponeBackgroundTasks();
   };
 }
+
+/** Runs `tasks` after those that were scheduled earlier. Returns a function that cancels the remaining ones. */
+export const scheduleBackgroundTasks = (...tasks: Task[]) =>
+  enqueueTasks(backgroundQueue, tasks);
+
+/** For tasks that are long enough to delay a key. They run after all background tasks, and never during typing. */
+export const scheduleIdleTasks = (...tasks: Task[]) =>
+  enqueueTasks(idleQueue, tasks);

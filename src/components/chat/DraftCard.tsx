@@ -135,7 +135,6 @@ export function DraftCard({
                 onPress={() =>
                   actions.confirmDraft(draft, {changes: {}, manualRate})
                 }
-                style={layout.grow}
               />
             </ButtonRow>
           </Columns>

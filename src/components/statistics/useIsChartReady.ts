@@ -1,18 +1,18 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect, useState} from 'react';
 import {usePlatform} from '../../contexts/PlatformContext';
-import {scheduleBackgroundTasks} from '../../utils/backgroundTasks';
+import {scheduleIdleTasks} from '../../utils/backgroundTasks';
 
 /**
- * The first chart starts Skia, which takes longer than the rest of its screen. So the libraries load in the
- * background, and the chart mounts after the frame that first shows the screen.
+ * The first chart starts Skia, which takes longer than the rest of its screen. So the libraries load while the app is
+ * idle, and the chart mounts after the frame that first shows the screen.
  */
 export function useIsChartReady(): boolean {
   const {loadSkia} = usePlatform();
   const [isReady, setIsReady] = useState(false);
   useEffect(
     () =>
-      scheduleBackgroundTasks(
+      scheduleIdleTasks(
         () => require('react-native-reanimated'),
         () => loadSkia(),
         () => loadSkia().then(() => require('victory-native')),
