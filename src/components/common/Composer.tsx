@@ -77,6 +77,7 @@ export function Composer({
   const [text, setText] = useState(initialText);
   // A send can fail before the cleared input has rendered.
   const latestTextRef = useRef(text);
+  const [heldHeight, setHeldHeight] = useState<number>();
   const canSend = sanitizeText(text) !== '' && !exceedsLength(text, maxLength);
 
   function changeText(newText: string) {
@@ -87,10 +88,17 @@ export function Composer({
 
   function submitText(send: SendText) {
     changeText('');
-    send(text);
+    return send(text);
   }
 
-  const sendText = () => canSend && submitText(onSend);
+  /** The cleared input keeps its height until the result appears, so that the list above moves once. */
+  async function sendText() {
+    if (canSend) {
+      setHeldHeight(inputRef.current?.offsetHeight);
+      await submitText(onSend);
+      setHeldHeight(undefined);
+    }
+  }
 
   useImperativeHandle(ref, () => ({
     focus: () => inputRef.current?.focus(),
@@ -122,7 +130,13 @@ export function Composer({
       {replacement || (
         <View style={styles.row}>
           {leading}
-          <View style={[styles.row, styles.field, ringStyle]}>
+          <View
+            style={[
+              styles.row,
+              styles.field,
+              ringStyle,
+              {minHeight: heldHeight},
+            ]}>
             <AppTextInput
               {...focusHandlers}
               ref={inputRef}
