@@ -23,6 +23,7 @@ const transformIgnorePatterns = [
 ];
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     {

@@ -1,6 +1,6 @@
 import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
-import {CHROMIUM_LAUNCH_OPTIONS} from './test/support/chromium';
+import {TEST_LAUNCH_OPTIONS} from './test/support/chromium';
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -13,7 +13,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: process.env.BASE_URL,
-    launchOptions: CHROMIUM_LAUNCH_OPTIONS,
+    launchOptions: TEST_LAUNCH_OPTIONS,
     actionTimeout: 30_000,
     // A click is lost when a sheet slides between its press and its release.
     contextOptions: {reducedMotion: 'reduce'},
