@@ -19,6 +19,7 @@ import type {Page} from '../types/page';
 import type {ThreadCursor, ThreadItem} from '../types/thread';
 import {createQueryFn} from './createQueryFn';
 import {KEYSET_PAGING} from './endpointOptions';
+import {flushNotifications} from './flushNotifications';
 import {localApi} from './localApi';
 import type {AppDispatch} from './store';
 import {taskApi} from './taskApi';
@@ -92,6 +93,7 @@ const chatApi = localApi.injectEndpoints({
               appendMessage(thread, sent),
             ),
           );
+          dispatch(flushNotifications());
         }
       },
       invalidatesTags: ['draft'],
@@ -118,6 +120,7 @@ const chatApi = localApi.injectEndpoints({
               replaceDraft(thread, expense),
             ),
           );
+          dispatch(flushNotifications());
         }
       },
       invalidatesTags: ['draft', 'expense', 'attachment'],
