@@ -3,7 +3,9 @@ import '@expo/metro-runtime';
 import './page.css';
 import {loadFonts} from './fonts';
 import {mountApp} from './mountApp';
+import {downloadSkia} from './platform/skia';
 import {startSqlite} from './platform/sqlite';
 
 startSqlite();
 mountApp(loadFonts());
+downloadSkia();

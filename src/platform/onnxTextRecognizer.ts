@@ -9,8 +9,8 @@ import {
 import {Mutex} from 'async-mutex';
 import {Asset} from 'expo-asset';
 import {withImageSource} from '../utils/images/imageSource';
-import type {ImageServices} from './index';
 import type {TextRecognizer} from './textRecognizer';
+import type {ImageServices} from './index';
 
 /** Long enough for the next page or photo to reuse the models, which hold hundreds of megabytes. */
 const IDLE_TIMEOUT_MS = 15_000;

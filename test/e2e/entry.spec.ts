@@ -146,6 +146,34 @@ test('drafts above the visible thread are counted, and the first is one tap away
   await expect(shortcut).toHaveCount(0);
 });
 
+test('the composer shrinks to one line in the frame that shows the draft', async ({
+  page,
+}) => {
+  const input = getTextBox(page, 'Message');
+  const field = input.locator('..');
+  const {height: emptyHeight} = await field.boundingBox();
+  await input.fill(
+    'dinner with the client at the airport hotel, 230 SAR, business',
+  );
+  const resizes = await field.evaluateHandle(element => {
+    const entries = [];
+    new ResizeObserver(() =>
+      entries.push({
+        height: element.offsetHeight,
+        hasDraft: document.querySelector('[aria-label=Draft]') !== null,
+      }),
+    ).observe(element);
+    return entries;
+  });
+  await getButton(page, 'Send').click();
+  await expect
+    .poll(() => resizes.jsonValue())
+    .toEqual([
+      {height: expect.any(Number), hasDraft: false},
+      {height: emptyHeight, hasDraft: true},
+    ]);
+});
+
 test('a new draft is shown whole at the end of a long thread', async ({
   page,
 }) => {

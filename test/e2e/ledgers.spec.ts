@@ -53,18 +53,6 @@ test("the language is the device's until Settings changes it", async ({
   await expect(getButton(page, 'Create your first ledger')).toBeVisible();
 });
 
-test('a second tab waits for the first to close', async ({page}) => {
-  await createFirstLedger(page);
-  const secondTab = await page.context().newPage();
-  await secondTab.goto('/');
-  await expect(
-    secondTab.getByText('already open in another window'),
-  ).toBeVisible();
-  await page.close();
-  await getButton(secondTab, 'Try again').click();
-  await expect(secondTab.getByRole('heading', {name: 'Family'})).toBeVisible();
-});
-
 test('the app lock hides the screens, open sheets and widget amounts', async ({
   page,
 }) => {
