@@ -24,9 +24,12 @@ test('the only tab starts even if its start exceeds the lock timeout', async ({
   page,
 }) => {
   await createFirstLedger(page);
-  const context = page.context();
-  const nextTab = await context.newPage();
-  await nextTab.goto('/metadata.json');
+  // A blank page of the same origin waits until the lock is free.
+  const nextTab = await page.context().newPage();
+  await nextTab.route('/blank', route =>
+    route.fulfill({contentType: 'text/html'}),
+  );
+  await nextTab.goto('/blank');
   await page.close();
   await nextTab.evaluate(() => navigator.locks.request('sqlite', () => {}));
   await nextTab.addInitScript(() => {
