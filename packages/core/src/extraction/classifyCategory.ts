@@ -26,6 +26,7 @@ const DESTINATION_PREFIX =
 const ORIGIN_SUFFIX = /^(?:到|附近|楼下|门口|旁边|对面)/;
 const VENUE_PREFIX = /(?:\b(?:at|in|on) (?:the )?|在)$/;
 const LESSON_SUFFIX = /^(?:[课班]| lesson)/;
+/** Makes the ingredient before it a part of a dish: `tuna sandwich`, `牛肉饭`. */
 const DISH_SUFFIX = /^(?: [a-z]|[饭面粉汤饼粥串羹包饺炒泡盖拌火汉沙披])/;
 
 /** Appends a copy of `phrases` in which the last English word of each is plural. */

@@ -15,6 +15,15 @@ export interface PatternRule<T> {
   parseMatch(match: RegExpExecArray): T | null;
 }
 
+/** Joins `alternatives` with `|`, in order. Their names only document them, and their own flags are ignored. */
+export function combinePatterns(
+  alternatives: Record<string, RegExp>,
+  flags?: string,
+): RegExp {
+  const sources = Object.values(alternatives).map(({source}) => source);
+  return new RegExp(sources.join('|'), flags);
+}
+
 /** Sorts `spans` by position. Of overlapping spans, the earliest is kept, then the longest. */
 export function removeOverlaps<T extends TextSpan>(spans: T[]): T[] {
   let previousEnd = 0;

@@ -9,7 +9,12 @@ import {
   type ResolvedCurrency,
   resolveCurrency,
 } from '../currency';
-import {findPatternMatches, removeOverlaps, type TextMatch} from '../textMatch';
+import {
+  combinePatterns,
+  findPatternMatches,
+  removeOverlaps,
+  type TextMatch,
+} from '../textMatch';
 import {YUAN_CURRENCIES} from '../vocabulary/currencyTerms';
 import type {LabelledAmount} from './amount/labelledAmounts';
 import type {ParsedDocument} from './types';
@@ -18,13 +23,20 @@ import {LETTER_SYMBOLS, REGION_MARKERS} from './vocabulary/regionMarkers';
 const REGION_WEIGHTS = {marker: 4, place: 2, timeZone: 1};
 
 /** Symbols and written names. Spoken forms (`刀`, `块`) are also goods and measure words. */
-const UNMISTAKABLE_TERM =
-  /[^a-z\s\u4e00-\u9fff]|[\u4e00-\u9fff]{2}|[元円]|^(?:r[mp]|rmb|euros?|dhs|ri?y?als?|baht|yen|yuan)$|\s/;
+const UNMISTAKABLE_TERM = combinePatterns({
+  symbolOrOtherScript: /[^a-z\s\u4e00-\u9fff]/,
+  chineseOrJapaneseName: /[\u4e00-\u9fff]{2}|[元円]/,
+  commonLatinName: /^(?:r[mp]|rmb|euros?|dhs|ri?y?als?|baht|yen|yuan)$/,
+  severalWords: /\s/,
+});
 const CONTEXT_LENGTH = 12;
+/** The text before a term that denotes money: `5.00 SAR`, `(SAR)`, `Total: SAR`, `in SAR`. */
 const MONETARY_PREFIX =
   /(?:\d ?\(?|\(|(?:currency|amount|total|price|\bin|币种)\W{0,3}|-)$/;
+/** Captures the value of `currency: usd` or `交易币种:美元`. */
 const CURRENCY_FIELD =
   /(?:^currency|(?:交易|消费|支付)币种|^币种)[ :]{0,3}(.{1,20})/m;
+/** A number after the term (`SAR: 45`), unless it has the eight or more digits of an identifier. */
 const MONETARY_SUFFIX = /^[ :.)=-]{0,3}\d(?!\d{7})/;
 /** In a payment, this makes a code of a word such as `try` or `mad`. */
 const PRICE_SUFFIX = /^ ?[\d,]+\.\d/;

@@ -24,6 +24,7 @@ import {findDocumentMerchant} from './merchant/documentMerchant';
 import type {ParsedDocument} from './types';
 import {joinWrappedLines} from './wrappedLines';
 
+/** Captures a short last clause: `sar 45.00. personal`, `消费58元。出差`. */
 const APPENDED_REMARK = /[\n.。】,] ?([a-z ]{4,14}|[\u4e00-\u9fff]{2,4})$/;
 
 function parseDocument({

@@ -11,6 +11,9 @@ import {BUSINESS_NOUNS, NAME_QUALIFIERS} from './vocabulary/merchantLabels';
 const MIN_DISTINCTIVE_LENGTH = 7;
 const MIN_PHRASE_LENGTH = 3;
 const MAX_PHRASE_LENGTH = 20;
+/** A whole phrase of a vocabulary list that has only Latin letters. */
+const LATIN_PHRASE = /(?<![^|\n])[a-z]+(?![^|\n])/g;
+/** The last letter of a word that is joined to a capitalized one: `TimHortons`, `BPStation`. */
 const CASE_CHANGE = /([a-z](?=[A-Z])|[A-Z](?=[A-Z][a-z]))/g;
 
 const getCategoryByJoinedPhrase = createLazyGetter(() => {
@@ -25,7 +28,7 @@ const getCategoryByJoinedPhrase = createLazyGetter(() => {
       /[ &'.-]/g,
       '',
     );
-    for (const phrase of phrases.match(/(?<![^|\n])[a-z]+(?![^|\n])/g) ?? []) {
+    for (const phrase of phrases.match(LATIN_PHRASE) ?? []) {
       categoryByPhrase.set(phrase, category);
     }
   }

@@ -5,6 +5,7 @@ import {isPaymentNotice} from './documentKind';
 const MIN_FULL_LINE_WIDTH = 24;
 const COLUMN_GAP = /\S(?: {2}|\t)/;
 const FIELD_LABEL = /^[^\d:：,，.。]{1,24}[:：]/;
+/** A sender and at least three words, which a field does not have: `HSBC: your card was used`. */
 const SENDER_PREFIX = /^[^:]{1,24}: (?:\S{1,20} ){3}/;
 const SENTENCE_END = /[.。!！】]$/;
 const INNER_PUNCTUATION = /[，。]|[,.] |,\D/;

@@ -17,15 +17,30 @@ export interface AmountToken extends TextSpan {
   hasMinusSign: boolean;
 }
 
-/** Not a percentage, a measure or a masked card number. Asterisks also pad an amount: `***283.00`. */
-const NUMBER =
-  /(?=[\d.])(?<!\d|\d[.,']|[*#x]{2}(?![\d,]{1,9}\.\d\d\b))(?:\d{1,13}(?:[.,']\d{1,4}){0,5}|(?<=^|[\s$(-]|aed|eur|gbp|sar|usd)\.\d\d)(?![.,']?\d| ?%|(?: ?(?:kg|km|ml|ltr)|g|l)\b| ?(?:公里|升|折|积分))/g;
+/** Not inside another number or a masked card number. Asterisks also pad an amount: `***283.00`. */
+const NUMBER_START = /(?=[\d.])(?<!\d|\d[.,']|[*#x]{2}(?![\d,]{1,9}\.\d\d\b))/;
+/** `1,234.50`, or only the cents: `$.99`. */
+const NUMBER_DIGITS =
+  /\d{1,13}(?:[.,']\d{1,4}){0,5}|(?<=^|[\s$(-]|aed|eur|gbp|sar|usd)\.\d\d/;
+/** Not followed by more digits, a percent sign or a unit of measure. */
+const NUMBER_END =
+  /(?![.,']?\d| ?%|(?: ?(?:kg|km|ml|ltr)|g|l)\b| ?(?:公里|升|折|积分))/;
+const NUMBER = new RegExp(
+  `${NUMBER_START.source}(?:${NUMBER_DIGITS.source})${NUMBER_END.source}`,
+  'g',
+);
 const NUMBER_RULES: PatternRule<string>[] = [
   {pattern: NUMBER, parseMatch: ([digits]) => digits},
 ];
+/** What can stand between a currency term and the number after it: `SAR: 5`, `(RM) 5`, `SAR ***5`. */
 const PREFIX_GAP = /^[ :.)=-]{0,4}\*{0,9}$/;
+/** What can stand between a number and the currency term after it: `5 SAR`, `5 (SAR)`. */
 const SUFFIX_GAP = /^ ?\(?$/;
 const AMOUNT_FIELD = /(?:金额|amount|مبلغ) ?: ?-?$/;
+/** Makes the integer after it an identifier: `#41`, `A-12`. */
+const IDENTIFIER_PREFIX = /[#*/(]$|\w-$/;
+/** Nothing, a tax code (`120 A`) or a dash for no cents (`120,-`). The recognition model reads 円 as 月. */
+const BARE_AMOUNT_SUFFIX = /^(?: ?[a-z月]|[.,/]-)?$/;
 const MAX_BARE_INTEGER_LENGTH = 7;
 
 export function hasSeparator({digits}: AmountToken): boolean {
@@ -113,11 +128,12 @@ export function findAmountTokens(
   const [firstToken] = tokens;
   return firstToken && AMOUNT_FIELD.test(row.slice(0, firstToken.start))
     ? [firstToken]
-    : tokens.slice(-1).filter(
-        ({digits, start, end}) =>
-          !/^0\d/.test(digits) &&
-          !/[#*/(]$|\w-$/.test(row.slice(Math.max(0, start - 2), start)) &&
-          // The recognition model reads 円 as 月.
-          /^(?: ?[a-z月]|[.,/]-)?$/.test(row.slice(end)),
-      );
+    : tokens
+        .slice(-1)
+        .filter(
+          ({digits, start, end}) =>
+            !/^0\d/.test(digits) &&
+            !IDENTIFIER_PREFIX.test(row.slice(Math.max(0, start - 2), start)) &&
+            BARE_AMOUNT_SUFFIX.test(row.slice(end)),
+        );
 }

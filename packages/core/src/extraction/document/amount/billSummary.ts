@@ -21,7 +21,9 @@ export interface BillSummary {
 /** Bounds the work of comparing the summary's amounts with each other. */
 const MAX_SUMMARY_LENGTH = 60;
 const MAX_TOTAL_TO_PRICE_RATIO = 30n;
+/** `2 x 24.95`, `2 @ 24.95`. */
 const UNIT_PRICE = /\d ?[x*] ?\d|@/;
+/** A percentage, its tip and the resulting total: `18%: 9.00 59.00`. */
 const TIP_SUGGESTION =
   /^\W{0,4}(?:tip\W{0,3})?\d\d(?:\.\d\d?)? ?%.*\d[.,]\d\d.*\d[.,]\d\d/;
 

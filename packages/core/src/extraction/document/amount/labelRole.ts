@@ -1,4 +1,5 @@
 /** Reads the role of an amount from the words beside it or above it. */
+import {combinePatterns} from '../../textMatch';
 import type {DocumentRow} from '../documentText';
 import {
   AMOUNT_LABELS,
@@ -10,20 +11,33 @@ import {
 
 export const MAX_LABEL_LENGTH = 64;
 
+/** `visa ****4412`, also after a date: `12/28 xx4412:`. */
 const MASKED_CARD_NUMBER =
   /^[\d/. -]{0,12}[a-z ]{0,8}[*x•]{1,16} ?\d{4}[ :(]*$/;
+const CLAUSE_SEPARATOR = combinePatterns({
+  // Not the misread dot of `incl.`
+  punctuation: /[,;。!](?<!(?:in|ex)cl? ?,)/,
+  // After a number or a word, but not after an abbreviation: `amt. due`, `avail. bal`
+  fullStop: /(?<=\d|(?!avail)[a-z]{5})\. /,
+  // card 4412 amount:
+  spaceBeforeField: /(?<=\d{3}) (?=[a-z ]+:)/,
+});
+/** Words must follow the separator, and `incl` or `excl` continues the clause: `total, incl. VAT`. */
+const CLAUSE_BREAK = new RegExp(
+  `(?:${CLAUSE_SEPARATOR.source})(?=.*\\p{L})(?! ?(?:in|ex)c)`,
+  'u',
+);
+/** `total`, `amount due:`. */
+const LABEL_ONLY_ROW = /^\D{0,24}(?:total|:)\W{0,3}$/;
+/** `31.00`, `rm 31.00`. */
+const LEADING_AMOUNT = /^\S{0,4} ?\d/;
 /** Countries whose bills print each label in English and in Arabic. */
 const BILINGUAL_CURRENCIES = ['AED', 'BHD', 'KWD', 'OMR', 'QAR', 'SAR'];
 
 /** Only the last clause of `foldedLabel` counts, because a notice has prose before its amounts. */
 export function classifyLabel(foldedLabel: string): AmountRole | null {
   const clause =
-    foldedLabel
-      .slice(-MAX_LABEL_LENGTH)
-      .split(
-        /(?:[,;。!](?<!(?:in|ex)cl? ?,)|(?<=\d|(?!avail)[a-z]{5})\. |(?<=\d{3}) (?=[a-z ]+:))(?=.*\p{L})(?! ?(?:in|ex)c)/u,
-      )
-      .pop() ?? '';
+    foldedLabel.slice(-MAX_LABEL_LENGTH).split(CLAUSE_BREAK).pop() ?? '';
   if (MASKED_CARD_NUMBER.test(clause)) {
     return 'card';
   }
@@ -77,8 +91,7 @@ export function classifyLabelBelow(
   const [labelRow = '', nextRow = ''] = rows
     .slice(rowIndex + 1, rowIndex + 3)
     .map(row => row.foldedText);
-  return /^\D{0,24}(?:total|:)\W{0,3}$/.test(labelRow) &&
-    !/^\S{0,4} ?\d/.test(nextRow)
+  return LABEL_ONLY_ROW.test(labelRow) && !LEADING_AMOUNT.test(nextRow)
     ? classifyLabel(labelRow)
     : null;
 }

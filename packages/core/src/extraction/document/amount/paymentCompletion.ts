@@ -14,6 +14,7 @@ import {
 import {ADVICE} from '../vocabulary/paymentStatuses';
 import type {LabelledAmount} from './labelledAmounts';
 
+/** The dot of an abbreviation (`acc. no. 12`, `rs. 500`) ends neither a sentence nor a clause. */
 export const SENTENCE_END = /[。!?]|(?<!\b(?:no|acc|rs|cr|trx))\. (?=[a-z])/;
 export const CLAUSE_END =
   /[。!]|,(?=[\u4e00-\u9fff])|(?<!\b(?:no|acc|rs|cr|trx))\. /;
@@ -23,6 +24,7 @@ const CHINESE_PROSE = /[您你]/;
 /** Names have capitals or follow `at`, and addresses have punctuation. */
 const LOWER_CASE_WORD =
   /(?<!\S|\bat (?:[a-z]{1,20} )?)[a-z]{3,}(?=[,.]?(?!\S))/g;
+/** Skips the currency name after an amount, and captures the rest of the clause: `的交易` in `美元的交易,余额`. */
 const CHINESE_CLAUSE_REST =
   /^ ?(?:[\u4e00-\u9fff]{0,3}[元币镑铢姆尔]){0,2}整?([^,.;(【[]*)/;
 

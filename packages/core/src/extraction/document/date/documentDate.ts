@@ -10,6 +10,7 @@ import {
 } from '../../calendar';
 import {getLocalCurrency} from '../../currency';
 import {parseSentence} from '../../sentence/parseSentence';
+import {combinePatterns} from '../../textMatch';
 import type {ExtractionInput} from '../../types';
 import {findPlausibleTerms} from '../documentCurrency';
 import {parseDocumentText} from '../documentText';
@@ -21,11 +22,27 @@ import {findPrintedDateTime, type LocalDateTime} from './printedDateTime';
 const RECENT_DAY_COUNTS = {payment: 62, bill: 7};
 const SAUDI_UTC_OFFSET_MS = 3 * HOUR_MS;
 
-/** `Yesterday, 8:31 AM`, `19日19时10分`, `at 14:05`. A time without a word before it can be the status bar's. */
-const RELATIVE_TIME =
-  /(?:(?:to|yester|mon|tues|wednes|thurs|fri|satur|sun)day|[今昨前][天日]|(?:星期|周)[一二三四五六日]|\d\d?日|\bat|(?<=于|time|时间))[,: ]{0,3}(?:at |[上下中]午 ?)?\d\d?(?::\d\d(?::\d\d)?|时\d\d?分)(?: ?[ap]m)?|(?<=[\u4e00-\u9fff])\d\d?:\d\d(?=[\u4e00-\u9fff])|\byesterday\b|昨[天日]|(?<!\d[.,]?)\d\d?日(?![元币圆内前后起])/;
-const UNREADABLE_DATE =
-  /\d[-/]\d\d?[-/]\d|\b(?!24\/7)\d\d?\/\d\d?\b|(?<![a-z]-?)\d{4} \d\d:\d\d|\d年|\d月\d/;
+/** A time or a day without a full date. A time without a word before it can be the status bar's. */
+const RELATIVE_TIME = combinePatterns({
+  // Yesterday, 8:31 AM; 19日19时10分; at 14:05
+  timeAfterDayOrLabel:
+    /(?:(?:to|yester|mon|tues|wednes|thurs|fri|satur|sun)day|[今昨前][天日]|(?:星期|周)[一二三四五六日]|\d\d?日|\bat|(?<=于|time|时间))[,: ]{0,3}(?:at |[上下中]午 ?)?\d\d?(?::\d\d(?::\d\d)?|时\d\d?分)(?: ?[ap]m)?/,
+  // 您的卡14:05消费
+  timeInChineseProse: /(?<=[\u4e00-\u9fff])\d\d?:\d\d(?=[\u4e00-\u9fff])/,
+  yesterday: /\byesterday\b|昨[天日]/,
+  // 19日, but not 19日元 or 7日内
+  dayOfMonth: /(?<!\d[.,]?)\d\d?日(?![元币圆内前后起])/,
+});
+/** Has the form of a date. It applies to rows in which no valid date was found. */
+const UNREADABLE_DATE = combinePatterns({
+  // 2026-19-45
+  threeNumbers: /\d[-/]\d\d?[-/]\d/,
+  // 19/45
+  twoNumbers: /\b(?!24\/7)\d\d?\/\d\d?\b/,
+  // 0915 10:00
+  digitsBeforeTime: /(?<![a-z]-?)\d{4} \d\d:\d\d/,
+  chineseDate: /\d年|\d月\d/,
+});
 const TIME_LABEL_LENGTH = 12;
 const DATE_FIELD =
   /(?:交易|支付|付款|消费|转账|退款|创建)(?:时间|日期)|^(?:date|on) ?:/m;

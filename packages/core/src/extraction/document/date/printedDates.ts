@@ -8,6 +8,7 @@ import {
 } from '../../datePatterns';
 import {createPhraseMatcher} from '../../phraseMatcher';
 import {
+  combinePatterns,
   findPatternMatches,
   type PatternRule,
   removeOverlaps,
@@ -16,8 +17,19 @@ import {
 import {FOREIGN_MONTH_NAMES} from '../vocabulary/dateLabels';
 
 /** Rules out most rows, whose only numbers are prices and identifiers, before any date rule runs. */
-const DATE_HINT =
-  /\d ?[-/] ?\d|\d ?\. ?\d\d? ?\. ?\d|[年月]|于\d{6}|20\d\d|^\d\d \d\d |\d(?:\W{0,2}| de )[a-z0][a-z01]{2,8}(?:\W{0,3}| de )\d\d(?![\d.,:])|(?:\b|\d|st|nd|rd|th)(?:jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)/;
+const DATE_HINT = combinePatterns({
+  // 11/27, 8.11.26
+  separatedNumbers: /\d ?[-/] ?\d|\d ?\. ?\d\d? ?\. ?\d/,
+  chineseDate: /[年月]|于\d{6}/,
+  year: /20\d\d/,
+  // 25 03 26
+  spacedNumbers: /^\d\d \d\d /,
+  // 14. Okt. 26
+  wordBetweenNumbers:
+    /\d(?:\W{0,2}| de )[a-z0][a-z01]{2,8}(?:\W{0,3}| de )\d\d(?![\d.,:])/,
+  englishMonth:
+    /(?:\b|\d|st|nd|rd|th)(?:jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)/,
+});
 const ERA_OFFSETS = {minguo: 1911, reiwa: 2018, buddhist: -543};
 
 const foreignMonthMatcher = createPhraseMatcher(() =>

@@ -18,6 +18,10 @@ import {
   trimDescriptor,
 } from './paymentMerchant';
 
+/** Captures the value of `名称:某公司`, but not of an item column such as 项目名称. */
+const FAPIAO_PARTY_NAME = /(?<![目务物品]名)称 ?: ?([^\s:]{2,60})/g;
+/** An order page names the shop with its branch: `瑞幸咖啡(国贸店) >`. */
+const SHOP_WITH_BRANCH = /^[^:\n]{2,30}店\)(?=[ >]{0,2}$)/m;
 const CHINA_RAILWAY = '中国铁路';
 
 /** The value follows its label in the same cell, in the next cell or in the next row. */
@@ -44,9 +48,7 @@ function findLabelledName(
 
 /** A fapiao labels both parties 名称, the buyer first. The vertical captions that tell them apart are rarely legible. */
 function findFapiaoSeller(rows: DocumentRow[]): string | null {
-  const [, seller] = joinRows(rows).matchAll(
-    /(?<![目务物品]名)称 ?: ?([^\s:]{2,60})/g,
-  );
+  const [, seller] = joinRows(rows).matchAll(FAPIAO_PARTY_NAME);
   return cleanMerchantName(seller?.[1] ?? '');
 }
 
@@ -62,10 +64,7 @@ function findPaymentMerchant(
     headlinePayee ??
     findProsePayee(rows) ??
     findSenderPayee(rows) ??
-    // An order page names the shop with its branch.
-    cleanMerchantName(
-      /^[^:\n]{2,30}店\)(?=[ >]{0,2}$)/m.exec(joinRows(rows))?.[0] ?? '',
-    )
+    cleanMerchantName(SHOP_WITH_BRANCH.exec(joinRows(rows))?.[0] ?? '')
   );
 }
 

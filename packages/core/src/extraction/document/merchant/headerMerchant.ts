@@ -39,6 +39,12 @@ const SCORES = {
   afterAddress: -5,
 };
 
+/** A label, a price, a date or an identifier. */
+const FIELD_OR_NUMBER = /:|\d[.,/:-]\d\d|\d{5}/;
+const TRAILING_PRICE = /(?:^|[ $])\d{1,5}[.,]\d\d$/;
+/** Two rows of one upper-case word each, or a first row that ends with `&` or `SDN`. */
+const WRAPPED_NAME = /^[A-Z]{1,8}\n[A-Z]{1,12}$|(?:&|\bSDN\.?)\n/;
+/** A Malaysian company number, which is printed below the name: `(123456-x)`, `co. reg: 123456-x`. */
 const REGISTRATION_NUMBER =
   /^\W{0,3}(?:(?:co|company|reg|roc)\D{0,14})?[a-z]{0,3} ?\d{5,10} ?-? ?[a-z]\b/;
 
@@ -64,7 +70,7 @@ function readNameText({cells, foldedCells}: DocumentRow): string {
 function isName(text: string): boolean {
   const foldedText = foldText(text);
   return !(
-    /:|\d[.,/:-]\d\d|\d{5}/.test(foldedText) ||
+    FIELD_OR_NUMBER.test(foldedText) ||
     findPrintedDates(foldedText).length > 0 ||
     HEADER_BOILERPLATE.test(foldedText) ||
     (ADDRESS_WORDS.test(foldedText) && !LEGAL_FORMS.test(foldedText)) ||
@@ -79,8 +85,7 @@ function listHeaderTexts(
   const headerTexts: {text: string; row: DocumentRow}[] = [];
   for (const row of rows.slice(0, HEADER_ROW_COUNT)) {
     const isBody =
-      BUYER_LABELS.test(row.foldedText) ||
-      /(?:^|[ $])\d{1,5}[.,]\d\d$/.test(row.foldedText);
+      BUYER_LABELS.test(row.foldedText) || TRAILING_PRICE.test(row.foldedText);
     if (isBody && headerTexts.some(({text}) => isName(text))) {
       break;
     }
@@ -89,9 +94,7 @@ function listHeaderTexts(
     const continuesName =
       previous &&
       (NAME_CONTINUATIONS.test(foldText(text)) ||
-        /^[A-Z]{1,8}\n[A-Z]{1,12}$|(?:&|\bSDN\.?)\n/.test(
-          `${previous.text}\n${text}`,
-        )) &&
+        WRAPPED_NAME.test(`${previous.text}\n${text}`)) &&
       isName(previous.text) &&
       isName(text);
     if (continuesName) {

@@ -28,6 +28,7 @@ export function repairMerchantName(text: string): string {
   }
   return text
     .replace(
+      // G00D, TESC0, 0NE
       /(?<=[A-Z])0{1,2}(?=[A-Z])|(?<=[A-Z]{2}|\bC)0\b|\b0(?=[A-Z]{2})/g,
       zeros => 'O'.repeat(zeros.length),
     )
@@ -36,6 +37,7 @@ export function repairMerchantName(text: string): string {
       digits.replace(/0/g, 'o').replace(/1/g, 'l'),
     )
     .replace(
+      // SON 8HD
       /(?!SDN\W{0,2}BHD)S[DO0][NH][ .,]{0,2}[B8E][HK][DO0]?\b/,
       'SDN BHD',
     );

@@ -15,6 +15,7 @@ import {
 } from '../tokens';
 import type {AmountCandidate} from './types';
 
+/** Three or more digits that do not end in 0 or 5 (`1208`), or five or more digits. */
 const UNROUNDED_NUMBER = /^\d{2,}[1-46-9]$|^\d{5,}$/;
 const YEAR = /^20[23]\d$/;
 

@@ -94,6 +94,7 @@ function hasUncertainStart(
       isHanToken(previous) && isHanToken(first) && areAdjacent(previous, first)
     );
   }
+  // One letter or a dot between two numbers. `x` is a multiplication sign.
   const isMistyped =
     /^[a-wyz.]$/.test(previous?.foldedText ?? '') &&
     areAdjacent(before, previous) &&

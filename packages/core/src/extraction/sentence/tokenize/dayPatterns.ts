@@ -111,6 +111,7 @@ export const DAY_RULES: PatternRule<TimeExpression>[] = [
     parseMatch: () => createPastMonth(1),
   },
   {
+    // 2 months ago, 三个月前
     pattern: new RegExp(
       `${COUNT_SOURCE} ?(?:months? ago\\b|个月[之以]?前)`,
       'g',

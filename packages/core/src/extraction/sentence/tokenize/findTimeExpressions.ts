@@ -3,6 +3,7 @@ import {findCurrencyTerms} from '../../currency';
 import {findDates, findTimes, MONTH_NAME_SOURCE} from '../../datePatterns';
 import {isDigitAt, isHanAt} from '../../normalize';
 import {
+  combinePatterns,
   findPatternMatches,
   maskSpans,
   removeOverlaps,
@@ -16,13 +17,26 @@ import {lexicon} from './lexicon';
 import {SHORT_DATE_RULES} from './shortDatePatterns';
 
 const CONTEXT_LENGTH = 16;
+/** The number before a currency term, unless it ends a time or a numeric date. */
 const TRAILING_NUMBER = /(?<![\d:/.])\d+(?:\.\d+)? ?$/;
+/** The number after a currency term that could be read as a day: `15 may`. */
 const LEADING_NUMBER = new RegExp(`^ ?\\d+(?= ?${MONTH_NAME_SOURCE})`);
 const MAX_PREFIX_TERM_LENGTH = 3;
 
 /** Every date and time rule needs one of these, and most sentences have none. */
-const TIME_HINT =
-  /[-/:.]\d\d?[-/.:]|\d[-/:h]\d|^\d|[月日号点时周期拜前]|\d(?:st|nd|rd|th)|(?:\b|\d)(?:[ap]\.?m|jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)|\b(?:mon|tue|wed|thu|fri|sat|sun|weekend|at|around|about|ago|back|half|quarter|on the|morning|evening|night)|noon|clock/m;
+const TIME_HINT = combinePatterns(
+  {
+    separatedNumbers: /[-/:.]\d\d?[-/.:]|\d[-/:h]\d/,
+    digitAtLineStart: /^\d/,
+    chineseTimeWord: /[月日号点时周期拜前]/,
+    ordinal: /\d(?:st|nd|rd|th)/,
+    meridiemOrMonth:
+      /(?:\b|\d)(?:[ap]\.?m|jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)/,
+    englishTimeWord:
+      /\b(?:mon|tue|wed|thu|fri|sat|sun|weekend|at|around|about|ago|back|half|quarter|on the|morning|evening|night)|noon|clock/,
+  },
+  'm',
+);
 
 const CONVERSATIONAL_RULES = [
   ...SHORT_DATE_RULES,
@@ -30,6 +44,7 @@ const CONVERSATIONAL_RULES = [
   ...CLOCK_RULES,
 ];
 
+/** In the patterns of the rules, `#` is therefore a digit of a price. */
 const maskDigits = (text: string) => text.replace(/\d/g, '#');
 
 /** The only number beside a currency is a price: `June 15 USD` and `$15 May 3` have no 15th. */

@@ -3,7 +3,7 @@ import {parseChineseNumber} from '../../chineseNumerals';
 import {type Decimal, multiplyDecimals, parseDecimal} from '../../decimals';
 import {isDigitAt, isHanAt, isLetterAt} from '../../normalize';
 import {findSegmentEnd} from '../../phraseMatcher';
-import {matchPatternAt, type TextMatch} from '../../textMatch';
+import {combinePatterns, matchPatternAt, type TextMatch} from '../../textMatch';
 import {matchEnglishNumber} from './englishNumerals';
 
 export interface Numeral {
@@ -27,15 +27,29 @@ const SCALES: Record<string, string> = {
   crore: '10000000',
 };
 
+/** `1,234.50`, `1'250`, or only the cents: `$.99`. */
 const DIGITS = /\d+(?:[.,']\d+)*|(?<![^ $€£])\.\d\d?(?!\d)/y;
+/** `1 234,56`, but not the count and size of `2 500ml`. */
 const SPACE_GROUPED_DIGITS =
   /[1-9]\d{0,2}(?: \d{3}){1,3}(?:[.,]\d\d?)?(?![.,]?\d|ml|g\b)/y;
-/** A scale, or the dash that stands for no cents: `45,-`. */
-const SCALE_SUFFIX =
-  /([kw])([1-9])(?![\d.])|([kwm])(?!\d|[a-z]{1,2}\b|[a-z]{4})| ?(k|hundred|thousand|grand|lakh|million|mil|crore)s?(?![a-z-])|[,./]-(?!\d)/y;
+const SCALE_SUFFIX = combinePatterns(
+  {
+    // 1w2
+    infixScale: /([kw])([1-9])(?![\d.])/,
+    // 1.2k, 2kusd, but not 2kg
+    letterScale: /([kwm])(?!\d|[a-z]{1,2}\b|[a-z]{4})/,
+    // 1.2 million
+    wordScale:
+      / ?(k|hundred|thousand|grand|lakh|million|mil|crore)s?(?![a-z-])/,
+    // 45,-
+    dashForNoCents: /[,./]-(?!\d)/,
+  },
+  'y',
+);
 
 const ARTICLE_AS_ONE =
   /a (?:dollar|buck|euro|quid|pound|riyal|dirham)\b(?! of| store| shop)/y;
+/** `Grand Hyatt`, but not `a grand`. */
 const GRAND_AS_ADJECTIVE = /(?<!\b(?:a|couple|few) )grand/y;
 const QUANTIFIER = /(?<=(half a) |(couple|couple of|few|several) )/y;
 
@@ -46,10 +60,13 @@ const WORD_CONTINUATION =
   '(?<!万)(?:[米瓦]|克(?!朗)|卡(?!塔尔))|(?<=万)(?:[达豪象宁]|事达)|(?<=百)(?:货|果园)';
 /** Two digits join only through a scale (`1万2`), so that `张三50` and the `五一` of `两块五一斤` stay apart. */
 const CHINESE_NUMBER = new RegExp(
+  // 1.5万, 1万2, 3千多
   `(?:\\d{1,12}(?:\\.\\d{1,4})?(?: ?万|多?[百千万亿])(?:多?[万亿])?(?!${WORD_CONTINUATION}))+(?:\\d{1,4}|${CHINESE_DIGIT})?[多来]?|` +
+    // The first character, the further digits and scales, and the ending: 三十五点五, 两百50, 三十多
     `(?:${CHINESE_DIGIT}|[十拾廿卅]|几(?=${CHINESE_SCALE}))` +
     `(?:多?${CHINESE_SCALE}|(?<=${CHINESE_SCALE}|[零〇])${CHINESE_DIGIT}|${CHINESE_DIGIT}(?=${CHINESE_SCALE}))*` +
     `(?:点${CHINESE_DIGIT}+万?|(?<=[百千万])\\d{1,3}(?![\\d.]))?(?:(?<=${CHINESE_SCALE})[多来几])?|` +
+    // 9点9, 100多, 20来块
     '\\d{1,12}点\\d\\d?(?!\\d)|\\d{1,11}0(?:多|来(?=块))',
   'y',
 );

@@ -20,13 +20,16 @@ type LexemeMatch = TextMatch<Lexeme>;
 /** A full-width comma between digits ends a clause, unless it groups thousands. NFKC would make it a decimal comma. */
 const CLAUSE_COMMA =
   /(?<=\d)，(?!\d{3}(?!\d))(?=\d)|(?<=\d{4}|\.\d\d?)，(?=\d)/g;
+/** A Chinese keyboard types `28。5` for 28.5. */
 const IDEOGRAPHIC_DECIMAL_POINT = /(?<=\d)。(?=\d\d?(?:[ 元块]|$))/g;
 /** A full stop ends a clause unless it is inside a name or follows an abbreviation. */
 const SEPARATOR =
   /[,;!?\n。、|،]|(?<!\b(?:[a-z]|dr|mr|st|rs|rp|dhs?|sr|kr|incl?|approx))\.(?![a-z])/y;
 const LETTERS = /[\p{L}\p{M}]/uy;
+/** `joe's`, `we'll`. */
 const WORD_SUFFIX = /'[a-z]{1,2}(?![a-z])/y;
 
+/** `1. tea`, `(2) tea`, `3、茶`. */
 const LIST_MARKER = /(?<![^ \n])\(?(\d\d?)[.、)](?![\d\n]|$)/g;
 
 /** Replaces the markers of a numbered list, which count up from 1 at the start of a line, with line breaks. */
