@@ -6,6 +6,7 @@ import type {ExtractionInput} from './types';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
+export const HALF_DAY_MS = 12 * HOUR_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 export type DateOrder = 'dayFirst' | 'monthFirst';

@@ -18,7 +18,8 @@ import {TIME_ZONES_BY_CURRENCY} from './vocabulary/timeZones';
 export interface CurrencyTerm {
   /** The currencies among which a place name decides. */
   currencies: readonly string[];
-  likeliest: string | null;
+  /** Applies when no place name or time zone selects another of `currencies`. */
+  defaultCurrency: string | null;
   /** The term is also an ordinary word, such as `all`, `try` or `won`. */
   isHomograph: boolean;
   /** Currencies that go by this term only locally. Where one of them is the local currency, the result is flagged. */
@@ -34,7 +35,7 @@ export function createUniqueTerm(
   currency: string,
   isHomograph = false,
 ): CurrencyTerm {
-  return {currencies: [currency], likeliest: currency, isHomograph};
+  return {currencies: [currency], defaultCurrency: currency, isHomograph};
 }
 
 export function listCurrencyTerms(): PhraseEntry<CurrencyTerm>[] {
@@ -54,10 +55,10 @@ export function listCurrencyTerms(): PhraseEntry<CurrencyTerm>[] {
       ([code, terms]) => [terms, createUniqueTerm(code, true)] as const,
     ),
     ...SHARED_CURRENCY_TERMS.map(
-      ([terms, codes, likeliest]) =>
+      ([terms, codes, defaultCurrency]) =>
         [
           terms,
-          {currencies: codes.split(' '), likeliest, isHomograph: false},
+          {currencies: codes.split(' '), defaultCurrency, isHomograph: false},
         ] as const,
     ),
     [YUAN_TERMS, {...yuanTerm, localCurrencies: YUAN_CURRENCIES}],
@@ -109,7 +110,7 @@ export function resolveCurrency(
   placeCurrencies: readonly string[],
   timeZone: string,
 ): ResolvedCurrency {
-  const {currencies, likeliest, localCurrencies = currencies} = term;
+  const {currencies, defaultCurrency, localCurrencies = currencies} = term;
   const zoneCurrency = getLocalCurrency(timeZone);
   const localCurrency =
     zoneCurrency && localCurrencies.includes(zoneCurrency)
@@ -120,10 +121,10 @@ export function resolveCurrency(
   );
   const currency =
     namedCurrencies[0] ??
-    (likeliest && currencies.length > 1
-      ? (localCurrency ?? likeliest)
-      : likeliest);
-  const expectedCurrency = namedCurrencies[0] ?? likeliest;
+    (defaultCurrency && currencies.length > 1
+      ? (localCurrency ?? defaultCurrency)
+      : defaultCurrency);
+  const expectedCurrency = namedCurrencies[0] ?? defaultCurrency;
   return {
     currency,
     isFlagged:

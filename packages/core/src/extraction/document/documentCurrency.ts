@@ -44,7 +44,7 @@ const PRICE_SUFFIX = /^ ?[\d,]+\.\d/;
 /** The rest of a reference code whose first letters spell a currency: `TL59PQ81`. */
 const REFERENCE_SUFFIX = /^\d+[a-z]{1,4}\d/;
 
-/** Returns each distinct value with the sum of its weights, the heaviest first. */
+/** Returns each distinct value with the sum of its weights, the largest sum first. */
 function sumWeights<T>(votes: [T, number][]): [T, number][] {
   const totals = new Map<T, number>();
   for (const [value, weight] of votes) {
@@ -107,7 +107,7 @@ export function findPlausibleTerms(
     const termText = foldedText.slice(start, end);
     const suffix = foldedText.slice(end, end + CONTEXT_LENGTH);
     const isCode =
-      termText.toUpperCase() === term.likeliest &&
+      termText.toUpperCase() === term.defaultCurrency &&
       (termText !== 'bhd' || regionCurrency !== 'MYR');
     if (/[a-z]$/.test(termText) && REFERENCE_SUFFIX.test(suffix)) {
       return false;
@@ -152,7 +152,7 @@ export function findPrevailingCurrency(
   const printedCurrencies = findPlausibleTerms(foldedText, document)
     .filter(
       ({start, end, value}) =>
-        (regionCurrency !== null && value.likeliest === regionCurrency) ||
+        (regionCurrency !== null && value.defaultCurrency === regionCurrency) ||
         MONETARY_PREFIX.test(
           foldedText.slice(Math.max(0, start - CONTEXT_LENGTH), start),
         ) ||
@@ -193,12 +193,12 @@ export function resolveAmountCurrency(
   const isForeignDollarSign =
     !isPayment &&
     regionCurrency !== null &&
-    amount.term?.likeliest === 'USD' &&
+    amount.term?.defaultCurrency === 'USD' &&
     amount.term.currencies.length > 1 &&
     !amount.term.currencies.includes(regionCurrency);
   if (isForeignDollarSign) {
     const terms = findPlausibleTerms(document.foldedText, document);
-    return terms.some(({value}) => value.likeliest === regionCurrency)
+    return terms.some(({value}) => value.defaultCurrency === regionCurrency)
       ? {currency: regionCurrency, isFlagged: true}
       : {currency: 'USD', isFlagged: !/\busd\b/.test(document.foldedText)};
   }

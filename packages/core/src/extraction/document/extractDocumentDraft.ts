@@ -49,7 +49,7 @@ function parseDocument({
   };
 }
 
-/** Reads a word that the user typed after a pasted notice. The notice's own words ("Dear client") say nothing. */
+/** Reads a word that the user typed after a pasted notice. The notice's own words ("Dear client") are ignored. */
 function findAppendedKind(
   input: ExtractionInput,
   {foldedText}: ParsedDocument,
@@ -79,13 +79,16 @@ export function extractDocumentDraft(input: ExtractionInput): ExtractedDraft {
   );
   const isRefund = Number(signedAmount.amount) < 0;
   // The first amount of a payment can be the right one when a later one is selected with a flag.
-  const hasRivalCurrency =
+  const hasConflictingCurrency =
     document.isPayment &&
     selected?.isFlagged === true &&
     amounts[0]?.term?.currencies.includes(currency.currency ?? '') === false;
   const fields = {
     amount: signedAmount,
-    currency: {...currency, isFlagged: currency.isFlagged || hasRivalCurrency},
+    currency: {
+      ...currency,
+      isFlagged: currency.isFlagged || hasConflictingCurrency,
+    },
     occurredAt: resolveDocumentDate(
       document,
       prevailing.currency,

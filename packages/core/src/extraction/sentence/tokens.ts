@@ -171,6 +171,17 @@ export function skipTokens(
   return currentIndex;
 }
 
+/** True when a negation precedes the token at `index`: `not a business expense`, `non-reimbursable`, `不用报销`. */
+export function isNegated(tokens: readonly Token[], index: number): boolean {
+  const negationIndex = skipTokens(
+    tokens,
+    index - 1,
+    -1,
+    token => token?.type === 'filler' || token?.text === '-',
+  );
+  return tokens[negationIndex]?.type === 'negation';
+}
+
 /** Returns the tokens between two ranges. An absent range stands for that end of the sentence. */
 export function sliceBetween(
   tokens: readonly Token[],

@@ -64,11 +64,11 @@ export const UNIQUE_CURRENCY_TERMS: Record<string, string> = {
   ZAR: 'rand|rands|south african rand|兰特',
 };
 
-/** Symbols and names of several currencies, with the likeliest of them, if there is one. */
+/** Symbols and names of several currencies, with the most likely of them as the default, if there is one. */
 export const SHARED_CURRENCY_TERMS: readonly [
   terms: string,
   currencies: string,
-  likeliest: string | null,
+  defaultCurrency: string | null,
 ][] = [
   [
     '$|dollar|dollars|dolar|dolars|buck|bucks|刀',

@@ -95,7 +95,7 @@ function isCoinRounding(value: Thousandths, exactValue: Thousandths): boolean {
 
 function isResultOf(amount: LabelledAmount, sum: PartialSum): boolean {
   const {value} = amount;
-  // A total plus its own net and tax is twice the total, and so is many a banknote.
+  // A total plus its own net and tax is twice the total, which is also a common cash tender.
   if (
     sum.baseValue <= 0n ||
     value === sum.baseValue ||

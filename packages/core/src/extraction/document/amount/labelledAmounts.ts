@@ -56,7 +56,7 @@ function parseToken(
   const currency =
     !term || term.currencies.includes(documentCurrency ?? '')
       ? documentCurrency
-      : term.likeliest;
+      : term.defaultCurrency;
   const [, integerDigits, fractionDigits] =
     /^([\d,]+)\.(\d{3})$/.exec(digits) ?? [];
   return integerDigits &&
@@ -78,7 +78,7 @@ function addColumn(
   if (
     token.term &&
     amount.term &&
-    token.term.likeliest !== amount.term.likeliest
+    token.term.defaultCurrency !== amount.term.defaultCurrency
   ) {
     return amount;
   }

@@ -41,7 +41,7 @@ function rankAmount(amount: LabelledAmount, isFirst: boolean): number {
 }
 
 /** A notice states its payment first, whatever the wording, so an earlier amount is a total unless a label rules it out. */
-function isRival(
+function isConflictingAmount(
   {amount, rank}: RankedAmount,
   best: RankedAmount,
   isFirst: boolean,
@@ -51,7 +51,11 @@ function isRival(
     return false;
   }
   // A later amount in another currency is a conversion.
-  if (term && amount.term && amount.term.likeliest !== term.likeliest) {
+  if (
+    term &&
+    amount.term &&
+    amount.term.defaultCurrency !== term.defaultCurrency
+  ) {
     return isFirst && rank >= RANKS.unlabelled;
   }
   return (
@@ -63,7 +67,7 @@ function isRival(
   );
 }
 
-/** Flags the result when another amount has an equal claim, as in a list of payments, or only a deduction is legible. */
+/** Flags the result when another amount has the same rank, as in a list of payments, or only a deduction is legible. */
 export function selectPaymentAmount(
   allAmounts: LabelledAmount[],
   rows: DocumentRow[],
@@ -85,7 +89,7 @@ export function selectPaymentAmount(
   }
   const {value, term, rowIndex} = best.amount;
   const hasConflict = others.some(other =>
-    isRival(other, best, other.amount === firstAmount),
+    isConflictingAmount(other, best, other.amount === firstAmount),
   );
   // Below a list price, the further negative amounts are its discounts.
   const isList =

@@ -1,5 +1,5 @@
 /** Lists a document's dates, each with its time and the score of its label. */
-import {DAY_MS} from '../../calendar';
+import {HALF_DAY_MS} from '../../calendar';
 import {findTimes} from '../../datePatterns';
 import type {DocumentRow} from '../documentText';
 import {
@@ -36,9 +36,9 @@ export function findTimeOfDay(foldedText: string): number | null {
   }
   const {timeOfDayMs} = time.value;
   const isAfternoon =
-    timeOfDayMs < DAY_MS / 2 &&
+    timeOfDayMs < HALF_DAY_MS &&
     /(?:下午|晚上) ?$/.test(foldedText.slice(0, time.start));
-  return timeOfDayMs + (isAfternoon ? DAY_MS / 2 : 0);
+  return timeOfDayMs + (isAfternoon ? HALF_DAY_MS : 0);
 }
 
 function scoreLabel(

@@ -117,7 +117,7 @@ function getIssuerCurrency(
   const isLocal =
     currency === localCurrency ||
     findPlausibleTerms(foldedText, document).some(
-      ({value}) => value.likeliest === localCurrency,
+      ({value}) => value.defaultCurrency === localCurrency,
     );
   const foreignCurrency =
     getDateOrder(currency) === 'dayFirst' ? currency : null;

@@ -50,7 +50,7 @@ function findSeparateTime(
  * A time does not decide between two days, because a ticket prints one beside the day of travel. On a bill, a distant
  * date is usually a version or a code, unless it is the only timestamp: then `best` can be the date of the till's permit.
  */
-function isRival(
+function isConflictingDate(
   other: DateCandidate,
   best: DateCandidate,
   dayDistance: number,
@@ -106,7 +106,8 @@ export function findPrintedDateTime(
         resolvePrintedDate(other, order, context).epochDay - epochDay,
       );
       return (
-        dayDistance > 0 && isRival(other, best, dayDistance, context.isPayment)
+        dayDistance > 0 &&
+        isConflictingDate(other, best, dayDistance, context.isPayment)
       );
     });
   const restatement = candidates.find(

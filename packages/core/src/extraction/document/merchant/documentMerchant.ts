@@ -60,7 +60,7 @@ function findPaymentMerchant(
   return (
     // A wallet's signed headline is under the trade name, which says more than the legal name in the fields.
     (amount?.hasMinusSign ? headlinePayee : null) ??
-    findLabelledName(rows, [...MERCHANT_LABELS, ...PAYMENT_MERCHANT_LABELS]) ??
+    findLabelledName(rows, [MERCHANT_LABELS, ...PAYMENT_MERCHANT_LABELS]) ??
     headlinePayee ??
     findProsePayee(rows) ??
     findSenderPayee(rows) ??
@@ -82,7 +82,7 @@ function findBillMerchant(document: ParsedDocument): string | null {
     return seller;
   }
   return (
-    findLabelledName(rows, MERCHANT_LABELS) ??
+    findLabelledName(rows, [MERCHANT_LABELS]) ??
     (foldedText.includes('价税合计')
       ? findFapiaoSeller(rows)
       : (header?.name ?? null))

@@ -106,7 +106,7 @@ function listHeaderTexts(
   return headerTexts;
 }
 
-const toComparable = (name: string) =>
+const toComparableName = (name: string) =>
   foldText(name).replace(/[^\p{L}\p{N}]/gu, '');
 
 export function findHeaderName(rows: DocumentRow[]): HeaderName | null {
@@ -122,7 +122,7 @@ export function findHeaderName(rows: DocumentRow[]): HeaderName | null {
       continue;
     }
     const foldedName = foldText(name);
-    const comparableName = toComparable(name);
+    const comparableName = toComparableName(name);
     const hasLegalForm = LEGAL_FORMS.test(foldedName);
     const hasBusinessWord = hasLegalForm || BUSINESS_WORDS.test(foldedName);
     const isBusiness =
@@ -140,7 +140,7 @@ export function findHeaderName(rows: DocumentRow[]): HeaderName | null {
         ? SCORES.beforeRegistration
         : 0) +
       (candidates.some(earlier =>
-        comparableName.startsWith(toComparable(earlier.name)),
+        comparableName.startsWith(toComparableName(earlier.name)),
       )
         ? SCORES.extendsEarlierName
         : 0) +

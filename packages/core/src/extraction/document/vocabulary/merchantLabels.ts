@@ -1,19 +1,17 @@
 import {defineKeywords, type Keywords} from '../../keywordPatterns';
 
-/** Labels that start a cell and precede the payee, the most specific first. */
-export const MERCHANT_LABELS: readonly Keywords[] = [
-  defineKeywords`
-    (?:销售?方(?:信息)? 名称|销售方(?=:)|商户(?:名称|全称|简称|名)|(?:交易|服务|消费|收款)(?:商户|商家|门店)|收款(?:方全称|方(?!式|备注|服务|账)|单位)|交易对[象方]|对方户名|填开单位|(?:商家|店铺|[店站场])名称|^停车场(?=:)|商[户家](?=:|$)|^商[户家](?=\s)|店名)(?:\(merchant name\))?
-    \b(?:merchant|seller|supplier|vendor|payee|biller|beneficiary|recipient|trading partner|counterparty)(?: name)? (?=:|$)|^(?:paid to|sold by|payment to)\b|^at (?=:)|^(?:لدى|التاجر|اسم (?:التاجر|المورد|البائع))`,
-];
+/** Labels that start a cell and precede the payee. */
+export const MERCHANT_LABELS = defineKeywords`
+  (?:销售?方(?:信息)? 名称|销售方(?=:)|商户(?:名称|全称|简称|名)|(?:交易|服务|消费|收款)(?:商户|商家|门店)|收款(?:方全称|方(?!式|备注|服务|账)|单位)|交易对[象方]|对方户名|填开单位|(?:商家|店铺|[店站场])名称|^停车场(?=:)|商[户家](?=:|$)|^商[户家](?=\s)|店名)(?:\(merchant name\))?
+  \b(?:merchant|seller|supplier|vendor|payee|biller|beneficiary|recipient|trading partner|counterparty)(?: name)? (?=:|$)|^(?:paid to|sold by|payment to)\b|^at (?=:)|^(?:لدى|التاجر|اسم (?:التاجر|المورد|البائع))`;
 
-/** Labels that name the payee only in a payment. */
+/** Labels that name the payee only in a payment, the most specific first. */
 export const PAYMENT_MERCHANT_LABELS: readonly Keywords[] = [
   defineKeywords`^at\b|^(?:to|location|where|store|service) (?=:|$)|^to\s(?!\S+\s(?:this|your|out)\b)|支付场景|交易地[点址]|消费地点|门店(?=:)|[缴收]费单位|收款人|^(?:من|عند|إلى|الى)(?=:|\s)|^ل\u0640`,
   defineKeywords`交易(?:说明|摘要)|\b(?:description|info) (?=:)|^(?:from|transaction) (?=:)`,
 ];
 
-/** Field values and screen furniture that name nobody. */
+/** Field values and interface texts that name no payee. */
 export const PLACEHOLDER_NAMES = defineKeywords`
   点击|查看|[买卖]家已|详情$|账单$|成功|通知$|提醒$|凭证$|金额|^(?:主页|返回|完成|微信支付分?|支付宝|云闪付|数字人民币|支出|消费|已支付)$|^使用.*支付$|尾号|您|¥|盖章|^\(?章|\d月\d|\d:\d\d|^تفاصيل
   ^(?:your|the|a|an)$|\byour\b|(?:credit|debit) card|\b(?:card|account|a/c|checking|savings) (?:ending|no|[*x\d])|^[*x]{0,12}\d{3}[\d*]*(?![\d*]|\s[a-z])|details$|transaction$|^alipay|\bago$|success|berhasil|points$|purchase(?: amount)?$|^(?:visa|mastercard) \d{4}$|^available|completed?$|^(?:done|back|sale|debit|amount|total|paid|you paid|receipt|payment|transaction)$`;

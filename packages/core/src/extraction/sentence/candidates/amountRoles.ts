@@ -54,7 +54,7 @@ function findDependentRole(
   const changesCurrency =
     price.term &&
     previous.term &&
-    price.term.likeliest !== previous.term.likeliest;
+    price.term.defaultCurrency !== previous.term.defaultCurrency;
   if (changesCurrency && !opening && isWordOf(last, 'approximation')) {
     return 'conversion';
   }

@@ -112,7 +112,7 @@ function getWrittenTerm(token: CurrencyToken): CurrencyTerm {
     ? {
         ...term,
         isHomograph:
-          !isUpperCase(token) && text.toUpperCase() === term.likeliest,
+          !isUpperCase(token) && text.toUpperCase() === term.defaultCurrency,
       }
     : term;
 }

@@ -20,7 +20,10 @@ it.each([
   ['12.345 USD', null, 'USD'],
 ])('reads the price in %s', (sentence, value, currency) => {
   expect(
-    findInSentence(sentence).map(price => [price.value, price.term?.likeliest]),
+    findInSentence(sentence).map(price => [
+      price.value,
+      price.term?.defaultCurrency,
+    ]),
   ).toEqual([[value, currency]]);
 });
 

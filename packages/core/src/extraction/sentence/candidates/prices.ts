@@ -39,10 +39,11 @@ function resolveSeparators(price: Price): Price {
   }
   if (isThreeDecimalCurrency(currency)) {
     const value = parseDecimal(numberToken.text, currency);
-    return {...price, value, isUncertain: !term?.likeliest};
+    return {...price, value, isUncertain: !term?.defaultCurrency};
   }
 
-  const needsThirdDecimal = term?.likeliest && !numberToken.text.endsWith('0');
+  const needsThirdDecimal =
+    term?.defaultCurrency && !numberToken.text.endsWith('0');
   return {
     ...price,
     value: needsThirdDecimal ? null : price.value,

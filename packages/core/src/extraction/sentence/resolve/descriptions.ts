@@ -1,4 +1,4 @@
-/** Cuts the words of an expense into phrases, and reduces a phrase to the part that describes the purchase. */
+/** Splits the words of an expense into phrases, and reduces a phrase to the part that describes the purchase. */
 import {PURCHASE_VERB, SHOP_SUFFIX} from '../../vocabulary/wordClasses';
 import {
   areAdjacent,
@@ -16,8 +16,8 @@ import {isDetachedCurrency} from './resolveExpenseCurrency';
 
 export type Phrase = readonly Token[];
 
-/** How far after `not` or `plus` a description must follow for that word to be a part of it. */
-const MODIFIER_REACH = 3;
+/** Within how many tokens after `not` or `plus` a description must follow for that word to be a part of it. */
+const MAX_MODIFIER_DISTANCE = 3;
 const MAX_DESCRIPTION_TOKENS = 4;
 
 const isPhraseBreak = matchTypes(
@@ -98,7 +98,9 @@ function canDelimitDescription(
   if (isModifier(token)) {
     return (
       token.text !== '+' &&
-      phrase.slice(index + 1, index + 1 + MODIFIER_REACH).some(isDescriptive)
+      phrase
+        .slice(index + 1, index + 1 + MAX_MODIFIER_DISTANCE)
+        .some(isDescriptive)
     );
   }
   if (token.type === 'per') {

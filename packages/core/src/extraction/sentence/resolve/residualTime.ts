@@ -9,8 +9,8 @@ import {
 } from '../tokens';
 import {isPurchaseVerb} from './descriptions';
 
-/** How far before a period its preposition can stand: `in my first week`. */
-const MARKER_REACH = 3;
+/** How many tokens before a period its preposition can stand: `in my first week`. */
+const MAX_MARKER_DISTANCE = 3;
 
 const isPhraseBoundary = matchTypes('separator', 'number', 'currency', 'per');
 
@@ -30,7 +30,7 @@ function isChineseTime(token: Token, index: number, tokens: readonly Token[]) {
 /** True for `over the holidays` and `the day I landed`, but not for `for the week` or `at Christmas market`. */
 function isEnglishTime(index: number, tokens: readonly Token[]) {
   const next = tokens[index + 1];
-  const opening = tokens.slice(Math.max(0, index - MARKER_REACH), index);
+  const opening = tokens.slice(Math.max(0, index - MAX_MARKER_DISTANCE), index);
   const marker = opening.findLast(
     word =>
       isWordOf(word, 'timeMarker') ||

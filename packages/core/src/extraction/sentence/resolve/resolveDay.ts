@@ -10,7 +10,7 @@ import {
 import type {DayReference} from '../timeExpressions';
 
 /** Before this time, people disagree about which day is "today". */
-const DAY_START_MS = 5 * HOUR_MS;
+export const DAY_START_MS = 5 * HOUR_MS;
 /** An older date without a year may as well be in the coming weeks: `flight for Dec 20`, sent in October. */
 const MAX_CERTAIN_AGE_DAYS = 285;
 /** 1970-01-01 was a Thursday. */

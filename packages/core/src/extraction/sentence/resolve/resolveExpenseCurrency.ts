@@ -51,7 +51,8 @@ export function isDetachedCurrency(
     token.text.length >= (isHanToken(token) ? 2 : 3) &&
     !isDescriptive(tokens[index + 1]) &&
     tokens[index + 1]?.foldedText !== 'of' &&
-    (tokens[index - 1]?.type !== 'word' || token.text === token.term.likeliest)
+    (tokens[index - 1]?.type !== 'word' ||
+      token.text === token.term.defaultCurrency)
   );
 }
 
@@ -72,7 +73,7 @@ export function resolveExpenseCurrency(
   }
   const {currency, isFlagged} = resolveCurrency(term, mentions, timeZone);
   const dependsOnMention =
-    term.likeliest !== null &&
+    term.defaultCurrency !== null &&
     mentions.length > locations.length &&
     currency !== resolveCurrency(term, locations, timeZone).currency;
   // `200 bob` is in bolivianos only where a place or the time zone says so.

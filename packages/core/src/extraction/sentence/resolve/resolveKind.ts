@@ -1,20 +1,9 @@
 /** Reads whether the text calls an expense business or personal. */
 import type {ExpenseKind} from '../../../classification';
-import {isWordOf, matchTypes, skipTokens, type Token} from '../tokens';
+import {isNegated, isWordOf, matchTypes, type Token} from '../tokens';
 
 const isKindWord = matchTypes('personal', 'business', 'businessContext');
 const isTagBoundary = matchTypes('separator', 'symbol', 'label', 'time');
-
-/** True when a negation precedes the token at `index`: `not a business expense`, `non-reimbursable`, `不用报销`. */
-export function isNegated(tokens: readonly Token[], index: number): boolean {
-  const negationIndex = skipTokens(
-    tokens,
-    index - 1,
-    -1,
-    token => token?.type === 'filler' || token?.text === '-',
-  );
-  return tokens[negationIndex]?.type === 'negation';
-}
 
 function readKind(
   token: Token,

@@ -1,8 +1,7 @@
 /** Decides whether an amount is a refund. */
 import {UNREALIZED_REFUND_PATTERNS} from '../../vocabulary/caveatPatterns';
 import type {AmountCandidate} from '../candidates/types';
-import {isWordOf, matchTypes, type Token} from '../tokens';
-import {isNegated} from './resolveKind';
+import {isNegated, isWordOf, matchTypes, type Token} from '../tokens';
 
 /** A refund word further after the amount may be a remark: `will ask for a refund`. */
 const MAX_CERTAIN_DISTANCE = 4;

@@ -3,6 +3,7 @@ import {toInstant} from '../../../dates';
 import {
   type DateOrder,
   DAY_MS,
+  HALF_DAY_MS,
   HOUR_MS,
   type ResolvedDay,
   type ResolvedTime,
@@ -14,7 +15,7 @@ import {foldText} from '../../normalize';
 import {createPhraseMatcher} from '../../phraseMatcher';
 import {DAY_PARTS, type DayPart, MEALS} from '../../vocabulary/timeWords';
 import type {TimeExpression} from '../timeExpressions';
-import {applyYearOffset, resolveDay} from './resolveDay';
+import {applyYearOffset, DAY_START_MS, resolveDay} from './resolveDay';
 
 /** Local milliseconds since the epoch. */
 interface WallClockTime {
@@ -22,25 +23,24 @@ interface WallClockTime {
   isFlagged: boolean;
 }
 
-const HALF_DAY_MS = 12 * HOUR_MS;
 /** Few expenses occur before this time, so `3点` means the afternoon. */
-const WAKING_TIME_MS = 6 * HOUR_MS;
+const EARLIEST_LIKELY_TIME_MS = 6 * HOUR_MS;
 
 const mealMatcher = createPhraseMatcher(() => MEALS);
 
 const getWallClockMs = ({today, timeOfDayMs}: SenderClock) =>
   today * DAY_MS + timeOfDayMs;
 
-/** Returns the times of day that `clockTime` can mean, earliest first. A night's small hours are past 24:00. */
+/** Returns the times of day that `clockTime` can mean, earliest first. A night's times after midnight exceed `DAY_MS`. */
 function listReadings(
   {timeOfDayMs, isTwelveHourAmbiguous}: ClockTime,
   dayPart: DayPart | undefined,
   isSpokenTime: boolean,
 ): number[] {
   const morningMs = timeOfDayMs % HALF_DAY_MS;
-  const isSmallHours =
-    (isTwelveHourAmbiguous ? morningMs : timeOfDayMs) < 5 * HOUR_MS;
-  if (dayPart === 'night' && isSmallHours) {
+  const isBeforeDayStart =
+    (isTwelveHourAmbiguous ? morningMs : timeOfDayMs) < DAY_START_MS;
+  if (dayPart === 'night' && isBeforeDayStart) {
     return [morningMs + DAY_MS];
   }
   if (!isTwelveHourAmbiguous) {
@@ -48,7 +48,7 @@ function listReadings(
   }
   const earliestMs = dayPart
     ? Math.min(DAY_PARTS[dayPart].startHour * HOUR_MS, HALF_DAY_MS)
-    : WAKING_TIME_MS;
+    : EARLIEST_LIKELY_TIME_MS;
   if (morningMs < earliestMs && dayPart !== 'morning') {
     return [morningMs + HALF_DAY_MS];
   }

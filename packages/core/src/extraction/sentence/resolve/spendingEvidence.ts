@@ -17,19 +17,19 @@ import {findStatement, type Statement} from './statement';
 /** True for `Zaatar w Zeit 48`, but not for `the phone is 4299`, `dividend 340` or `500 from Sarah`. */
 function isPlainEntry({opening, closing}: Statement): boolean {
   const words = [...opening, ...closing];
-  const governor = opening.at(-1);
+  const precedingToken = opening.at(-1);
   const isReceived =
     isWordOf(closing[0], 'origin') && !words.some(isKnownPurchase);
   // `expecting 300 from the airline`
   const followsGerund =
-    governor?.type === 'word' &&
-    governor === opening[0] &&
-    governor.foldedText.endsWith('ing') &&
+    precedingToken?.type === 'word' &&
+    precedingToken === opening[0] &&
+    precedingToken.foldedText.endsWith('ing') &&
     closing.some(isDescriptive);
   return !(
     isReceived ||
     followsGerund ||
-    isWordOf(governor, 'stativeVerb') ||
+    isWordOf(precedingToken, 'stativeVerb') ||
     isWordOf(closing[0], 'copula') ||
     hasWordOf(words, 'nonExpenseNoun') ||
     hasOtherVerb(opening) ||
@@ -47,7 +47,7 @@ function isContradicted({tokens}: Statement, isRefund: boolean): boolean {
   );
 }
 
-/** `tokens` are all those of one expense, and `numberToken` is its amount. `resolveSign` judges a refund. */
+/** `tokens` are all those of one expense, and `numberToken` is its amount. `resolveSign` flags an uncertain refund. */
 export function isStatedAsSpent(
   tokens: readonly Token[],
   numberToken: Token,

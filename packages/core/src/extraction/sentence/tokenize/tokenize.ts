@@ -25,7 +25,7 @@ const IDEOGRAPHIC_DECIMAL_POINT = /(?<=\d)。(?=\d\d?(?:[ 元块]|$))/g;
 /** A full stop ends a clause unless it is inside a name or follows an abbreviation. */
 const SEPARATOR =
   /[,;!?\n。、|،]|(?<!\b(?:[a-z]|dr|mr|st|rs|rp|dhs?|sr|kr|incl?|approx))\.(?![a-z])/y;
-const LETTERS = /[\p{L}\p{M}]/uy;
+const LETTER = /[\p{L}\p{M}]/uy;
 /** `joe's`, `we'll`. */
 const WORD_SUFFIX = /'[a-z]{1,2}(?![a-z])/y;
 
@@ -110,7 +110,7 @@ function isPluralTerm(word: string): boolean {
 }
 
 function matchUnknown(foldedText: string, start: number): LexemeMatch {
-  if (!matchPatternAt(LETTERS, foldedText, start)) {
+  if (!matchPatternAt(LETTER, foldedText, start)) {
     const isSeparator = matchPatternAt(SEPARATOR, foldedText, start);
     return {
       start,
