@@ -5,6 +5,7 @@ import {
   areAdjacent,
   isPluralNoun,
   isUnit,
+  isWordOf,
   type Token,
   type TokenType,
 } from '../tokens';
@@ -67,6 +68,20 @@ function getImpliedScale(
     : null;
 }
 
+/** True for `two dollars and a half`, but not for `30 dollars and a half chicken`. `index` is that of `and`. */
+function isEnglishHalf(tokens: readonly Token[], index: number): boolean {
+  const following = tokens[index + 3];
+  return (
+    tokens[index]?.foldedText === 'and' &&
+    tokens[index + 1]?.foldedText === 'a' &&
+    tokens[index + 2]?.foldedText === 'half' &&
+    (!following ||
+      following.type === 'separator' ||
+      following.type === 'time' ||
+      isWordOf(following, 'purpose'))
+  );
+}
+
 function addFraction(
   price: Price,
   fraction: Decimal,
@@ -92,6 +107,9 @@ export function readMinorUnits(tokens: readonly Token[], price: Price): Price {
     areAdjacent(last, next)
   ) {
     return addFraction(price, '0.5', index);
+  }
+  if (last.type === 'currency' && isEnglishHalf(tokens, price.lastIndex + 1)) {
+    return addFraction(price, '0.5', price.lastIndex + 3);
   }
   const number = tokens[index];
   const unit = tokens[index + 1];

@@ -42,7 +42,9 @@ function readCardinal(words: string[]): {value: number; wordCount: number} {
       group = 0;
       addendLimit = 100;
     } else if (words.slice(index, index + 3).join(' ') === 'and a half') {
-      group += 0.5;
+      // `a grand and a half` is 1500.
+      const previousValue = getWordValue(words[index - 1]);
+      group += previousValue > 100 ? previousValue / 2 : 0.5;
       addendLimit = 0;
       index += 2;
     } else if (words[index] === 'and' && addendLimit === 100) {

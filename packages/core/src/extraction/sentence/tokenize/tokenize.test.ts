@@ -51,6 +51,9 @@ describe('a number', () => {
     ['fifteen hundred', '1500'],
     ['one thousand two hundred and fifty', '1250'],
     ['two and a half grand', '2500'],
+    ['two grand and a half', '2500'],
+    ['one million and a half', '1500000'],
+    ['twenty and a half', '20.5'],
     ['nine point seventy five', '9.75'],
     ['one point five million', '1500000'],
   ])('%s is one token with the value %s', (text, value) => {
