@@ -46,6 +46,23 @@ function parseChineseTime(match: RegExpExecArray): TimeExpression | null {
       );
 }
 
+function parseFractionOfHour([
+  ,
+  fraction = '',
+  hourText,
+  meridiem,
+]: RegExpExecArray): TimeExpression | null {
+  const hour = parseCount(hourText);
+  const isBeforeHour = fraction === 'quarter to';
+  // `meridiem` belongs to the stated hour: `quarter to 12 pm` is 11:45 am.
+  const oppositeMeridiem = meridiem && (meridiem === 'a' ? 'p' : 'a');
+  return createSpokenTime(
+    String(hour - (isBeforeHour ? 1 : 0) || 12),
+    MINUTES_BY_WORD[fraction] ?? 0,
+    isBeforeHour && hour === 12 ? oppositeMeridiem : meridiem,
+  );
+}
+
 export const CLOCK_RULES: PatternRule<TimeExpression>[] = [
   {
     // 3点半, 八点二十, but not the decimals 九点九 and 12点50元
@@ -67,16 +84,12 @@ export const CLOCK_RULES: PatternRule<TimeExpression>[] = [
       ),
   },
   {
-    // half past six, quarter to 9
+    // half past six, quarter to 9 pm
     pattern: new RegExp(
-      `\\b(half past|quarter past|quarter to) (${HOUR_WORD_SOURCE}|\\d\\d?)\\b`,
+      `\\b(half past|quarter past|quarter to) (${HOUR_WORD_SOURCE}|\\d\\d?)(?: ?([ap])\\.?m\\b\\.?|\\b)`,
       'g',
     ),
-    parseMatch: ([, fraction = '', hour]) =>
-      createSpokenTime(
-        String(parseCount(hour) - (fraction.endsWith('to') ? 1 : 0) || 12),
-        MINUTES_BY_WORD[fraction] ?? 0,
-      ),
+    parseMatch: parseFractionOfHour,
   },
   {
     // at 8, where no noun or price follows
