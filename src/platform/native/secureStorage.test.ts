@@ -44,7 +44,9 @@ it('ignores a secret of an earlier installation', async () => {
 });
 
 it('treats a secret that cannot be decrypted as missing', async () => {
+  const storage = installApp();
+  await storage.setSecret('session', 'token');
   getGenericPassword.mockRejectedValueOnce({code: 'E_STORAGE_ACCESS_ERROR'});
 
-  expect(await installApp().getSecret('session')).toBeNull();
+  expect(await storage.getSecret('session')).toBeNull();
 });

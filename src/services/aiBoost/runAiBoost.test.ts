@@ -118,7 +118,10 @@ it('updates only the requested draft of a message with several expenses', async 
 
 it('does not restore a draft that was discarded during the request', async () => {
   const {context, drafts, disclosure, listDrafts} = await createScenario();
-  await discardDraft(context, drafts[0]);
+  context.api.extractWithAi.mockImplementation(async () => {
+    await discardDraft(context, drafts[0]);
+    return {drafts: [ANSWER]};
+  });
   expect(await runAiBoost(context, disclosure)).toBeNull();
   expect(await listDrafts()).toEqual([]);
 });

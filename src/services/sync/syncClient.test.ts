@@ -159,7 +159,7 @@ it('only renews the long poll while idle, and makes no request in the background
   expect(await listRecords(member, 'expense')).toHaveLength(1);
 });
 
-it('syncs periodically, and reports no problem, when a proxy refuses long polls', async () => {
+it('syncs periodically, and reports no problem, when long polls fail with status 504', async () => {
   server.setFault({
     method: 'waitForChanges',
     error: new TransportError('unreachable', 'status 504'),
@@ -172,7 +172,7 @@ it('syncs periodically, and reports no problem, when a proxy refuses long polls'
 });
 
 it.each([true, false])(
-  'limits its request rate when long polls answer %s at once without a change',
+  'limits its request rate when long polls return hasChanges %s immediately without a change',
   async hasChanges => {
     const waitForChanges = jest
       .spyOn(member.context.api, 'waitForChanges')
@@ -187,6 +187,7 @@ it.each([true, false])(
       );
     member.context.syncClient.requestSync();
     await advanceTime(10_000);
+    expect(waitForChanges).toHaveBeenCalled();
     expect(waitForChanges.mock.calls.length).toBeLessThanOrEqual(12);
     waitForChanges.mockRestore();
     await advanceTime(1_000);

@@ -25,12 +25,16 @@ const KNOWN_INEXACT_IDS = [
 describe.each(CORPUS_NAMES)('corpus %s', corpusName => {
   const cases = readCases(corpusName);
 
-  it('reads every amount, currency and time correctly, or flags it', () => {
+  it('misreads an amount, currency or time, or omits its flag, in exactly the known cases', () => {
     const {inexact, silentErrors} = findFailures(cases);
-    expect(silentErrors.filter(id => !KNOWN_SILENT_IDS.includes(id))).toEqual(
-      [],
+    const selectCorpusIds = ids =>
+      cases.map(({id}) => id).filter(id => ids.includes(id));
+    expect(selectCorpusIds(silentErrors)).toEqual(
+      selectCorpusIds(KNOWN_SILENT_IDS),
     );
-    expect(inexact.filter(id => !KNOWN_INEXACT_IDS.includes(id))).toEqual([]);
+    expect(selectCorpusIds(inexact)).toEqual(
+      selectCorpusIds(KNOWN_INEXACT_IDS),
+    );
   });
 
   it('meets the targets for flags, merchant, category and kind', () => {
