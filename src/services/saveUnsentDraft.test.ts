@@ -82,7 +82,7 @@ it.each([
   },
 );
 
-it('moves them to another Chat once and unconfirmed, wherever the app closes', async () => {
+it('moves drafts and typed text to another Chat once and unconfirmed, after a crash before any storage operation', async () => {
   await revokeMember();
   await runQueues();
   for (let count = 0; (await listUnsentChanges(member)).length > 0; count++) {

@@ -55,7 +55,7 @@ describe('listing', () => {
     expect(await listRecords(owner, 'comment')).toHaveLength(1);
   });
 
-  it('restores an expense with its children when its deletion is rejected, and says so', async () => {
+  it('restores an expense with its children when its deletion is rejected, and shows a notice', async () => {
     const children = [
       await addReceipt(owner, expense),
       await addComment(owner, expense, 'Taxi'),
@@ -75,7 +75,7 @@ describe('listing', () => {
     ]);
   });
 
-  it('says nothing of a rejected deletion of an expense that the server never had', async () => {
+  it('shows no notice for a rejected deletion of an expense that the server never had', async () => {
     await deleteExpense(member.context, await addExpense(member, ledgerId));
     await demoteMember();
     await member.syncAll();
@@ -217,7 +217,7 @@ describe('resolving', () => {
     expect(member.platform.fileStorage.files.size).toBe(1);
   });
 
-  it('ends with one copy and one file, wherever the app closes while saving', async () => {
+  it('ends with one copy and one file after a crash before any storage operation of the save', async () => {
     await member.syncAll();
     for (let count = 0; (await listUnsentChanges(member)).length > 0; count++) {
       member.process.scheduleCrash(count);

@@ -23,25 +23,29 @@ function getContrastRatio(colorPair) {
 it.each([
   ['light', lightTheme],
   ['dark', darkTheme],
-])('gives text a contrast of 4.5 in the %s theme', (_name, {colors, hues}) => {
-  const colorPairs = [
-    ...['text', 'textSecondary', 'accent', 'success', 'danger'].flatMap(text =>
-      ['background', 'surface', 'surfaceMuted'].map(background => [
-        colors[text],
-        colors[background],
+])(
+  'gives text a contrast ratio of at least 4.5 in the %s theme',
+  (_name, {colors, hues}) => {
+    const colorPairs = [
+      ...['text', 'textSecondary', 'accent', 'success', 'danger'].flatMap(
+        text =>
+          ['background', 'surface', 'surfaceMuted'].map(background => [
+            colors[text],
+            colors[background],
+          ]),
+      ),
+      [colors.onPrimary, colors.primary],
+      [colors.onPrimary, colors.header],
+      ...Object.values(TONES).map(({color, tint}) => [
+        colors[color],
+        colors[tint],
       ]),
-    ),
-    [colors.onPrimary, colors.primary],
-    [colors.onPrimary, colors.header],
-    ...Object.values(TONES).map(({color, tint}) => [
-      colors[color],
-      colors[tint],
-    ]),
-    ...Object.values(hues).map(({color, tint}) => [color, tint]),
-  ];
+      ...Object.values(hues).map(({color, tint}) => [color, tint]),
+    ];
 
-  expect(colorPairs.filter(pair => getContrastRatio(pair) < 4.5)).toEqual([]);
-});
+    expect(colorPairs.filter(pair => getContrastRatio(pair) < 4.5)).toEqual([]);
+  },
+);
 
 it('matches the colors of the native resources', () => {
   expect([BRAND_COLOR, DARK_BRAND_COLOR, DARK_ACCENT_COLOR]).toEqual([

@@ -30,7 +30,7 @@ it.each([
   ['ios', 1],
   ['android', 2],
 ])(
-  'on %s, a dialog above a sheet makes %i native modals in total',
+  'on %s, a dialog above a sheet renders %i native modals in total',
   async (platform, expectedCount) => {
     jest.replaceProperty(Platform, 'OS', platform);
     await renderAsync(<></>, {wrapper: SheetWrapper});

@@ -202,7 +202,7 @@ describe('signed in', () => {
     expect(items.map(({type}) => type)).toContain('draft');
   });
 
-  it('keeps unsent work from another account, and merges it with later ledgers on the next sign-in', async () => {
+  it('hides unsent work from another account, and merges it with later ledgers on the next sign-in', async () => {
     device.platform.network.setConnected(false);
     await signOut(device.context);
     device.platform.network.setConnected(true);
@@ -227,7 +227,7 @@ describe('signed in', () => {
     ]).toEqual([['primary.db'], 2]);
   });
 
-  it('switches profiles when another account answers the prompt of an expired session', async () => {
+  it('switches profiles when another account signs in after the session has expired', async () => {
     Object.assign(device.platform.identity, {subject: 'Mum', isSilent: false});
     server.expireSessions();
     await expect(refreshAccount(device.context)).rejects.toThrow(

@@ -175,21 +175,24 @@ describe('a file with more text than is stored', () => {
     return {draft, ocrText, notices: chat.context.showNotice.mock.calls.flat()};
   }
 
-  it.each([10, 19])('has the total of page index %i', async totalIndex => {
-    const pages = Array(20)
-      .fill(ITEM_ROW.repeat(70), 0, totalIndex)
-      .fill('Terms and conditions apply\n'.repeat(90), totalIndex);
-    pages[0] = `Hilton Riyadh\n${pages[0]}`;
-    pages[totalIndex] = `Grand total  SAR ${totalIndex * 7_000}.00`;
-    const {draft, ocrText} = await recognizePages(pages);
-    expect(draft).toMatchObject({
-      amount: `${totalIndex * 7_000}.00`,
-      currency: 'SAR',
-      flaggedFields: ['occurredAt'],
-    });
-    expect(ocrText.startsWith(pages[0])).toBe(true);
-    expect(ocrText.endsWith(pages[19].trim())).toBe(true);
-  });
+  it.each([10, 19])(
+    'gives its draft the total on the page at index %i',
+    async totalIndex => {
+      const pages = Array(20)
+        .fill(ITEM_ROW.repeat(70), 0, totalIndex)
+        .fill('Terms and conditions apply\n'.repeat(90), totalIndex);
+      pages[0] = `Hilton Riyadh\n${pages[0]}`;
+      pages[totalIndex] = `Grand total  SAR ${totalIndex * 7_000}.00`;
+      const {draft, ocrText} = await recognizePages(pages);
+      expect(draft).toMatchObject({
+        amount: `${totalIndex * 7_000}.00`,
+        currency: 'SAR',
+        flaggedFields: ['occurredAt'],
+      });
+      expect(ocrText.startsWith(pages[0])).toBe(true);
+      expect(ocrText.endsWith(pages[19].trim())).toBe(true);
+    },
+  );
 
   it.each([
     [20_000, []],

@@ -114,6 +114,7 @@ it('includes a PDF unchanged beside its watermarked pages', async () => {
 
 it('writes each receipt to the file before it decodes the next', async () => {
   await saveReceipts(['A', 'B', 'C']);
+  // The first export also decodes each receipt for its thumbnail.
   await exportClaim();
   const shareSheet = createTestShareSheet();
   const decodeSpy = jest.spyOn(Skia.Image, 'MakeImageFromEncoded');
@@ -167,6 +168,7 @@ it('leaves no file when a write fails', async () => {
 
 it('names the expense of a damaged file, and leaves no file', async () => {
   const [, receipt] = await saveReceipts(['A', 'B']);
+  // The first export derives the thumbnails, so the second fails only when it draws the watermark.
   await exportClaim();
   await context.platform.fileStorage.writeFile(
     getReceiptPath({context}, receipt),

@@ -112,7 +112,7 @@ it('uploads the other files when one fails', async () => {
   expect(await getBacklog(device)).toMatchObject({uploadCount: 1});
 });
 
-it('sends nothing while the disk is too full to record the attempt', async () => {
+it('sends nothing while the database cannot record the attempt', async () => {
   await addReceipt(device, expense);
   await device.syncRecords();
   await device.context.database.queryRows(sql`PRAGMA query_only = ON`);
@@ -140,7 +140,7 @@ it('reports a full quota, and tries one file an hour', async () => {
   expect(await getBacklog(device)).toEqual(EMPTY_BACKLOG);
 });
 
-it('moves a file that the server refuses to Unsent changes', async () => {
+it('moves a file that the server rejects to Unsent changes', async () => {
   const receipt = await addReceipt(device, expense, {
     bytes: Uint8Array.of(1, 2, 3),
   });

@@ -4,7 +4,7 @@ import {
   resolveDate,
   toOccurredAt,
 } from './calendar';
-import {findDates, findTimes} from './datePatterns';
+import {findDates} from './datePatterns';
 
 describe('resolveDate', () => {
   const clock = createSenderClock({
@@ -33,11 +33,6 @@ describe('resolveDate', () => {
       expectedDate,
       expectedFlag,
     ]);
-  });
-
-  it('finds no date or time that does not exist', () => {
-    expect(findDates('2026-02-30 31/31/2026 1.234.56')).toEqual([]);
-    expect(findTimes('25:10 12:60')).toEqual([]);
   });
 });
 

@@ -6,7 +6,7 @@ describe("a document's currency", () => {
     ['a code joined to a label', 'TotalRM5.00', 'MYR', false],
     ['a code after a shared symbol', 'Total  $5.00 CAD', 'CAD', false],
     [
-      'an address that settles a symbol',
+      'an address that disambiguates a symbol',
       'ABN 12 345 678 901|Total  $5.00',
       'AUD',
       false,
@@ -52,9 +52,12 @@ describe("a document's currency", () => {
       true,
     ],
     ['nothing but the time zone', 'Total  5.00', null, true],
-  ])('is resolved from %s', (_name, rows, expectedCurrency, expectedFlag) => {
-    const draft = extractRows(rows);
-    expect(draft.currency).toBe(expectedCurrency);
-    expect(draft.flaggedFields.includes('currency')).toBe(expectedFlag);
-  });
+  ])(
+    'has the expected value and flag with %s',
+    (_name, rows, expectedCurrency, expectedFlag) => {
+      const draft = extractRows(rows);
+      expect(draft.currency).toBe(expectedCurrency);
+      expect(draft.flaggedFields.includes('currency')).toBe(expectedFlag);
+    },
+  );
 });

@@ -38,7 +38,7 @@ describe("a bill's amount", () => {
       '60.30',
     ],
     [
-      'an illegible total label',
+      'an illegible total label after a subtotal and tax',
       'Lamp  100.00|Sub Total  100.00|GST 6%  6.00|T0  106.00',
       '106.00',
     ],
@@ -134,7 +134,7 @@ describe("a bill's amount", () => {
       '5.90',
     ],
     [
-      'an illegible total label',
+      'an illegible total label before cash and change',
       'Tea  15.90|Xqzv  15.90|Cash  50.00|Change  34.10',
       '15.90',
     ],
@@ -243,7 +243,7 @@ describe("a bill's amount", () => {
       '50.00',
     ],
     [
-      'a larger total that nothing explains',
+      'a larger total without an adjustment',
       'Subtotal  22.25|Tax  2.11|Total  24.36|Total  33.26',
       '24.36',
     ],

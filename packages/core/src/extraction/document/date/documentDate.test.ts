@@ -68,7 +68,7 @@ describe("a document's date", () => {
 
   it.each([
     ['a bill without a date', 'Total 5.00', '2027-01-07 12:00'],
-    ['an order that nothing settles', '11/12/2026', '2026-12-11 12:00'],
+    ['an ambiguous order of day and month', '11/12/2026', '2026-12-11 12:00'],
     ['a future date', '2027-03-15', '2027-03-15 12:00'],
     [
       'an order that gives a future date',
@@ -85,7 +85,11 @@ describe("a document's date", () => {
       '18/12/2026 10:00|13/12/2026 10:00',
       '2026-12-18 10:00',
     ],
-    ['two days with equal claims', '14/12/2026|17/12/2026', '2026-12-14 12:00'],
+    [
+      'two dates with equal scores',
+      '14/12/2026|17/12/2026',
+      '2026-12-14 12:00',
+    ],
     [
       'a payment with an unreadable date field',
       '交易提醒|交易日期：0915|交易金额：88.00元',
@@ -97,7 +101,7 @@ describe("a document's date", () => {
       '2026-01-20 17:20',
     ],
     [
-      'a refund with two days that no label settles',
+      'a refund with two dates and no refund label',
       '退款成功|¥25.50|支付时间 2026-12-14 10:00|处理于 2026-12-17',
       '2026-12-14 10:00',
     ],

@@ -23,12 +23,6 @@ describe("a document's merchant", () => {
       'Falcon Press',
     ],
     [
-      'a fapiao that shows only the buyer',
-      '名称:北京星河科技有限公司|价税合计 ¥5.00',
-      null,
-    ],
-    ['an address alone', '12 Main Street|Total 5.00', null],
-    [
       'a payment processor',
       'Your card *4412 was used for $5.00 at SQ *BLUE DOOR on 01/05',
       'BLUE DOOR',
@@ -38,12 +32,23 @@ describe("a document's merchant", () => {
       'Your card *4412 was used for SAR 90.00 at Dr. Noor Clinic. Avl Bal SAR 10.00',
       'Dr. Noor Clinic',
     ],
+  ])('is extracted despite %s', (_name, rows, expectedMerchant) => {
+    expect(extractRows(rows).merchant).toBe(expectedMerchant);
+  });
+
+  it.each([
+    [
+      'a fapiao that shows only the buyer',
+      '名称:北京星河科技有限公司|价税合计 ¥5.00',
+      null,
+    ],
+    ['an address alone', '12 Main Street|Total 5.00', null],
     [
       'a notice that names only an account',
       '$5.00 was debited from your account ending 4412',
       null,
     ],
-  ])('is extracted despite %s', (_name, rows, expectedMerchant) => {
-    expect(extractRows(rows).merchant).toBe(expectedMerchant);
+  ])('is null for %s', (_name, rows) => {
+    expect(extractRows(rows).merchant).toBeNull();
   });
 });
