@@ -10,12 +10,14 @@ const MINUTES_BY_WORD: Partial<Record<string, number>> = {
   半: 30,
   一刻: 15,
   三刻: 45,
-  'half past': 30,
-  'quarter past': 15,
-  'quarter to': 45,
+  half: 30,
+  quarter: 15,
 };
 
 const MINUTE_WORD_SOURCE = `ten|fifteen|(?:twenty|thirty|forty|fifty)(?:[ -]five)?`;
+const OFFSET_WORD_SOURCE = 'five|ten|twenty(?:[ -]five)?';
+/** Without `at`, `20 past 6` can start with an amount, and `ten to six` can be a range. */
+const HOUR_OFFSET_SOURCE = `quarter|(?:half|${OFFSET_WORD_SOURCE})(?= past)|(?<=\\bat )(?:${OFFSET_WORD_SOURCE}|[12]?\\d(?= past))`;
 
 function createSpokenTime(
   hourText: string | undefined,
@@ -46,19 +48,21 @@ function parseChineseTime(match: RegExpExecArray): TimeExpression | null {
       );
 }
 
-function parseFractionOfHour([
+function parseOffsetFromHour([
   ,
-  fraction = '',
+  offsetText = '',
+  direction,
   hourText,
   meridiem,
 ]: RegExpExecArray): TimeExpression | null {
   const hour = parseCount(hourText);
-  const isBeforeHour = fraction === 'quarter to';
+  const offsetMinutes = MINUTES_BY_WORD[offsetText] ?? parseCount(offsetText);
+  const isBeforeHour = direction === 'to';
   // `meridiem` belongs to the stated hour: `quarter to 12 pm` is 11:45 am.
   const oppositeMeridiem = meridiem && (meridiem === 'a' ? 'p' : 'a');
   return createSpokenTime(
     String(hour - (isBeforeHour ? 1 : 0) || 12),
-    MINUTES_BY_WORD[fraction] ?? 0,
+    isBeforeHour ? 60 - offsetMinutes : offsetMinutes,
     isBeforeHour && hour === 12 ? oppositeMeridiem : meridiem,
   );
 }
@@ -84,12 +88,12 @@ export const CLOCK_RULES: PatternRule<TimeExpression>[] = [
       ),
   },
   {
-    // half past six, quarter to 9 pm
+    // half past six, quarter to 9 pm, at 10 past 6
     pattern: new RegExp(
-      `\\b(half past|quarter past|quarter to) (${HOUR_WORD_SOURCE}|\\d\\d?)(?: ?([ap])\\.?m\\b\\.?|\\b)`,
+      `\\b(?:at )?(${HOUR_OFFSET_SOURCE}) (past|to) (${HOUR_WORD_SOURCE}|\\d\\d?)(?: ?([ap])\\.?m\\b\\.?|\\b)`,
       'g',
     ),
-    parseMatch: parseFractionOfHour,
+    parseMatch: parseOffsetFromHour,
   },
   {
     // at 8, where no noun or price follows
