@@ -6,6 +6,7 @@ import {
   type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import {QueryStatus} from '@reduxjs/toolkit/query';
 import {findProfile} from '../database/profileRepository';
 import {i18n} from '../i18n';
 import {resolveLocale} from '../i18n/resolveLocale';
@@ -65,6 +66,12 @@ export type StartListening = TypedStartListening<
 >;
 export type AppStore = Awaited<ReturnType<typeof openStore>>;
 
+/** An endpoint can wait long for the database, for example behind a page of a sync. */
+const hasPendingEndpoint = ({localApi: {queries, mutations}}: RootState) =>
+  [...Object.values(queries), ...Object.values(mutations)].some(
+    request => request?.status === QueryStatus.pending,
+  );
+
 /** Loads the device's data and returns the store over it. */
 export async function openStore(
   platform: PlatformServices,
@@ -108,7 +115,9 @@ export async function openStore(
   accountManager.setStateListener(state =>
     store.dispatch(setAccountState(state)),
   );
-  store.subscribe(postponeBackgroundTasks);
+  store.subscribe(() =>
+    postponeBackgroundTasks({isBusy: hasPendingEndpoint(store.getState())}),
+  );
   if (settings.lastLedgerId) {
     prefetchChat(store.dispatch, settings.lastLedgerId);
   }

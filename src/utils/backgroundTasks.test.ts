@@ -29,9 +29,19 @@ it('runs no task while other work continues', () => {
   scheduleTasks('first');
   for (let index = 0; index < 10; index++) {
     jest.advanceTimersByTime(150);
-    postponeBackgroundTasks();
+    postponeBackgroundTasks({isBusy: false});
   }
   expect(completedNames).toEqual([]);
+  jest.runAllTimers();
+  expect(completedNames).toEqual(['first']);
+});
+
+it('runs no task while other work is pending, however long it takes', () => {
+  postponeBackgroundTasks({isBusy: true});
+  scheduleTasks('first');
+  jest.runAllTimers();
+  expect(completedNames).toEqual([]);
+  postponeBackgroundTasks({isBusy: false});
   jest.runAllTimers();
   expect(completedNames).toEqual(['first']);
 });
@@ -60,7 +70,7 @@ it('runs an idle task last, and not between the autosaves of typed text', () => 
   scheduleTasks('background');
   for (let index = 0; index < 5; index++) {
     jest.advanceTimersByTime(1_000);
-    postponeBackgroundTasks();
+    postponeBackgroundTasks({isBusy: false});
   }
   expect(completedNames).toEqual(['background']);
   jest.runAllTimers();

@@ -11,28 +11,34 @@ const backgroundQueue: TaskQueue = {pauseMs: 200, tasks: new Set()};
 const idleQueue: TaskQueue = {pauseMs: 1_500, tasks: new Set()};
 
 let timeout: ReturnType<typeof setTimeout> | undefined;
+let isSuspended = false;
 
-/** Starts the pause before the next task again. */
-export function postponeBackgroundTasks(): void {
+function restartPause() {
   clearTimeout(timeout);
   const {pauseMs, tasks} =
     backgroundQueue.tasks.size > 0 ? backgroundQueue : idleQueue;
   const [task] = tasks;
-  if (task) {
+  if (task && !isSuspended) {
     timeout = setTimeout(() => {
       tasks.delete(task);
-      postponeBackgroundTasks();
+      restartPause();
       task();
     }, pauseMs);
   }
 }
 
+/** Starts the pause before the next task again. With `isBusy`, no task runs before the next call. */
+export function postponeBackgroundTasks({isBusy}: {isBusy: boolean}): void {
+  isSuspended = isBusy;
+  restartPause();
+}
+
 function enqueueTasks(queue: TaskQueue, tasks: Task[]): () => void {
   tasks.forEach(task => queue.tasks.add(task));
-  postponeBackgroundTasks();
+  restartPause();
   return () => {
     tasks.forEach(task => queue.tasks.delete(task));
-    postponeBackgroundTasks();
+    restartPause();
   };
 }
 
