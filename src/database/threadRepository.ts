@@ -48,9 +48,11 @@ export async function readThreadPage(
     WHERE ledger_id = ${ledgerId}
     ${cursor ? sql`AND (created_at, id) < (${cursor.createdAt}, ${cursor.id})` : empty}
     ORDER BY created_at DESC, id DESC LIMIT ${PAGE_SIZE}`;
-  const messages = await messageTable.selectRows(queryable, clauses);
-  const drafts = await draftTable.selectRows(queryable, clauses);
-  const expenses = await expenseTable.selectRows(queryable, clauses);
+  const [messages, drafts, expenses] = await Promise.all([
+    messageTable.selectRows(queryable, clauses),
+    draftTable.selectRows(queryable, clauses),
+    expenseTable.selectRows(queryable, clauses),
+  ]);
   const items: ThreadItem[] = [
     ...messages.map(message => ({...message, type: 'message' as const})),
     ...(await toDraftItems(queryable, drafts)),
