@@ -22,6 +22,8 @@ it.each([
   ['PUBLIC_URL', 'tallygoose.test'],
   ['PORT', '70000'],
   ['REQUESTS_PER_MINUTE', 'many'],
+  ['TRUSTED_PROXIES', 'proxy.invalid'],
+  ['TRUSTED_PROXIES', '192.0.2.0/33'],
   ['APPLE_PRIVATE_KEY', 'secret'],
   ['PLAY_LICENSE_KEY', 'secret'],
   ['ANDROID_CERTIFICATE_FINGERPRINTS', 'AB:CD'],
@@ -30,6 +32,13 @@ it.each([
     parseConfig({...REQUIRED_VARIABLES, [name]: value});
   expect(parseInvalidConfig).toThrow(name);
   expect(parseInvalidConfig).not.toThrow(value);
+});
+
+it('accepts a list of addresses and ranges as TRUSTED_PROXIES', () => {
+  const variables = {TRUSTED_PROXIES: '192.0.2.0/24, 2001:db8::1,loopback'};
+  expect(parseConfig({...REQUIRED_VARIABLES, ...variables})).toMatchObject(
+    variables,
+  );
 });
 
 it.each([
@@ -67,14 +76,14 @@ it('enables every integration that is configured', () => {
     AI_COMPLETIONS_URL: 'https://ai.invalid/v1/chat/completions',
     AI_MODEL: 'model',
   });
-  const {identityProviders, ...others} = createIntegrations(
+  const {identityProviders, ...otherIntegrations} = createIntegrations(
     config,
     systemClock,
   );
   const enabledNames = Object.entries({
     ...identityProviders,
-    ...others,
-    appStoreServerApi: others.appStore.serverApi,
+    ...otherIntegrations,
+    appStoreServerApi: otherIntegrations.appStore.serverApi,
   }).flatMap(([name, value]) => (value ? name : []));
   expect(enabledNames).toEqual([
     'apple',

@@ -1,6 +1,7 @@
 /** The environment variables. docs/server.md describes each. */
 import {createPrivateKey, createPublicKey} from 'node:crypto';
 import {LIMITS} from '@tallygoose/core';
+import {fastify} from 'fastify';
 import {z} from 'zod';
 
 /** A string that `parse` accepts. The error message omits the value, which can be a secret. */
@@ -25,6 +26,11 @@ const privateKeySchema = createParsedSchema(
   pem => createPrivateKey(pem.replaceAll('\\n', '\n')),
   'must be a private key in PEM format',
 );
+const proxyListSchema = createParsedSchema(trustProxy => {
+  // Fastify defines the syntax, and throws on an invalid entry.
+  fastify({trustProxy});
+  return trustProxy;
+}, 'must be comma-separated IP addresses or CIDR ranges');
 
 const variablesSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//),
@@ -32,7 +38,7 @@ const variablesSchema = z.object({
   PUBLIC_URL: httpUrlSchema.transform(url => url.replace(/\/+$/, '')),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  TRUSTED_PROXIES: optionalTextSchema,
+  TRUSTED_PROXIES: proxyListSchema.optional(),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
@@ -90,7 +96,7 @@ const variablesSchema = z.object({
 
 export type Config = z.infer<typeof variablesSchema>;
 
-/** The variables that each variable needs. A half-configured integration stops the start, instead of being off unnoticed. */
+/** The variables that each one requires. A partly configured integration fails the startup instead of being silently disabled. */
 const PREREQUISITES: [keyof Config, (keyof Config)[]][] = [
   ['APPLE_TEAM_ID', ['APPLE_BUNDLE_ID']],
   ['APPLE_KEY_ID', ['APPLE_PRIVATE_KEY']],
