@@ -20,6 +20,8 @@ export async function runEntryPoint(
       logger,
     });
   } catch (err) {
+    // At LOG_LEVEL `silent`, the process would otherwise exit without stating the cause.
+    logger.level = 'fatal';
     logger.fatal({err}, failureMessage);
     process.exit(1);
   }

@@ -19,12 +19,13 @@ beforeAll(async () => {
   await build({...buildConfig, input: 'src/cli.ts'});
 });
 
-async function runCommand(args, logLines = []) {
+async function runCommand(args, {logLines = [], environment = {}} = {}) {
   const child = spawn(process.execPath, [CLI_PATH, ...args], {
     env: {
       DATABASE_URL: server.databaseUrl,
       PGPASSWORD: process.env.PGPASSWORD,
       PUBLIC_URL: 'https://tallygoose.test',
+      ...environment,
     },
   });
   child.stdin.end(logLines.join(''));
@@ -81,11 +82,23 @@ describe('delete-accounts', () => {
       expect(await hasAccount(user)).toBe(true);
     },
   );
+
+  it('logs the cause of a failure when LOG_LEVEL is silent', async () => {
+    const id = crypto.randomUUID();
+    expect(
+      await runCommand(['delete-accounts', id], {
+        environment: {LOG_LEVEL: 'silent'},
+      }),
+    ).toEqual({
+      exitCode: 1,
+      output: expect.stringContaining(`account ${id} does not exist`),
+    });
+  });
 });
 
 describe('complete-restore', () => {
   const completeRestore = (backupTime, logLines = server.logLines) =>
-    runCommand(['complete-restore', backupTime.toISOString()], logLines);
+    runCommand(['complete-restore', backupTime.toISOString()], {logLines});
 
   async function recreateAccount() {
     const {requestBody, subject} = await server.signIn();
