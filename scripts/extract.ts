@@ -26,9 +26,14 @@ function writeLine(line: string): void {
 async function extractLines(): Promise<void> {
   // A static import would convert core to CommonJS, where every call between modules goes through a getter.
   const {extractDrafts} = await import('@tallygoose/core/extraction');
+  let lineNumber = 0;
   for await (const line of createInterface({input: process.stdin})) {
+    lineNumber++;
     const json = line.trim();
-    if (json) {
+    if (!json) {
+      continue;
+    }
+    try {
       const input: ExtractionInput | ImageInput = JSON.parse(json);
       writeLine(
         JSON.stringify(
@@ -37,8 +42,15 @@ async function extractLines(): Promise<void> {
           ),
         ),
       );
+    } catch (cause) {
+      throw new Error(`extraction failed at input line ${lineNumber}`, {cause});
     }
   }
 }
 
-extractLines();
+// An unhandled rejection would end the process before it flushes the corked lines.
+extractLines().catch(error => {
+  console.error(error);
+  process.exitCode = 1;
+  process.stdin.destroy();
+});
