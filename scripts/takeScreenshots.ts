@@ -107,14 +107,21 @@ async function writeTabletScreenshot(browser: Browser): Promise<void> {
   );
 }
 
-async function takeScreenshots(): Promise<void> {
-  const stopServers = await startServers();
+async function writeScreenshots(): Promise<void> {
   const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);
   try {
     await writePhoneScreenshots(browser);
     await writeTabletScreenshot(browser);
   } finally {
     await browser.close();
+  }
+}
+
+async function takeScreenshots(): Promise<void> {
+  const stopServers = await startServers();
+  try {
+    await writeScreenshots();
+  } finally {
     await stopServers?.();
   }
 }
