@@ -17,6 +17,10 @@ export function getDevDatabaseUrl(): string {
   return url.href;
 }
 
+export function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
 export function replaceDatabaseName(databaseUrl: string, name: string): string {
   const url = new URL(databaseUrl);
   url.pathname = `/${name}`;
@@ -60,10 +64,9 @@ export async function createDatabaseIfMissing(
     )) {
       throw error;
     }
-    const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
     await executeMaintenanceSql(
       databaseUrl,
-      `CREATE DATABASE ${pg.escapeIdentifier(name)}`,
+      `CREATE DATABASE ${pg.escapeIdentifier(getDatabaseName(databaseUrl))}`,
     );
   }
 }

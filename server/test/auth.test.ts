@@ -12,8 +12,11 @@ const clock = createTestClock();
 const server = shareTestServer({clock});
 
 async function createClaims(overrides = {}) {
-  const {nonce} = await server.anonymous.requestBody('POST', '/auth/nonce');
-  return {sub: crypto.randomUUID(), nonce, ...overrides};
+  return {
+    sub: crypto.randomUUID(),
+    nonce: await server.createNonce(),
+    ...overrides,
+  };
 }
 
 async function exchangeToken(identityToken, fields = {}) {

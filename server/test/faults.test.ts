@@ -1,9 +1,12 @@
 import {createTestExpense} from '@tallygoose/core/testing';
 import {beforeEach, expect, it} from 'vitest';
-import {executeMaintenanceSql} from '../../dev/server/postgres';
+import {
+  executeMaintenanceSql,
+  getDatabaseName,
+} from '../../dev/server/postgres';
 import {blockWrites} from './support/blockWrites';
 import {shareTestServer} from './support/serverLifecycle';
-import {addMember, createLedger} from './support/testRecords';
+import {addMember, changeRole, createLedger} from './support/testRecords';
 import {waitUntil} from './support/waitUntil';
 
 const server = shareTestServer();
@@ -17,11 +20,7 @@ const waitForRecovery = () =>
 beforeEach(async () => {
   owner = await server.signIn();
   ledgerId = (await createLedger(owner)).id;
-  expense = createTestExpense({
-    ledgerId,
-    createdBy: owner.id,
-    merchant: 'Confidential clinic',
-  });
+  expense = createTestExpense({ledgerId, createdBy: owner.id});
 });
 
 it('answers 503 when connections are terminated during a push, and stores the retry once', async () => {
@@ -39,7 +38,7 @@ it('answers 503 when connections are terminated during a push, and stores the re
 });
 
 it('answers 503, never 401, while the database refuses connections', async () => {
-  const name = new URL(server.databaseUrl).pathname.slice(1);
+  const name = getDatabaseName(server.databaseUrl);
   const allowConnections = isAllowed =>
     executeMaintenanceSql(
       server.databaseUrl,
@@ -64,11 +63,7 @@ it('applies a demotion that commits while a push waits for the ledger lock', asy
   const {waitForBlockedTransactions, unblockWrites} = await blockWrites(
     server.databaseUrl,
   );
-  const demotion = owner.requestBody(
-    'PATCH',
-    `/ledgers/${ledgerId}/participants/${editor.id}`,
-    {role: 'viewer'},
-  );
+  const demotion = changeRole(owner, ledgerId, editor, 'viewer');
   await waitForBlockedTransactions(1);
   const push = editor.pushChanges(ledgerId, expense);
   await waitForBlockedTransactions(2);

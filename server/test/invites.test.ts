@@ -1,9 +1,15 @@
+import {createHash} from 'node:crypto';
 import {createTombstone} from '@tallygoose/core';
 import {millisecondsInWeek} from 'date-fns/constants';
 import {beforeEach, expect, it} from 'vitest';
 import {shareTestServer} from './support/serverLifecycle';
 import {createTestClock} from './support/testClock';
-import {addMember, createInvite, createLedger} from './support/testRecords';
+import {
+  addMember,
+  createInvite,
+  createLedger,
+  removeMember,
+} from './support/testRecords';
 
 const clock = createTestClock();
 const server = shareTestServer({clock});
@@ -31,11 +37,16 @@ it('lists a pending invite without its token', async () => {
   expect(await listInvites()).toEqual([expectedInvite]);
 });
 
-it('stores neither invite tokens nor session tokens', async () => {
+it('stores only the SHA-256 hash of invite and session tokens', async () => {
   const storedData = JSON.stringify(await server.createBackup());
-  expect(storedData).toContain(invite.id);
-  expect(storedData).not.toContain(invite.token);
-  expect(storedData).not.toContain(owner.sessionToken);
+  for (const token of [invite.token, owner.sessionToken]) {
+    // The backup encodes `bytea` columns in hexadecimal.
+    expect(storedData).toContain(
+      createHash('sha256').update(token).digest('hex'),
+    );
+    expect(storedData).not.toContain(Buffer.from(token).toString('hex'));
+    expect(storedData).not.toContain(token);
+  }
 });
 
 it('previews the ledger, inviter and role without redeeming', async () => {
@@ -114,10 +125,7 @@ it.each([
 it('readmits a removed user only with an invite created after the removal', async () => {
   await addMember(owner, ledgerId, invitee, 'viewer');
   const earlierInvite = await createInvite(owner, ledgerId);
-  await owner.requestBody(
-    'DELETE',
-    `/ledgers/${ledgerId}/participants/${invitee.id}`,
-  );
+  await removeMember(owner, ledgerId, invitee);
 
   expect((await acceptInvite(invitee, earlierInvite)).code).toBe(
     'invite_expired',

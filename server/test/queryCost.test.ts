@@ -6,6 +6,7 @@ import {
 } from '@tallygoose/core/testing';
 import {beforeAll, describe, expect, it} from 'vitest';
 import {formatCursor} from '../src/ledgers/cursor';
+import {createList} from './support/createList';
 import {recordStatements} from './support/recordStatements';
 import {shareTestServer} from './support/serverLifecycle';
 import {createLedger} from './support/testRecords';
@@ -23,7 +24,7 @@ async function createLargeLedger() {
      SELECT $1, generate_series(version - $2 + 1, version), 'expense', gen_random_uuid(), 1000, $3 FROM head`,
     [ledgerId, FILLER_RECORD_COUNT, createTestExpense({ledgerId})],
   );
-  const expenses = Array.from({length: 200}, () =>
+  const expenses = createList(200, () =>
     createTestExpense({ledgerId, createdBy: owner.id}),
   );
   await owner.pushChanges(

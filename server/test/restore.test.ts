@@ -2,6 +2,7 @@ import {createTestExpense} from '@tallygoose/core/testing';
 import {beforeEach, describe, expect, it} from 'vitest';
 import {shareTestServer} from './support/serverLifecycle';
 import {createSharedLedger} from './support/sharedLedger';
+import {removeMember} from './support/testRecords';
 
 const server = shareTestServer();
 
@@ -32,10 +33,7 @@ describe('a backup that lacks later commits', () => {
   });
 
   it("regains a revocation from the owner's device", async () => {
-    await owner.requestBody(
-      'DELETE',
-      `/ledgers/${ledgerId}/participants/${editor.id}`,
-    );
+    await removeMember(owner, ledgerId, editor);
     const changes = await owner.pullRecords(ledgerId);
     await server.restoreBackup(backup);
     await owner.syncLedger(ledgerId, {changes, isRestoring: true});

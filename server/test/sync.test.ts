@@ -7,6 +7,7 @@ import {
   createTestLike,
 } from '@tallygoose/core/testing';
 import {beforeEach, describe, expect, it} from 'vitest';
+import {createList} from './support/createList';
 import {shareTestServer} from './support/serverLifecycle';
 import {
   addMember,
@@ -245,7 +246,7 @@ describe('deletion', () => {
 
 describe('pull', () => {
   it('misses no record of concurrent pushes', async () => {
-    const expenses = Array.from({length: 60}, () => createExpense());
+    const expenses = createList(60, createExpense);
     let isPushing = true;
     const pushes = Promise.all(
       expenses.map(record => owner.pushChanges(ledgerId, record)),

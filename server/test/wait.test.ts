@@ -6,7 +6,12 @@ import {SyncService} from '../src/sync/sync.service';
 import {WaitService} from '../src/sync/wait.service';
 import {shareTestServer, startScopedServer} from './support/serverLifecycle';
 import {createTestClient} from './support/testClient';
-import {addMember, createLedger} from './support/testRecords';
+import {
+  addMember,
+  changeRole,
+  createLedger,
+  removeMember,
+} from './support/testRecords';
 import {startTestServer} from './support/testServer';
 import {waitUntil} from './support/waitUntil';
 
@@ -43,23 +48,8 @@ afterEach(() => {
 
 const EVENTS = [
   ['a push', pushExpense],
-  [
-    'a role change',
-    () =>
-      owner.requestBody(
-        'PATCH',
-        `/ledgers/${ledgerId}/participants/${member.id}`,
-        {role: 'viewer'},
-      ),
-  ],
-  [
-    'a revocation',
-    () =>
-      owner.requestBody(
-        'DELETE',
-        `/ledgers/${ledgerId}/participants/${member.id}`,
-      ),
-  ],
+  ['a role change', () => changeRole(owner, ledgerId, member, 'viewer')],
+  ['a revocation', () => removeMember(owner, ledgerId, member)],
   [
     "the ledger's deletion",
     () =>

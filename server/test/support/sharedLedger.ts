@@ -10,6 +10,7 @@ import {
   createJpegBytes,
   createLedger,
   getAttachmentPath,
+  removeMember,
 } from './testRecords';
 import type {TestServer} from './testServer';
 
@@ -32,10 +33,7 @@ export async function createSharedLedger(server: TestServer) {
   for (const member of [users.editor, users.revoked, author]) {
     await addMember(owner, ledgerId, member, 'editor');
   }
-  await owner.requestBody(
-    'DELETE',
-    `/ledgers/${ledgerId}/participants/${users.revoked.id}`,
-  );
+  await removeMember(owner, ledgerId, users.revoked);
 
   const expense = createTestExpense({ledgerId, createdBy: author.id});
   const attachment = createTestAttachment(expense);

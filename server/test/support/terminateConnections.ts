@@ -1,9 +1,12 @@
-import {executeMaintenanceSql} from '../../../dev/server/postgres';
+import {
+  executeMaintenanceSql,
+  getDatabaseName,
+} from '../../../dev/server/postgres';
 import {waitUntil} from './waitUntil';
 
 /** Ends every connection to the database, as a restart of PostgreSQL does. */
 export async function terminateConnections(databaseUrl: string): Promise<void> {
-  const name = new URL(databaseUrl).pathname.slice(1);
+  const name = getDatabaseName(databaseUrl);
   const {rows} = await executeMaintenanceSql(
     databaseUrl,
     // Waiting transactions end first, before the end of another connection releases their lock.

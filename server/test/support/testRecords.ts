@@ -16,6 +16,10 @@ export function getAttachmentPath({ledgerId, id}: RecordKey): string {
   return `/attachments/${id}?ledgerId=${ledgerId}`;
 }
 
+export function getParticipantPath(ledgerId: string, userId: string): string {
+  return `/ledgers/${ledgerId}/participants/${userId}`;
+}
+
 /** Creates a ledger on the server, and returns its record. */
 export async function createLedger(owner: TestUser, name = 'Family') {
   const ledger = createTestLedger({ownerId: owner.id, name});
@@ -44,4 +48,23 @@ export async function addMember(
 ): Promise<void> {
   const {token} = await createInvite(owner, ledgerId, role);
   await member.requestBody('POST', '/invites/accept', {token});
+}
+
+export async function changeRole(
+  owner: TestUser,
+  ledgerId: string,
+  member: TestUser,
+  role: MemberRole,
+): Promise<void> {
+  await owner.requestBody('PATCH', getParticipantPath(ledgerId, member.id), {
+    role,
+  });
+}
+
+export async function removeMember(
+  owner: TestUser,
+  ledgerId: string,
+  member: TestUser,
+): Promise<void> {
+  await owner.requestBody('DELETE', getParticipantPath(ledgerId, member.id));
 }

@@ -1,6 +1,10 @@
 /** Starts the real server in this process, on a temporary database, with the stand-ins of dev/server. */
 import {randomUUID} from 'node:crypto';
-import type {SessionRequest, SessionResponse} from '@tallygoose/core/protocol';
+import type {
+  NonceResponse,
+  SessionRequest,
+  SessionResponse,
+} from '@tallygoose/core/protocol';
 import {createCertificateChain} from '../../../dev/server/certificateChain';
 import {createFakeIntegrations} from '../../../dev/server/fakeIntegrations';
 import {createTemporaryDatabase} from '../../../dev/server/temporaryDatabase';
@@ -69,6 +73,8 @@ export async function startTestServer({
   const database = app.get(Database);
   const anonymous = createTestClient(url);
   const {signIdentityToken} = fakes.identityProviders.google;
+  const createNonce = async () =>
+    (await anonymous.requestBody<NonceResponse>('POST', '/auth/nonce')).nonce;
 
   return {
     url,
@@ -77,6 +83,7 @@ export async function startTestServer({
     fakes,
     logLines,
     anonymous,
+    createNonce,
     /** Signs a token that this server accepts from either provider. `claims` needs `sub` and `nonce`. */
     signIdentityToken,
 
@@ -86,14 +93,10 @@ export async function startTestServer({
       subject: string = randomUUID(),
       overrides?: Partial<SessionRequest>,
     ) {
-      const {nonce} = await anonymous.requestBody<{nonce: string}>(
-        'POST',
-        '/auth/nonce',
-      );
       const identityToken = await signIdentityToken({
         sub: subject,
         name,
-        nonce,
+        nonce: await createNonce(),
       });
       const session = await anonymous.requestBody<SessionResponse>(
         'POST',

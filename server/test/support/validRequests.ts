@@ -1,7 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {PROTOCOL_VERSION} from '@tallygoose/core/protocol';
 import type {SharedLedger} from './sharedLedger';
-import {createJpegBytes, getAttachmentPath} from './testRecords';
+import {
+  createJpegBytes,
+  getAttachmentPath,
+  getParticipantPath,
+} from './testRecords';
 import type {TestServer} from './testServer';
 
 interface TestRequest {
@@ -19,13 +23,9 @@ export async function createValidRequests(
     ledger;
   const {token} = invite;
   const {appStore} = server.fakes;
-  const {nonce} = await server.anonymous.requestBody<{nonce: string}>(
-    'POST',
-    '/auth/nonce',
-  );
   const identityToken = await server.signIdentityToken({
     sub: randomUUID(),
-    nonce,
+    nonce: await server.createNonce(),
   });
   const changes = [ledger.ledger, expense, attachment, comment, like];
   const syncBody = {
@@ -33,7 +33,7 @@ export async function createValidRequests(
     ledgers: [{ledgerId, ownerId: owner.id, cursor: null, changes}],
   };
   const invitesPath = `/ledgers/${ledgerId}/invites`;
-  const participantPath = `/ledgers/${ledgerId}/participants/${author.id}`;
+  const participantPath = getParticipantPath(ledgerId, author.id);
 
   const requests: Record<string, Partial<TestRequest>> = {
     'GET /health': {},
