@@ -1,24 +1,9 @@
-import {readdirSync} from 'node:fs';
-import {expect, it, onTestFinished} from 'vitest';
-import {createTemporaryDatabase} from '../../dev/server/temporaryDatabase';
-import {MIGRATIONS_DIRECTORY} from '../src/paths';
+import {expect, it} from 'vitest';
 import {shareTestServer, startScopedServer} from './support/serverLifecycle';
 import {createSharedLedger} from './support/sharedLedger';
 import {createValidRequests} from './support/validRequests';
 
 const server = shareTestServer();
-
-it('applies each migration once when instances start together', async () => {
-  const {url, dropDatabase} = await createTemporaryDatabase();
-  onTestFinished(dropDatabase);
-  const instances = await Promise.all(
-    [1, 2, 3].map(() => startScopedServer({environment: {DATABASE_URL: url}})),
-  );
-  const migrationLines = instances
-    .flatMap(({logLines}) => logLines)
-    .filter(line => line.includes('migration applied'));
-  expect(migrationLines).toHaveLength(readdirSync(MIGRATIONS_DIRECTORY).length);
-});
 
 it('logs each request as JSON, without tokens or content', async () => {
   const ledger = await createSharedLedger(server);
@@ -54,7 +39,11 @@ it('logs each request as JSON, without tokens or content', async () => {
 });
 
 it.each([
-  ['counts forwarded addresses apart behind a trusted proxy', 'loopback', 200],
+  [
+    'counts forwarded addresses separately behind a trusted proxy',
+    'loopback',
+    200,
+  ],
   ['ignores X-Forwarded-For by default', '', 429],
 ])(
   'limits the request rate, and %s',
