@@ -3,7 +3,7 @@ import {createDateFormat} from '../../src/i18n/dateFormat';
 import type {DateTimeInputProps} from '../../src/platform/dateTimeInput';
 
 /**
- * The browser's input formats its value in the browser's language, so it lies transparent over the app's own text.
+ * The browser's input formats its value in the browser's language, so it is a transparent overlay on the app's own text.
  * It is uncontrolled, because the browser reports each incomplete value while the user types.
  */
 export function DateTimeInput({

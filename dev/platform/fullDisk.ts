@@ -12,7 +12,7 @@ function guardWrite<Arguments extends unknown[], Result>(
       : write(...args);
 }
 
-/** SQLite itself refuses the writes. Each transaction begins with a script, which brings the pragma up to date. */
+/** SQLite itself rejects the writes. Each transaction begins with `executeScript`, which updates `query_only`. */
 function guardDriver(driver: SqlDriver): SqlDriver {
   let isReadOnly = false;
   return {

@@ -1,4 +1,4 @@
-/** The share queue in IndexedDB. The dev panel takes the place of the system share menu. */
+/** The share queue in IndexedDB. The dev panel replaces the system share menu. */
 import {createStore, del, entries, set} from 'idb-keyval';
 import type {IncomingShares} from '../../src/platform/incomingShares';
 import {createEmitter} from '../../src/utils/emitter';

@@ -1,4 +1,4 @@
-/** Recites a fixed sentence. It never opens the microphone, because Chromium's recognizer uploads the audio. */
+/** Emits a fixed transcript. It never opens the microphone, because Chromium's recognizer uploads the audio. */
 import type {
   SpeechFailure,
   SpeechRecognizer,

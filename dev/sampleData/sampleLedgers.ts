@@ -32,7 +32,7 @@ type TemplateRow = [
   note?: string,
 ];
 
-const repeatEvery = (intervalDays: number, firstDaysAgo: number) =>
+const listDays = (intervalDays: number, firstDaysAgo: number) =>
   Array.from(
     {length: Math.ceil((SAMPLE_DAY_COUNT - firstDaysAgo) / intervalDays)},
     (_, index) => firstDaysAgo + index * intervalDays,
@@ -65,20 +65,20 @@ export const SAMPLE_LEDGERS: SampleLedger[] = [
         'SAR',
         ['life_abroad'],
         [
-          ['Panda', 'groceries', 80, 310, '19:20', repeatEvery(6, 1)],
-          ['Al Baik', 'food', 22, 58, '12:40', repeatEvery(5, 2)],
-          ['Barn’s Coffee', 'food', 12, 24, '08:05', repeatEvery(4, 0)],
-          ['Careem', 'transport', 18, 64, '18:10', repeatEvery(7, 3)],
-          ['Aldrees', 'fuel', 70, 120, '07:30', repeatEvery(12, 5)],
-          ['Olaya Residence', 'rent', 3200, 3200, '10:00', repeatEvery(31, 6)],
-          ['stc', 'internet', 172.5, 172.5, '09:00', repeatEvery(31, 4)],
+          ['Panda', 'groceries', 80, 310, '19:20', listDays(6, 1)],
+          ['Al Baik', 'food', 22, 58, '12:40', listDays(5, 2)],
+          ['Barn’s Coffee', 'food', 12, 24, '08:05', listDays(4, 0)],
+          ['Careem', 'transport', 18, 64, '18:10', listDays(7, 3)],
+          ['Aldrees', 'fuel', 70, 120, '07:30', listDays(12, 5)],
+          ['Olaya Residence', 'rent', 3200, 3200, '10:00', listDays(31, 6)],
+          ['stc', 'internet', 172.5, 172.5, '09:00', listDays(31, 4)],
           [
             'Saudi Electricity',
             'utilities',
             140,
             260,
             '09:30',
-            repeatEvery(31, 11),
+            listDays(31, 11),
           ],
           ['Nahdi Pharmacy', 'healthcare', 35, 140, '20:15', [17, 63]],
           ['VOX Cinemas', 'entertainment', 110, 110, '21:00', [8, 50]],
@@ -106,7 +106,7 @@ export const SAMPLE_LEDGERS: SampleLedger[] = [
         'CNY',
         [],
         [
-          ['招商银行房贷', 'mortgage', 4860, 4860, '06:00', repeatEvery(31, 2)],
+          ['招商银行房贷', 'mortgage', 4860, 4860, '06:00', listDays(31, 2)],
           ['京东', 'gifts', 200, 900, '22:10', [9, 41, 77], '给爸妈的'],
         ],
       ),

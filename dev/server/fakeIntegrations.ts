@@ -10,7 +10,7 @@ export type FakeIntegrations = Awaited<
   ReturnType<typeof createFakeIntegrations>
 >;
 
-/** Stand-ins for the outside parties, with the controls that the dev routes and the tests use. */
+/** Stand-ins for the external services, with the controls that the dev routes and the tests use. */
 export async function createFakeIntegrations(
   clock: Clock,
   storeChain: CertificateChain,

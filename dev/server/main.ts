@@ -1,4 +1,4 @@
-/** The server's development entry: the production application with stand-ins for the outside parties. */
+/** The server's development entry: the production application with stand-ins for the external services. */
 import path from 'node:path';
 import {systemClock} from '../../server/src/clock';
 import {parseConfig} from '../../server/src/config';
@@ -27,7 +27,7 @@ async function startDevServer(): Promise<void> {
   const port = process.env.PORT || '3000';
   const config = parseConfig({
     PUBLIC_URL: `http://localhost:${port}`,
-    // Another origin than localhost, so an invite opens the second device.
+    // A different origin from localhost, so an invite opens the second device.
     APP_LINK_PREFIX: `http://127.0.0.1:${process.env.WEB_PORT || 8081}/`,
     LOG_LEVEL: 'warn',
     DATABASE_POOL_SIZE: '5',

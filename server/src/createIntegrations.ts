@@ -8,7 +8,7 @@ import {createAppStore} from './purchases/appStore';
 import {createPlayStore} from './purchases/playStore';
 import {createHttpRateFeed} from './rates/rateFeed';
 
-/** Connects the real outside parties that `config` enables. */
+/** Creates the clients of the external services that `config` enables. */
 export function createIntegrations(config: Config, clock: Clock): Integrations {
   return {
     rateFeed: createHttpRateFeed(config.RATE_FEED_URL),

@@ -6,7 +6,7 @@ import type {AppStore} from './purchases/appStore';
 import type {PlayStore} from './purchases/playStore';
 import type {RateFeed} from './rates/rateFeed';
 
-/** The outside parties. One that is absent is switched off: its endpoints answer `not_configured`. */
+/** The external services. An absent one is disabled: its endpoints respond with `not_configured`. */
 export abstract class Integrations {
   abstract readonly rateFeed: RateFeed;
   abstract readonly identityProviders: IdentityProviders;
@@ -16,11 +16,12 @@ export abstract class Integrations {
   abstract readonly aiEndpoint?: AiEndpoint;
 }
 
+/** Returns `container[name]`, and throws `not_configured` if it is unset. */
 export function requireIntegration<
-  Parties,
-  Name extends keyof Parties & string,
->(parties: Parties, name: Name): NonNullable<Parties[Name]> {
-  const integration = parties[name];
+  Container,
+  Name extends keyof Container & string,
+>(container: Container, name: Name): NonNullable<Container[Name]> {
+  const integration = container[name];
   if (!integration) {
     throw new ApiError('not_configured', `${name} is not configured`);
   }

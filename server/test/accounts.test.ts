@@ -31,7 +31,7 @@ describe('PATCH /account', () => {
     });
   });
 
-  it('does not disclose the new name to a ledger that the user has left', async () => {
+  it('does not disclose the new name to a ledger from which the user was removed', async () => {
     const ledger = await createSharedLedger(server);
     await ledger.revoked.requestBody('PATCH', '/account', {displayName: 'New'});
     expect(await findParticipant(ledger, ledger.revoked)).toMatchObject({

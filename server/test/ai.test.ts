@@ -145,14 +145,14 @@ it.each([
   ['an unknown category', createAnswer([{...EXPENSE, category: 'Careem'}])],
   ['no expense', createAnswer([])],
   ['21 expenses', createAnswer(Array(21).fill(EXPENSE))],
-])('answers ai_failed to %s, and logs no content', async (_name, response) => {
+])('returns ai_failed for %s, and logs no content', async (_name, response) => {
   upstreamResponse = response;
   expect((await extractDrafts()).code).toBe('ai_failed');
   expect(upstream.requests).toHaveLength(1);
   expect(server.logLines.join()).not.toMatch(/Careem|key-1/);
 });
 
-it('answers ai_failed when the endpoint times out', async () => {
+it('returns ai_failed when the endpoint times out', async () => {
   upstreamResponse = null;
   connectEndpoint(50);
   expect((await extractDrafts()).code).toBe('ai_failed');

@@ -137,7 +137,7 @@ describe('with a file of the maximum size', () => {
     expect(await uploadFile(largeAttachment)).toBe('ok');
   });
 
-  it('returns it whole', async () => {
+  it('returns all of its bytes', async () => {
     const {body} = await downloadFile(largeAttachment);
     expect(body.equals(createJpegBytes(LIMITS.attachmentBytes))).toBe(true);
   });

@@ -195,7 +195,7 @@ describe('production identity providers', async () => {
   });
 
   it.each([{status: 500}, {body: '<html>'}, {body: {keys: 1}}])(
-    'answer 503 when the key server returns %j',
+    'return 503 when the key server returns %j',
     async response => {
       await expect(
         verifyToken('apple', appleClaims, response),

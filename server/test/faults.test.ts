@@ -23,7 +23,7 @@ beforeEach(async () => {
   expense = createTestExpense({ledgerId, createdBy: owner.id});
 });
 
-it('answers 503 when connections are terminated during a push, and stores the retry once', async () => {
+it('returns 503 when connections are terminated during a push, and stores the retry once', async () => {
   const {waitForBlockedTransactions} = await blockWrites(server.databaseUrl);
   const failure = owner
     .pushChanges(ledgerId, expense)
@@ -37,7 +37,7 @@ it('answers 503 when connections are terminated during a push, and stores the re
   expect(page.records.slice(2)).toEqual([expense]);
 });
 
-it('answers 503, never 401, while the database refuses connections', async () => {
+it('returns 503, never 401, while the database refuses connections', async () => {
   const name = getDatabaseName(server.databaseUrl);
   const allowConnections = isAllowed =>
     executeMaintenanceSql(

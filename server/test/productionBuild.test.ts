@@ -103,7 +103,7 @@ it('exits with the names of the missing variables', async () => {
   expect(serverProcess.output).toMatch(/DATABASE_URL.*PUBLIC_URL/);
 });
 
-it('switches off every integration that is not configured', async () => {
+it('disables every integration that is not configured', async () => {
   const {client} = await startProductionServer();
   expect(await client.requestBody('GET', '/health')).toEqual({status: 'ok'});
   for (const endpoint of [

@@ -15,12 +15,12 @@ const createExpense = (user = owner) =>
 const listRejections = async (change, user = owner) =>
   (await user.pushChanges(ledgerId, change)).rejections;
 
-/** Pushes `expense`, after which the owner has `byteCount` bytes of quota left. */
-async function leaveQuota(byteCount) {
+/** Pushes `expense`, after which `remainingByteCount` bytes of the owner's quota remain. */
+async function consumeQuota({remainingByteCount}) {
   const pushedByteCount = Buffer.byteLength(JSON.stringify([expense]));
   await server.database.queryRows(
     'UPDATE memberships SET pushed_bytes = $2 WHERE ledger_id = $1',
-    [fullLedger.id, QUOTA_BYTES - pushedByteCount - byteCount],
+    [fullLedger.id, QUOTA_BYTES - pushedByteCount - remainingByteCount],
   );
   expect(await listRejections(expense)).toEqual([]);
 }
@@ -33,7 +33,7 @@ beforeEach(async () => {
 });
 
 it('accepts a push while one byte is left, and does not count a retry', async () => {
-  await leaveQuota(1);
+  await consumeQuota({remainingByteCount: 1});
   await owner.pushChanges(ledgerId, expense);
   expect(await listRejections(createExpense())).toEqual([]);
 });
@@ -45,21 +45,24 @@ it.each([
     'a tombstone without a record',
     () => createTombstone('expense', createExpense()),
   ],
-])('rejects %s at the quota, and names it', async (_name, createChange) => {
-  await leaveQuota(0);
-  expect(await listRejections(createChange())).toMatchObject([
-    {
-      code: 'invalid',
-      isOverQuota: true,
-      message: expect.stringContaining(String(QUOTA_BYTES)),
-    },
-  ]);
-});
+])(
+  'rejects %s at the quota, with the limit in the message',
+  async (_name, createChange) => {
+    await consumeQuota({remainingByteCount: 0});
+    expect(await listRejections(createChange())).toMatchObject([
+      {
+        code: 'invalid',
+        isOverQuota: true,
+        message: expect.stringContaining(String(QUOTA_BYTES)),
+      },
+    ]);
+  },
+);
 
 it("accepts a retry, a deletion and another member's record at the quota", async () => {
   const editor = await server.signIn();
   await addMember(owner, ledgerId, editor, 'editor');
-  await leaveQuota(0);
+  await consumeQuota({remainingByteCount: 0});
   expect([
     await listRejections(expense),
     await listRejections(createTombstone('expense', expense)),
@@ -68,7 +71,7 @@ it("accepts a retry, a deletion and another member's record at the quota", async
 });
 
 it('frees the quota that a deleted ledger used', async () => {
-  await leaveQuota(0);
+  await consumeQuota({remainingByteCount: 0});
   await owner.pushChanges(fullLedger.id, createTombstone('ledger', fullLedger));
   expect(await listRejections(createExpense())).toEqual([]);
 });

@@ -12,7 +12,7 @@ const VARIANTS_PER_RESTORE = 20;
 const server = shareTestServer({environment: {AI_REQUESTS_PER_DAY: '100000'}});
 let owner, recordIds, requests, backup;
 
-const edgeValue = fc.constantFrom(
+const edgeValueArbitrary = fc.constantFrom(
   ...[
     '',
     '\0',
@@ -52,8 +52,8 @@ const edgeValue = fc.constantFrom(
     {toString: 1},
   ],
 );
-const anyValue = fc.oneof(
-  edgeValue,
+const anyValueArbitrary = fc.oneof(
+  edgeValueArbitrary,
   fc.jsonValue({stringUnit: 'binary'}),
   fc.uuid(),
 );
@@ -80,7 +80,7 @@ function replaceValue(container, [key, ...path], value) {
       });
 }
 
-/** New ids take the changes past the merge, which would otherwise find nothing to store. */
+/** Without new ids, the changes would equal the stored records and cause no write. */
 function renewRecordIds(body) {
   return recordIds.reduce(
     (renewed, id) =>
@@ -143,10 +143,13 @@ beforeAll(async () => {
   backup = await server.createBackup();
 });
 
-it('answers no 5xx when any one value of a body is replaced', () =>
+it('returns no 5xx when any one value of a body is replaced', () =>
   expectNoServerError(({method, body}) => {
     const paths = method === 'GET' ? [] : listPaths(body);
-    const values = sampleValues(anyValue, Math.max(40, 5 * paths.length));
+    const values = sampleValues(
+      anyValueArbitrary,
+      Math.max(40, 5 * paths.length),
+    );
     return paths.length === 0
       ? []
       : values.map((value, index) => ({
@@ -158,7 +161,7 @@ it('answers no 5xx when any one value of a body is replaced', () =>
         }));
   }));
 
-it('answers no 5xx to random bytes of any content type', () => {
+it('returns no 5xx for random bytes of any content type', () => {
   const variant = fc.record({
     body: fc.oneof(
       fc.uint8Array(),
@@ -187,7 +190,7 @@ it('answers no 5xx to random bytes of any content type', () => {
   );
 });
 
-it('answers no 5xx when an id or token in a URL is replaced', () => {
+it('returns no 5xx when an id or token in a URL is replaced', () => {
   const segments = [
     '',
     '%00',

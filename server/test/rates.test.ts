@@ -57,7 +57,7 @@ it("serves the stored rates while the feed fails, then stores the next day's", a
   );
 });
 
-it('answers 503 without stored rates, and retries the feed once a minute', async () => {
+it('returns 503 without stored rates, and retries the feed once a minute', async () => {
   feedResponse = {status: 500};
   expect((await getRates()).code).toBe('service_unavailable');
   await publishRates();

@@ -32,7 +32,7 @@ describe('a backup that lacks later commits', () => {
     expect(await editor.waitForChanges(laterPage)).toBe(true);
   });
 
-  it("regains a revocation from the owner's device", async () => {
+  it("recovers a lost revocation from the owner's device", async () => {
     await removeMember(owner, ledgerId, editor);
     const changes = await owner.pullRecords(ledgerId);
     await server.restoreBackup(backup);
@@ -88,7 +88,7 @@ describe('a backup that lacks the ledger and the accounts', () => {
     expect((await editor.syncLedgers()).unlistedLedgerIds).toEqual([ledgerId]);
   });
 
-  it("gives nothing to a member who re-creates the ledger's id as its owner", async () => {
+  it("rejects the owner's push after a member has re-created the ledger's id", async () => {
     const ownerAsMember = {
       ...records.find(({id}) => id === owner.id),
       role: 'editor',

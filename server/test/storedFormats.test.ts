@@ -50,29 +50,32 @@ async function getTokenStatuses(server, token = sessionToken) {
   };
 }
 
-it.each(['format1', 'format2'])('opens a database of %s whole', async name => {
-  const server = await startServer(await loadDump(name));
-  const owner = await server.signIn('Other', subject);
-  const {
-    ledgerId,
-    cursor,
-    uploadedAttachmentIds: [id],
-  } = page;
+it.each(['format1', 'format2'])(
+  'reads and extends the data of a %s dump',
+  async name => {
+    const server = await startServer(await loadDump(name));
+    const owner = await server.signIn('Other', subject);
+    const {
+      ledgerId,
+      cursor,
+      uploadedAttachmentIds: [id],
+    } = page;
 
-  expect(await owner.requestBody('GET', '/account')).toEqual(account);
-  expect(await owner.syncLedger(ledgerId)).toEqual(page);
-  expect((await owner.syncLedger(deletedLedgerId)).status).toBe('deleted');
-  expect(
-    await owner.requestBody('GET', getAttachmentPath({ledgerId, id})),
-  ).toEqual(createJpegBytes());
-  expect(await owner.requestBody('GET', '/rates')).toEqual(rateSet);
-  expect(await hasEntitlement(owner)).toBe(true);
+    expect(await owner.requestBody('GET', '/account')).toEqual(account);
+    expect(await owner.syncLedger(ledgerId)).toEqual(page);
+    expect((await owner.syncLedger(deletedLedgerId)).status).toBe('deleted');
+    expect(
+      await owner.requestBody('GET', getAttachmentPath({ledgerId, id})),
+    ).toEqual(createJpegBytes());
+    expect(await owner.requestBody('GET', '/rates')).toEqual(rateSet);
+    expect(await hasEntitlement(owner)).toBe(true);
 
-  const expense = createTestExpense({ledgerId, createdBy: account.id});
-  expect(
-    (await owner.syncLedger(ledgerId, {cursor, changes: [expense]})).records,
-  ).toEqual([expense]);
-});
+    const expense = createTestExpense({ledgerId, createdBy: account.id});
+    expect(
+      (await owner.syncLedger(ledgerId, {cursor, changes: [expense]})).records,
+    ).toEqual([expense]);
+  },
+);
 
 it('keeps sessions and invites through an upgrade, a vacuum and a restart', async () => {
   const databaseUrl = await loadDump('format1');

@@ -178,7 +178,7 @@ describe('push', () => {
   it.each([
     [0, 'upgrade_required'],
     [2, 'invalid_request'],
-  ])('answers protocolVersion %i with %s', async (protocolVersion, code) => {
+  ])('rejects protocolVersion %i with %s', async (protocolVersion, code) => {
     const {body} = await owner.sendRequest('POST', '/sync', {protocolVersion});
     expect(body.code).toBe(code);
   });
@@ -272,7 +272,7 @@ describe('pull', () => {
     ['is malformed', () => 'abc\0'],
     ['is ahead of its commit', cursor => `9${cursor}`],
     ['has an unknown nonce', () => `1.${crypto.randomUUID()}`],
-  ])('answers reset when the cursor %s', async (_name, alterCursor) => {
+  ])('returns reset when the cursor %s', async (_name, alterCursor) => {
     const {cursor} = await owner.syncLedger(ledgerId);
     const result = await owner.syncLedger(ledgerId, {
       cursor: alterCursor(cursor),

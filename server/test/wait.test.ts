@@ -98,7 +98,7 @@ it("times out without disclosing a ledger's activity to a non-member", async () 
   expect(await result).toBe(false);
 });
 
-it('releases waiters on shutdown', async () => {
+it('ends pending long polls on shutdown', async () => {
   const instance = await startTestServer({
     environment: {DATABASE_URL: server.databaseUrl},
   });

@@ -13,7 +13,7 @@ import {createFakeState} from './fakeState';
 import {previewInvite, sharingHandlers} from './sharingHandlers';
 import {syncHandlers} from './syncHandlers';
 
-const OPEN_HANDLERS = {
+const PUBLIC_HANDLERS = {
   ...sessionHandlers,
   previewInvite,
   getRates: () => createTestRateSet(),
@@ -58,7 +58,7 @@ export function createFakeServer(
     if (sessionToken && !userId) {
       throw new ApiError('unauthorized', 'session token is unknown');
     }
-    const handler = OPEN_HANDLERS[method] ?? AUTHORIZED_HANDLERS[method];
+    const handler = PUBLIC_HANDLERS[method] ?? AUTHORIZED_HANDLERS[method];
     return copyValue(
       handler(
         {state, userId, serverTime: clock.getTime()},
@@ -132,15 +132,15 @@ export function createFakeServer(
   return {
     requests,
     createApi(platform): Api {
-      const openApi = mapHandlers(
-        OPEN_HANDLERS,
+      const publicApi = mapHandlers(
+        PUBLIC_HANDLERS,
         method =>
           (...args) =>
             sendRequest(platform, method, args),
       );
-      const authorizeRequest = createAuthorizer(platform, openApi);
+      const authorizeRequest = createAuthorizer(platform, publicApi);
       return {
-        ...openApi,
+        ...publicApi,
         ...mapHandlers(
           AUTHORIZED_HANDLERS,
           method =>

@@ -142,7 +142,7 @@ export const syncHandlers = {
     return {serverTime: request.serverTime, ledgers, unlistedLedgerIds};
   },
 
-  /** Answers at once. The fake server repeats it while the long poll lasts. */
+  /** Returns immediately. `holdLongPoll` calls it again after each other request. */
   waitForChanges(request: FakeRequest, {ledgers: positions}) {
     const isOutdated = position =>
       isLedgerOutdated(

@@ -1,6 +1,6 @@
 /** Byte-level image fixtures, for Jest and the browser tests. */
 
-/** A big-endian TIFF block: orientation 6 (turn clockwise to view), and a GPS latitude of 24° 42' N. */
+/** A big-endian TIFF block: orientation 6 (rotate 90° clockwise to display), and a GPS latitude of 24° 42' N. */
 const EXIF_SEGMENT = Buffer.from(
   [
     'ffe1 0064 457869660000 4d4d002a00000008',

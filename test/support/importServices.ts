@@ -23,7 +23,7 @@ export function createJpegBytes(size = {width: 60, height: 80}) {
   );
 }
 
-/** Returns the least content from which the stand-in `pdfRenderer` reads a page count. */
+/** Returns the minimal content from which the stand-in `pdfRenderer` reads a page count. */
 export function createPdfBytes(pageCount = 1) {
   return new Uint8Array(Buffer.from(`%PDF-1.7 /Count ${pageCount}`));
 }

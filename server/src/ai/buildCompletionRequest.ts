@@ -3,7 +3,7 @@ import type {AiExtractionRequest} from '@tallygoose/core/protocol';
 import {z} from 'zod';
 import {answerSchema} from './answerSchema';
 
-/** Leaves room for a reasoning model's tokens besides 20 expenses. */
+/** Covers a model's reasoning tokens in addition to `LIMITS.draftsPerMessage` expenses. */
 const MAX_OUTPUT_TOKENS = 4096;
 
 const INSTRUCTIONS = `You extract expenses for a travel ledger. The user message is JSON: "sentAt" is the local time at \

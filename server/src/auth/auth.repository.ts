@@ -4,7 +4,7 @@ import type {Account} from '@tallygoose/core/protocol';
 import {Database} from '../database/database';
 import {hashToken} from '../tokens';
 
-/** Nonces and sessions, both stored as hashes. Each insert also removes expired rows. */
+/** Nonces and sessions, both stored as hashes. An insert also deletes the expired nonces, or the account's expired sessions. */
 @Injectable()
 export class AuthRepository {
   constructor(private readonly database: Database) {}

@@ -9,8 +9,8 @@ const claimsSchema = z.object({
   name: z.string().optional(),
 });
 
-/** Tells an outage of the key server from a token with an unknown key, so that an outage signs nobody out. */
-function reportOutages(getKey: JWTVerifyGetKey): JWTVerifyGetKey {
+/** Distinguishes a key server outage from an unknown key, so that an outage causes no 401 and no sign-out. */
+function wrapKeyResolver(getKey: JWTVerifyGetKey): JWTVerifyGetKey {
   return async (header, token) => {
     try {
       return await getKey(header, token);
@@ -32,7 +32,7 @@ export async function verifyIdentityToken(
   now: number,
 ): Promise<z.infer<typeof claimsSchema>> {
   try {
-    const {payload} = await jwtVerify(identityToken, reportOutages(getKey), {
+    const {payload} = await jwtVerify(identityToken, wrapKeyResolver(getKey), {
       algorithms: ['RS256'],
       issuer,
       audience,

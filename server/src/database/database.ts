@@ -23,7 +23,7 @@ export interface Queryable {
 }
 
 export interface Transaction extends Queryable {
-  /** Keeps the pool from being passed where locks have to last. */
+  /** Makes it a type error to pass the pool where locks must outlast one statement. */
   readonly isTransaction: true;
 }
 

@@ -1,4 +1,4 @@
-/** Requests `url` from an outside party. Rejects on a status other than 2xx, and when the whole exchange exceeds `timeoutMs`. */
+/** Requests `url` from an external service. Rejects on a status other than 2xx, and when the whole exchange exceeds `timeoutMs`. */
 export async function fetchText(
   url: string,
   {timeoutMs, ...init}: RequestInit & {timeoutMs: number},

@@ -83,7 +83,7 @@ export class InvitesService {
     );
   }
 
-  /** Succeeds also when there is no such invite, so that a retry is harmless. */
+  /** Idempotent: it also succeeds when `key` matches no unused invite. */
   cancelInvite(userId: string, key: RecordKey): Promise<void> {
     return this.database.runInTransaction(async transaction => {
       await this.ledgers.authorizeWrite(

@@ -57,7 +57,7 @@ export class JoinService {
     };
   }
 
-  /** An active participant leaves the invite and their role as they are, so that a retry is harmless. */
+  /** Idempotent: for an active participant, it changes neither the invite nor the role. */
   acceptInvite(userId: string, token: string): Promise<InviteAcceptance> {
     return this.database.runInTransaction(async transaction => {
       const {ledgerId} = await this.getInvite(transaction, token);

@@ -111,7 +111,7 @@ export class LedgersRepository {
     return rows.length > 0;
   }
 
-  /** Keeps only the ids of the ledger and its participants, so that they can be told of the deletion. */
+  /** Keeps only the ids of the ledger and its participants, so that their requests can return `deleted`. */
   async eraseLedger(transaction: Transaction, ledgerId: string): Promise<void> {
     await transaction.queryRows(
       `WITH deleted_records AS (DELETE FROM records WHERE ledger_id = $1 AND version > 0),

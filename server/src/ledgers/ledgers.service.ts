@@ -70,7 +70,10 @@ export class LedgersService {
     );
   }
 
-  /** Stores `records`, erases what their tombstones cover, and updates access. Requires the ledger's lock. */
+  /**
+   * Stores `records`, erases the children and files of their tombstones, and updates the memberships. Their bytes count
+   * against the quota of `senderId`. Requires the ledger's lock.
+   */
   async commitRecords(
     transaction: Transaction,
     ledgerId: string,

@@ -36,7 +36,7 @@ export class MembershipsRepository {
     );
   }
 
-  /** Lists the ledger for the account, and wakes the account's other devices. */
+  /** Lists the ledger for the account, and notifies the long polls of its other devices. */
   async confirmMembership(
     queryable: Queryable,
     ledgerId: string,

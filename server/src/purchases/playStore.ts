@@ -61,7 +61,7 @@ export function verifyPlayPurchase(
       purchaseToken: z.string(),
     })
     .parse(JSON.parse(purchaseData));
-  // Google never reinstates a voided token, so a receipt ranks before every other statement.
+  // Google never reinstates a voided token, so a receipt has the earliest `statedAt` and overrides no refund.
   return {
     store: 'google',
     id: purchaseToken,

@@ -15,7 +15,7 @@ import {verifyPlayPurchase} from './playStore';
 import {PurchasesRepository} from './purchases.repository';
 import type {PurchaseStatus} from './purchaseStatus';
 
-/** Verification is offline, so any other failure is the receipt's. */
+/** Verification makes no request, so an error other than `ApiError` means an invalid receipt. */
 function throwReceiptError(error: Error): never {
   throw error instanceof ApiError
     ? error
@@ -34,7 +34,7 @@ export class PurchasesService {
     private readonly integrations: Integrations,
   ) {}
 
-  /** Verifies the receipt and binds its purchase to the account. Repeating it is harmless. */
+  /** Verifies the receipt and binds its purchase to the account. Idempotent. */
   async registerPurchase(
     accountId: string,
     receipt: PurchaseReceipt,

@@ -128,7 +128,7 @@ export class PushService {
       ...listExpenseIds(records).map(id => ({type: 'expense' as const, id})),
     ];
     return [
-      // These are only counted. The whole version of a pushed attachment comes later, and replaces its entry.
+      // These are only counted. `findRecords` returns a pushed attachment with its text, which replaces this entry.
       ...(attachments.length > 0
         ? await this.records.listAttachmentsWithoutText(
             transaction,

@@ -24,7 +24,7 @@ import {
 import {type PushResult, PushService} from './push.service';
 import {serializeWithRawField} from './serializeWithRawField';
 
-/** What is left of a response's capacity, which its ledgers share. */
+/** A response's remaining capacity, which its ledgers share. */
 type PageBudget = Pick<PageQuery, 'maxRecordCount' | 'maxByteCount'>;
 
 /** Bounds a page of attachments, whose recognized text can reach 80 kB each. */
@@ -108,7 +108,7 @@ export class SyncService {
     );
   }
 
-  /** Tells whether a sync from `positions` would bring anything new. */
+  /** Returns whether a sync from `positions` would return a record, a new status or an unlisted ledger. */
   async hasChanges(
     userId: string,
     positions: readonly LedgerPosition[],

@@ -17,7 +17,7 @@ interface StubResponse {
   body?: string | object;
 }
 
-/** Stubs an outside party over HTTP until the test ends. When `getResponse` returns null, the request hangs. */
+/** Stubs an external service over HTTP until the test ends. When `getResponse` returns null, the request hangs. */
 export async function startStubServer(
   getResponse: (request: StubRequest) => StubResponse | null,
 ) {
