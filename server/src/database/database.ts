@@ -54,15 +54,20 @@ export class Database implements Queryable, OnApplicationShutdown {
       max: config.DATABASE_POOL_SIZE,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       query_timeout: QUERY_TIMEOUT_MS,
-      // Releases the ledger locks of an instance that terminated without closing its sockets.
-      idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
+      async onConnect(client) {
+        // The pool listens to idle clients only, and an `error` event without a listener ends the process.
+        client.on('error', err =>
+          logger.warn({err}, 'database connection lost'),
+        );
+        // Releases the ledger locks of an instance that terminated without closing its sockets. pg's option of the
+        // same name is sent as a startup parameter, which PgBouncer rejects.
+        await client.query(
+          `SET idle_in_transaction_session_timeout = ${QUERY_TIMEOUT_MS}`,
+        );
+      },
     });
-    const logError = (err: Error) =>
-      logger.warn({err}, 'database connection lost');
-    // The pool listens to idle clients only, and an `error` event without a listener ends the process.
-    this.pool.on('error', logError);
-    this.pool.on('acquire', client => client.on('error', logError));
-    this.pool.on('release', (_error, client) => client.off('error', logError));
+    // The pool re-emits the errors of idle clients, which their own listener has logged.
+    this.pool.on('error', () => {});
   }
 
   queryRows<Row extends object>(

@@ -15,3 +15,12 @@ it('applies each migration once when instances start together', async () => {
     .filter(line => line.includes('migration applied'));
   expect(migrationLines).toHaveLength(readdirSync(MIGRATIONS_DIRECTORY).length);
 });
+
+it('sets the idle transaction timeout with SET instead of a startup parameter', async () => {
+  const {database} = await startScopedServer();
+  expect(
+    await database.queryRows(
+      "SELECT setting, source FROM pg_settings WHERE name = 'idle_in_transaction_session_timeout'",
+    ),
+  ).toEqual([{setting: '60000', source: 'session'}]);
+});
