@@ -233,3 +233,24 @@ test('the buttons of a draft fill their lines when large text wraps them', async
   const confirmBox = await getButton(page, 'Confirm').boundingBox();
   expect(editBox).toMatchObject({x: confirmBox.x, width: confirmBox.width});
 });
+
+test('Enter and Space each operate a radio, a checkbox and a switch once', async ({
+  page,
+}) => {
+  await sendMessage(page, 'Taxi 30 SAR');
+  await getButton(page, 'Edit').click();
+  for (const [key, kind, checked] of [
+    ['Enter', 'Personal', true],
+    ['Space', 'Business', false],
+  ]) {
+    await getRadio(page, kind).press(key);
+    await expect(getRadio(page, kind)).toBeChecked();
+    for (const control of [
+      page.getByRole('checkbox', {name: 'Trip'}),
+      page.getByRole('switch', {name: 'Refund'}),
+    ]) {
+      await control.press(key);
+      await expect(control).toBeChecked({checked});
+    }
+  }
+});

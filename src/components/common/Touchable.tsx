@@ -1,6 +1,8 @@
 import {useRef} from 'react';
 import {
   type GestureResponderEvent,
+  type NativeSyntheticEvent,
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -20,11 +22,24 @@ export interface TouchableProps extends Omit<
   style?: StyleProp<ViewStyle>;
 }
 
+type KeyEvent = NativeSyntheticEvent<{key: string; repeat: boolean}>;
+
 /** Shared by all controls, because the first tap often puts another control under the finger. */
 const detectDoubleTap = createDoubleTapDetector();
 
+function completesDoubleTap({nativeEvent, timeStamp}: GestureResponderEvent) {
+  // In a browser, Pressable passes the Enter key's DOM event, which has no `nativeEvent`.
+  if (!nativeEvent) {
+    return false;
+  }
+  const {pageX, pageY, detail}: typeof nativeEvent & {detail?: number} =
+    nativeEvent;
+  return detectDoubleTap({timeMs: timeStamp, pageX, pageY, clickCount: detail});
+}
+
 /** The base of every control: it shows the press, and acts once on a double tap. */
 export function Touchable({
+  role = 'button',
   onPress,
   isRepeatable,
   style,
@@ -32,15 +47,7 @@ export function Touchable({
 }: TouchableProps) {
   const isPendingRef = useRef(false);
 
-  function handlePress({nativeEvent, timeStamp}: GestureResponderEvent) {
-    const {pageX, pageY, detail}: typeof nativeEvent & {detail?: number} =
-      nativeEvent;
-    const isDoubleTap = detectDoubleTap({
-      timeMs: timeStamp,
-      pageX,
-      pageY,
-      clickCount: detail,
-    });
+  function runAction(isDoubleTap: boolean) {
     if (!isRepeatable && (isDoubleTap || isPendingRef.current)) {
       return;
     }
@@ -51,11 +58,26 @@ export function Touchable({
     });
   }
 
+  function handleKeyDown(event: KeyEvent) {
+    const {key, repeat} = event.nativeEvent;
+    if (key === ' ') {
+      // The default action scrolls.
+      event.preventDefault();
+      if (!repeat && !props.disabled) {
+        runAction(false);
+      }
+    }
+  }
+
+  // In a browser, Pressable accepts the space bar only on a button.
+  const needsKeyHandler = Platform.OS === 'web' && role !== 'button';
+
   return (
     <Pressable
-      role="button"
       {...props}
-      onPress={handlePress}
+      {...(needsKeyHandler && {onKeyDown: handleKeyDown})}
+      role={role}
+      onPress={event => runAction(completesDoubleTap(event))}
       style={({pressed}) => [style, pressed && styles.pressed]}
     />
   );
