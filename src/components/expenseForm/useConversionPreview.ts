@@ -1,4 +1,9 @@
-import {type Conversion, findRate, parseRateInput} from '@tallygoose/core';
+import {
+  type Conversion,
+  findRate,
+  parseRateInput,
+  type Rate,
+} from '@tallygoose/core';
 import {useState} from 'react';
 import {useRateSource} from '../../contexts/RateSourceContext';
 import {useToday} from '../../contexts/TodayContext';
@@ -6,6 +11,13 @@ import {
   checkRequiredFields,
   type RequiredFields,
 } from '../../utils/checkRequiredFields';
+
+interface RateInput {
+  currency: string;
+  text: string;
+  /** The stored rate of `currency` after `text` was typed. */
+  storedRate: Rate | undefined;
+}
 
 /** Converts `fields` as saving them would, and holds the manual rate when one is needed. */
 export function useConversionPreview(
@@ -15,10 +27,14 @@ export function useConversionPreview(
   const {amount, currency} = fields;
   const {rateSet, manualRates, saveManualRate} = useRateSource();
   const today = useToday();
-  const [rateTexts, setRateTexts] = useState<Record<string, string>>({});
+  const [rateInput, setRateInput] = useState<RateInput>();
 
+  // A draft's card and its sheet each have a field, so a rate that is typed in one replaces the text of the other.
+  const storedRate = currency === null ? undefined : manualRates[currency];
   const rateText =
-    (currency && (rateTexts[currency] ?? manualRates[currency])) ?? '';
+    rateInput?.currency === currency && rateInput.storedRate === storedRate
+      ? rateInput.text
+      : (storedRate ?? '');
   const manualRate = parseRateInput(rateText);
   const {conversion, validationError} = checkRequiredFields(
     {...fields, manualRate},
@@ -42,8 +58,8 @@ export function useConversionPreview(
             currency,
             text: rateText,
             onChangeText(text: string) {
-              setRateTexts({...rateTexts, [currency]: text});
               const rate = parseRateInput(text);
+              setRateInput({currency, text, storedRate: rate ?? storedRate});
               if (rate) {
                 saveManualRate(currency, rate);
               }
