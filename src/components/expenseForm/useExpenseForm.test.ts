@@ -34,3 +34,19 @@ it('ends a refund with the switch, also while the amount is empty', () => {
   act(() => form.current.setIsRefund(false));
   expect(form.current).toMatchObject({amountText: '', isRefund: false});
 });
+
+it.each([
+  ['620.00', ['62'], true],
+  ['620.00', ['62', '620.0'], false],
+  [null, ['3.125'], true],
+  [null, ['3', ''], false],
+])(
+  'with amount %s and typed texts %j, isDirty is %s',
+  (storedAmount, typedTexts, expected) => {
+    const form = renderForm(storedAmount);
+    for (const text of typedTexts) {
+      act(() => form.current.changeAmountText(text));
+    }
+    expect(form.current.isDirty).toBe(expected);
+  },
+);

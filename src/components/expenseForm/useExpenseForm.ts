@@ -17,7 +17,8 @@ export function useExpenseForm(storedFields: ExpenseFields) {
   const fields = {...storedFields, ...changes};
   const amountText =
     typedAmount ?? storedFields.amount?.replace(/\.00$/, '') ?? '';
-  const {error: amountError} = parseAmountInput(amountText);
+  const {error} = parseAmountInput(amountText);
+  const amountError = error === 'missing' || amountText === '-' ? null : error;
   const isRefund = isNegativeAmount(fields.amount ?? amountText);
 
   const changeFields = (newChanges: Partial<ExpenseFields>) =>
@@ -44,10 +45,11 @@ export function useExpenseForm(storedFields: ExpenseFields) {
   return {
     fields,
     changes,
-    isDirty: Object.keys(changes).length > 0,
+    isDirty:
+      amountError !== null ||
+      JSON.stringify(fields) !== JSON.stringify(storedFields),
     amountText,
-    amountError:
-      amountError === 'missing' || amountText === '-' ? null : amountError,
+    amountError,
     isRefund,
     changeFields,
     changeAmountText,
