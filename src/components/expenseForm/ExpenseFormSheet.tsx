@@ -2,7 +2,6 @@ import {
   canChangeKind,
   exceedsLength,
   type Expense,
-  formatCny,
   LIMITS,
 } from '@tallygoose/core';
 import {useState} from 'react';
@@ -16,12 +15,12 @@ import {AppText} from '../common/AppText';
 import {BottomSheet} from '../common/BottomSheet';
 import {Button} from '../common/Button';
 import {Dialog} from '../common/Dialog';
-import {Notice} from '../common/Notice';
 import {KindSelector} from '../expense/KindSelector';
 import {AmountField} from './AmountField';
 import {DetailFields} from './DetailFields';
 import {getFlagLabel} from './flagLabels';
 import {ManualRateField} from './ManualRateField';
+import {RecalculationNotice} from './RecalculationNotice';
 import {useConversionPreview} from './useConversionPreview';
 import {useExpenseForm} from './useExpenseForm';
 
@@ -117,18 +116,12 @@ export function ExpenseFormSheet({
       />
       {manualRateField && <ManualRateField {...manualRateField} />}
       {expense && conversion && !keepsSavedRate && (
-        <Notice
-          tone="accent"
-          icon="refresh-cw"
-          message={t('expenseForm.recalculated', {
-            oldAmount: formatCny(expense.cnyAmount),
-            newAmount: formatCny(conversion.cnyAmount),
-          })}
-        />
+        <RecalculationNotice expense={expense} conversion={conversion} />
       )}
+      {/* Another device can lock the kind after it was changed here, and that change must stay reversible. */}
       <KindSelector
         value={fields.kind}
-        isDisabled={isKindLocked}
+        isDisabled={isKindLocked && fields.kind === record.kind}
         onChange={kind => form.changeFields({kind})}
       />
       {isKindLocked && (

@@ -33,6 +33,7 @@ export const en = {
   },
   recalculated:
     'Recalculated at the current rate:\n{{oldAmount}} → {{newAmount}}',
+  settledAmountCleared: 'Saving clears “{{title}}” ({{amount}}).',
   kindLocked: 'Move this expense back to Pending before making it Personal.',
   discardTitle: 'Discard your changes?',
   discardMessage: 'Your changes have not been saved.',
@@ -71,6 +72,7 @@ export const zh: Translation<typeof en> = {
     invalid: '请输入大于 0 的汇率，例如 1.92。',
   },
   recalculated: '将按当前汇率重新折算：\n{{oldAmount}} → {{newAmount}}',
+  settledAmountCleared: '保存后，{{title}} {{amount}} 会被清除。',
   kindLocked: '这笔账已进入报销流程，退回“待报销”后才能改为个人。',
   discardTitle: '放弃修改？',
   discardMessage: '刚才的修改还没有保存。',
