@@ -20,6 +20,10 @@ type PatternName = keyof typeof dates.en.patterns;
 
 export type DateFormat = ReturnType<typeof createDateFormat>;
 
+/** Word joiners keep a line from breaking inside a Chinese date. */
+const joinDateUnits = (text: string) =>
+  text.replace(/[年月日]/g, '\u2060$&\u2060');
+
 /** Returns the date formats of `locale`. A date in the year of `today` is shown without the year. */
 export function createDateFormat(locale: Locale, today: LocalDate) {
   const t = i18n.getFixedT(locale);
@@ -29,11 +33,14 @@ export function createDateFormat(locale: Locale, today: LocalDate) {
       locale: DATE_LOCALES[locale],
     });
 
+  const isInCurrentYear = (localDate: LocalDate) =>
+    localDate.slice(0, 4) === today.slice(0, 4);
+
   /** `6 Jan`, or `6 Jan 2026`. */
   const formatDate = (localDate: LocalDate) =>
     formatPattern(
       localDate,
-      localDate.slice(0, 4) === today.slice(0, 4) ? 'day' : 'dayWithYear',
+      isInCurrentYear(localDate) ? 'day' : 'dayWithYear',
     );
 
   /** `Today`, `Yesterday`, or the date. */
@@ -46,10 +53,14 @@ export function createDateFormat(locale: Locale, today: LocalDate) {
   const formatDateTime = (instant: Instant, utcOffsetMinutes: number) =>
     `${formatRelativeDate(getLocalDate(instant, utcOffsetMinutes))} ${getLocalTime(instant, utcOffsetMinutes)}`;
 
-  const formatDateRange = ({startDate, endDate}: DateRange) =>
-    startDate === endDate
-      ? formatDate(startDate)
-      : `${formatDate(startDate)} – ${formatDate(endDate)}`;
+  /** Both dates have a year if either needs one, because a single year reads as that of both. */
+  function formatDateRange({startDate, endDate}: DateRange) {
+    const bounds = startDate === endDate ? [startDate] : [startDate, endDate];
+    const patternName = bounds.every(isInCurrentYear) ? 'day' : 'dayWithYear';
+    return bounds
+      .map(bound => joinDateUnits(formatPattern(bound, patternName)))
+      .join(' – ');
+  }
 
   return {
     formatPattern,
