@@ -1,9 +1,10 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {getPeriodRange} from '@tallygoose/core';
-import {useDeferredValue, useState} from 'react';
+import {useDeferredValue} from 'react';
 import {useLedger} from '../contexts/LedgerContext';
 import {useToday} from '../contexts/TodayContext';
 import {useQueryRefresh} from '../hooks/useQueryRefresh';
+import {useStatisticsSelection} from '../hooks/useStatisticsSelection';
 import {StatisticsScreen} from '../screens/StatisticsScreen';
 import {
   STATISTICS_TAGS,
@@ -11,19 +12,13 @@ import {
   useGetStatisticsQuery,
 } from '../store/statisticsEndpoints';
 import type {LedgerTabParamList} from '../types/routes';
-import type {StatisticsSelection} from '../types/statistics';
 
 export function StatisticsContainer({
   navigation,
 }: BottomTabScreenProps<LedgerTabParamList, 'Statistics'>) {
   const {id: ledgerId} = useLedger();
   const today = useToday();
-  const [choices, setChoices] = useState<Partial<StatisticsSelection>>({});
-  const selection: StatisticsSelection = {
-    period: 'month',
-    date: today,
-    ...choices,
-  };
+  const {selection, changeSelection} = useStatisticsSelection(today);
   const {period, date, kind, status} = selection;
 
   const statisticsQuery = useGetStatisticsQuery({ledgerId, selection, today});
@@ -40,7 +35,7 @@ export function StatisticsContainer({
       statistics={statistics}
       statisticsQuery={statisticsQuery}
       pending={pending}
-      onChangeSelection={changes => setChoices({...choices, ...changes})}
+      onChangeSelection={changeSelection}
       onOpenExpenses={category =>
         navigation.navigate('Timeline', {
           selection: {
