@@ -60,7 +60,10 @@ export function ClaimList({
     [pages],
   );
   const {isCheckedByDefault, toggledKeys} = controls.selection;
-  const isAllChecked = isCheckedByDefault && toggledKeys.length === 0;
+  const isChecked = (expense: ClaimExpense) =>
+    isCheckedByDefault !== includesKey(toggledKeys, expense);
+  // `toggledKeys` can include expenses that were deleted or that the filters exclude.
+  const isAllChecked = pages.every(({items}) => items.every(isChecked));
 
   const renderHeading = (name: SectionName, isFirst: boolean) => (
     <View style={[layout.wrap, styles.heading]}>
@@ -83,7 +86,7 @@ export function ClaimList({
     <View style={styles.cell}>
       <ClaimCard
         expense={expense}
-        isChecked={isCheckedByDefault !== includesKey(toggledKeys, expense)}
+        isChecked={isChecked(expense)}
         onSetChecked={controls.setChecked}
       />
     </View>
