@@ -116,7 +116,12 @@ export function LedgerTabs({
             tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
           })}>
           <Tabs.Screen name="Chat" getComponent={() => ChatContainer} />
-          <Tabs.Screen name="Timeline" getComponent={() => TimelineContainer} />
+          {/* The key discards the route's filter from the previous ledger's Statistics. */}
+          <Tabs.Screen
+            name="Timeline"
+            navigationKey={ledgerId}
+            getComponent={() => TimelineContainer}
+          />
           <Tabs.Screen
             name="Statistics"
             getComponent={() => StatisticsContainer}

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import type {RecordKey} from '@tallygoose/core';
 import {type ReactNode, useCallback, useState} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {Sidebar} from '../components/ledger/Sidebar';
 import {ExpenseDetailContainer} from '../containers/ExpenseDetailContainer';
@@ -58,6 +58,8 @@ export function SplitLayout({state, children}: SplitLayoutProps) {
   }
   const closePane = () => setPane(undefined);
   useBackKey(pane && closePane);
+  // A window that shrinks below tablet width keeps the pane, and any edit in it.
+  const isStackCovered = pane !== undefined && !isTablet;
 
   // Every card reads this function, so it must not change with the route.
   const openExpense = useCallback(
@@ -89,8 +91,10 @@ export function SplitLayout({state, children}: SplitLayoutProps) {
             }
           />
         )}
-        {/* A window that shrinks below tablet width keeps the pane, and any edit in it. */}
-        <View style={[layout.fill, pane && !isTablet && styles.hidden]}>
+        <View
+          collapsable={false}
+          aria-hidden={isStackCovered}
+          style={isStackCovered ? styles.coveredStack : layout.fill}>
           <PaneExpenseIdContext value={pane?.expenseKey.id}>
             {children}
           </PaneExpenseIdContext>
@@ -113,6 +117,11 @@ export function SplitLayout({state, children}: SplitLayoutProps) {
 
 const useStyles = createThemedStyles(({colors}) => ({
   container: {flex: 1, flexDirection: 'row'},
-  hidden: {display: 'none'},
+  // With `display: 'none'`, a list would lose its layout and its scroll position.
+  // `contentVisibility` takes the stack out of a browser's tab order; phones ignore it.
+  coveredStack: {
+    ...StyleSheet.absoluteFill,
+    contentVisibility: 'hidden',
+  } as ViewStyle,
   pane: {flex: 1, borderLeftWidth: 1, borderLeftColor: colors.border},
 }));

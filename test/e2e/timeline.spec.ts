@@ -19,6 +19,26 @@ const getDialog = (page, name) => page.getByRole('dialog', {name});
 
 const getResults = page => page.getByRole('group', {name: 'Results'});
 
+/** FlashList reports a row as visible after 250 ms. */
+const VIEWABILITY_DELAY_MS = 1_000;
+
+/** Scrolls a tablet's list, and returns the button of a card in the middle of the screen. */
+async function scrollToCard(page, scrollDistance) {
+  const buttons = page.getByRole('button', {name: /¥\d/});
+  await buttons.first().waitFor();
+  await page.waitForTimeout(VIEWABILITY_DELAY_MS);
+  await page.mouse.move(700, 400);
+  await page.mouse.wheel(0, scrollDistance);
+  await page.waitForTimeout(VIEWABILITY_DELAY_MS);
+  const text = await buttons.evaluateAll(
+    elements =>
+      elements.find(
+        element => Math.abs(element.getBoundingClientRect().y - 350) < 200,
+      ).textContent,
+  );
+  return buttons.filter({hasText: text});
+}
+
 test('the timeline survives a reload and follows each change of an expense', async ({
   page,
 }) => {
@@ -143,4 +163,41 @@ test('the first expense of a new day appears at the top of an open timeline', as
   await recordExpense(page, 'Careem 30 SAR, business');
   await openTab(page, 'Timeline');
   await expect(getCard(page, 'Careem')).toBeInViewport({ratio: 0.9});
+});
+
+test('a tablet keeps scroll positions across widths, and resets filters across ledgers', async ({
+  openDevice,
+}) => {
+  const page = await openDevice({path: '/?sample', viewport: TABLET_VIEWPORT});
+  const sidebar = page.getByRole('navigation');
+  await getButton(sidebar, 'Family').click();
+
+  for (const [tabName, scrollDistance] of [
+    ['Chat', -900],
+    ['Timeline', 2400],
+  ]) {
+    await test.step(`${tabName} keeps the open card in view, also after a rotation`, async () => {
+      await openTab(page, tabName);
+      const card = await scrollToCard(page, scrollDistance);
+      await card.click();
+      await expect(getButton(page, 'Delete')).toBeVisible();
+      await expect(card).toBeInViewport();
+      await page.setViewportSize({width: 390, height: 844});
+      await expect(card).toHaveCount(0);
+      await getButton(page, 'Back').click();
+      await expect(card).toBeInViewport();
+      await page.setViewportSize(TABLET_VIEWPORT);
+    });
+  }
+
+  await test.step('a filter from Statistics ends with its ledger', async () => {
+    await openTab(page, 'Statistics');
+    await getButton(page, 'Previous month').click();
+    await getButton(page, 'View all').click();
+    await expect(getButton(page, 'Remove filter')).toBeVisible();
+    await getButton(sidebar, 'Work trips').click();
+    await expect(page.getByRole('tablist', {name: 'Work trips'})).toBeVisible();
+    await expect(page.getByRole('heading', {name: 'Timeline'})).toBeVisible();
+    await expect(getButton(page, 'Remove filter')).toHaveCount(0);
+  });
 });

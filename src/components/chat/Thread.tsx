@@ -2,7 +2,7 @@ import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {getLocalDate, type LocalDate, type RecordKey} from '@tallygoose/core';
 import {useEffect, useMemo, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {type LayoutChangeEvent, StyleSheet, View} from 'react-native';
 import {useDateFormat, useTimeZone} from '../../contexts/TodayContext';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
@@ -56,7 +56,7 @@ export function Thread({
   const {utcOffsetMinutes} = useTimeZone();
   const {formatRelativeDate} = useDateFormat();
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
-  const {scrollProps, followEnd, setIsAnchored} = useEndAnchor(
+  const {scrollProps, followEnd, getIsAnchored, setIsAnchored} = useEndAnchor(
     () => listRef.current?.getNativeScrollRef()?.scrollToEnd({animated: false}),
     {startsAtEnd: true},
   );
@@ -89,6 +89,20 @@ export function Thread({
     });
   }
 
+  // At a new width FlashList estimates the rows above again, and a browser does not adjust the scroll offset for that.
+  const widthRef = useRef<number>(undefined);
+  function restorePosition({nativeEvent}: LayoutChangeEvent) {
+    const {width} = nativeEvent.layout;
+    if (
+      width !== widthRef.current &&
+      firstVisibleIndex >= 0 &&
+      !getIsAnchored()
+    ) {
+      listRef.current?.scrollToIndex({index: firstVisibleIndex});
+    }
+    widthRef.current = width;
+  }
+
   function renderRow(row: ThreadRow) {
     switch (row.type) {
       case 'day':
@@ -118,7 +132,7 @@ export function Thread({
   }
 
   return (
-    <View style={layout.fill}>
+    <View style={layout.fill} onLayout={restorePosition}>
       <FlashList
         {...scrollProps}
         ref={listRef}

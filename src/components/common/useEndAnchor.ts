@@ -34,6 +34,7 @@ function createEndAnchor(scrollToEnd: () => void, startsAtEnd: boolean) {
   return {
     scrollProps,
     followEnd,
+    getIsAnchored: () => isAnchored,
     setIsAnchored(value: boolean) {
       isAnchored = value;
       followEnd();
