@@ -16,9 +16,13 @@ export const settingsSlice = createSlice({
     },
     saveManualRate(
       settings,
-      {payload}: PayloadAction<{currency: string; rate: Rate}>,
+      {payload}: PayloadAction<{currency: string; rate: Rate | null}>,
     ) {
-      settings.manualRates[payload.currency] = payload.rate;
+      if (payload.rate === null) {
+        delete settings.manualRates[payload.currency];
+      } else {
+        settings.manualRates[payload.currency] = payload.rate;
+      }
     },
   },
   extraReducers: builder => {

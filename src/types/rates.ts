@@ -5,7 +5,8 @@ export interface RateSource {
   rateSet: RateSet | null;
   /** The last rate typed for each currency. */
   manualRates: Record<string, Rate>;
-  saveManualRate(currency: string, rate: Rate): void;
+  /** Null removes the rate of `currency`. */
+  saveManualRate(currency: string, rate: Rate | null): void;
 }
 
 export interface RateStatus {

@@ -11,7 +11,8 @@ const FIELDS = {amount: '45000.00', currency: 'VND', kind: 'personal'};
 
 function RateSourceProvider({children}) {
   const [manualRates, setManualRates] = useState({});
-  const saveManualRate = (currency, rate) => setManualRates({[currency]: rate});
+  const saveManualRate = (currency, rate) =>
+    setManualRates(rate ? {[currency]: rate} : {});
   return (
     <RateSourceContext value={{rateSet: null, manualRates, saveManualRate}}>
       {children}
@@ -56,4 +57,12 @@ it('keeps the text as typed, also while it is no valid rate', () => {
       manualRateField: {text},
     });
   }
+});
+
+it('stores no prefix of a rate that is erased', () => {
+  const previews = renderPreviews();
+  for (const text of ['23', '2', '']) {
+    typeRate(previews.current.card, text);
+  }
+  expect(previews.current.sheet.manualRate).toBeNull();
 });

@@ -59,10 +59,8 @@ export function useConversionPreview(
             text: rateText,
             onChangeText(text: string) {
               const rate = parseRateInput(text);
-              setRateInput({currency, text, storedRate: rate ?? storedRate});
-              if (rate) {
-                saveManualRate(currency, rate);
-              }
+              setRateInput({currency, text, storedRate: rate ?? undefined});
+              saveManualRate(currency, rate);
             },
           },
   };
