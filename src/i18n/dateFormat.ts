@@ -6,11 +6,11 @@ import {
   type Instant,
   type LocalDate,
   type Locale,
-  parseLocalDate,
 } from '@tallygoose/core';
 import {format} from 'date-fns/format';
 import {enUS} from 'date-fns/locale/en-US';
 import {zhCN} from 'date-fns/locale/zh-CN';
+import {parseISO} from 'date-fns/parseISO';
 import type {dates} from './resources';
 import {i18n} from '.';
 
@@ -28,8 +28,9 @@ const joinDateUnits = (text: string) =>
 export function createDateFormat(locale: Locale, today: LocalDate) {
   const t = i18n.getFixedT(locale);
 
+  // `format` reads the process's time zone, in which a change of offset can move midnight to another day, but not noon.
   const formatPattern = (localDate: LocalDate, patternName: PatternName) =>
-    format(parseLocalDate(localDate), t(`dates.patterns.${patternName}`), {
+    format(parseISO(`${localDate}T12:00`), t(`dates.patterns.${patternName}`), {
       locale: DATE_LOCALES[locale],
     });
 

@@ -31,6 +31,7 @@ describe('getPeriodRange', () => {
   it.each([
     ['2027-01-03', 'day', '2027-01-03', '2027-01-03'],
     ['2027-01-03', 'week', '2026-12-28', '2027-01-03'],
+    ['2027-01-04', 'week', '2027-01-04', '2027-01-10'],
     ['2028-02-10', 'month', '2028-02-01', '2028-02-29'],
     ['2027-06-15', 'year', '2027-01-01', '2027-12-31'],
   ])(
@@ -42,8 +43,13 @@ describe('getPeriodRange', () => {
 });
 
 describe('calendar arithmetic', () => {
-  it('clamps to the last day of a shorter month', () => {
-    expect(addPeriods('2027-03-31', 'month', -1)).toBe('2027-02-28');
+  it.each([
+    ['2027-01-03', -1, 'week', '2026-12-27'],
+    ['2026-12-15', 1, 'month', '2027-01-15'],
+    ['2027-03-31', -1, 'month', '2027-02-28'],
+    ['2028-02-29', 1, 'year', '2029-02-28'],
+  ])('moves %s by %i %s to %s', (localDate, count, period, expectedDate) => {
+    expect(addPeriods(localDate, period, count)).toBe(expectedDate);
   });
 
   it('counts days across a year boundary', () => {

@@ -2,14 +2,7 @@
  * Calendar arithmetic on UTC offsets. Nothing here reads the process's time zone, so results are the same on every
  * device, and on Hermes, whose `Date` keeps the old zone after travel.
  */
-import {UTCDateMini} from '@date-fns/utc/date/mini';
-import {add} from 'date-fns/add';
-import {millisecondsInMinute} from 'date-fns/constants';
-import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
-import {startOfDay} from 'date-fns/startOfDay';
-import {startOfISOWeek} from 'date-fns/startOfISOWeek';
-import {startOfMonth} from 'date-fns/startOfMonth';
-import {startOfYear} from 'date-fns/startOfYear';
+import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 
 /** A UTC instant in the format of `Date.toISOString`, which sorts chronologically as text. */
 export type Instant = string;
@@ -30,13 +23,6 @@ export const PERIODS = ['day', 'week', 'month', 'year'] as const;
 
 export type Period = (typeof PERIODS)[number];
 
-const START_OF_PERIOD = {
-  day: startOfDay,
-  week: startOfISOWeek,
-  month: startOfMonth,
-  year: startOfYear,
-};
-
 const formatIsoDate = (date: Date): LocalDate =>
   date.toISOString().slice(0, 10);
 
@@ -48,11 +34,6 @@ function applyUtcOffset(instant: Instant, utcOffsetMinutes: number): Date {
 
 export function toInstant(epochMs: number): Instant {
   return new Date(epochMs).toISOString();
-}
-
-/** Returns a date for date-fns whose calendar fields are those of `localDate` in any time zone. */
-export function parseLocalDate(localDate: LocalDate): Date {
-  return new UTCDateMini(localDate);
 }
 
 export function getLocalDate(
@@ -98,12 +79,34 @@ export function formatOffsetDateTime(
     .replace('Z', formatUtcOffset(utcOffsetMinutes));
 }
 
+const addDays = (localDate: LocalDate, dayCount: number): LocalDate =>
+  formatIsoDate(new Date(Date.parse(localDate) + dayCount * millisecondsInDay));
+
+/** Clamps the day to the last one of a shorter month. */
+function addMonths(localDate: LocalDate, monthCount: number): LocalDate {
+  const date = new Date(localDate);
+  const dayOfMonth = date.getUTCDate();
+  // Day 0 is the last day of the previous month.
+  date.setUTCMonth(date.getUTCMonth() + monthCount + 1, 0);
+  date.setUTCDate(Math.min(dayOfMonth, date.getUTCDate()));
+  return formatIsoDate(date);
+}
+
 export function addPeriods(
   localDate: LocalDate,
   period: Period,
   count: number,
 ): LocalDate {
-  return formatIsoDate(add(parseLocalDate(localDate), {[`${period}s`]: count}));
+  switch (period) {
+    case 'day':
+      return addDays(localDate, count);
+    case 'week':
+      return addDays(localDate, 7 * count);
+    case 'month':
+      return addMonths(localDate, count);
+    case 'year':
+      return addMonths(localDate, 12 * count);
+  }
 }
 
 /** Negative when `endDate` precedes `startDate`. */
@@ -111,10 +114,20 @@ export function countDaysBetween(
   startDate: LocalDate,
   endDate: LocalDate,
 ): number {
-  return differenceInCalendarDays(
-    parseLocalDate(endDate),
-    parseLocalDate(startDate),
-  );
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
+}
+
+function getPeriodStart(localDate: LocalDate, period: Period): LocalDate {
+  switch (period) {
+    case 'day':
+      return localDate;
+    case 'week':
+      return addDays(localDate, 1 - (new Date(localDate).getUTCDay() || 7));
+    case 'month':
+      return `${localDate.slice(0, 7)}-01`;
+    case 'year':
+      return `${localDate.slice(0, 4)}-01-01`;
+  }
 }
 
 /** Returns the period that contains `localDate`. Weeks start on Monday. */
@@ -122,9 +135,7 @@ export function getPeriodRange(
   localDate: LocalDate,
   period: Period,
 ): DateRange {
-  const startDate = formatIsoDate(
-    START_OF_PERIOD[period](parseLocalDate(localDate)),
-  );
+  const startDate = getPeriodStart(localDate, period);
   return {
     startDate,
     endDate: addPeriods(addPeriods(startDate, period, 1), 'day', -1),
