@@ -1,11 +1,19 @@
 /** Turns what the parser found into the fields of a draft. */
-import {type ExtractedDraft, extractDrafts} from '@tallygoose/core/extraction';
+import {
+  type ExtractedDraft,
+  extractDrafts,
+  type ExtractionInput,
+  findOmittedAmount,
+} from '@tallygoose/core/extraction';
 import type {RecognizedContent} from '@tallygoose/core/recognition';
 import type {Queryable} from '../database/database';
 import {findMerchantCategory} from '../database/suggestionRepository';
 import type {MessageContext} from '../types/attachment';
 import type {Draft} from '../types/draft';
+import {ellipsizeText} from '../utils/ellipsizeText';
 import type {ServiceContext} from './serviceContext';
+
+const MAX_QUOTED_VALUE_LENGTH = 20;
 
 export const NO_CONTENT: RecognizedContent = {text: '', qrPayloads: []};
 
@@ -19,6 +27,27 @@ export function extractFileDraft(
     ...content,
     source: 'ocr',
   })[0]!;
+}
+
+/** Names the cause of an empty amount that `input` does state. */
+export function reportOmittedAmount(
+  context: ServiceContext,
+  input: ExtractionInput,
+  drafts: readonly ExtractedDraft[],
+): void {
+  const omittedAmount =
+    drafts.some(({amount}) => amount === null) && findOmittedAmount(input);
+  if (omittedAmount) {
+    const {cause, value} = omittedAmount;
+    context.showNotice(
+      cause === 'tooLarge'
+        ? {key: 'expenseForm.amountErrors.tooLarge'}
+        : {
+            key: 'chat.tooManyDecimals',
+            values: {value: ellipsizeText(value, MAX_QUOTED_VALUE_LENGTH)},
+          },
+    );
+  }
 }
 
 export function applyDefaultFields(

@@ -14,11 +14,15 @@ import {
   type ImportResult,
   limitAttachments,
 } from './attachments/attachmentFiles';
-import {extractFileDraft, NO_CONTENT} from './draftSuggestions';
 import {
+  extractFileDraft,
+  NO_CONTENT,
+  reportOmittedAmount,
+} from './draftSuggestions';
+import {
+  createMessageInput,
   extractMessageDrafts,
   getMessageContext,
-  reportOversizedAmount,
 } from './messages';
 import type {ServiceContext} from './serviceContext';
 import {createDraft, createMessage, createThreadWriter} from './threadWriter';
@@ -120,7 +124,11 @@ export async function storeFileMessage(
     await thread.appendDraft(createDraft(context, extractedDraft, draftFields));
   }
 
-  reportOversizedAmount(context, caption);
+  reportOmittedAmount(
+    context,
+    createMessageInput(context, caption.text),
+    caption.extractedDrafts,
+  );
   const rejections = [...accepted.rejections, ...caption.rejections];
   if (rejections.length > 0) {
     await thread.appendMessage(createMessage(context, {ledgerId, rejections}));

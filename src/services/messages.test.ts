@@ -83,6 +83,8 @@ it.each([
   ['taxi 1,000,000,000,000 SAR', null, true],
   ['买房 20000亿元', null, true],
   ['taxi 999999999999 SAR', '999999999999.00', false],
+  ['taxi 1.250 KWD', '1.25', false],
+  ['taxi 0 KWD', null, false],
   ['taxi, order number 1234567890123', null, false],
 ])(
   'reads %j as amount %j, with the limit notice: %s',
@@ -94,6 +96,22 @@ it.each([
     );
   },
 );
+
+it.each([
+  ['3.125 KWD', '3.125'],
+  ['打车 30 里亚尔，咖啡 1.375 科威特第纳尔', '1.375'],
+  [
+    'Your card ending 1234 was charged KWD 3.125 at STARBUCKS on 05/01/2027. Available balance KWD 250.500',
+    '3.125',
+  ],
+  [`taxi 3.${'1'.repeat(25)} KWD`, `3.${'1'.repeat(17)}…`],
+])('names the excess decimal places of %j', async (text, value) => {
+  chat.context.showNotice = jest.fn();
+  expect(await chat.sendText(text)).toMatchObject({amount: null});
+  expect(chat.context.showNotice.mock.calls).toEqual([
+    [{key: 'chat.tooManyDecimals', values: {value}}],
+  ]);
+});
 
 it('rejects a message of a viewer', async () => {
   await chat.setRole('viewer');

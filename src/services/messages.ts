@@ -2,13 +2,14 @@ import {formatOffsetDateTime, LIMITS, toInstant} from '@tallygoose/core';
 import {
   extractDrafts,
   type ExtractedDraft,
-  hasOversizedAmount,
+  type ExtractionInput,
 } from '@tallygoose/core/extraction';
 import {saveComposerText} from '../database/threadRepository';
 import {resolveLocale} from '../i18n/resolveLocale';
 import type {MessageContext} from '../types/attachment';
 import type {Draft, Message} from '../types/draft';
 import {UserError} from '../utils/userError';
+import {reportOmittedAmount} from './draftSuggestions';
 import type {ServiceContext} from './serviceContext';
 import {createDraft, createMessage, createThreadWriter} from './threadWriter';
 import {validateText} from './validation';
@@ -27,28 +28,18 @@ export function getMessageContext({
   };
 }
 
+export function createMessageInput(
+  context: ServiceContext,
+  text: string,
+): ExtractionInput {
+  return {...getMessageContext(context), source: 'message', text};
+}
+
 export function extractMessageDrafts(
   context: ServiceContext,
   text: string,
 ): ExtractedDraft[] {
-  return extractDrafts({
-    ...getMessageContext(context),
-    source: 'message',
-    text,
-  });
-}
-
-/** Names the cause of an empty amount that `text` does state. */
-export function reportOversizedAmount(
-  context: ServiceContext,
-  {text, extractedDrafts}: {text: string; extractedDrafts: ExtractedDraft[]},
-): void {
-  if (
-    extractedDrafts.some(({amount}) => amount === null) &&
-    hasOversizedAmount({...getMessageContext(context), text})
-  ) {
-    context.showNotice({key: 'expenseForm.amountErrors.tooLarge'});
-  }
+  return extractDrafts(createMessageInput(context, text));
 }
 
 export interface ParsedMessage {
@@ -97,10 +88,11 @@ export async function sendMessage(
     for (const draft of drafts) {
       storedDrafts.push(await thread.appendDraft(draft));
     }
-    reportOversizedAmount(context, {
-      text: message.text,
-      extractedDrafts: drafts,
-    });
+    reportOmittedAmount(
+      context,
+      createMessageInput(context, message.text),
+      drafts,
+    );
     if (input.clearsComposer) {
       await saveComposerText(transaction, {ledgerId, text: ''});
     }

@@ -34,6 +34,8 @@ export const en = {
   savedBy: 'Added by {{name}}',
   possibleDuplicate: 'Possible duplicate',
   viewDuplicate: 'View',
+  tooManyDecimals:
+    '{{value}} has more than two decimal places. Enter the rounded amount.',
   tooManyDrafts:
     'One message can list up to {{limit}} expenses. Send the rest separately.',
 };
@@ -70,5 +72,6 @@ export const zh: Translation<typeof en> = {
   savedBy: '{{name}} 记的',
   possibleDuplicate: '可能重复记账',
   viewDuplicate: '查看',
+  tooManyDecimals: '{{value}} 超过两位小数，请四舍五入后填写。',
   tooManyDrafts: '一条消息最多记 {{limit}} 笔，请分开发送。',
 };

@@ -228,3 +228,20 @@ it('stops retrying an attachment after three interrupted attempts', async () => 
     {recognitionStatus: 'unreadable'},
   ]);
 });
+
+it.each([
+  ['', [[{key: 'chat.tooManyDecimals', values: {value: '4.125'}}]]],
+  ['4.13 BHD', []],
+])(
+  'with the caption %j, a total of three decimal places gives the notices %j',
+  async (caption, expectedCalls) => {
+    chat.context.showNotice = jest.fn();
+    chat.recognizeText.mockResolvedValue({
+      text: 'COSTA\n2027-01-05 08:15\nTOTAL BHD 4.125',
+      qrPayloads: [],
+    });
+    await chat.sendPhoto(caption);
+    await runRecognitionQueue(chat.context);
+    expect(chat.context.showNotice.mock.calls).toEqual(expectedCalls);
+  },
+);

@@ -14,6 +14,7 @@ import {
   extractFileDraft,
   mergeExtractedDraft,
   NO_CONTENT,
+  reportOmittedAmount,
 } from '../draftSuggestions';
 import {recognizeAttachment} from '../import';
 import type {ServiceContext} from '../serviceContext';
@@ -106,17 +107,23 @@ async function storeContent(
     text,
     qrPayloads,
   });
+  const mergedDraft = await mergeExtractedDraft(
+    transaction,
+    context,
+    draft,
+    extractedDraft,
+  );
   await draftTable.upsertRows(transaction, [
     {
-      ...(await mergeExtractedDraft(
-        transaction,
-        context,
-        draft,
-        extractedDraft,
-      )),
+      ...mergedDraft,
       recognitionStatus: extractedDraft.amount === null ? 'unreadable' : null,
     },
   ]);
+  reportOmittedAmount(
+    context,
+    {...job.messageContext, source: 'ocr', text, qrPayloads},
+    [mergedDraft],
+  );
   return true;
 }
 

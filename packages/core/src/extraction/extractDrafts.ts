@@ -1,5 +1,10 @@
 import {applyCaption} from './applyCaption';
-import {extractDocumentDraft, isPaymentNotice} from './document';
+import {type Decimal, exceedsAmountLimit, toAmount} from './decimals';
+import {
+  extractDocumentDraft,
+  findDocumentValue,
+  isPaymentNotice,
+} from './document';
 import {extractNoticeDrafts} from './extractNoticeDrafts';
 import {parseSentence} from './sentence/parseSentence';
 import type {ExtractedDraft, ExtractionInput} from './types';
@@ -21,9 +26,18 @@ export function extractDrafts(input: ExtractionInput): ExtractedDraft[] {
   );
 }
 
-/** Returns whether a sentence states an amount that its draft omits for exceeding the amount limit. */
-export function hasOversizedAmount(
-  input: Pick<ExtractionInput, 'text' | 'sentAt' | 'timeZone'>,
-): boolean {
-  return parseSentence(input).some(expense => expense.isAmountTooLarge);
+/** Returns the first value that `input.text` states and that no draft can hold, with the cause. */
+export function findOmittedAmount(
+  input: ExtractionInput,
+): {value: Decimal; cause: 'tooLarge' | 'tooManyDecimals'} | null {
+  const values =
+    input.source === 'ocr' || isPaymentNotice(input.text)
+      ? [findDocumentValue(input)]
+      : parseSentence(input).map(({omittedValue}) => omittedValue);
+  const value = values.find(
+    decimal => decimal !== null && decimal !== '0' && !toAmount(decimal),
+  );
+  return value
+    ? {value, cause: exceedsAmountLimit(value) ? 'tooLarge' : 'tooManyDecimals'}
+    : null;
 }

@@ -1,4 +1,4 @@
 export {findCurrencyTerms, getLocalCurrency} from './currency';
 export {classifyAttachmentKind} from './document';
-export {extractDrafts, hasOversizedAmount} from './extractDrafts';
+export {extractDrafts, findOmittedAmount} from './extractDrafts';
 export * from './types';

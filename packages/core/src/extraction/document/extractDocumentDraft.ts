@@ -1,6 +1,7 @@
 /** Reads one expense from a receipt, an invoice, a payment screen or a bank notice. docs/documents.md has the rules. */
 import type {ExpenseKind} from '../../classification';
 import {getLocalCurrency} from '../currency';
+import type {Decimal} from '../decimals';
 import {parseSentence} from '../sentence/parseSentence';
 import {
   type ExtractedDraft,
@@ -8,7 +9,7 @@ import {
   FLAGGABLE_FIELDS,
 } from '../types';
 import {selectDocumentAmount} from './amount/documentAmount';
-import {findLabelledAmounts} from './amount/labelledAmounts';
+import {findLabelledAmounts, fromThousandths} from './amount/labelledAmounts';
 import {resolveSignedAmount} from './amount/signedAmount';
 import {resolveDocumentDate} from './date/documentDate';
 import {classifyDocumentCategory} from './documentCategory';
@@ -59,7 +60,7 @@ function findAppendedKind(
   return text ? (parseSentence({...input, text})[0]?.draft.kind ?? null) : null;
 }
 
-export function extractDocumentDraft(input: ExtractionInput): ExtractedDraft {
+function findDocumentAmounts(input: ExtractionInput) {
   const document = parseDocument(input);
   // The local currency only suggests how to read separators. It never fills the currency field.
   const localCurrency = getLocalCurrency(input.timeZone);
@@ -69,6 +70,18 @@ export function extractDocumentDraft(input: ExtractionInput): ExtractedDraft {
     prevailing.currency ?? localCurrency,
   );
   const selected = selectDocumentAmount(amounts, document);
+  return {document, localCurrency, prevailing, amounts, selected};
+}
+
+/** Returns the document's unsigned total, also when it is not a valid amount. */
+export function findDocumentValue(input: ExtractionInput): Decimal | null {
+  const {selected} = findDocumentAmounts(input);
+  return selected && fromThousandths(selected.value);
+}
+
+export function extractDocumentDraft(input: ExtractionInput): ExtractedDraft {
+  const {document, localCurrency, prevailing, amounts, selected} =
+    findDocumentAmounts(input);
   const printedAmount = selected?.source ?? null;
   const currency = resolveAmountCurrency(printedAmount, prevailing, document);
   const signedAmount = resolveSignedAmount(

@@ -1,2 +1,2 @@
 export {classifyAttachmentKind, isPaymentNotice} from './documentKind';
-export {extractDocumentDraft} from './extractDocumentDraft';
+export {extractDocumentDraft, findDocumentValue} from './extractDocumentDraft';

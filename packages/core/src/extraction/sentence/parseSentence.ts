@@ -8,6 +8,7 @@ import {
 } from '../calendar';
 import {classifyCategory} from '../classifyCategory';
 import type {CurrencyTerm} from '../currency';
+import type {Decimal} from '../decimals';
 import {
   type ExtractedDraft,
   type ExtractionInput,
@@ -41,7 +42,8 @@ export interface ParsedExpense {
   hasNamedPayee: boolean;
   /** True also when no amount is stated. */
   isRefund: boolean;
-  isAmountTooLarge: boolean;
+  /** The stated value, if it is not a valid amount. */
+  omittedValue: Decimal | null;
 }
 
 interface SentenceContext {
@@ -133,7 +135,7 @@ function resolveExpense(
     hasStatedTime: time.value !== null,
     hasNamedPayee: isPayee,
     isRefund: findRefundWords(tokens).some(({type}) => type === 'refund'),
-    isAmountTooLarge: amount.isTooLarge ?? false,
+    omittedValue: amount.omittedValue ?? null,
   };
 }
 

@@ -3,7 +3,6 @@ import {type Amount, negateAmount} from '../../../money';
 import {
   addDecimals,
   type Decimal,
-  exceedsAmountLimit,
   multiplyDecimals,
   subtractDecimals,
   toAmount,
@@ -21,7 +20,7 @@ interface Calculation {
 
 export interface ResolvedAmount extends Omit<Calculation, 'value'> {
   amount: Amount | null;
-  isTooLarge?: boolean;
+  omittedValue?: Decimal | null;
 }
 
 /** The roles that state the final sum. The last of them wins. */
@@ -124,8 +123,7 @@ export function resolveAmount(
   const {value, isFlagged, source} = calculateAmount(amounts);
   const amount = toAmount(value);
   if (!amount || !source) {
-    const isTooLarge = value !== null && exceedsAmountLimit(value);
-    return {amount: null, isFlagged: true, isTooLarge, source};
+    return {amount: null, isFlagged: true, omittedValue: value, source};
   }
   const sign = resolveSign(source, tokens, template);
   const isIncomplete = hasUnpricedSurcharge(
