@@ -2,9 +2,10 @@ import {render, screen} from '@testing-library/react-native';
 import '../../i18n';
 import {ClaimList} from './ClaimList';
 
-// FlashList renders no row without a layout, so its mock renders the first heading.
+// FlashList renders no row without a layout, so its mock renders the first heading, with the stale index that a
+// heading keeps when the section above it disappears.
 jest.mock('@shopify/flash-list', () => ({
-  FlashList: ({data, renderItem}) => renderItem({item: data[0], index: 0}),
+  FlashList: ({data, renderItem}) => renderItem({item: data[0], index: 2}),
 }));
 jest.mock('@react-navigation/native', () => ({useScrollToTop() {}}));
 jest.mock('./ClaimCard', () => ({}));

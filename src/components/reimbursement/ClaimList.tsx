@@ -99,9 +99,10 @@ export function ClaimList({
       drawDistance={DRAW_DISTANCE}
       keyExtractor={getRowKey}
       getItemType={row => typeof row}
-      renderItem={({item: row, index}) =>
+      // FlashList does not render a row again when only its index changes.
+      renderItem={({item: row}) =>
         typeof row === 'string'
-          ? renderHeading(row, index === 0)
+          ? renderHeading(row, row === rows[0])
           : renderExpense(row)
       }
       numColumns={columnCount}
