@@ -14,10 +14,10 @@ import {ButtonRow} from '../common/ActionBar';
 import {AppText} from '../common/AppText';
 import {BottomSheet} from '../common/BottomSheet';
 import {Button} from '../common/Button';
-import {Dialog} from '../common/Dialog';
 import {KindSelector} from '../expense/KindSelector';
 import {AmountField} from './AmountField';
 import {DetailFields} from './DetailFields';
+import {DiscardChangesDialog} from './DiscardChangesDialog';
 import {getFlagLabel} from './flagLabels';
 import {ManualRateField} from './ManualRateField';
 import {RecalculationNotice} from './RecalculationNotice';
@@ -138,14 +138,9 @@ export function ExpenseFormSheet({
         <AttachmentEditor expenseKey={record} attachments={attachments} />
       )}
       {isDiscarding && (
-        <Dialog
-          title={t('expenseForm.discardTitle')}
-          message={t('expenseForm.discardMessage')}
-          confirmLabel={t('common.discard')}
-          confirmVariant="destructive"
-          cancelLabel={t('expenseForm.keepEditing')}
-          onConfirm={onClose}
-          onCancel={() => setIsDiscarding(false)}
+        <DiscardChangesDialog
+          onDiscard={onClose}
+          onKeepEditing={() => setIsDiscarding(false)}
         />
       )}
     </BottomSheet>

@@ -14,6 +14,7 @@ import {ListRow} from '../common/ListRow';
 import {OptionRow} from '../common/OptionRow';
 import {ListSection} from '../common/Section';
 import {TextField} from '../common/TextField';
+import {DiscardChangesDialog} from '../expenseForm/DiscardChangesDialog';
 
 interface ClaimOptionsProps {
   details: ClaimDetails;
@@ -30,6 +31,8 @@ function DetailsDialog({
 }: ClaimOptionsProps & {onClose(): void}) {
   const {t} = useTranslation();
   const [values, setValues] = useState(details);
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const isDirty = TEXT_FIELDS.some(field => values[field] !== details[field]);
   return (
     <Dialog
       title={t('reimbursement.details.title')}
@@ -41,7 +44,7 @@ function DetailsDialog({
         )
       }
       onConfirm={async () => (await onSave(values)) && onClose()}
-      onCancel={onClose}>
+      onCancel={isDirty ? () => setIsDiscarding(true) : onClose}>
       {TEXT_FIELDS.map(field => (
         <TextField
           key={field}
@@ -51,6 +54,12 @@ function DetailsDialog({
           onChangeText={text => setValues({...values, [field]: text})}
         />
       ))}
+      {isDiscarding && (
+        <DiscardChangesDialog
+          onDiscard={onClose}
+          onKeepEditing={() => setIsDiscarding(false)}
+        />
+      )}
     </Dialog>
   );
 }
