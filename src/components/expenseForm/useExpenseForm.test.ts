@@ -50,3 +50,22 @@ it.each([
     expect(form.current.isDirty).toBe(expected);
   },
 );
+
+it.each([
+  [['-'], '-82.45', {amount: '-82.45'}],
+  [['8', ''], '82.45', {}],
+  [['8'], '8', {amount: '8.00'}],
+])(
+  'after typed texts %j, a recognized amount gives the text %s',
+  (typedTexts, expectedText, expectedChanges) => {
+    const {result, rerender} = renderHook(useExpenseForm, {
+      initialProps: {amount: null},
+    });
+    for (const text of typedTexts) {
+      act(() => result.current.changeAmountText(text));
+    }
+    rerender({amount: '82.45'});
+    expect(result.current.amountText).toBe(expectedText);
+    expect(result.current.changes).toStrictEqual(expectedChanges);
+  },
+);

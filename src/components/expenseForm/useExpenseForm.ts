@@ -1,4 +1,5 @@
 import {
+  type Amount,
   getAbsoluteAmount,
   isNegativeAmount,
   parseAmountInput,
@@ -8,6 +9,11 @@ import type {ExpenseFields} from '../../types/draft';
 
 const SIGN_PATTERN = /[-+−–—－＋]/;
 
+const isBlankAmount = (text: string) => text === '' || text === '-';
+
+const formatAmountText = (amount: Amount | null) =>
+  amount?.replace(/\.00$/, '') ?? '';
+
 export type ExpenseForm = ReturnType<typeof useExpenseForm>;
 
 /** Holds only what the user has changed, so a field that another device edits meanwhile shows its new value. */
@@ -15,8 +21,7 @@ export function useExpenseForm(storedFields: ExpenseFields) {
   const [changes, setChanges] = useState<Partial<ExpenseFields>>({});
   const [typedAmount, setTypedAmount] = useState<string>();
   const fields = {...storedFields, ...changes};
-  const amountText =
-    typedAmount ?? storedFields.amount?.replace(/\.00$/, '') ?? '';
+  const amountText = typedAmount ?? formatAmountText(storedFields.amount);
   const {error} = parseAmountInput(amountText);
   const amountError = error === 'missing' || amountText === '-' ? null : error;
   const isRefund = isNegativeAmount(fields.amount ?? amountText);
@@ -26,7 +31,19 @@ export function useExpenseForm(storedFields: ExpenseFields) {
 
   function setAmountText(text: string) {
     setTypedAmount(text);
-    changeFields({amount: parseAmountInput(text).amount});
+    if (isBlankAmount(text) && storedFields.amount === null) {
+      // Not a change, so that recognition or AI Boost can still fill the amount.
+      setChanges(({amount: _amount, ...otherChanges}) => otherChanges);
+    } else {
+      changeFields({amount: parseAmountInput(text).amount});
+    }
+  }
+
+  // An amount that arrives in a blank input replaces it, and keeps the Refund switch.
+  if (fields.amount !== null && typedAmount === '') {
+    setTypedAmount(undefined);
+  } else if (fields.amount !== null && typedAmount === '-') {
+    setAmountText(`-${formatAmountText(getAbsoluteAmount(fields.amount))}`);
   }
 
   /** Decimal keypads have no minus key. */
