@@ -7,6 +7,7 @@ import {enqueueRecognition} from '../database/recognitionJobRepository';
 import {findComposerText, saveComposerText} from '../database/threadRepository';
 import type {ExternalFile} from '../platform/filePicker';
 import type {ImportRejection} from '../types/attachment';
+import type {Draft, Message} from '../types/draft';
 import {UserError} from '../utils/userError';
 import {
   importFiles,
@@ -58,6 +59,20 @@ export function parseCaption(context: ServiceContext, input: string): Caption {
     : {text, extractedDrafts, rejections: []};
 }
 
+const hasAmount = ({extractedDrafts}: Caption) =>
+  extractedDrafts.some(({amount}) => amount !== null);
+
+/** Returns whether `message` overrides the file of `draft`. The thread writer puts a first draft 1 ms after its message. */
+export function isCaptionOfDraft(
+  context: ServiceContext,
+  message: Message,
+  draft: Draft,
+): boolean {
+  const isFirstDraft =
+    Date.parse(draft.createdAt) - Date.parse(message.createdAt) === 1;
+  return isFirstDraft || !hasAmount(parseCaption(context, message.text));
+}
+
 /** Returns whether the accepted files and the accepted text would together give more drafts than one message may have. */
 export function exceedsDraftLimit(
   context: ServiceContext,
@@ -85,7 +100,6 @@ export async function storeFileMessage(
   const thread = await createThreadWriter(transaction, context, ledgerId);
   const messageContext = getMessageContext(context);
   const caption = parseCaption(context, text);
-  const hasAmount = caption.extractedDrafts.some(({amount}) => amount !== null);
   const limit = LIMITS.draftsPerMessage;
   const accepted = limitAttachments(imported, limit, {
     failure: 'tooManyFiles',
@@ -102,7 +116,7 @@ export async function storeFileMessage(
   for (const [index, attachment] of accepted.attachments.entries()) {
     const fileContext = {
       ...messageContext,
-      caption: index > 0 && hasAmount ? '' : caption.text,
+      caption: index > 0 && hasAmount(caption) ? '' : caption.text,
     };
     // Until the file is read, its draft has what the caption states.
     const initialDraft = extractFileDraft(fileContext, NO_CONTENT);

@@ -4,6 +4,7 @@ import {draftTable, messageTable} from '../../database/chatTables';
 import type {AiDisclosure} from '../../types/aiBoost';
 import {getPageImagePaths} from '../attachmentPaths';
 import {getAttachmentLocation} from '../attachments/attachmentFiles';
+import {isCaptionOfDraft} from '../fileMessages';
 import type {ServiceContext} from '../serviceContext';
 import {assertExists} from '../validation';
 
@@ -23,10 +24,12 @@ export async function prepareAiDisclosure(
   const [path] = attachment
     ? getPageImagePaths(getAttachmentLocation(context, attachment), attachment)
     : [];
+  const isMessageRelevant =
+    message && (!attachment || isCaptionOfDraft(context, message, draft));
   return {
     draftKey,
     content: {
-      text: message?.text || undefined,
+      text: (isMessageRelevant && message.text) || undefined,
       recognizedText: attachment?.ocrText || undefined,
       sentAt: createdAt,
       utcOffsetMinutes,
