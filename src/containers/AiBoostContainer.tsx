@@ -1,11 +1,11 @@
-import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../components/common/Button';
 import {Notice} from '../components/common/Notice';
 import {AiBoostChanges} from '../components/pro/AiBoostChanges';
 import {AiDisclosureDialog} from '../components/pro/AiDisclosureDialog';
-import {useAppSelector} from '../store/hooks';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {
+  abortAiBoost,
   usePrepareAiDisclosureMutation,
   useRunAiBoostMutation,
 } from '../store/proEndpoints';
@@ -14,13 +14,17 @@ import type {DraftItem} from '../types/thread';
 /** The part of a draft card that offers AI Boost, shows its progress, and lists what it changed. */
 export function AiBoostContainer({draft}: {draft: DraftItem}) {
   const {t} = useTranslation();
+  const dispatch = useAppDispatch();
   const needsSignIn = useAppSelector(
     state => !state.account.account || state.account.needsSignIn,
   );
   const [prepareDisclosure, {data: disclosure, reset: closeDisclosure}] =
     usePrepareAiDisclosureMutation();
-  const [runAiBoost, {data: result, isLoading}] = useRunAiBoostMutation();
-  const requestRef = useRef<{abort(): void}>(null);
+  // The state outlives the card, which the list unmounts on scrolling. Another first attachment is a new request.
+  const fixedCacheKey = [draft.id, draft.attachments[0]?.id].join();
+  const [runAiBoost, {data: result, isLoading}] = useRunAiBoostMutation({
+    fixedCacheKey,
+  });
 
   const hasContent =
     draft.sourceMessageId !== null || draft.attachments.length > 0;
@@ -30,7 +34,7 @@ export function AiBoostContainer({draft}: {draft: DraftItem}) {
   if (isLoading) {
     const action = {
       label: t('common.cancel'),
-      onPress: () => requestRef.current?.abort(),
+      onPress: () => abortAiBoost(dispatch, fixedCacheKey),
     };
     return (
       <Notice
@@ -60,7 +64,7 @@ export function AiBoostContainer({draft}: {draft: DraftItem}) {
           needsSignIn={needsSignIn}
           onSend={() => {
             closeDisclosure();
-            requestRef.current = runAiBoost(disclosure);
+            runAiBoost(disclosure);
           }}
           onCancel={closeDisclosure}
         />

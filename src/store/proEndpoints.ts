@@ -2,14 +2,10 @@ import {prepareAiDisclosure} from '../services/aiBoost/disclosure';
 import {runAiBoost} from '../services/aiBoost/runAiBoost';
 import {callStore} from '../services/purchases';
 import {createQueryFn} from './createQueryFn';
+import type {AppDispatch} from './store';
 import {taskApi} from './taskApi';
 
-export const {
-  useGetProPriceQuery,
-  useObtainProMutation,
-  usePrepareAiDisclosureMutation,
-  useRunAiBoostMutation,
-} = taskApi.injectEndpoints({
+const proApi = taskApi.injectEndpoints({
   endpoints: build => ({
     getProPrice: build.query({
       queryFn: createQueryFn(({platform}, _: void) =>
@@ -34,3 +30,19 @@ export const {
     runAiBoost: build.mutation({queryFn: createQueryFn(runAiBoost)}),
   }),
 });
+
+export const {
+  useGetProPriceQuery,
+  useObtainProMutation,
+  usePrepareAiDisclosureMutation,
+  useRunAiBoostMutation,
+} = proApi;
+
+export function abortAiBoost(
+  dispatch: AppDispatch,
+  fixedCacheKey: string,
+): void {
+  dispatch(
+    proApi.util.getRunningMutationThunk('runAiBoost', fixedCacheKey),
+  )?.abort();
+}
