@@ -167,3 +167,13 @@ describe('text that is sent with a photo', () => {
     });
   });
 });
+
+it('offers no file source while the microphone is on', async () => {
+  platform.speech = {transcribeSpeech: () => ({result: new Promise(() => {})})};
+  await setChatOpen(false);
+  await setChatOpen(true);
+  await pressButton('Attach');
+  expect(screen.getByText('Photos')).toBeOnTheScreen();
+  await pressButton('Speak');
+  expect(screen.queryByText('Photos')).toBeNull();
+});

@@ -61,7 +61,10 @@ export function ChatComposer({
         initialText={initialText}
         onChangeText={onChangeText}
         onSend={onSendText}
-        header={areSourcesShown && <SourceButtons {...picker} />}
+        header={
+          areSourcesShown &&
+          dictation.partialTranscript === null && <SourceButtons {...picker} />
+        }
         leading={
           <>
             {hasCameraButton && (
