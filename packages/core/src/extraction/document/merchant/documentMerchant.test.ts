@@ -16,6 +16,11 @@ describe("a document's merchant", () => {
     ],
     ['digits in place of letters', 'G00D F00D SON 8HD', 'GOOD FOOD SDN BHD'],
     ['digits that belong to the name', 'B2B Studio 101', 'B2B Studio 101'],
+    [
+      'a total in BHD, which is also a legal form',
+      'Blue Door|Latte  4.100|TOTAL BHD  4.100|Cash BHD5.000',
+      'Blue Door',
+    ],
     ['misread Arabic', 'oul aebo|Najd Village|Total 5.00', 'Najd Village'],
     [
       'the buyer',

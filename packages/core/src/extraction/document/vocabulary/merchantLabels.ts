@@ -45,7 +45,7 @@ export const NAME_PREFIXES = defineKeywords`
 
 /** Registration, branch and telephone numbers and titles that follow the name in its row. */
 export const NAME_SUFFIXES = defineKeywords`
-  [([]\s?(?:co\W|no\W|[a-z\d\s]{0,4}\d{4})|#\s?\d|\b[a-z]{0,2}\d{5,10} [a-z]\b|\s(?:tel|phone|co (?:no|reg))\b|(?<=bhd\.?)(?:\s|[(\d])|(?<=\sco\.)\s(?!.*(?:bhd|ltd|limited|l l c|inc))|-?行程单$`;
+  [([]\s?(?:co\W|no\W|[a-z\d\s]{0,4}\d{4})|#\s?\d|\b[a-z]{0,2}\d{5,10} [a-z]\b|\s(?:tel|phone|co (?:no|reg))\b|(?<=bhd\.?)(?!\s?[\d,]{1,9}\.\d\d)(?:\s|[(\d])|(?<=\sco\.)\s(?!.*(?:bhd|ltd|limited|l l c|inc))|-?行程单$`;
 
 /** Rows that are a name only together with the row above. */
 export const NAME_CONTINUATIONS = defineKeywords`
