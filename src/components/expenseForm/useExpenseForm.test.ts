@@ -55,6 +55,7 @@ it.each([
   [['-'], '-82.45', {amount: '-82.45'}],
   [['8', ''], '82.45', {}],
   [['8'], '8', {amount: '8.00'}],
+  [['0.'], '0.', {amount: null}],
 ])(
   'after typed texts %j, a recognized amount gives the text %s',
   (typedTexts, expectedText, expectedChanges) => {
@@ -67,5 +68,21 @@ it.each([
     rerender({amount: '82.45'});
     expect(result.current.amountText).toBe(expectedText);
     expect(result.current.changes).toStrictEqual(expectedChanges);
+  },
+);
+
+it.each([
+  ['', 'Hilton'],
+  ['hotel', ''],
+])(
+  'with merchant %j typed over and erased, recognition gives %j',
+  (merchant, expectedMerchant) => {
+    const {result, rerender} = renderHook(useExpenseForm, {
+      initialProps: {amount: null, merchant},
+    });
+    act(() => result.current.changeFields({merchant: 'x'}));
+    act(() => result.current.changeFields({merchant: ''}));
+    rerender({amount: null, merchant: 'Hilton'});
+    expect(result.current.fields.merchant).toBe(expectedMerchant);
   },
 );

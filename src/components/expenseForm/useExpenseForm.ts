@@ -9,8 +9,6 @@ import type {ExpenseFields} from '../../types/draft';
 
 const SIGN_PATTERN = /[-+−–—－＋]/;
 
-const isBlankAmount = (text: string) => text === '' || text === '-';
-
 const formatAmountText = (amount: Amount | null) =>
   amount?.replace(/\.00$/, '') ?? '';
 
@@ -27,23 +25,30 @@ export function useExpenseForm(storedFields: ExpenseFields) {
   const isRefund = isNegativeAmount(fields.amount ?? amountText);
 
   const changeFields = (newChanges: Partial<ExpenseFields>) =>
-    setChanges(previousChanges => ({...previousChanges, ...newChanges}));
+    setChanges(previousChanges => {
+      const nextChanges = {...previousChanges, ...newChanges};
+      // A field that is empty again is not a change, so recognition or AI Boost can still fill it.
+      for (const field of ['amount', 'merchant'] as const) {
+        if (!nextChanges[field] && !storedFields[field]) {
+          delete nextChanges[field];
+        }
+      }
+      return nextChanges;
+    });
 
   function setAmountText(text: string) {
     setTypedAmount(text);
-    if (isBlankAmount(text) && storedFields.amount === null) {
-      // Not a change, so that recognition or AI Boost can still fill the amount.
-      setChanges(({amount: _amount, ...otherChanges}) => otherChanges);
-    } else {
-      changeFields({amount: parseAmountInput(text).amount});
-    }
+    changeFields({amount: parseAmountInput(text).amount});
   }
 
-  // An amount that arrives in a blank input replaces it, and keeps the Refund switch.
-  if (fields.amount !== null && typedAmount === '') {
-    setTypedAmount(undefined);
-  } else if (fields.amount !== null && typedAmount === '-') {
-    setAmountText(`-${formatAmountText(getAbsoluteAmount(fields.amount))}`);
+  // An amount that arrives later fills a blank input, with the sign of the Refund switch, but replaces no typed text.
+  if (typedAmount !== undefined && fields.amount && !('amount' in changes)) {
+    if (typedAmount === '') {
+      setTypedAmount(undefined);
+    } else {
+      const magnitude = formatAmountText(getAbsoluteAmount(fields.amount));
+      setAmountText(typedAmount === '-' ? `-${magnitude}` : typedAmount);
+    }
   }
 
   /** Decimal keypads have no minus key. */
