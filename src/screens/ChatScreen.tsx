@@ -6,6 +6,7 @@ import {DraftCard} from '../components/chat/DraftCard';
 import {EmptyThread} from '../components/chat/EmptyThread';
 import {PinnedTagSheet} from '../components/chat/PinnedTagSheet';
 import {Thread} from '../components/chat/Thread';
+import {useEditedDraft} from '../components/chat/useEditedDraft';
 import {Notice} from '../components/common/Notice';
 import {QueryState, type QueryStatus} from '../components/common/QueryState';
 import {Screen} from '../components/common/Screen';
@@ -64,10 +65,9 @@ export function ChatScreen({
   const {t} = useTranslation();
   const ledger = useLedger();
   const monthName = useDateFormat().formatPattern(useToday(), 'month');
-  const [editedDraftId, setEditedDraftId] = useState<string>();
+  const [editedDraft, setEditedDraft] = useEditedDraft(items, onLoadEarlier);
   const [isPinningTag, setIsPinningTag] = useState(false);
   const canSend = canEditExpenses(ledger);
-  const editedItem = items?.find(item => item.id === editedDraftId);
 
   const renderDraft = (draft: DraftItem) => (
     <DraftCard
@@ -77,7 +77,7 @@ export function ChatScreen({
       canConfirm={canSend}
       actions={draftActions}
       aiBoost={renderAiBoost(draft)}
-      onEdit={setEditedDraftId}
+      onEdit={setEditedDraft}
     />
   );
 
@@ -88,7 +88,7 @@ export function ChatScreen({
       availableTags={availableTags}
       onSubmit={edit => draftActions.confirmDraft(draft, edit)}
       onSaveDraft={edit => draftActions.updateDraft(draft, edit)}
-      onClose={() => setEditedDraftId(undefined)}
+      onClose={() => setEditedDraft(undefined)}
     />
   );
 
@@ -149,7 +149,7 @@ export function ChatScreen({
           message={t('chat.readOnly')}
         />
       )}
-      {editedItem?.type === 'draft' && renderForm(editedItem)}
+      {editedDraft && renderForm(editedDraft)}
       {isPinningTag && (
         <PinnedTagSheet
           availableTags={availableTags}

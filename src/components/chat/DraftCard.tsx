@@ -32,7 +32,7 @@ interface DraftCardProps {
   actions: DraftActions;
   /** The offer, progress or result of AI Boost. */
   aiBoost: ReactNode;
-  onEdit(draftId: string): void;
+  onEdit(draft: DraftItem): void;
 }
 
 export function DraftCard({
@@ -102,7 +102,7 @@ export function DraftCard({
               onSelectCurrency={currency =>
                 actions.updateDraft(draft, {changes: {currency}})
               }
-              onEdit={() => onEdit(draft.id)}
+              onEdit={() => onEdit(draft)}
             />
           )}
           {manualRateField && <ManualRateField {...manualRateField} />}
@@ -127,7 +127,7 @@ export function DraftCard({
               <Button
                 variant="secondary"
                 label={t('common.edit')}
-                onPress={() => onEdit(draft.id)}
+                onPress={() => onEdit(draft)}
               />
               <Button
                 label={t('common.confirm')}
