@@ -1,5 +1,5 @@
 import {exceedsLength, sanitizeText} from '@tallygoose/core';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {Dialog} from './Dialog';
 import {TextField} from './TextField';
 
@@ -10,7 +10,7 @@ interface TextPromptDialogProps {
   initialText?: string;
   maxLength: number;
   confirmLabel: string;
-  /** Receives text that is trimmed, not empty and within the limit. */
+  /** Receives text that is trimmed, not empty and within the limit. It is not called again until a returned promise settles. */
   onSubmit(text: string): unknown;
   onCancel(): void;
 }
@@ -25,7 +25,18 @@ export function TextPromptDialog({
 }: TextPromptDialogProps) {
   const [text, setText] = useState(initialText);
   const isValid = sanitizeText(text) !== '' && !exceedsLength(text, maxLength);
-  const submitText = () => isValid && onSubmit(sanitizeText(text));
+  const isPendingRef = useRef(false);
+
+  // The Enter key bypasses the confirm button's own guard.
+  async function submitText() {
+    if (isValid && !isPendingRef.current) {
+      isPendingRef.current = true;
+      await Promise.resolve(onSubmit(sanitizeText(text))).finally(() => {
+        isPendingRef.current = false;
+      });
+    }
+  }
+
   return (
     <Dialog {...dialogProps} canConfirm={isValid} onConfirm={submitText}>
       <TextField
