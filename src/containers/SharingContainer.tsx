@@ -2,8 +2,8 @@ import type {StackScreenProps} from '@react-navigation/stack';
 import {hasPermission} from '@tallygoose/core';
 import type {MemberRole} from '@tallygoose/core/protocol';
 import {useTranslation} from 'react-i18next';
-import {useLedgers} from '../contexts/LedgerContext';
 import {usePlatform} from '../contexts/PlatformContext';
+import {useRouteLedger} from '../hooks/useRouteLedger';
 import {SharingScreen} from '../screens/SharingScreen';
 import {useAppSelector} from '../store/hooks';
 import {
@@ -24,7 +24,7 @@ export function SharingContainer({
   const {t} = useTranslation();
   const {shareSheet} = usePlatform();
   const {ledgerId} = route.params;
-  const ledger = useLedgers().find(({id}) => id === ledgerId);
+  const ledger = useRouteLedger(ledgerId);
   const {account, isSyncEnabled} = useAppSelector(state => state.account);
   const {requireSync, consentDialog} = useSyncConsent();
   const canListInvites =

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type {StackScreenProps} from '@react-navigation/stack';
 import type {TFunction} from 'i18next';
-import {type PropsWithChildren, useEffect} from 'react';
+import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -16,8 +16,9 @@ import {ChatContainer} from '../containers/ChatContainer';
 import {ReimbursementContainer} from '../containers/ReimbursementContainer';
 import {StatisticsContainer} from '../containers/StatisticsContainer';
 import {TimelineContainer} from '../containers/TimelineContainer';
-import {LedgerContext, useLedger, useLedgers} from '../contexts/LedgerContext';
+import {LedgerContext, useLedger} from '../contexts/LedgerContext';
 import {useSaveLastLedger} from '../hooks/useLastLedger';
+import {useRouteLedger} from '../hooks/useRouteLedger';
 import {FONT_FAMILY} from '../styles/theme';
 import {useBreakpoints} from '../styles/useBreakpoints';
 import {useTheme} from '../styles/useTheme';
@@ -77,22 +78,13 @@ const renderScreenLayout = (props: PropsWithChildren) => (
 
 export function LedgerTabs({
   route,
-  navigation,
 }: StackScreenProps<RootStackParamList, 'Ledger'>) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const {ledgerId} = route.params;
-  const ledger = useLedgers().find(({id}) => id === ledgerId);
+  const ledger = useRouteLedger(ledgerId);
   useSaveLastLedger(ledgerId);
-
-  // The ledger was deleted on another device, or access to it has ended.
-  const isMissing = ledger === undefined;
-  useEffect(() => {
-    if (isMissing) {
-      navigation.popTo('LedgerList');
-    }
-  }, [isMissing, navigation]);
 
   return (
     ledger && (
