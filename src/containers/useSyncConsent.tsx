@@ -1,6 +1,7 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {EnableSyncDialog} from '../components/account/EnableSyncDialog';
 import {
+  useEnableSyncMutation,
   useGetDataInventoryQuery,
   useSignInMutation,
 } from '../store/accountEndpoints';
@@ -16,13 +17,27 @@ export function useSyncConsent() {
   const {data: inventory} = useGetDataInventoryQuery(undefined, {
     skip: !request,
   });
-  const [signIn, {isLoading}] = useSignInMutation();
+  const [signIn] = useSignInMutation();
+  const [enableSync, {isLoading}] = useEnableSyncMutation();
+  const attemptRef = useRef<ReturnType<typeof enableSync>>(undefined);
 
   const signInForSync = async () => (await signIn('sync')).data === 'signed_in';
 
   function closeDialog(isEnabled: boolean) {
     request?.resolve(isEnabled);
     setRequest(undefined);
+  }
+
+  async function confirmConsent() {
+    attemptRef.current = enableSync();
+    if ((await attemptRef.current).data === 'signed_in') {
+      closeDialog(true);
+    }
+  }
+
+  function cancelConsent() {
+    attemptRef.current?.abort();
+    closeDialog(false);
   }
 
   return {
@@ -35,8 +50,8 @@ export function useSyncConsent() {
         inventory={inventory}
         isSignedIn={account !== null}
         isBusy={isLoading}
-        onConfirm={async () => (await signInForSync()) && closeDialog(true)}
-        onCancel={() => closeDialog(false)}
+        onConfirm={confirmConsent}
+        onCancel={cancelConsent}
       />
     ),
   };

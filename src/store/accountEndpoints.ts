@@ -9,6 +9,7 @@ import {
   signOut,
   updateDisplayName,
 } from '../services/account/accounts';
+import type {SignInPurpose} from '../types/account';
 import {createQueryFn} from './createQueryFn';
 import {localApi} from './localApi';
 import {taskApi} from './taskApi';
@@ -37,13 +38,24 @@ export const {useGetDataInventoryQuery, useHasDeviceOnlyDataQuery} =
 /** Signing out of a syncing account, and deleting one, reset the store, so their own results never arrive. */
 export const {
   useSignInMutation,
+  useEnableSyncMutation,
   useSignOutMutation,
   useDeleteAccountMutation,
   useUpdateDisplayNameMutation,
   useRefreshAccountQuery,
 } = taskApi.injectEndpoints({
   endpoints: build => ({
-    signIn: build.mutation({queryFn: createQueryFn(signIn)}),
+    // Ignores the signal: signing in as someone else resets the store, which aborts it.
+    signIn: build.mutation({
+      queryFn: createQueryFn((context, purpose: SignInPurpose) =>
+        signIn(context, purpose),
+      ),
+    }),
+    enableSync: build.mutation({
+      queryFn: createQueryFn((context, _: void, signal) =>
+        signIn(context, 'sync', signal),
+      ),
+    }),
     signOut: build.mutation({queryFn: createQueryFn<void>(signOut)}),
     deleteAccount: build.mutation({
       queryFn: createQueryFn<void>(deleteAccount),

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Dialog} from './Dialog';
 import type {IconName} from './Icon';
 import {ListRow} from './ListRow';
@@ -16,6 +17,7 @@ export function DestructiveRow({
   onConfirm,
   ...rowProps
 }: DestructiveRowProps) {
+  const {t} = useTranslation();
   const [step, setStep] = useState<'confirming' | 'running'>();
 
   async function runAction() {
@@ -35,6 +37,8 @@ export function DestructiveRow({
         <Dialog
           {...confirmation}
           confirmVariant="destructive"
+          // A running action cannot be cancelled.
+          cancelLabel={step === 'running' ? t('common.close') : undefined}
           isBusy={step === 'running'}
           onConfirm={runAction}
           onCancel={() => setStep(undefined)}

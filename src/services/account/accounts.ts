@@ -45,10 +45,14 @@ async function detachAccount(context: ServiceContext, shouldErase: boolean) {
 /** Shows the system's prompt. Returns null if the user cancels it. */
 async function requestSession(
   context: ServiceContext,
+  signal?: AbortSignal,
 ): Promise<SessionResponse | null> {
   const {accountManager} = context;
   const {identity} = context.platform;
   const {nonce} = await callApi(context, api => api.createNonce());
+  if (signal?.aborted) {
+    return null;
+  }
   const result = await identity.requestCredential(nonce);
   if (result.status === 'cancelled') {
     return null;
@@ -78,7 +82,7 @@ async function requestSession(
   );
 }
 
-async function enableSync(context: ServiceContext) {
+async function enableSync(context: ServiceContext, signal?: AbortSignal) {
   const {accountManager} = context;
   // An empty sync returns the server's time, at which the timestamps of the ledgers are capped.
   await callApi(context, api =>
@@ -88,22 +92,26 @@ async function enableSync(context: ServiceContext) {
   );
   await changeAccount(context, async editor => {
     const {account, isSyncEnabled} = accountManager.getState();
-    if (account && !isSyncEnabled) {
+    if (account && !isSyncEnabled && !signal?.aborted) {
       await editor.enableSync(account.id);
     }
   }).finally(() => context.invalidateQueries([...DATA_TAGS]));
 }
 
-/** Prompts only if there is no valid session, so it also turns on sync after a sign-in for AI Boost. */
+/**
+ * Prompts only if there is no valid session, so it also turns on sync after a sign-in for AI Boost.
+ * Aborting `signal` skips the steps that have not started.
+ */
 export async function signIn(
   context: ServiceContext,
   purpose: SignInPurpose,
+  signal?: AbortSignal,
 ): Promise<'signed_in' | 'cancelled'> {
   const {accountManager} = context;
   const {account, needsSignIn} = accountManager.getState();
   if (!account || needsSignIn) {
-    const session = await requestSession(context);
-    if (!session) {
+    const session = await requestSession(context, signal);
+    if (!session || signal?.aborted) {
       return 'cancelled';
     }
     await changeAccount(context, async editor => {
@@ -115,9 +123,9 @@ export async function signIn(
     });
   }
   if (purpose === 'sync' && !accountManager.getState().isSyncEnabled) {
-    await enableSync(context);
+    await enableSync(context, signal);
   }
-  return 'signed_in';
+  return signal?.aborted ? 'cancelled' : 'signed_in';
 }
 
 export async function signOut(context: ServiceContext): Promise<void> {
