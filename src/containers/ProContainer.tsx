@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {ProScreen} from '../screens/ProScreen';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {useGetProPriceQuery, useObtainProMutation} from '../store/proEndpoints';
@@ -10,7 +11,14 @@ export function ProContainer() {
   const isPro = useAppSelector(state => state.settings.isPro);
   const aiBoost = useAppSelector(state => state.settings.aiBoost);
   const priceQuery = useGetProPriceQuery(undefined, {skip: isPro});
-  const [obtainPro, {data: outcome, isLoading}] = useObtainProMutation();
+  const [obtainPro, {data: outcome, isLoading, reset}] = useObtainProMutation();
+
+  // Otherwise a refund shows the outcome from before the purchase completed.
+  useEffect(() => {
+    if (isPro) {
+      reset();
+    }
+  }, [isPro, reset]);
 
   async function obtainEntitlement(method: 'purchase' | 'restore') {
     if ((await obtainPro(method)).data === 'purchased') {
