@@ -1,4 +1,4 @@
-import {LIMITS} from '@tallygoose/core';
+import {LIMITS, type Role} from '@tallygoose/core';
 import type {InvitePreview} from '@tallygoose/core/protocol';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -21,6 +21,8 @@ import {getQueryErrorMessage} from '../utils/userError';
 interface JoinScreenProps {
   link: string;
   preview: InvitePreview | undefined;
+  /** Defined if the user is a member already. An invite does not change it. */
+  currentRole: Role | undefined;
   previewQuery: QueryStatus & {isFetching: boolean};
   isJoining: boolean;
   onChangeLink(link: string): void;
@@ -28,12 +30,19 @@ interface JoinScreenProps {
   onBack(): void;
 }
 
+const MEMBER_HINTS = {
+  owner: 'sharing.join.ownInviteHint',
+  editor: 'sharing.join.roleUnchangedHint',
+  viewer: 'sharing.join.roleUnchangedHint',
+} as const;
+
 const isInviteUnusable = ({error}: QueryStatus) =>
   getQueryErrorMessage(error)?.key.startsWith('sync.errors.invite');
 
 export function JoinScreen({
   link,
   preview,
+  currentRole,
   previewQuery,
   isJoining,
   onChangeLink,
@@ -50,20 +59,31 @@ export function JoinScreen({
             <Card style={styles.preview}>
               <IconCircle icon="users" size={64} />
               <AppText color="textSecondary" align="center">
-                {t('sharing.join.invitedBy', {
-                  name: preview.inviterName || t('ledgers.roles.owner'),
-                })}
+                {currentRole
+                  ? t('sharing.join.alreadyMember')
+                  : t('sharing.join.invitedBy', {
+                      name: preview.inviterName || t('ledgers.roles.owner'),
+                    })}
               </AppText>
               <AppText role="heading" variant="title" align="center">
                 {preview.ledgerName}
               </AppText>
-              <Badge tone="accent" label={t(`ledgers.roles.${preview.role}`)} />
+              <Badge
+                tone="accent"
+                label={t(`ledgers.roles.${currentRole ?? preview.role}`)}
+              />
               <AppText variant="detail" color="textSecondary" align="center">
-                {t(`sharing.roleDescriptions.${preview.role}`)}
+                {t(
+                  currentRole
+                    ? MEMBER_HINTS[currentRole]
+                    : `sharing.roleDescriptions.${preview.role}`,
+                )}
               </AppText>
             </Card>
             <Button
-              label={t('sharing.join.action')}
+              label={t(
+                currentRole ? 'sharing.join.open' : 'sharing.join.action',
+              )}
               isBusy={isJoining}
               onPress={onJoin}
             />

@@ -1,3 +1,4 @@
+import {signIn} from '../services/account/accounts';
 import {
   acceptInvite,
   cancelInvite,
@@ -42,7 +43,14 @@ export const {
       queryFn: createQueryFn(cancelInvite),
       invalidatesTags: ['invite'],
     }),
-    acceptInvite: build.mutation({queryFn: createQueryFn(acceptInvite)}),
+    // Renews an expired session itself, because signing in as someone else unmounts the caller.
+    acceptInvite: build.mutation({
+      queryFn: createQueryFn(async (context, link: string) =>
+        (await signIn(context, 'sync')) === 'signed_in'
+          ? acceptInvite(context, link)
+          : null,
+      ),
+    }),
     changeRole: build.mutation({queryFn: createQueryFn(changeRole)}),
     revokeAccess: build.mutation({queryFn: createQueryFn(revokeAccess)}),
     leaveLedger: build.mutation({queryFn: createQueryFn(leaveLedger)}),

@@ -35,6 +35,11 @@ export const en = {
     hint: 'Ask the ledger’s owner for an invite link.\nJoining is free.',
     invitedBy: '{{name}} invites you to join',
     action: 'Join',
+    alreadyMember: 'You are already a member of',
+    ownInviteHint: 'Send this link to the person you want to invite.',
+    roleUnchangedHint:
+      'An invite does not change your role. The owner can change it in Sharing.',
+    open: 'Open ledger',
   },
 };
 
@@ -71,5 +76,9 @@ export const zh: Translation<typeof en> = {
     hint: '向账本的所有者要一个邀请链接，\n即可免费加入。',
     invitedBy: '{{name}} 邀请你加入',
     action: '加入',
+    alreadyMember: '你已是这个账本的成员',
+    ownInviteHint: '请把链接发给你想邀请的人。',
+    roleUnchangedHint: '邀请不会改变你的角色，所有者可在“共享”中更改。',
+    open: '打开账本',
   },
 };

@@ -40,7 +40,8 @@ export const en = {
       'This is not a Tallygoose invite. Copy the whole link, then paste it again.',
     inviteNotFound: 'This invite is no longer valid. Ask for a new one.',
     inviteExpired: 'This invite has expired. Ask for a new one.',
-    inviteUsed: 'This invite has already been used. Ask for a new one.',
+    inviteUsed:
+      'This invite has already been used. If you joined with it, the ledger is in your account. Otherwise, ask for a new one.',
     receiptNotUploaded:
       'This receipt has not been uploaded yet. It will appear once the device that added it is online.',
     receiptUnreadable: 'This receipt’s file is damaged and cannot be shown.',
@@ -79,7 +80,8 @@ export const zh: Translation<typeof en> = {
     inviteLinkInvalid: '这不是鸿雁账的邀请链接，请复制完整链接后重新粘贴。',
     inviteNotFound: '邀请已失效，请让对方重新邀请。',
     inviteExpired: '邀请已过期，请让对方重新邀请。',
-    inviteUsed: '邀请已被使用，请让对方重新邀请。',
+    inviteUsed:
+      '邀请已被使用。如果你已用它加入，账本就在你的账号里；否则请让对方重新邀请。',
     receiptNotUploaded: '这张票据还没有上传，添加它的设备联网后就能看到。',
     receiptUnreadable: '这张票据的文件已损坏，无法显示。',
   },
