@@ -86,3 +86,52 @@ it.each([
     expect(result.current.fields.merchant).toBe(expectedMerchant);
   },
 );
+
+describe('when the record changes', () => {
+  const DRAFT = {
+    amount: '100.00',
+    kind: 'business',
+    note: '',
+    tags: ['a', 'b'],
+  };
+  const EXPENSE = {...DRAFT, cnyAmount: '192.00'};
+
+  it("replaces reverted edits with another device's values, and keeps other edits", () => {
+    const {result, rerender} = renderHook(useExpenseForm, {
+      initialProps: EXPENSE,
+    });
+    act(() => result.current.changeAmountText('10'));
+    act(() => result.current.changeAmountText('100'));
+    act(() => result.current.changeFields({kind: 'business', note: 'Airport'}));
+    rerender({...EXPENSE, amount: '120.00', kind: 'personal', note: 'Hotel'});
+    expect(result.current.amountText).toBe('120');
+    expect(result.current.changes).toStrictEqual({note: 'Airport'});
+  });
+
+  it('keeps an amount that is being typed when only another field changes', () => {
+    const {result, rerender} = renderHook(useExpenseForm, {
+      initialProps: EXPENSE,
+    });
+    act(() => result.current.changeAmountText('100.0'));
+    rerender({...EXPENSE, note: 'Hotel'});
+    expect(result.current.amountText).toBe('100.0');
+  });
+
+  it('merges the tags that each device added and removed', () => {
+    const {result, rerender} = renderHook(useExpenseForm, {
+      initialProps: EXPENSE,
+    });
+    act(() => result.current.changeFields({tags: ['b', 'local']}));
+    rerender({...EXPENSE, tags: ['a', 'remote']});
+    expect(result.current.changes.tags).toEqual(['remote', 'local']);
+  });
+
+  it("keeps a draft's value that the user has chosen again", () => {
+    const {result, rerender} = renderHook(useExpenseForm, {
+      initialProps: DRAFT,
+    });
+    act(() => result.current.changeFields({kind: 'business'}));
+    rerender({...DRAFT, kind: 'personal'});
+    expect(result.current.fields.kind).toBe('business');
+  });
+});

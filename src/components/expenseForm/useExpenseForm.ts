@@ -6,6 +6,7 @@ import {
 } from '@tallygoose/core';
 import {useState} from 'react';
 import type {ExpenseFields} from '../../types/draft';
+import {rebaseChanges} from './rebaseChanges';
 
 const SIGN_PATTERN = /[-+−–—－＋]/;
 
@@ -18,6 +19,18 @@ export type ExpenseForm = ReturnType<typeof useExpenseForm>;
 export function useExpenseForm(storedFields: ExpenseFields) {
   const [changes, setChanges] = useState<Partial<ExpenseFields>>({});
   const [typedAmount, setTypedAmount] = useState<string>();
+
+  // A draft is not rebased: choosing its current value confirms that value against recognition and AI Boost.
+  const [baseFields, setBaseFields] = useState(storedFields);
+  if ('cnyAmount' in storedFields && storedFields !== baseFields) {
+    const rebasedChanges = rebaseChanges(changes, baseFields, storedFields);
+    setBaseFields(storedFields);
+    setChanges(rebasedChanges);
+    if (!('amount' in rebasedChanges)) {
+      setTypedAmount(undefined);
+    }
+  }
+
   const fields = {...storedFields, ...changes};
   const amountText = typedAmount ?? formatAmountText(storedFields.amount);
   const {error} = parseAmountInput(amountText);
