@@ -30,9 +30,9 @@ export function SettledAmountDialog({
   onClose,
 }: SettledAmountDialogProps) {
   const {t} = useTranslation();
-  const [text, setText] = useState(
-    getAbsoluteAmount(expense.settledCnyAmount ?? ''),
-  );
+  // Until the user types, the input follows the stored amount, which another device can set or clear.
+  const [typedText, setTypedText] = useState<string>();
+  const text = typedText ?? getAbsoluteAmount(expense.settledCnyAmount ?? '');
   const {amount, error} = parseAmountInput(text.replace(CNY_UNIT_PATTERN, ''));
   const isValid = error === null || error === 'missing';
 
@@ -61,7 +61,7 @@ export function SettledAmountDialog({
         maxLength={Infinity}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={text}
-        onChangeText={setText}
+        onChangeText={setTypedText}
         onSubmitEditing={submitAmount}
       />
       {!isValid && (
