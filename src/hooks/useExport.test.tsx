@@ -9,6 +9,11 @@ jest.mock('../store/exportEndpoints', () => ({
   useExportExpensesMutation: () => [mockExport],
 }));
 
+let mockDataVersion = 1;
+jest.mock('../store/localApi', () => ({
+  useWatchDataQuery: () => ({dataVersion: mockDataVersion}),
+}));
+
 let lockState, shareFile, hook;
 
 const getRequest = () => mockExport.mock.lastCall[0];
@@ -51,4 +56,20 @@ it('ignores the result of a cancelled export', () => {
 it('aborts the export on unmount', () => {
   hook.unmount();
   expect(getRequest().signal.aborted).toBe(true);
+});
+
+it('reads the validity of the file after each change of data, without sharing it again', async () => {
+  let validity = {isOutdated: false, pendingKeys: ['first', 'second']};
+  await act(async () =>
+    getRequest().onStateChange({
+      step: 'ready',
+      file: {shareFile},
+      readValidity: async () => validity,
+    }),
+  );
+  validity = {isOutdated: true, pendingKeys: ['second']};
+  mockDataVersion++;
+  await act(async () => hook.rerender());
+  expect(hook.result.current.state).toMatchObject(validity);
+  expect(shareFile).toHaveBeenCalledTimes(1);
 });

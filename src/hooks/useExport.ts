@@ -9,7 +9,10 @@ import {
   useExportExpensesMutation,
 } from '../store/exportEndpoints';
 import {hasSucceeded} from '../store/hasSucceeded';
+import {useWatchDataQuery} from '../store/localApi';
 import type {ExportControls, ExportState} from '../types/export';
+
+const CONTENT_TAGS = ['expense', 'attachment', 'claimDetails'] as const;
 
 /** Runs one export at a time, and opens the share sheet when its file is ready. Unmounting cancels it. */
 export function useExport(
@@ -41,6 +44,26 @@ export function useExport(
       shareFile(state.file);
     }
   });
+
+  const readValidity = state?.step === 'ready' ? state.readValidity : undefined;
+  const {dataVersion} = useWatchDataQuery(CONTENT_TAGS, {
+    skip: !readValidity,
+    selectFromResult: ({requestId}) => ({dataVersion: requestId}),
+  });
+  useEffect(() => {
+    let isLatest = true;
+    readValidity?.().then(
+      validity =>
+        isLatest &&
+        setState(current =>
+          current?.step === 'ready' ? {...current, ...validity} : current,
+        ),
+      error => console.error("Reading an export's validity failed", error),
+    );
+    return () => {
+      isLatest = false;
+    };
+  }, [readValidity, dataVersion]);
 
   function closeExport() {
     controllerRef.current?.abort();

@@ -8,12 +8,19 @@ export interface ExportProgress {
   totalCount: number;
 }
 
-interface ExportResult {
+/** How a written file compares with the stored data. */
+export interface ExportValidity {
+  /** The data that the file was written from has changed. */
+  isOutdated: boolean;
+  /** The exported expenses that can now be marked as submitted. */
+  pendingKeys: RecordKey[];
+}
+
+interface ExportResult extends ExportValidity {
   step: 'ready';
   file: OutgoingFile;
   fileName: string;
-  /** The exported expenses that can now be marked as submitted. */
-  pendingKeys: RecordKey[];
+  readValidity(): Promise<ExportValidity>;
 }
 
 export interface ReceiptFailure {

@@ -31,20 +31,21 @@ export function ExportPanel({
     return null;
   }
   const isReady = state.step === 'ready';
+  const canShare = isReady && !state.isOutdated;
   return (
     <ActionBar role="group" aria-label={t('exporting.title')}>
       {isReady || state.step === 'incomplete' ? (
         <>
           <View style={layout.row}>
             <IconCircle
-              icon={isReady ? 'check' : 'alert-triangle'}
-              tone={isReady ? 'success' : 'danger'}
+              icon={canShare ? 'check' : 'alert-triangle'}
+              tone={canShare ? 'success' : isReady ? 'warning' : 'danger'}
               size={36}
             />
             <View role="alert" style={layout.fill}>
               <AppText variant="label">
                 {isReady
-                  ? t('exporting.ready')
+                  ? t(canShare ? 'exporting.ready' : 'exporting.outdated')
                   : t('exporting.incomplete', {count: state.failures.length})}
               </AppText>
               {isReady && (
@@ -57,7 +58,7 @@ export function ExportPanel({
                 </AppText>
               )}
             </View>
-            {isReady && (
+            {canShare && (
               <IconButton
                 icon="share"
                 color="accent"
@@ -73,11 +74,14 @@ export function ExportPanel({
           </View>
           {!isReady && <ReceiptFailureList failures={state.failures} />}
           {hint !== undefined && <AppText variant="detail">{hint}</AppText>}
-          {(actionButton || !isReady) && (
+          {(actionButton || !canShare) && (
             <ButtonRow>
               {actionButton}
-              {!isReady && (
-                <Button label={t('common.retry')} onPress={startExport} />
+              {!canShare && (
+                <Button
+                  label={t(isReady ? 'exporting.exportAgain' : 'common.retry')}
+                  onPress={startExport}
+                />
               )}
             </ButtonRow>
           )}

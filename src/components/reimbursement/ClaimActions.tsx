@@ -39,6 +39,7 @@ export function ClaimActions({
         hint={t('reimbursement.submitOffer', {count: pendingKeys.length})}
         actionButton={
           <Button
+            variant={state.isOutdated ? 'secondary' : 'primary'}
             label={t('reimbursement.markNext.pending')}
             onPress={async () =>
               (await onMarkSubmitted(pendingKeys)) && closeExport()

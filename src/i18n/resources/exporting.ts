@@ -10,6 +10,8 @@ export const en = {
   },
   ready: 'Exported',
   shareAgain: 'Share again',
+  outdated: 'This export lacks the latest changes',
+  exportAgain: 'Export again',
   incomplete_one: 'Not exported: 1 expense has an unavailable receipt',
   incomplete_other:
     'Not exported: {{count}} expenses have unavailable receipts',
@@ -38,6 +40,8 @@ export const zh: Translation<typeof en> = {
   },
   ready: '已导出',
   shareAgain: '再次分享',
+  outdated: '导出后内容有改动',
+  exportAgain: '重新导出',
   incomplete_other: '未能导出：有 {{count}} 笔账的票据无法获取',
   deselect_other: '取消勾选',
   errors: {

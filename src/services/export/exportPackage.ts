@@ -17,6 +17,7 @@ import {UserError} from '../../utils/userError';
 import type {ServiceContext} from '../serviceContext';
 import {createClaimItems} from './claim';
 import {downloadReceipts} from './downloadReceipts';
+import {hasSameContent} from './hasSameContent';
 import {createPackageEntries, getPackageName} from './packageEntries';
 import {runExport} from './runExport';
 import {createWatermarkRenderer, type WatermarkRenderer} from './watermark';
@@ -29,7 +30,17 @@ const MAX_RECEIPT_COUNT = 1_000;
 /** Created by the first export. It holds the fonts. */
 let renderWatermark: WatermarkRenderer | undefined;
 
-async function readExpenses(queryable: Queryable, selection: ClaimSelection) {
+async function readContent(queryable: Queryable, keys: readonly RecordKey[]) {
+  return {
+    expenses: await includeAttachments(
+      queryable,
+      await listExpenses(queryable, keys),
+    ),
+    details: await readClaimDetails(queryable),
+  };
+}
+
+async function readSelection(queryable: Queryable, selection: ClaimSelection) {
   const keys = await listClaimKeys(queryable, selection);
   if (keys.length === 0) {
     throw new UserError('exporting.errors.empty');
@@ -47,17 +58,14 @@ async function readExpenses(queryable: Queryable, selection: ClaimSelection) {
       total: receiptCount,
     });
   }
-  return includeAttachments(queryable, await listExpenses(queryable, keys));
+  return readContent(queryable, keys);
 }
 
-/** Leaves out the ledgers in which the user cannot change a status. */
-async function listPendingKeys(
-  {database, userId}: ServiceContext,
+/** `ledgerIds` are the ledgers in which the user can change a status. */
+function listPendingKeys(
   expenses: Expense[],
-): Promise<RecordKey[]> {
-  const ledgerIds = (await listLedgers(database, userId))
-    .filter(canEditExpenses)
-    .map(({id}) => id);
+  ledgerIds: string[],
+): RecordKey[] {
   return expenses
     .filter(
       ({status, ledgerId}) =>
@@ -71,14 +79,15 @@ export function exportPackage(
   context: ServiceContext,
   request: ExportRequest & {selection: ClaimSelection},
 ): Promise<void> {
-  const {database, storageId, platform} = context;
+  const {database, storageId, userId, platform} = context;
   const t = i18n.getFixedT(request.locale);
   return runExport(platform.shareSheet, request, async () => {
-    const expenses = await database.readSnapshot(snapshot =>
-      readExpenses(snapshot, request.selection),
+    const content = await database.readSnapshot(snapshot =>
+      readSelection(snapshot, request.selection),
     );
+    const {expenses, details} = content;
     const claim = {
-      ...(await readClaimDetails(database)),
+      ...details,
       date: getToday(platform.clock),
       items: createClaimItems(t, storageId, expenses),
     };
@@ -93,10 +102,22 @@ export function exportPackage(
       platform.fileStorage,
       renderWatermark,
     );
+    const ledgerIds = (await listLedgers(database, userId))
+      .filter(canEditExpenses)
+      .map(({id}) => id);
     return {
       fileName: `${getPackageName(t, claim)}.zip`,
       mimeType: ARCHIVE_MIME_TYPE,
-      pendingKeys: await listPendingKeys(context, expenses),
+      pendingKeys: listPendingKeys(expenses, ledgerIds),
+      async readValidity() {
+        const currentContent = await database.readSnapshot(snapshot =>
+          readContent(snapshot, expenses),
+        );
+        return {
+          isOutdated: !hasSameContent(content, currentContent),
+          pendingKeys: listPendingKeys(currentContent.expenses, ledgerIds),
+        };
+      },
       writeFile: file => writeArchive(file, entries, platform.clock, request),
     };
   });

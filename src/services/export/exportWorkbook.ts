@@ -1,4 +1,7 @@
-import {createFilterClauses} from '../../database/expenseRepository';
+import {
+  createFilterClauses,
+  summarizeExpenses,
+} from '../../database/expenseRepository';
 import {listExpenseKeys, listExpenses} from '../../database/exportRepository';
 import {listLedgers} from '../../database/ledgerRepository';
 import {i18n} from '../../i18n';
@@ -7,6 +10,7 @@ import type {ExportRequest} from '../../types/export';
 import {getToday} from '../../utils/getToday';
 import {UserError} from '../../utils/userError';
 import type {ServiceContext} from '../serviceContext';
+import {hasSameContent} from './hasSameContent';
 import {runExport} from './runExport';
 import {MAX_TABLE_ROW_COUNT} from './workbook/table';
 import {createTimelineSheet} from './workbook/timelineSheet';
@@ -30,6 +34,17 @@ export function exportWorkbook(
     }
     const ledgers = await listLedgers(database, userId);
 
+    // This is read after every change, so rows before the latest `MAX_TABLE_ROW_COUNT` count only in the summary.
+    const readContent = async () => ({
+      summary: await summarizeExpenses(database, request.filter),
+      expenses: await listExpenses(database, keys.slice(-MAX_TABLE_ROW_COUNT)),
+    });
+    const content = await readContent();
+    const readValidity = async () => ({
+      isOutdated: !hasSameContent(content, await readContent()),
+      pendingKeys: [],
+    });
+
     async function writePart(partIndex: number) {
       const startIndex = partIndex * MAX_TABLE_ROW_COUNT;
       const expenses = await listExpenses(
@@ -44,6 +59,7 @@ export function exportWorkbook(
       return {
         fileName: `${name}.xlsx`,
         mimeType: WORKBOOK_MIME_TYPE,
+        readValidity,
         writeFile: async file => file.appendBytes(await writePart(0)),
       };
     }
@@ -54,6 +70,7 @@ export function exportWorkbook(
     return {
       fileName: `${name}.zip`,
       mimeType: ARCHIVE_MIME_TYPE,
+      readValidity,
       writeFile: file => writeArchive(file, entries, platform.clock, request),
     };
   });

@@ -1,6 +1,6 @@
 import type {RecordKey} from '@tallygoose/core';
 import type {OutgoingFile, ShareSheet} from '../../platform/shareSheet';
-import type {ExportRequest} from '../../types/export';
+import type {ExportRequest, ExportValidity} from '../../types/export';
 import {UserError} from '../../utils/userError';
 import {IncompleteExportError} from './incompleteExportError';
 import {assertNotAborted} from './scheduling';
@@ -9,6 +9,7 @@ interface ExportJob {
   fileName: string;
   mimeType: string;
   pendingKeys?: RecordKey[];
+  readValidity(): Promise<ExportValidity>;
   writeFile(file: OutgoingFile): Promise<void>;
 }
 
@@ -24,6 +25,7 @@ export async function runExport(
       fileName,
       mimeType,
       pendingKeys = [],
+      readValidity,
       writeFile,
     } = await prepareJob();
     // createFile invalidates the previous file, which by now can be that of a newer export.
@@ -31,7 +33,14 @@ export async function runExport(
     file = await shareSheet.createFile(fileName, mimeType);
     await writeFile(file);
     assertNotAborted(signal);
-    onStateChange({step: 'ready', file, fileName, pendingKeys});
+    onStateChange({
+      step: 'ready',
+      file,
+      fileName,
+      isOutdated: false,
+      pendingKeys,
+      readValidity,
+    });
   } catch (error) {
     await file?.deleteFile();
     if (signal.aborted) {
