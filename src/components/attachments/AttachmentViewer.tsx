@@ -16,6 +16,7 @@ import {Layer} from '../common/Layer';
 import {SegmentedControl} from '../common/SegmentedControl';
 import {Stepper} from '../common/Stepper';
 import {listPages, PageGallery} from './PageGallery';
+import {useCurrentPage} from './useCurrentPage';
 
 interface AttachmentViewerProps {
   attachments: readonly AttachmentSummary[];
@@ -36,17 +37,16 @@ export function AttachmentViewer({
   const {changeAttachmentKind, removeAttachment} = useAttachmentServices();
   const galleryRef = useRef<GalleryRefType>(null);
   const pages = listPages(attachments);
-  const [index, setIndex] = useState(() =>
+  const {currentPage, currentIndex, selectIndex} = useCurrentPage(
+    pages,
     pages.findIndex(page => page.attachment.id === initialAttachmentId),
   );
   const [attachmentToRemove, setAttachmentToRemove] =
     useState<AttachmentSummary>();
-  const currentPage = pages[index] ?? pages.at(-1);
   if (!currentPage) {
     return null;
   }
   const {attachment} = currentPage;
-  const currentIndex = pages.indexOf(currentPage);
 
   return (
     <Modal
@@ -88,7 +88,7 @@ export function AttachmentViewer({
             ref={galleryRef}
             pages={pages}
             currentPage={currentPage}
-            onChangeIndex={setIndex}
+            onChangeIndex={selectIndex}
           />
           <View style={[layout.column, styles.footer]}>
             {pages.length > 1 && (

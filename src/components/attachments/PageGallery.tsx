@@ -90,7 +90,7 @@ export function PageGallery({
     return (
       <Gallery
         // Gallery does not follow changes of its data.
-        key={pages.length}
+        key={pages.map(({key}) => key).join()}
         ref={ref}
         data={pages}
         keyExtractor={page => page.key}
