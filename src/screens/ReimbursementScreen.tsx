@@ -71,9 +71,11 @@ export function ReimbursementScreen({
                   controls={controls}
                   availableTags={availableTags}
                 />
-                {hasExpenses && (
-                  <ClaimOptions details={details} onSave={onSaveDetails} />
-                )}
+                <ClaimOptions
+                  details={details}
+                  hasExpenses={hasExpenses}
+                  onSave={onSaveDetails}
+                />
                 {!hasExpenses &&
                   controls.view.status === 'pending' &&
                   submittedClaim}

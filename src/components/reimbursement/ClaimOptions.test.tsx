@@ -18,12 +18,15 @@ const DISCARD_TITLE = 'Discard your changes?';
 const fireDialogEvent = (title, eventName) =>
   fireEventAsync(screen.getByLabelText(title), eventName);
 
+const createOptions = hasExpenses => (
+  <ClaimOptions
+    details={{claimant: 'Lin', department: '', purpose: '', locale: null}}
+    hasExpenses={hasExpenses}
+  />
+);
+
 beforeEach(async () => {
-  await renderAsync(
-    <ClaimOptions
-      details={{claimant: 'Lin', department: '', purpose: '', locale: null}}
-    />,
-  );
+  await renderAsync(createOptions(true));
   await fireEventAsync.press(screen.getByText('Claim form'), {nativeEvent: {}});
 });
 
@@ -41,4 +44,11 @@ it('discards typed text only after confirmation', async () => {
   await fireDialogEvent('Claim form', 'cancel');
   await fireDialogEvent(DISCARD_TITLE, 'confirm');
   expect(screen.queryByLabelText('Claimant')).toBeNull();
+});
+
+it('keeps typed text when the list of expenses becomes empty', async () => {
+  await fireEventAsync.changeText(screen.getByLabelText('Claimant'), 'Lin Wei');
+  await screen.rerenderAsync(createOptions(false));
+  expect(screen.queryByText('Export language')).toBeNull();
+  expect(screen.getByLabelText('Claimant')).toHaveDisplayValue('Lin Wei');
 });

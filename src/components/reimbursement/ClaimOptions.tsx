@@ -65,30 +65,37 @@ function DetailsDialog({
 }
 
 /** What the package says, set on the screen so that Export ZIP asks nothing. */
-export function ClaimOptions({details, onSave}: ClaimOptionsProps) {
+export function ClaimOptions({
+  details,
+  hasExpenses,
+  onSave,
+}: ClaimOptionsProps & {hasExpenses: boolean}) {
   const {t} = useTranslation();
   const appLocale = useLocale();
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
-      <ListSection>
-        <ListRow
-          icon="file-text"
-          title={t('reimbursement.details.title')}
-          subtitle={
-            joinDetails(...TEXT_FIELDS.map(field => details[field])) ||
-            t('reimbursement.details.placeholder')
-          }
-          onPress={() => setIsEditing(true)}
-        />
-        <OptionRow
-          icon="globe"
-          title={t('reimbursement.details.language')}
-          options={LANGUAGE_OPTIONS}
-          value={details.locale ?? appLocale}
-          onSelect={locale => onSave({...details, locale})}
-        />
-      </ListSection>
+      {/* A sync can empty the list while the dialog has typed text, so only the rows are hidden. */}
+      {hasExpenses && (
+        <ListSection>
+          <ListRow
+            icon="file-text"
+            title={t('reimbursement.details.title')}
+            subtitle={
+              joinDetails(...TEXT_FIELDS.map(field => details[field])) ||
+              t('reimbursement.details.placeholder')
+            }
+            onPress={() => setIsEditing(true)}
+          />
+          <OptionRow
+            icon="globe"
+            title={t('reimbursement.details.language')}
+            options={LANGUAGE_OPTIONS}
+            value={details.locale ?? appLocale}
+            onSelect={locale => onSave({...details, locale})}
+          />
+        </ListSection>
+      )}
       {isEditing && (
         <DetailsDialog
           details={details}
