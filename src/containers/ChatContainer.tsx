@@ -13,6 +13,7 @@ import {
   useReadThreadInfiniteQuery,
   useSendMessageMutation,
 } from '../store/chatEndpoints';
+import {hasSucceeded} from '../store/hasSucceeded';
 import {useAppSelector} from '../store/hooks';
 import {useGetMonthTotalsQuery} from '../store/ledgerEndpoints';
 import {
@@ -68,7 +69,7 @@ export function ChatContainer() {
       renderAiBoost={draft => isAiBoostOn && <AiBoostContainer draft={draft} />}
       onSendExample={text => sendMessage({ledgerId, text})}
       onDeleteMessage={deleteMessage}
-      onPinTag={tag => pinTag({ledgerId, tag})}
+      onPinTag={tag => hasSucceeded(pinTag({ledgerId, tag}))}
       onLoadEarlier={() => hasNextPage && fetchNextPage()}
     />
   );

@@ -41,7 +41,7 @@ interface ChatScreenProps {
   renderAiBoost(draft: DraftItem): ReactNode;
   onSendExample(text: string): unknown;
   onDeleteMessage(key: RecordKey): unknown;
-  onPinTag(tag: string | null): unknown;
+  onPinTag(tag: string | null): Promise<boolean>;
   onLoadEarlier(): void;
 }
 

@@ -6,7 +6,8 @@ import {TagSelector} from '../expense/TagSelector';
 interface PinnedTagSheetProps {
   availableTags: readonly string[];
   pinnedTag: string | null;
-  onPinTag(tag: string | null): unknown;
+  /** Resolves with false when the tag was not stored, which keeps the sheet open. */
+  onPinTag(tag: string | null): Promise<boolean>;
   onClose(): void;
 }
 
@@ -25,9 +26,12 @@ export function PinnedTagSheet({
       <TagSelector
         availableTags={availableTags}
         selectedTags={pinnedTag ? [pinnedTag] : []}
-        onChange={tags => {
-          onClose();
-          onPinTag(tags.at(-1) ?? null);
+        onChange={async tags => {
+          const isStored = await onPinTag(tags.at(-1) ?? null);
+          if (isStored) {
+            onClose();
+          }
+          return isStored;
         }}
       />
     </BottomSheet>

@@ -10,8 +10,8 @@ import {TextPromptDialog} from '../common/TextPromptDialog';
 interface TagSelectorProps {
   availableTags: readonly string[];
   selectedTags: readonly string[];
-  /** A newly selected tag is the last one. */
-  onChange(selectedTags: string[]): unknown;
+  /** A newly selected tag is the last one. Resolving with false keeps a typed name in its dialog. */
+  onChange(selectedTags: string[]): void | Promise<boolean>;
 }
 
 export function TagSelector({
@@ -30,12 +30,13 @@ export function TagSelector({
     ]);
 
   /** Typing the name of an existing tag selects that tag. */
-  function createTag(name: string) {
-    setIsCreating(false);
+  async function createTag(name: string) {
     const existingTag = tags.find(
       tag => getTagLabel(t, tag).toLowerCase() === name.toLowerCase(),
     );
-    setTagSelected(existingTag ?? name, true);
+    if ((await setTagSelected(existingTag ?? name, true)) !== false) {
+      setIsCreating(false);
+    }
   }
 
   return (
