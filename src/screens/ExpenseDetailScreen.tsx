@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AttachmentEditor} from '../components/attachments/AttachmentEditor';
 import {AttachmentStrip} from '../components/attachments/AttachmentStrip';
-import {Screen, ScreenContent} from '../components/common/Screen';
+import {Screen} from '../components/common/Screen';
 import {Section} from '../components/common/Section';
 import {AmountCard} from '../components/expenseDetail/AmountCard';
 import {DetailHeader} from '../components/expenseDetail/DetailHeader';
@@ -12,7 +12,6 @@ import {
   CommentableContent,
   type CommentableContentProps,
 } from '../components/reactions/CommentableContent';
-import {shouldShowReactions} from '../components/reactions/shouldShowReactions';
 import type {ExpenseActions} from '../types/timeline';
 import {canEditExpenses} from '../utils/canEditExpenses';
 
@@ -71,13 +70,9 @@ export function ExpenseDetailScreen({
         actions={actions}
         onClose={onClose}
       />
-      {shouldShowReactions(ledger, entry) ? (
-        <CommentableContent {...commentProps} entry={entry} ledger={ledger}>
-          {sections}
-        </CommentableContent>
-      ) : (
-        <ScreenContent>{sections}</ScreenContent>
-      )}
+      <CommentableContent {...commentProps} entry={entry} ledger={ledger}>
+        {sections}
+      </CommentableContent>
     </Screen>
   );
 }

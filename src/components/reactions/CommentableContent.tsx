@@ -20,6 +20,7 @@ import {ScreenContent} from '../common/Screen';
 import {useEndAnchor} from '../common/useEndAnchor';
 import {CommentSection} from './CommentSection';
 import {groupCommentThreads} from './commentThreads';
+import {shouldShowReactions} from './shouldShowReactions';
 
 export interface CommentableContentProps {
   entry: ExpenseEntry;
@@ -33,7 +34,10 @@ export interface CommentableContentProps {
   children: ReactNode;
 }
 
-/** A screen's scrolling content that ends with an expense's comments, and the composer below it. */
+/**
+ * A screen's scrolling content. In a shared ledger it ends with the expense's comments, above their composer.
+ * `children` stays mounted, with any open dialog, when the ledger becomes shared.
+ */
 export function CommentableContent({
   entry,
   ledger,
@@ -56,6 +60,7 @@ export function CommentableContent({
       : chosenParentId;
   const parent = entry.comments.find(({id}) => id === parentId);
   const threads = groupCommentThreads(entry.comments);
+  const areCommentsShown = shouldShowReactions(ledger, entry);
 
   const {scrollProps, setIsAnchored} = useEndAnchor(
     () => scrollViewRef.current?.scrollToEnd({animated: false}),
@@ -104,48 +109,52 @@ export function CommentableContent({
       <ScreenContent
         {...scrollProps}
         ref={scrollViewRef}
-        contentContainerStyle={styles.content}>
+        contentContainerStyle={areCommentsShown && styles.content}>
         {children}
-        <CommentSection
-          entry={entry}
-          ledger={ledger}
-          threads={threads}
-          actions={reactionActions}
-          onReply={startReply}
-        />
+        {areCommentsShown && (
+          <CommentSection
+            entry={entry}
+            ledger={ledger}
+            threads={threads}
+            actions={reactionActions}
+            onReply={startReply}
+          />
+        )}
       </ScreenContent>
-      <SafeAreaView edges={['bottom']} style={styles.footer}>
-        {parent && (
-          <Notice
-            isBanner
-            tone="accent"
-            icon="corner-up-left"
-            message={
-              parent.createdBy === ledger.userId
-                ? t('reactions.replyingToSelf')
-                : t('reactions.replyingTo', {
-                    name: getMemberName(t, ledger, parent.createdBy),
-                  })
-            }
-            action={{
-              label: t('common.cancel'),
-              onPress: () => changeParent(null),
-            }}
-          />
-        )}
-        {initialDraft && (
-          <Composer
-            ref={composerRef}
-            label={t('reactions.comment')}
-            placeholder={t('reactions.placeholder')}
-            sendLabel={t('reactions.post')}
-            maxLength={LIMITS.commentLength}
-            initialText={initialDraft.body}
-            onChangeText={changeBody}
-            onSend={sendComment}
-          />
-        )}
-      </SafeAreaView>
+      {areCommentsShown && (
+        <SafeAreaView edges={['bottom']} style={styles.footer}>
+          {parent && (
+            <Notice
+              isBanner
+              tone="accent"
+              icon="corner-up-left"
+              message={
+                parent.createdBy === ledger.userId
+                  ? t('reactions.replyingToSelf')
+                  : t('reactions.replyingTo', {
+                      name: getMemberName(t, ledger, parent.createdBy),
+                    })
+              }
+              action={{
+                label: t('common.cancel'),
+                onPress: () => changeParent(null),
+              }}
+            />
+          )}
+          {initialDraft && (
+            <Composer
+              ref={composerRef}
+              label={t('reactions.comment')}
+              placeholder={t('reactions.placeholder')}
+              sendLabel={t('reactions.post')}
+              maxLength={LIMITS.commentLength}
+              initialText={initialDraft.body}
+              onChangeText={changeBody}
+              onSend={sendComment}
+            />
+          )}
+        </SafeAreaView>
+      )}
     </>
   );
 }
