@@ -1,6 +1,7 @@
 import {renderAsync, screen} from '@testing-library/react-native';
 import {Modal, Platform} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
+import {AppLockContext} from '../../contexts/AppLockContext';
 import {LayerStackProvider} from '../../contexts/LayerStackContext';
 import {ToastProvider} from '../../contexts/ToastContext';
 import '../../i18n';
@@ -42,5 +43,25 @@ it.each([
       screen.getByText('Discard changes?', {includeHiddenElements: true}),
     ).toBeOnTheScreen();
     expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(expectedCount);
+  },
+);
+
+it.each([
+  ['unlocked', 1],
+  ['locked', 0],
+])(
+  'while the app is %s, the Back key calls onCancel %i times',
+  async (state, expectedCount) => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const onCancel = jest.fn();
+    await renderAsync(
+      <AppLockContext value={{state}}>
+        <Dialog title="New tag" confirmLabel="Add" onCancel={onCancel} />
+      </AppLockContext>,
+      {wrapper: SheetWrapper},
+    );
+
+    screen.UNSAFE_getAllByType(Modal).at(-1).props.onRequestClose();
+    expect(onCancel).toHaveBeenCalledTimes(expectedCount);
   },
 );

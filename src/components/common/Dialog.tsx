@@ -1,4 +1,10 @@
-import {Fragment, type ReactNode, useLayoutEffect, useState} from 'react';
+import {
+  Fragment,
+  type ReactNode,
+  useContext,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Keyboard,
@@ -11,6 +17,7 @@ import {
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {FullWindowOverlay} from 'react-native-screens';
+import {AppLockContext} from '../../contexts/AppLockContext';
 import {useHasOpenModal} from '../../contexts/LayerStackContext';
 import {layout} from '../../styles/layout';
 import {radii, spacing} from '../../styles/theme';
@@ -55,6 +62,7 @@ export function Dialog({
   const {width, height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [isOverlay] = useState(useHasOpenModal() && Platform.OS === 'ios');
+  const isAppLocked = useContext(AppLockContext)?.state === 'locked';
   const Host = isOverlay ? FullWindowOverlay : Fragment;
 
   // Unlike a native modal, an overlay leaves the input below it focused.
@@ -79,7 +87,8 @@ export function Dialog({
         deviceHeight={height}
         backdropOpacity={1}
         customBackdrop={<View style={styles.backdrop} />}
-        onBackButtonPress={onCancel}
+        // Behind the app lock, cancelling would discard input that the user cannot see.
+        onBackButtonPress={() => !isAppLocked && onCancel()}
         style={styles.modal}>
         <KeyboardAvoidingView
           behavior="padding"
