@@ -1,7 +1,8 @@
 import {exceedsLength, sanitizeText} from '@tallygoose/core';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {Dialog} from './Dialog';
 import {TextField} from './TextField';
+import {usePendingAction} from './usePendingAction';
 
 interface TextPromptDialogProps {
   title: string;
@@ -25,15 +26,12 @@ export function TextPromptDialog({
 }: TextPromptDialogProps) {
   const [text, setText] = useState(initialText);
   const isValid = sanitizeText(text) !== '' && !exceedsLength(text, maxLength);
-  const isPendingRef = useRef(false);
+  const {isPending, runAction} = usePendingAction();
 
   // The Enter key bypasses the confirm button's own guard.
-  async function submitText() {
-    if (isValid && !isPendingRef.current) {
-      isPendingRef.current = true;
-      await Promise.resolve(onSubmit(sanitizeText(text))).finally(() => {
-        isPendingRef.current = false;
-      });
+  function submitText() {
+    if (isValid && !isPending()) {
+      runAction(() => onSubmit(sanitizeText(text)));
     }
   }
 

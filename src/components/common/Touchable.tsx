@@ -1,4 +1,3 @@
-import {useRef} from 'react';
 import {
   type GestureResponderEvent,
   type NativeSyntheticEvent,
@@ -10,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {createDoubleTapDetector} from './doubleTap';
+import {usePendingAction} from './usePendingAction';
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -45,17 +45,12 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps) {
-  const isPendingRef = useRef(false);
+  const {isPending, runAction} = usePendingAction();
 
-  function runAction(isDoubleTap: boolean) {
-    if (!isRepeatable && (isDoubleTap || isPendingRef.current)) {
-      return;
+  function handlePress(isDoubleTap: boolean) {
+    if (isRepeatable || !(isDoubleTap || isPending())) {
+      runAction(onPress);
     }
-    const result = onPress();
-    isPendingRef.current = true;
-    Promise.resolve(result).finally(() => {
-      isPendingRef.current = false;
-    });
   }
 
   function handleKeyDown(event: KeyEvent) {
@@ -64,7 +59,7 @@ export function Touchable({
       // The default action scrolls.
       event.preventDefault();
       if (!repeat && !props.disabled) {
-        runAction(false);
+        handlePress(false);
       }
     }
   }
@@ -77,7 +72,7 @@ export function Touchable({
       {...props}
       {...(needsKeyHandler && {onKeyDown: handleKeyDown})}
       role={role}
-      onPress={event => runAction(completesDoubleTap(event))}
+      onPress={event => handlePress(completesDoubleTap(event))}
       style={({pressed}) => [style, pressed && styles.pressed]}
     />
   );
