@@ -1,11 +1,5 @@
 /** Runs the whole app against the fake server, as Mum. Lin owns the ledger "Family" on another device. */
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  within,
-} from '@testing-library/react-native';
+import {fireEvent, render, screen, within} from '@testing-library/react-native';
 import {Linking, Modal} from 'react-native';
 import {App} from '../App';
 import {createHttpApi} from '../src/services/api/httpApi';
@@ -13,6 +7,7 @@ import {createLedger, deleteLedger} from '../src/services/ledgers';
 import {createInvite, revokeAccess} from '../src/services/sharing';
 import {createEmitter} from '../src/utils/emitter';
 import {createFakeServer} from './fakeApi/fakeServer';
+import {runWithTimers} from './support/runWithTimers';
 import {createSignedInDevice, createTestIdentity} from './support/testDevice';
 import {createTestPlatform} from './support/testPlatform';
 
@@ -45,12 +40,8 @@ jest.mock('@react-navigation/stack', () => {
 
 let server, api, platform, owner, ledgerId, linkEvents, receiptChanges;
 
-async function runAction(action) {
-  await act(async () => action());
-  for (let round = 0; round < 5; round++) {
-    await act(() => jest.advanceTimersByTimeAsync(200));
-  }
-}
+const runAction = action =>
+  runWithTimers(action, {durationMs: 1_000, stepMs: 200});
 
 /** A modal is a descendant of the layer that it hides, so its content counts as hidden here. */
 function getButton(name) {

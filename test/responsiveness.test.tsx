@@ -1,7 +1,8 @@
 /** Counts the SQL statements and list renders that each action causes in the whole app. */
 import {FlashList} from '@shopify/flash-list';
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {fireEvent, render, screen} from '@testing-library/react-native';
 import {App} from '../App';
+import {runWithTimers} from './support/runWithTimers';
 import {createTestContext, saveTestExpenses} from './support/testContext';
 import {createTestPlatform} from './support/testPlatform';
 
@@ -47,13 +48,10 @@ const countStatements = pattern =>
   statements.filter(sql => pattern.test(sql)).length;
 
 /** Runs `action` and what follows from it within `durationMs`, counting from zero. */
-async function runAction(action, durationMs = BACKGROUND_DURATION_MS) {
+function runAction(action, durationMs = BACKGROUND_DURATION_MS) {
   statements = [];
   FlashList.mockClear();
-  await act(async () => action());
-  for (let timeMs = 0; timeMs < durationMs; timeMs += TIMER_STEP_MS) {
-    await act(() => jest.advanceTimersByTimeAsync(TIMER_STEP_MS));
-  }
+  return runWithTimers(action, {durationMs, stepMs: TIMER_STEP_MS});
 }
 
 const pressButton = (name, durationMs?) =>

@@ -1,6 +1,7 @@
 import {configureStore} from '@reduxjs/toolkit';
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {fireEvent, render, screen} from '@testing-library/react-native';
 import {Provider} from 'react-redux';
+import {runWithTimers} from '../../test/support/runWithTimers';
 import '../i18n';
 import {runAiBoost} from '../services/aiBoost/runAiBoost';
 import {taskApi} from '../store/taskApi';
@@ -30,10 +31,7 @@ const DRAFT = {
 
 let completeRequest;
 
-async function runAction(action) {
-  await act(async () => action());
-  await act(() => jest.advanceTimersByTimeAsync(1_000));
-}
+const runAction = action => runWithTimers(action, {durationMs: 1_000});
 
 const pressText = text =>
   runAction(() => {

@@ -1,8 +1,9 @@
-import {act, render, screen} from '@testing-library/react-native';
+import {render, screen} from '@testing-library/react-native';
 import {Image} from 'expo-image';
 import {createFakeServer} from '../../test/fakeApi/fakeServer';
 import {addExpense, addReceipt} from '../../test/support/deviceRecords';
 import {createJpegBytes} from '../../test/support/importServices';
+import {runWithTimers} from '../../test/support/runWithTimers';
 import {createSharedLedger} from '../../test/support/testDevice';
 import {AttachmentThumbnail} from '../components/attachments/AttachmentThumbnail';
 import {FileImportProvider} from '../contexts/FileImportContext';
@@ -16,12 +17,8 @@ import {StoreContainer} from './StoreContainer';
 jest.mock('../services/api/httpApi');
 
 /** Runs `action`, and the syncs and renders that follow from it. */
-async function runAction(action = () => {}) {
-  await act(async () => action());
-  for (let round = 0; round < 3; round++) {
-    await act(() => jest.advanceTimersByTimeAsync(100));
-  }
-}
+const runAction = (action = () => {}) =>
+  runWithTimers(action, {durationMs: 300, stepMs: 100});
 
 it("shows why another member's receipt is missing, downloads it, and deletes it with its expense", async () => {
   jest.useFakeTimers();

@@ -1,5 +1,6 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {fireEvent, render, screen} from '@testing-library/react-native';
 import {createFakeServer} from '../../test/fakeApi/fakeServer';
+import {runWithTimers} from '../../test/support/runWithTimers';
 import {createTestContext} from '../../test/support/testContext';
 import {createTestPlatform} from '../../test/support/testPlatform';
 import {AppProviders} from '../contexts/AppProviders';
@@ -35,12 +36,8 @@ const wrapper = ({children}) => (
   </AppProviders>
 );
 
-async function runAction(action, durationMs = 1_000) {
-  await act(async () => action());
-  for (let round = 0; round < 2; round++) {
-    await act(() => jest.advanceTimersByTimeAsync(durationMs / 2));
-  }
-}
+const runAction = (action, durationMs = 1_000) =>
+  runWithTimers(action, {durationMs, stepMs: durationMs / 2});
 
 const getInput = () => screen.getByLabelText('Message');
 

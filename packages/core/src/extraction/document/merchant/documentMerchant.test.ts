@@ -45,9 +45,8 @@ describe("a document's merchant", () => {
     [
       'a fapiao that shows only the buyer',
       '名称:北京星河科技有限公司|价税合计 ¥5.00',
-      null,
     ],
-    ['an address alone', '12 Main Street|Total 5.00', null],
+    ['an address alone', '12 Main Street|Total 5.00'],
     [
       'a notice that names only an account',
       '$5.00 was debited from your account ending 4412',
